@@ -1,0 +1,1 @@
+"""Clinical logic and data: pure functions, with no web framework, database or network."""

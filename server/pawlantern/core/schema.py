@@ -1,0 +1,36 @@
+"""The base class and field types of everything that is serialized as API JSON."""
+
+from datetime import date
+from typing import Annotated
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+
+class Schema(BaseModel):
+    """A model with snake_case attributes and camelCase JSON keys."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def remove_unstorable_characters(value: object) -> object:
+    """Remove NUL and replace unpaired surrogates, both of which PostgreSQL rejects in text."""
+    if not isinstance(value, str):
+        return value
+    return value.replace("\x00", "").encode(errors="replace").decode()
+
+
+StorableText = BeforeValidator(remove_unstorable_characters)
+
+Name = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80), StorableText
+]
+ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200), StorableText]
+LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=4000), StorableText]
+CalendarDate = Annotated[date, Field(ge=date(1980, 1, 1), le=date(2100, 1, 1))]
