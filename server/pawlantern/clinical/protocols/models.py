@@ -82,6 +82,8 @@ class Protocol(DataModel):
     book_if: DataStatement | None = None
     questions: tuple[Question, ...] = Field(default=(), max_length=3)
     modifiers: tuple[Modifier, ...] = ()
+    # The emergency in a few words, as an option of a checklist.
+    sign: str | None = None
     # A yes/no question, asked when only the classifier suspects this emergency.
     confirmation_question: Template | None = None
     tell_vet: tuple[DataStatement, ...] = ()
@@ -91,6 +93,7 @@ class Protocol(DataModel):
     def check_fields_of_level(self) -> Self:
         is_emergency = self.level is TriageLevel.EMERGENCY
         is_required_by_field = {
+            "sign": is_emergency,
             "confirmation_question": is_emergency,
             "red_flags": not is_emergency,
             "window": self.level is TriageLevel.SOON,

@@ -15,22 +15,51 @@
     - text: How is {name} otherwise?
       options:
         - label: Bright and eating
-          phrases: [acting normal, eating normally, eating fine]
+          phrases: [eating normally, eating fine, eating well, acting normal]
         - label: Quiet or off food
-          phrases: [not eating, off food, lethargic]
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason: Being quiet or off food as well means it shouldn’t wait.
+
+- complaint: unknown-ingestion
+  title: Swallowed something
+  level: soon
+  window: today
+  related: [foreign-body, harmless-ingestion]
+  offers_poison_line: true
+  reasons:
+    - I can’t tell whether what {name} swallowed is safe, and some poisons take hours to show.
+    - text: Even everyday foods can poison a pet, and quick treatment greatly improves the outlook.
+      sources: [cortinovis-2016-toxic-foods]
+  steps:
+    - call: Call your vet or a poison line now, with the packet or a photo in hand.
+    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+  red_flags: [vomiting, seizure, collapse]
+  questions:
+    - text: What kind of thing was it?
+      options:
+        - label: Plain food or paper
+          complaint: harmless-ingestion
+        - label: A medicine or supplement
+          complaint: toxin-medication
+        - label: A chemical or pest bait
+          complaint: toxin-chemical
+        - label: A plant or mushroom
+          complaint: toxin-plant
+        - label: String, a battery, a toy or something sharp
+          complaint: foreign-body
 
 - complaint: unspecified-emergency
   title: Emergency signs
   level: emergency
+  sign: Seriously unwell
   confirmation_question: Does {name} seem seriously unwell right now, such as very weak, in distress or getting worse fast?
   reasons:
     - What you describe could be serious, and it can’t be checked safely at home.
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} calm and still, and carry {them} if you can.
-    - avoid: Give no food or medicine. Even a little ibuprofen can do harm.
+    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
       sources: [dunayer-2004-ibuprofen]
   tell_vet:
     - What you saw, and when it started.
