@@ -3,16 +3,15 @@
 import re
 from collections.abc import Iterable
 from enum import StrEnum
-from functools import cache
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, model_validator
+from pydantic import AfterValidator, model_validator
 
 from pawlantern.clinical.answers import Statement, StatementTone
 from pawlantern.clinical.breeds import BreedGroup, find_breed
 from pawlantern.clinical.context import Patient
-from pawlantern.clinical.data_files import DataModel, load_entries
-from pawlantern.clinical.literature import PublicationId
+from pawlantern.clinical.data_files import DataModel
+from pawlantern.clinical.literature import PublicationId, load_publications
 from pawlantern.clinical.terms import Sex, Species
 
 PLACEHOLDER = re.compile(r"\{(\w*)\}")
@@ -152,17 +151,6 @@ class DataStatement(DataModel):
         return value
 
 
-class PublicationScope(BaseModel):
-    id: str
-    species: tuple[Species, ...]
-
-
-@cache
-def load_publication_species() -> dict[str, tuple[Species, ...]]:
-    scopes = load_entries("literature/*.json", PublicationScope)
-    return {scope.id: scope.species for scope in scopes}
-
-
 def render_statements(
     statements: Iterable[DataStatement], patient: Patient
 ) -> tuple[Statement, ...]:
@@ -173,7 +161,7 @@ def render_statements(
             tuple(
                 source
                 for source in statement.sources
-                if patient.species in (None, *load_publication_species()[source])
+                if patient.species in (None, *load_publications()[source].species)
             ),
             statement.tone,
         )

@@ -23,10 +23,10 @@
 - name: Animal Poisons Helpline
   phone: 1300 869 738
   regions: [AU]
-  note: Free on weekdays in business hours. Hours and fees may differ at other times.
+  note: A fee may apply. If there’s no answer, call a vet.
 
-# animalpoisons.com.au, and a copy of the helpline's own listing on voofla.com
+# animalpoisons.com.au, voofla.com
 - name: Animal Poisons Helpline
   phone: 0800 869 738
   regions: [NZ]
-  note: Hours and fees vary. If there’s no answer, call a vet.
+  note: A fee may apply. If there’s no answer, call a vet.

@@ -255,3 +255,8 @@
 - breeds: [Cockapoo, Labradoodle, Cavapoo]
   text: "{breeds} are neither healthier nor sicker overall than their parent breeds."
   sources: [bryson-2024-poodle-crosses]
+
+- breeds: [British Shorthair, Oriental Shorthair, Birman, Ragdoll, Abyssinian]
+  complaints: [labour]
+  text: "{breeds} are at higher risk of a difficult birth."
+  sources: [holst-2015-dystocia-cats]

@@ -1,0 +1,349 @@
+# Vomiting, diarrhea and other digestive complaints.
+- complaint: single-vomit
+  title: Vomiting
+  level: wait
+  related: [persistent-vomiting, hairball]
+  reasons:
+    - Vomiting once or twice often passes by itself in a pet that’s otherwise bright.
+    - text: It can also be the start of something more serious, so keep watch today.
+      sources: [holzmann-2023-vomiting-dogs]
+      when: { species: dog }
+    - text: An occasional vomit in a healthy-looking cat rarely needs tests.
+      sources: [gaschen-2008-vomiting-cat]
+      when: { species: cat }
+  steps:
+    - do: Offer small drinks, then a small plain meal after 2 to 3 hours.
+    - avoid: Skip treats, scraps and any human medicine.
+  book_if:
+    call: Book a visit if it happens again tomorrow, or {name} goes off food.
+  red_flags: [vomiting, bloat, object]
+  questions:
+    - text: How many times has {name} vomited in the last day?
+      known_if: [once, twice, one time]
+      options:
+        - label: Once or twice
+        - label: Three times or more
+          phrases: [three times, 3 times, four times, 4 times, five times, 5 times]
+          complaint: persistent-vomiting
+          window: today
+          reason: Three or more vomits in a day can cause dehydration.
+        - label: On and off for days
+          phrases: [for days, for weeks, for a week]
+          complaint: persistent-vomiting
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+  modifiers:
+    - when: { under_age_months: 3 }
+      window: today
+      reason: At {their} age, even a short stomach upset can cause dehydration and low blood sugar.
+    - when: { conditions: [diabetes] }
+      window: today
+      reason: With diabetes, losing a meal can upset {their} blood sugar.
+      step:
+        call: Ask your vet before giving the next insulin dose.
+    - when: { conditions: [addisons] }
+      window: today
+      reason: With Addison’s disease, vomiting can be the first sign of a crisis.
+    - when: { conditions: [kidney] }
+      reason: With {their} kidney disease, don’t wait if it happens again.
+
+- complaint: persistent-vomiting
+  title: Repeated vomiting
+  level: soon
+  window: 2 days
+  related: [single-vomit, severe-gastrointestinal]
+  reasons:
+    - Vomiting that keeps coming back needs a cause found.
+    - text: In dogs, the cause often lies outside the gut, such as in the kidneys.
+      sources: [rose-2013-vomiting-causes-dogs]
+      when: { species: dog }
+    - text: It isn’t normal for a cat, and it can point to bowel disease.
+      sources: [norsworthy-2013-chronic-vomiting-cats]
+      when: { species: cat }
+  steps:
+    - do: Offer small, frequent meals and fresh water.
+    - do: Note when it happens, and take a photo for the vet.
+    - avoid: Give no human medicine.
+  red_flags: [vomiting, bloat, object]
+  questions:
+    - text: How many times has {name} vomited in the last day?
+      options:
+        - label: Twice or less
+          phrases: [once a day, twice a day, once a week, twice a week]
+        - label: Three times or more
+          phrases: [three times today, 3 times today, four times, 4 times, five times, 5 times]
+          window: today
+          reason: Three or more vomits in a day can cause dehydration.
+        - label: Can’t keep water down
+          complaint: severe-gastrointestinal
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+  modifiers:
+    - when: { under_age_months: 6 }
+      window: today
+      reason: At {their} age, vomiting can cause dehydration quickly.
+    - when: { conditions: [diabetes] }
+      window: today
+      reason: With diabetes, vomiting can upset {their} blood sugar.
+      step:
+        call: Ask your vet before giving the next insulin dose.
+    - when: { conditions: [kidney, addisons, liver, pancreatitis] }
+      window: today
+      reason: Vomiting can mean that {their} known condition is flaring.
+
+- complaint: hairball
+  title: Hairball
+  level: wait
+  related: [single-vomit, persistent-vomiting]
+  reasons:
+    - An occasional hairball is common, above all in shedding season.
+    - text: Frequent ones in a short-haired cat usually have a cause, such as itchy skin or a gut problem.
+      sources: [cannon-2013-hairballs]
+      when: { species: cat }
+  steps:
+    - do: Brush {name} daily, and keep flea prevention up to date.
+  book_if:
+    call: Book a visit if it happens more than twice a month, or {name} hacks without bringing anything up.
+  red_flags: [breathing, vomiting, object]
+  questions:
+    - text: How often does this happen?
+      known_if: [first time]
+      options:
+        - label: Now and then
+        - label: Every week or more
+          phrases: [every week, every day, weekly]
+          window: 7 days
+          reason: Hairballs this often are worth looking into.
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+
+- complaint: mild-diarrhoea
+  title: Soft stool
+  level: wait
+  related: [persistent-diarrhoea, blood-in-stool]
+  reasons:
+    - A short bout of loose stool usually settles in a day or two.
+    - text: Even when bacteria are the cause, it mostly clears without antibiotics.
+      sources: [marks-2011-enteropathogenic-bacteria]
+  steps:
+    - do: Feed small, plain meals and keep fresh water down.
+    - avoid: Skip treats, scraps and human diarrhea medicine.
+  book_if:
+    call: Book a visit if it lasts more than 2 days, or {name} goes off food.
+  red_flags: [bloody-stool, vomiting, object]
+  questions:
+    - text: How long has it been going on?
+      known_if: [this morning, today, one soft, once, since yesterday]
+      options:
+        - label: Two days or less
+        - label: Longer than that
+          phrases: [for three days, for 3 days, for four days, for 4 days, for a week, for weeks]
+          complaint: persistent-diarrhoea
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+  modifiers:
+    - when: { under_age_months: 3 }
+      window: today
+      reason: At {their} age, diarrhea can cause dehydration quickly.
+    - when: { conditions: [addisons] }
+      window: today
+      reason: With Addison’s disease, diarrhea can be the first sign of a crisis.
+    - when: { conditions: [diabetes, kidney] }
+      reason: With {their} condition, call your vet sooner if {they} eats or drinks less.
+
+- complaint: persistent-diarrhoea
+  title: Ongoing diarrhea
+  level: soon
+  window: 2 days
+  related: [mild-diarrhoea, blood-in-stool, severe-gastrointestinal]
+  reasons:
+    - Diarrhea that lasts or keeps coming back needs a cause found.
+    - text: Parasites such as Giardia are one common possibility.
+      sources: [bouzid-2015-giardia]
+  steps:
+    - do: Feed small, plain meals and keep fresh water down.
+    - do: Bring a fresh stool sample, and wash your hands with soap afterward.
+      sources: [marks-2011-enteropathogenic-bacteria]
+    - avoid: Don’t give human diarrhea medicine or leftover antibiotics.
+  red_flags: [bloody-stool, vomiting, collapse]
+  questions:
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+  modifiers:
+    - when: { under_age_months: 6 }
+      window: today
+      reason: At {their} age, diarrhea can cause dehydration quickly.
+    - when: { conditions: [diabetes, kidney, addisons] }
+      window: today
+      reason: With {their} condition, losing fluid matters more.
+
+- complaint: blood-in-stool
+  title: Blood in stool
+  level: soon
+  window: 2 days
+  related: [mild-diarrhoea, persistent-diarrhoea, severe-gastrointestinal]
+  reasons:
+    - A streak of fresh blood in a bright pet usually comes from an irritated lower bowel.
+  steps:
+    - do: Take a photo, and bring a fresh stool sample.
+    - do: Feed small, plain meals, and wash your hands with soap after cleaning up.
+      sources: [marks-2011-enteropathogenic-bacteria]
+    - avoid: Give no painkillers until you’ve asked your vet, as some cause bleeding.
+  red_flags: [bloody-stool, vomiting, pale-gums]
+  questions:
+    - text: How much blood is there?
+      known_if: [streak, streaks, spot, spots, speck, specks]
+      options:
+        - label: A streak or a few spots
+        - label: A lot, or the stool is black
+          complaint: severe-gastrointestinal
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+  modifiers:
+    - when: { under_age_months: 6 }
+      window: today
+      reason: In a pet this young, it can be an infection that worsens quickly.
+
+- complaint: constipation
+  title: Constipation
+  level: soon
+  window: 2 days
+  reasons:
+    - Hard or missing stools get more difficult to pass the longer they sit.
+    - text: In cats, it’s more likely with age, extra weight or kidney disease.
+      sources: [benjamin-2020-constipation-cats]
+      when: { species: cat }
+  steps:
+    - do: Add water to meals or feed wet food, and encourage gentle exercise.
+    - avoid: Don’t give a human laxative or enema. Some are dangerous to pets.
+    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
+      sources: [dunayer-2004-ibuprofen]
+      when: { species: dog }
+  red_flags: [no-urine, vomiting, bloat]
+  questions:
+    - text: Is {name} peeing normally?
+      known_if: [peeing normally, peeing fine, weeing fine, weeing normally]
+      options:
+        - label: Yes, normal amounts
+        - label: No, little or nothing comes out
+          complaint: urinary-blockage
+    - text: When did {name} last poop?
+      options:
+        - label: Within 2 days
+        - label: Three days ago or more
+          phrases: [three days, 3 days, four days, 4 days, five days, 5 days]
+          window: today
+          reason: After three days, it’s unlikely to clear without help.
+  modifiers:
+    - when: { species: cat, sex: male }
+      step:
+        do: Check for wet litter. Straining to pee looks like constipation, and is an emergency.
+
+- complaint: gas-tummy-noises
+  title: Gas or tummy noises
+  level: wait
+  related: [mild-diarrhoea]
+  reasons:
+    - Gas and gurgling are usually just digestion, often after new food, scraps or eating fast.
+  steps:
+    - do: Feed smaller, slower meals and skip the scraps.
+    - do: Spread any change of food over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+  book_if:
+    call: Book a visit if it lasts more than 2 weeks, or comes with diarrhea or weight loss.
+  red_flags: [bloat, vomiting, pain]
+  questions:
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+
+- complaint: anal-glands
+  title: Scooting or anal glands
+  level: soon
+  window: 3 days
+  related: [parasites]
+  reasons:
+    - text: Scooting, licking or a fishy smell often means blocked anal glands. A vet can usually empty them by hand.
+      sources: [corbee-2022-anal-sac-disease]
+  steps:
+    - do: Keep the area clean with warm water, and limit licking.
+    - avoid: Don’t squeeze them yourself.
+  red_flags: [pain, fever]
+  questions:
+    - text: Is there a swelling or sore beside the anus?
+      options:
+        - label: No, it looks normal
+        - label: Yes, it’s swollen or oozing
+          phrases: [abscess, burst, oozing]
+          window: today
+          reason: A swollen or oozing gland may be an abscess, which is painful.
+
+- complaint: parasites
+  title: Worms or fleas
+  level: soon
+  window: 7 days
+  related: [itchy-skin, anal-glands]
+  reasons:
+    - Worms, fleas and mites are common and treatable, but each needs the right product.
+    - text: Some worms can also infect people.
+      sources: [mcnamara-2018-deworming]
+  steps:
+    - call: Ask your vet which treatment suits {name}’s weight. Bring a photo or a sample.
+    - do: Wash bedding and your hands, and ask about treating your other pets.
+    - avoid: Never use a dog flea product on a cat.
+      sources: [sutton-2007-permethrin]
+  red_flags: [pale-gums, vomiting]
+  questions:
+    - text: How is {name} otherwise?
+      options:
+        - label: Bright and eating
+          phrases: [eating normally, eating fine, eating well, acting normal]
+        - label: Quiet or off food
+          phrases: [not eating, won't eat, off his food, off her food, lethargic]
+          window: today
+          reason: Being quiet or off food as well means it shouldn’t wait.
+  modifiers:
+    - when: { under_age_months: 4 }
+      window: 2 days
+      reason: Parasites can weaken a pet this young quickly.
