@@ -29,8 +29,8 @@ DURATION = (
     rf"|\bnot {NUMBER}(?: ?{TIME_UNIT})?"
 )
 AGE_CUE = (
-    r"\b(?:aged?|turned|turning|turns|guess(?:ed|es|ing)?|thinks?|reckons?|estimated?s?|says?|said"
-    r"|is|s?he'?s|it'?s|\w+'s|about|around|approx|maybe|probably|nearly|almost)"
+    r"(?:(?<=\w)'s|\b(?:aged?|be|turned|turning|turns|guess(?:ed|es|ing)?|thinks?|reckons?|estimated?s?|says?|said"
+    r"|is|s?he'?s|it'?s|about|around|approx|maybe|probably|nearly|almost))"
 )
 # A number that counts something other than years. "This one" has become "this 1".
 COUNT = (

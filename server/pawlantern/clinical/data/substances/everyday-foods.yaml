@@ -1,0 +1,294 @@
+- id: vegetables
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain vegetables like this are a safe, low-calorie treat. Skip butter and seasoning, and cut them small enough not to be a choking risk.
+  substances:
+    - carrots, carrot, baby carrot
+    - green beans, green bean, runner bean
+    - cucumber
+    - zucchini, courgette
+    - celery
+    - lettuce, salad leaf, salad leaves, arugula
+    - bell peppers, bell pepper, sweet pepper, red pepper, green pepper, capsicum
+    - peas, pea, snap pea, edamame
+    - asparagus
+    - beets, beet, beetroot
+    - parsnips, parsnip, turnip, swede
+    - radishes, radish
+    - store-bought mushrooms, store bought mushroom, button mushroom, cooked mushroom, portobello, portobello mushroom, chestnut mushroom, white mushroom, supermarket mushroom
+- id: leafy-vegetables
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - A few plain, bite-size pieces are safe. Larger amounts cause gas or an upset stomach.
+    - {text: "With {name}’s kidney or urinary history, check with your vet first.", when: {conditions: [kidney, urinary]}}
+  substances: [broccoli, cauliflower, cabbage, "Brussels sprouts, brussels sprout, brussel sprout, sprout", spinach, kale]
+- id: pumpkin
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - It is safe when plain and cooked, and its fiber can help firm up stools. Avoid pie filling and anything sweetened or spiced.
+  substances:
+    - pumpkin, canned pumpkin, pumpkin puree
+    - sweet potato, yam
+    - squash, butternut squash
+- id: potato
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain cooked potato is safe. Raw, green or sprouting potato is not, because it contains solanine.
+  substances: ["cooked potato, potato, mashed potato, boiled potato"]
+- id: tomato
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Ripe tomato is safe. The leaves, stems and green fruit can make a pet ill, and sauces often contain onion or garlic.
+  substances: ["ripe tomato, tomato, cherry tomato, grape tomato"]
+- id: corn
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain kernels and plain popped corn are safe. Never give the cob, which can block the gut, and skip butter and salt.
+  substances: ["corn, sweetcorn, sweet corn", popcorn]
+- id: soft-fruit
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - A little fresh fruit like this is safe. Remove any peel or rind and large seeds, and keep portions small, because it is sugary.
+  substances:
+    - banana
+    - blueberries, blueberry
+    - strawberries, strawberry
+    - raspberries, raspberry
+    - blackberries, blackberry
+    - cranberries, cranberry
+    - watermelon, water melon
+    - melon, cantaloupe, honeydew
+    - pineapple
+    - kiwi
+    - papaya
+    - oranges, an orange, orange slice, orange segment, clementine, tangerine, satsuma, mandarin
+    - coconut
+    - blackcurrants, blackcurrant, black currant, redcurrant, red currant
+- id: cored-fruit
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - The flesh is safe. Slice it and remove the core, seeds or pit, which can choke a pet or block the gut.
+  substances: ["apple, apple slice, applesauce", pear, mango, "peach, nectarine", plum, apricot, "olives, an olive, black olive, green olive"]
+- id: cherries
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-food
+  statements:
+    - The flesh is not toxic, but the pits, stems and leaves release cyanide when chewed, and pits can block the gut.
+  substances: ["cherries, cherry, cherry pit, cherry stone"]
+- id: sour-fruit
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-food
+  statements:
+    - A taste is not dangerous, but it often causes vomiting or diarrhea, so it is best not offered.
+  substances: [grapefruit, lemon, lime, "figs, fig", pomegranate, "medjool dates, medjool date, prune"]
+- id: avocado
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-food
+  statements:
+    - A little of the flesh is unlikely to do harm, but it is fatty and can upset the stomach. The pit can block the gut, and guacamole usually contains onion or garlic.
+  substances: ["avocado, guacamole"]
+- id: lean-meat
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - It is safe when cooked plain, with no bones, skin, fat, onion or garlic. It is not a complete diet on its own.
+  substances:
+    - chicken, boiled chicken, cooked chicken, chicken breast, rotisserie chicken
+    - turkey
+    - beef, steak, ground beef, mince
+    - lamb
+    - pork
+    - venison
+- id: fish
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - It is safe as an occasional treat when cooked plain, with no bones or shell. If canned, choose it in water, with no added salt. It is not a complete diet on its own.
+  substances: [salmon, "white fish, fish, cod, haddock", "sardines, sardine, mackerel", "shrimp, prawn", "tuna, canned tuna, tinned tuna"]
+- id: liver
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - A little cooked liver is safe now and then. Fed often, it builds up too much vitamin A.
+  substances: ["cooked liver, chicken liver, beef liver, liver treat"]
+- id: egg
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain cooked egg is safe. Avoid raw egg, which can carry Salmonella.
+  substances: ["egg, scrambled egg, boiled egg"]
+- id: raw-animal-food
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - text: Raw animal foods can carry Salmonella and other germs that infect pets and the people they live with.
+      sources: [davies-2019-raw-diets]
+    - One stolen bite rarely causes more than an upset stomach, but cook it before you offer it.
+  substances: ["raw chicken, raw meat, raw beef, raw mince, raw pork", raw egg, "raw fish, raw salmon, sushi"]
+- id: grains
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - It is safe when plain and cooked, with no raisins, chocolate, onion, garlic or xylitol. It adds calories and little else.
+  substances: ["rice, white rice, brown rice", "pasta, spaghetti, noodles", "bread, toast, bagel, tortilla, pizza crust", "oatmeal, oats, porridge", quinoa, "plain cereal, cereal, cheerios, cornflakes", "crackers, cracker, rice cake", tofu, "lentils, lentil, chickpea"]
+- id: peanut-butter
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain, unsalted peanut butter is fine in small amounts. It is high in fat and calories.
+    - avoid: Check the label first, and never use one with xylitol (birch sugar), a sweetener that can be life-threatening for dogs.
+      sources: [piscitelli-2010-xylitol]
+  substances: ["peanut butter, peanutbutter", almond butter]
+- id: nuts
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - One or two plain ones are not toxic, but nuts are fatty and can choke a pet or block the gut.
+    - text: Macadamia nuts are toxic, so avoid mixed nuts.
+      sources: [cortinovis-2016-toxic-foods]
+  substances: ["peanuts, peanut", "almonds, almond", "cashews, cashew", "walnuts, walnut", "pecans, pecan", "pistachios, pistachio", "hazelnuts, hazelnut", "nuts, mixed nut"]
+- id: cultured-dairy
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - A small amount, plain and low in fat, is safe for most pets, though lactose gives some of them diarrhea. Avoid blue cheese and anything with xylitol, onion or garlic.
+  substances: ["cheese, cheddar, mozzarella, string cheese", "cottage cheese, cream cheese", "plain yogurt, yogurt, yoghurt, greek yogurt, kefir"]
+- id: milk
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - It is not poisonous, but many dogs and cats can’t digest lactose and get diarrhea or gas. Water is the only drink that a weaned pet needs.
+    - {text: "Cow’s milk is no substitute for a puppy or kitten milk replacer.", when: {under_age_months: 4}}
+  substances: ["milk, cows milk, goat milk, goats milk", "whipped cream, puppuccino, pup cup", "ice cream, icecream"]
+- id: plant-milk
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - A few laps of an unsweetened kind are not toxic, but it does no good and can upset the stomach. Check that it has no xylitol or chocolate.
+  substances: ["plant milk, almond milk, oat milk, soy milk, coconut milk"]
+- id: fatty-food
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - A bite is not poisonous, but it is too fatty or salty to make a good treat, and may contain onion or garlic.
+    - text: Some dogs get pancreatitis after fatty food.
+      sources: [lem-2008-diet-pancreatitis]
+      when: {species: dog}
+  substances:
+    - bacon, bacon grease
+    - ham, deli meat, lunch meat
+    - sausage, hot dog sausage, hotdog, salami, pepperoni, chorizo
+    - butter, margarine
+    - cooking fat, lard, grease, fat trimming, turkey skin, chicken skin, cooking oil, olive oil, vegetable oil
+    - fries, french fry, chips, crisps, potato chip, pretzel
+    - pizza
+    - burgers, burger, hamburger, cheeseburger, chicken nugget, fried chicken
+    - gravy, stuffing
+    - mayonnaise, mayo, ketchup
+    - hummus
+    - blue cheese, stilton, roquefort
+- id: sweet-food
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - Sugar is not poisonous, but it can upset the stomach and adds weight.
+    - text: Check for chocolate, raisins, macadamia nuts and xylitol, which are toxic.
+      sources: [cortinovis-2016-toxic-foods]
+  substances: ["cake, cupcake, muffin, birthday cake", "cookies, a cookie, sugar cookie, shortbread, digestive biscuit", "candy, sweets, gummy bear, jelly bean, skittles, haribo, candy cane, lollipop", "marshmallows, marshmallow", "pancakes, pancake, donut, doughnut", "jam, maple syrup"]
+- id: honey
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - A lick of honey is safe for a healthy adult. It is all sugar, so skip it for a very young, overweight or diabetic pet.
+  substances: [honey]
+- id: spices
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-food
+  statements:
+    - A trace in food is not dangerous, but more can irritate the mouth and stomach. A large amount of nutmeg can cause tremors.
+  substances: [nutmeg, cinnamon, "chili, chilli, chili pepper, jalapeno, hot sauce, spicy food, curry", "black pepper", "mustard, wasabi", "ginger root, fresh ginger"]
+- id: salt
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-food
+  statements:
+    - A lick is harmless, but a large amount causes salt poisoning.
+    - text: Signs of salt poisoning include weakness, drooling, an abnormal walk, vomiting and diarrhea.
+      sources: [gulersoy-2021-salt]
+  substances: ["salt, table salt, salt lamp", soy sauce, "seawater, sea water, salt water, saltwater, ocean water", "baking soda, bicarbonate of soda, baking powder", "play dough, playdough, play doh, playdoh"]
+- id: unripe-nightshade
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-plant
+  statements:
+    - This contains natural toxins. A nibble may cause drooling or an upset stomach, and a larger amount needs a vet.
+  substances: ["raw potato, green potato, potato plant, potato peel", "tomato plants, tomato plant, green tomato, tomato leaf, tomato leaves", "rhubarb, rhubarb leaves"]
+- id: broth
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain, unsalted broth or meat baby food is safe.
+    - avoid: Check the label for onion and garlic, which damage red blood cells.
+      sources: [salgado-2011-onion-garlic]
+  substances: ["plain broth, broth, bone broth, chicken broth, chicken stock", baby food]
+- id: ice
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Ice and ice water are safe, and do not cause bloat. Crush large cubes, which can crack a tooth.
+  substances: ["ice cubes, ice cube, ice water, ice chip"]
+- id: carob
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Carob looks like chocolate but has none of its toxic stimulants in a meaningful amount.
+  substances: [carob]
