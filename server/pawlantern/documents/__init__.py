@@ -1,0 +1,1 @@
+"""Reads veterinary documents from files, with no web framework, database or network."""

@@ -1,0 +1,1 @@
+"""Turns rows of positioned text into the fields of a record."""

@@ -1,0 +1,53 @@
+"""Text helpers that the extractors share."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from pawlantern.documents.layout import Cell, Row
+
+_MAX_LABEL_DISTANCE = 5
+
+
+def compile_words(alternatives: str) -> re.Pattern[str]:
+    """Compile `alternatives` to match whole words in any case.
+
+    A space in it is optional in the text, because OCR drops narrow spaces.
+    """
+    pattern = alternatives.replace(" ", r"\s*")
+    return re.compile(rf"(?<![^\W\d_])(?:{pattern})(?![^\W\d_])", re.IGNORECASE)
+
+
+def count_letters(text: str) -> int:
+    return sum(map(str.isalpha, text))
+
+
+def clean_name(text: str) -> str:
+    """Remove list markers, dot leaders and stray marks, and repair OCR's "Ibs"."""
+    text = re.sub(r"^\W*(?:\d{1,2}[.)]\s+)?(?=[%#\w])", lambda m: re.sub("[^%#]", "", m[0]), text)
+    text = re.sub(r"\bIb(?=s?\b)", "lb", text)
+    return re.sub(r"\s*\.{2,}.*|[^\w)%+#]+$", "", text)
+
+
+def find_cell_below(rows: Sequence[Row], row_index: int, label: Cell) -> Cell | None:
+    for row in rows[row_index + 1 : row_index + 3]:
+        if row.measure_line_distance(rows[row_index]) <= _MAX_LABEL_DISTANCE:
+            cells = [cell for cell in row.cells if cell.shares_column(label)]
+            if cells:
+                return min(cells, key=label.measure_offset)
+    return None
+
+
+def find_labeled_values(rows: Sequence[Row], label: re.Pattern[str]) -> Iterator[Cell]:
+    """Yield what may be the value of each `label`: the rest of its cell, else its neighbors."""
+    for row_index, row in enumerate(rows):
+        for cell_index, cell in enumerate(row.cells):
+            match = label.match(cell.text)
+            if not match:
+                continue
+            remainder = cell.text[match.end() :].lstrip(" :.")
+            if remainder:
+                yield cell.slice_text(len(cell.text) - len(remainder), len(cell.text))
+                continue
+            yield from row.cells[cell_index + 1 : cell_index + 2]
+            if below := find_cell_below(rows, row_index, cell):
+                yield below

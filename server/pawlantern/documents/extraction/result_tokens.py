@@ -1,0 +1,127 @@
+"""Splits a row of a results table into a name and typed tokens."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+from pawlantern.documents.extraction.date_formats import find_printed_dates
+from pawlantern.documents.extraction.units import match_unit
+from pawlantern.documents.layout import Cell
+
+
+class TokenKind(Enum):
+    RANGE = auto()
+    GRADE = auto()
+    NUMBER = auto()
+    FLAG = auto()
+    WORD = auto()
+    UNIT = auto()
+    OTHER = auto()
+
+
+@dataclass(frozen=True)
+class Token:
+    kind: TokenKind
+    text: str
+    cell: Cell
+
+
+NUMBER = r"(?:\d+(?:[.,]\d+)*|\.\d+)"
+_QUALITATIVE_WORDS = (
+    r"(?:(?:very|strong(?:ly)?|weak(?:ly)?|high(?:ly)?|low|mild(?:ly)?|moderate(?:ly)?)\s*)?"
+    r"(?:positive|pos\b)|negative|neg\b|borderline|equivocal|(?:not?n?e?\s*)?(?:detected|reactive)"
+    r"|none(?:\s*(?:seen|found|observed))?|not\s*seen|no\s[a-z &]*(?:seen|found|growth|detected)"
+    r"|trace|(?:ab)?normal|adequate|present|absent|rare|few|moderate|many|occasional|marked"
+    r"|(?:(?:dark|pale|light)\s*)?(?:yellow|straw|amber)|(?:slightly\s*)?(?:cloudy|hazy|turbid)|clear"
+)
+_TOKEN_PATTERNS = {
+    kind: re.compile(pattern, re.IGNORECASE)
+    for kind, pattern in {
+        TokenKind.RANGE: rf"{NUMBER}\s*(?:[-–—−~=]+\.?|to|\.\.)\s*{NUMBER}",
+        TokenKind.GRADE: r"[1-4]\+|\+{1,4}(?!\S)|1:\d+",
+        TokenKind.NUMBER: rf"(?:[<>≤≥]=?\s*)?{NUMBER}(?!\d*\S{{0,2}}\d/)",
+        TokenKind.WORD: rf"(?:{_QUALITATIVE_WORDS})(?![a-z])",
+        TokenKind.FLAG: r"(?:(?:very\s*)?high|low|hi|lo|hh?|ll?|elevated|[↑↓▲▼])(?![a-z/])",
+    }.items()
+}
+_FILLER = re.compile(r"[\s()\[\]{}|*!_:;,'‘’\"“”=~-]+|\.+(?!\d)|\.{2,}")
+_DIGIT_LOOKALIKES = str.maketrans("OoIl|SB§:", "00111585.")
+
+
+def tokenize_cells(cells: Sequence[Cell]) -> list[Token]:
+    tokens: list[Token] = []
+    for cell in _join_split_ranges(cells):
+        if not find_printed_dates(cell.text):
+            tokens += _tokenize_cell(cell)
+    return tokens
+
+
+def split_name(cells: Sequence[Cell]) -> tuple[str, list[Cell]]:
+    """Return a row's name and its remaining cells, even if the name runs into the value."""
+    first, *rest = cells
+    match = re.search(r"(?<=[^\W\d]|[)%])(?::\s*|\s+|\s*\.{2,}\s*)(?=[<>]?\d)|:\s+", first.text)
+    has_value_cell = any(
+        token.kind in (TokenKind.NUMBER, TokenKind.WORD, TokenKind.GRADE)
+        for token in tokenize_cells(rest[:1])
+    )
+    if match and not has_value_cell:
+        return first.text[: match.start()], [first.slice_text(match.end(), len(first.text)), *rest]
+    return first.text, rest
+
+
+def parse_number(text: str) -> float:
+    return float(normalize_number(text).lstrip("<>=≤≥"))
+
+
+def normalize_number(text: str) -> str:
+    """Write a number with a decimal point and no grouping. "1,052" is read as a decimal."""
+    *groups, last = re.split(r"[.,]", text.replace(" ", ""))
+    return f"{''.join(groups) or '0'}.{last}" if groups else last
+
+
+def _join_split_ranges(cells: Sequence[Cell]) -> list[Cell]:
+    """Rejoin "4.0 - 7.8" where wide spaces made it two or three cells."""
+    joined: list[Cell] = []
+    for cell in cells:
+        if joined and (
+            (re.search(r"\d\s*[-–]$", joined[-1].text) and cell.text[0].isdigit())
+            or (joined[-1].text[-1].isdigit() and re.fullmatch(r"[-–](?: [\d.,)]+)?", cell.text))
+        ):
+            joined[-1] = Cell(joined[-1].words + cell.words)
+        else:
+            joined.append(cell)
+    return joined
+
+
+def _tokenize_cell(cell: Cell) -> Iterator[Token]:
+    text = _repair_digits(cell.text) if cell.is_from_ocr else cell.text
+    position = 0
+    while position < len(text):
+        if filler := _FILLER.match(text, position):
+            position = filler.end()
+            continue
+        kind, value, end = _match_token(text, position, cell.is_from_ocr)
+        yield Token(kind, value, cell.slice_text(position, end))
+        position = end
+
+
+def _match_token(text: str, position: int, is_from_ocr: bool) -> tuple[TokenKind, str, int]:
+    word = text[position:].split()[0]
+    spaced_unit = re.match(r"(?:x ?)?10\S{1,3} ?/ ?\w+|\S+ ?/ ?\S+|EA units", text[position:])
+    for candidate in (word, spaced_unit[0] if spaced_unit else word):
+        if unit := match_unit(candidate, is_from_ocr=is_from_ocr):
+            return TokenKind.UNIT, unit, position + len(candidate)
+    for kind, pattern in _TOKEN_PATTERNS.items():
+        if match := pattern.match(text, position):
+            return kind, match[0], match.end()
+    return TokenKind.OTHER, word, position + len(word)
+
+
+def _repair_digits(text: str) -> str:
+    """Replace letters that OCR put inside numbers, keeping the length of `text`."""
+    return re.sub(
+        r"(?<![^\s(<>-])(?=\S*\d)(?!\d\d?:\d\d [AP]M|1:)[\dOoIlSB§][\dOoIlSB§.,:]*[\dOoSB](?![^\s)-])",
+        lambda match: match[0].translate(_DIGIT_LOOKALIKES),
+        text,
+    )

@@ -1,0 +1,1 @@
+"""Reads photographed and scanned pages with OpenCV and Tesseract. Only the worker imports it."""

@@ -1,0 +1,71 @@
+"""Turns a photo or scan into level black text of a standard size on white."""
+
+import cv2
+import numpy as np
+
+from pawlantern.documents.ocr import geometry, ink
+from pawlantern.documents.ocr.ink import Pixels
+
+GLYPH_HEIGHT = 22
+_MIN_GLYPH_COUNT = 8
+_MAX_GLYPH_SAMPLE = 4000
+_MAX_OUTPUT_PIXEL_COUNT = 12_000_000
+
+
+def clean_page(image: Pixels) -> Pixels | None:
+    """Return the text area of `image`, possibly upside down, or None if it has no glyphs."""
+    glyphs = ink.find_glyphs(ink.flatten_illumination(image, max(image.shape) / 100))
+    rectification = np.eye(3)
+    corners = geometry.find_paper_corners(image)
+    if corners is not None:
+        image = _fill_surround(image, corners)
+        outline = corners.astype(np.float32)
+        depths = [cv2.pointPolygonTest(outline, xy, True) for xy in geometry.get_centers(glyphs)]
+        glyphs = glyphs[np.array(depths) > max(image.shape) / 150]
+        rectification = geometry.compute_rectification(corners)
+    if len(glyphs) < _MIN_GLYPH_COUNT:
+        return None
+
+    glyphs = glyphs[:: 1 + len(glyphs) // _MAX_GLYPH_SAMPLE]
+    glyph_size = _measure_glyph_size(glyphs)
+    centers = geometry.get_centers(glyphs)
+    text_centers = centers[glyphs[:, 2:4].max(axis=1) > 0.6 * glyph_size]
+    leveling = geometry.compute_leveling(
+        geometry.transform_points(text_centers, rectification), glyph_size
+    )
+    page = _warp_text_area(image, leveling @ rectification, text_centers, glyph_size)
+    page = ink.invert_dark_bands(page, GLYPH_HEIGHT)
+    return ink.erase_table_lines(ink.flatten_illumination(page, GLYPH_HEIGHT), GLYPH_HEIGHT)
+
+
+def _measure_glyph_size(glyphs: ink.Boxes) -> float:
+    """Return the median long side, weighted by that side so that specks count for little."""
+    sides = glyphs[:, 2:4].max(axis=1)
+    return float(np.median(np.repeat(sides, np.minimum(sides, 20))))
+
+
+def _fill_surround(image: Pixels, corners: geometry.Points) -> Pixels:
+    inside = np.zeros_like(image)
+    cv2.fillConvexPoly(inside, corners.astype(np.int32), 1)
+    return np.where(inside, image, np.uint8(cv2.mean(image, inside)[0]))
+
+
+def _warp_text_area(
+    image: Pixels, transform: geometry.Transform, centers: geometry.Points, glyph_size: float
+) -> Pixels:
+    # The margin keeps light-on-dark letterheads, whose glyphs are not among the centers.
+    margin = 10 * glyph_size
+    points = geometry.transform_points(centers, transform)
+    origin = points.min(axis=0) - margin
+    size = points.max(axis=0) + margin - origin
+    scale = min(GLYPH_HEIGHT / glyph_size, np.sqrt(_MAX_OUTPUT_PIXEL_COUNT / size.prod()))
+    framing = np.array([(scale, 0, -scale * origin[0]), (0, scale, -scale * origin[1]), (0, 0, 1)])
+    if scale < 0.7:
+        image = cv2.GaussianBlur(image, (0, 0), 0.4 / scale)
+    return cv2.warpPerspective(
+        image,
+        framing @ transform,
+        (int(size[0] * scale), int(size[1] * scale)),
+        flags=cv2.INTER_CUBIC,
+        borderValue=float(np.median(image[::8, ::8])),
+    )

@@ -1,0 +1,132 @@
+"""Runs Tesseract over the segments of a page."""
+
+import io
+import os
+import subprocess
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from pawlantern.documents.layout import Word, group_lines
+from pawlantern.documents.ocr.ink import WHITE, Pixels
+from pawlantern.documents.ocr.segments import Segment
+
+_TIMEOUT_SECONDS = 120
+_MARGIN = 16
+_SEGMENT_GAP = 24
+# Tesseract refuses an image with a side over 32,767 pixels.
+_MAX_SHEET_SIDE = 30_000
+
+
+@dataclass(frozen=True)
+class Rendering:
+    """How segments are drawn for Tesseract. Different renderings make different mistakes."""
+
+    height: int
+    stretch: float = 1
+    allowed_characters: str | None = None
+
+
+@dataclass(frozen=True)
+class _Placement:
+    segment: Segment
+    pixels: Pixels
+    left: int
+    top: int
+
+    def measure_distance(self, x: float, y: float) -> float:
+        height, width = self.pixels.shape
+        x_distance = max(self.left - x, x - self.left - width, 0)
+        return float(x_distance + 10 * max(self.top - y, y - self.top - height, 0))
+
+
+def recognize_segments(
+    segments: Sequence[Segment], rendering: Rendering
+) -> dict[Segment, list[Word]]:
+    """Return each segment's words in page coordinates."""
+    readings: dict[Segment, list[tuple[str, float]]] = {segment: [] for segment in segments}
+    if placements := list(_place_segments(segments, rendering)):
+        sheet = _draw_sheet(placements)
+        for text, x, y, confidence in _run_tesseract(sheet, rendering.allowed_characters):
+            placement = min(placements, key=lambda candidate: candidate.measure_distance(x, y))
+            readings[placement.segment].append((text, confidence))
+    return {segment: list(_locate_words(segment, run)) for segment, run in readings.items()}
+
+
+def _locate_words(segment: Segment, readings: Sequence[tuple[str, float]]) -> Iterator[Word]:
+    """Spread words over the segment by length, since Tesseract's word boxes can overlap."""
+    left = float(segment.glyphs[:, 0].min())
+    right = float((segment.glyphs[:, 0] + segment.glyphs[:, 2]).max())
+    character_width = (right - left) / max(sum(len(text) for text, _ in readings), 1)
+    for text, confidence in readings:
+        word_right = left + len(text) * character_width
+        yield Word(text, left, word_right, segment.baseline, segment.height, confidence)
+        left = word_right
+
+
+def _place_segments(segments: Sequence[Segment], rendering: Rendering) -> Iterator[_Placement]:
+    """Set each line's segments side by side, at one text height and on one baseline."""
+    top = _MARGIN
+    for line in group_lines(segments):
+        scales = [rendering.height / segment.height for segment in line]
+        ascents = [
+            round((segment.baseline - segment.top) * scale)
+            for segment, scale in zip(line, scales, strict=True)
+        ]
+        left, bottom = _MARGIN, top
+        for segment, scale, ascent in zip(line, scales, ascents, strict=True):
+            pixels = cv2.resize(
+                cv2.normalize(segment.pixels, segment.pixels.copy(), 0, WHITE, cv2.NORM_MINMAX),
+                None,
+                fx=scale * rendering.stretch,
+                fy=scale,
+                interpolation=cv2.INTER_CUBIC if scale > 1 else cv2.INTER_AREA,
+            )
+            placement = _Placement(segment, pixels, left, top + max(ascents) - ascent)
+            left += pixels.shape[1] + _SEGMENT_GAP
+            bottom = max(bottom, placement.top + pixels.shape[0])
+            if max(left, bottom) < _MAX_SHEET_SIDE:
+                yield placement
+        top = bottom + _MARGIN
+
+
+def _draw_sheet(placements: Sequence[_Placement]) -> Pixels:
+    height = max(placement.top + placement.pixels.shape[0] for placement in placements)
+    width = max(placement.left + placement.pixels.shape[1] for placement in placements)
+    sheet = np.full((height + _MARGIN, width + _MARGIN), WHITE, np.uint8)
+    for placement in placements:
+        height, width = placement.pixels.shape
+        region = np.s_[
+            placement.top : placement.top + height, placement.left : placement.left + width
+        ]
+        sheet[region] = placement.pixels
+    return sheet
+
+
+def _run_tesseract(
+    sheet: Pixels, allowed_characters: str | None
+) -> Iterator[tuple[str, float, float, float]]:
+    """Yield (text, center x, center y, confidence) for each word."""
+    image = io.BytesIO()
+    Image.fromarray(sheet).save(image, "PPM")
+    command = ["tesseract", "stdin", "stdout", "--psm", "6", "--dpi", "300"]
+    command += ["-c", "tessedit_do_invert=0"]
+    if allowed_characters:
+        command += ["-c", f"tessedit_char_whitelist={allowed_characters}"]
+    result = subprocess.run(
+        [*command, "tsv"],
+        input=image.getvalue(),
+        capture_output=True,
+        check=True,
+        timeout=_TIMEOUT_SECONDS,
+        # Tesseract's threads busy-wait, which multiplies its CPU time on a loaded machine.
+        env={**os.environ, "OMP_THREAD_LIMIT": "1"},
+    )
+    for line in result.stdout.decode().splitlines()[1:]:
+        *_, left, top, width, height, confidence, text = line.split("\t")
+        if text.strip():
+            x, y = int(left) + int(width) / 2, int(top) + int(height) / 2
+            yield text.strip(), x, y, float(confidence)

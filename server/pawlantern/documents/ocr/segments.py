@@ -1,0 +1,106 @@
+"""Finds runs of glyphs on a cleaned page.
+
+Tesseract's own layout analysis drops short table cells and merges lines of unequal height, so
+runs are found here and Tesseract only recognizes them.
+"""
+
+from dataclasses import dataclass
+from itertools import pairwise
+
+import cv2
+import numpy as np
+
+from pawlantern.documents.ocr.ink import WHITE, Boxes, Pixels, make_kernel, mask_ink
+from pawlantern.documents.ocr.page_cleanup import GLYPH_HEIGHT
+
+_MIN_HEIGHT = 0.45 * GLYPH_HEIGHT
+_MAX_HEIGHT = 5 * GLYPH_HEIGHT
+_PADDING = 8
+
+
+@dataclass(frozen=True, eq=False)
+class Segment:
+    """A run of glyphs. `pixels` has its top left corner at (`left`, `top`) on the page."""
+
+    pixels: Pixels
+    glyphs: Boxes
+    left: int
+    top: int
+    baseline: float
+    height: float
+
+    @property
+    def right(self) -> int:
+        return self.left + int(self.pixels.shape[1])
+
+
+def find_segments(page: Pixels) -> list[Segment]:
+    _, labels, boxes, _ = cv2.connectedComponentsWithStats(mask_ink(page))
+    width, height = boxes[:, 2], boxes[:, 3]
+    is_glyph = (height >= _MIN_HEIGHT) & (height <= _MAX_HEIGHT) & (width < 12 * height)
+    is_glyph &= (boxes[:, 4] > 0.1 * width * height) & (height < 14 * width)
+    is_dash = (height < _MIN_HEIGHT) & (width > 1.5 * height) & (width > 5)
+    is_dash &= (width < 1.5 * GLYPH_HEIGHT) & (height > 1)
+    is_mark = (height < _MIN_HEIGHT) & (width < 1.5 * GLYPH_HEIGHT)
+    is_glyph[0] = False
+
+    run_ids = _link_runs(page.shape, boxes, is_glyph | is_dash)
+    # A comma sits too low to join its run, and must not be erased as another run's glyph.
+    is_alone = np.bincount(run_ids)[run_ids] == 1
+    is_mark |= is_alone & (height < 0.7 * GLYPH_HEIGHT) & (width < 0.5 * GLYPH_HEIGHT)
+    is_glyph &= ~is_mark
+    segments = []
+    for run_id in np.unique(run_ids[is_glyph]):
+        is_member = run_ids == run_id
+        is_foreign = ~is_member & ~is_mark
+        is_foreign[0] = False
+        glyphs = boxes[is_member & is_glyph]
+        segments.append(_crop_segment(page, labels, boxes[is_member], glyphs, is_foreign))
+    return [segment for segment in segments if _has_ink_contrast(segment)]
+
+
+def _link_runs(shape: tuple[int, ...], boxes: Boxes, is_linked: Boxes) -> Boxes:
+    """Return each box's run number. Boxes join when their widened middle strips touch."""
+    strips = np.zeros((shape[0] // 2 + 1, shape[1] // 2 + 1), np.uint8)
+    for left, top, width, height, _ in boxes[is_linked].tolist():
+        reach = int(0.6 * min(max(height, GLYPH_HEIGHT), 2 * GLYPH_HEIGHT))
+        inset = int(0.3 * height)
+        strips[
+            (top + inset) // 2 : (top + height - inset) // 2 + 1,
+            max(left - reach, 0) // 2 : (left + width + reach) // 2,
+        ] = 1
+    runs = cv2.connectedComponents(strips)[1]
+    centers = (boxes[:, :2] + boxes[:, 2:4] // 2) // 2
+    return np.where(is_linked, runs[centers[:, 1], centers[:, 0]], 0)
+
+
+def _crop_segment(
+    page: Pixels, labels: Boxes, members: Boxes, glyphs: Boxes, is_foreign: Boxes
+) -> Segment:
+    left, top = np.maximum(members[:, :2].min(axis=0) - (_PADDING, _PADDING // 2), 0)
+    right, bottom = (members[:, :2] + members[:, 2:4]).max(axis=0) + (
+        _PADDING + 4,
+        _PADDING,
+    )
+    region = np.s_[top:bottom, left:right]
+    foreign = cv2.dilate(is_foreign[labels[region]].astype(np.uint8) * WHITE, make_kernel(3, 3))
+    baseline = float(np.percentile(glyphs[:, 1] + glyphs[:, 3], 40))
+    height = max(baseline - float(np.percentile(glyphs[:, 1], 10)), 0.8 * GLYPH_HEIGHT)
+    return Segment(cv2.max(page[region], foreign), glyphs, int(left), int(top), baseline, height)
+
+
+def _has_ink_contrast(segment: Segment) -> bool:
+    """Tell print from the faint texture of a table top, a crease or the remains of a line."""
+    is_sliver = segment.glyphs[:, 2].max() < 0.2 * segment.glyphs[:, 3].max()
+    return bool(segment.pixels.min() < 140 and not is_sliver)
+
+
+def is_upside_down(segments: list[Segment]) -> bool:
+    """Guess from alignment: in Latin text, neighbors share a bottom edge more often than a top."""
+    balance = 0
+    for segment in segments:
+        glyphs = sorted(segment.glyphs.tolist())
+        for (_, top, _, height, _), (_, next_top, _, next_height, _) in pairwise(glyphs):
+            balance += abs(top + height - next_top - next_height) <= 2
+            balance -= abs(top - next_top) <= 2
+    return balance < 0
