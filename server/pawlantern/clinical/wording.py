@@ -82,7 +82,7 @@ CONDITION_PATTERNS = {
     KnownCondition.LIVER: r"\bliver|hepat|shunt",
     KnownCondition.PANCREATITIS: r"pancreatitis",
     KnownCondition.THYROID: r"thyroid",
-    KnownCondition.URINARY: r"urinary|urethra|bladder|cystitis|crystals|\b(flutd|fic|utis?)\b",
+    KnownCondition.URINARY: r"urinary|urethra|\bbladder|cystitis|crystals|\b(flutd|fic|utis?)\b",
 }
 
 

@@ -17,12 +17,12 @@
 - id: pale-gums
   complaint: pale-gums
   label: Pale or white gums
-  sign: "{their} gums turn pale or white."
+  sign: "{they} has pale or white gums."
 
 - id: bloat
   complaint: bloat
   label: Swollen belly, or retching with nothing coming up
-  sign: "{their} belly swells, or {they} retches and nothing comes up."
+  sign: "{they} has a swollen belly, or retches and nothing comes up."
 
 - id: vomiting
   complaint: severe-gastrointestinal
@@ -32,7 +32,7 @@
 - id: bloody-stool
   complaint: severe-gastrointestinal
   label: Black stool, or a lot of blood
-  sign: "{their} stool turns black or very bloody."
+  sign: "{they} passes black or very bloody stool."
 
 - id: object
   complaint: foreign-body
@@ -72,7 +72,7 @@
 - id: bleeding
   complaint: severe-bleeding
   label: Bleeding that won’t stop
-  sign: Bleeding doesn’t stop after 10 minutes of firm pressure.
+  sign: Any bleeding goes on after 10 minutes of firm pressure.
 
 - id: eye
   complaint: eye-emergency
@@ -87,7 +87,7 @@
 - id: allergic
   complaint: anaphylaxis
   label: Swelling with vomiting or weakness
-  sign: Swelling spreads to the throat, or comes with vomiting or weakness.
+  sign: Any swelling reaches the throat, or comes with vomiting or weakness.
 
 - id: fever
   complaint: high-fever
@@ -129,7 +129,7 @@
 - id: snake
   complaint: snake-bite
   label: May have been bitten by a snake
-  sign: A snake may have bitten {them}.
+  sign: "{they} may have been bitten by a snake."
 
 - id: toxic-plant
   complaint: toxin-plant

@@ -41,6 +41,11 @@ def select_protocol(initial: Protocol, adjustments: Sequence[Adjustment]) -> Pro
     return initial if is_lower and any(entry.window for entry in adjustments) else target
 
 
+def select_window(protocol: Protocol, adjustments: Sequence[Adjustment]) -> TimeWindow | None:
+    windows = [protocol.window, *(entry.window for entry in adjustments)]
+    return max(filter(None, windows), key=lambda window: window.urgency, default=None)
+
+
 def assess_complaint(
     complaint: str,
     options: Sequence[Option],
@@ -49,31 +54,21 @@ def assess_complaint(
 ) -> Assessment:
     """Apply the chosen `options` and the patient's modifiers to the protocol of `complaint`."""
     initial = get_protocol(complaint)
-    protocol = select_protocol(initial, options)
+    protocol = select_protocol(initial, [*options, *get_modifiers(initial, patient)])
     if protocol.level.urgency < min(minimum_level.urgency, initial.level.urgency):
         protocol = initial
-    modifiers = get_modifiers(protocol, patient)
-    protocol = select_protocol(protocol, modifiers)
+    protocol = select_protocol(protocol, get_modifiers(protocol, patient))
     if minimum_level is TriageLevel.EMERGENCY and protocol.level is not minimum_level:
         protocol = get_protocol(UNSPECIFIED_EMERGENCY)
 
-    own_modifiers = get_modifiers(protocol, patient)
-    adjustments = [*options, *(entry for entry in modifiers if entry not in own_modifiers)]
+    modifiers = get_modifiers(protocol, patient)
     if protocol.level is TriageLevel.EMERGENCY:
-        # Advice that was written for home care must not appear in an emergency.
-        causes = [entry for entry in adjustments if entry.complaint == protocol.complaint]
-        return Assessment(protocol, protocol.level, None, (*causes, *own_modifiers))
+        # The statements of `options` are home-care advice, which an emergency must not show.
+        return Assessment(protocol, protocol.level, None, tuple(modifiers))
 
-    adjustments = [
-        entry
-        for entry in (*adjustments, *own_modifiers)
-        if entry.complaint in (None, protocol.complaint)
-    ]
-    windows = [window for window in (protocol.window, *(a.window for a in adjustments)) if window]
-    if not windows and minimum_level is TriageLevel.SOON:
-        return Assessment(
-            protocol, minimum_level, RAISED_TO_SOON.window, (RAISED_TO_SOON, *adjustments)
-        )
-    window = max(windows, key=lambda entry: entry.urgency, default=None)
+    adjustments = [*options, *modifiers]
+    if minimum_level is TriageLevel.SOON and not select_window(protocol, adjustments):
+        adjustments.append(RAISED_TO_SOON)
+    window = select_window(protocol, adjustments)
     level = TriageLevel.SOON if window else TriageLevel.WAIT
     return Assessment(protocol, level, window, tuple(adjustments))

@@ -54,9 +54,13 @@ def get_verdict(assessment: Assessment) -> str:
 def build_reasons(assessment: Assessment, patient: Patient) -> tuple[Statement, ...]:
     """Return the reasons. Those that changed the result come first, and a breed note last."""
     protocol = assessment.protocol
-    adjustments = [entry for entry in assessment.adjustments if entry.reason]
-    deciding = [entry.reason for entry in adjustments if entry.window or entry.complaint]
-    reasons = dict.fromkeys([*deciding, *protocol.reasons, *(a.reason for a in adjustments)])
+    # The reasons of a "wait" protocol reassure, which would contradict a raised level.
+    own_reasons = protocol.reasons if assessment.level is protocol.level else ()
+    reasons = [
+        *(entry.reason for entry in assessment.adjustments if entry.window),
+        *own_reasons,
+        *(entry.reason for entry in assessment.adjustments if not entry.window),
+    ]
     breed = find_breed(patient.breed, patient.species)
     breed_notes = get_risk_statements(breed, protocol.complaint) if breed else []
     return (*render_statements(filter(None, reasons), patient), *breed_notes[:1])
@@ -67,7 +71,7 @@ def build_steps(assessment: Assessment, patient: Patient) -> tuple[Statement, ..
     steps = [*protocol.steps, *(entry.step for entry in assessment.adjustments)]
     if assessment.level is TriageLevel.WAIT:
         steps.append(protocol.book_if)
-    return render_statements(filter(None, dict.fromkeys(steps)), patient)
+    return render_statements(filter(None, steps), patient)
 
 
 def build_go_now_signs(red_flag_ids: tuple[str, ...], patient: Patient) -> tuple[Statement, ...]:

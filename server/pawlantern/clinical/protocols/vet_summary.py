@@ -2,15 +2,14 @@
 
 from pawlantern.clinical.answers import Statement
 from pawlantern.clinical.context import PetContext
+from pawlantern.clinical.phrases import format_count
 from pawlantern.clinical.terms import Sex
 
 
 def format_age(age_months: int) -> str:
     if age_months == 0:
         return "under 1 month"
-    if age_months == 1:
-        return "1 month"
-    return f"{age_months} months" if age_months < 24 else f"{age_months // 12} years"
+    return format_count(age_months, "month") if age_months < 24 else f"{age_months // 12} years"
 
 
 def describe_signalment(context: PetContext) -> str:

@@ -336,7 +336,7 @@
 - name: French Bulldog
   species: dog
   aliases: [frenchie, frenchy, french bull]
-  groups: [small, flat-faced, long-backed]
+  groups: [small, flat-faced]
 - name: German Longhaired Pointer
   species: dog
   groups: [large, deep-chested]

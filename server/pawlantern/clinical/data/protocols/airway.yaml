@@ -25,7 +25,7 @@
         - label: About 30 to 40
           window: today
           reason:
-            text: That’s faster than expected for a sleeping pet.
+            text: That’s fast. Even pets with well-controlled heart disease usually stay under 30 while asleep.
             sources: [porciello-2016-sleeping-respiratory-rate]
         - label: Over 40
           complaint: breathing-difficulty
@@ -36,7 +36,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { conditions: [heart] }
       window: today
@@ -51,7 +53,7 @@
   related: [respiratory-infection, reverse-sneeze-hiccup]
   reasons:
     - A few sneezes usually come from dust or a mild cold.
-    - text: Mild colds can be watched for up to 10 days, as long as {name} is bright and eating.
+    - text: A mild airway infection can be watched for up to 10 days, if {name} is bright, eating and has no fever.
       sources: [lappin-2017-respiratory-antimicrobials]
   steps:
     - do: Keep {them} away from smoke, sprays and dust, and wipe the nose with damp cotton.
@@ -74,7 +76,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 2 }
       window: 2 days
@@ -86,7 +90,8 @@
   window: 3 days
   related: [mild-sneezing, cough]
   reasons:
-    - text: Thick discharge, or a cold that drags on or gets worse, should be checked.
+    - Thick or colored discharge is worth having checked.
+    - text: An airway infection may need treatment if it worsens, lasts over 10 days or puts {name} off food.
       sources: [lappin-2017-respiratory-antimicrobials]
   steps:
     - do: Wipe the nose and eyes, and offer warmed, strong-smelling food.
@@ -101,7 +106,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 4 }
       window: today
@@ -116,7 +123,7 @@
     - text: Reverse sneezing usually lasts seconds, and healthy dogs do it now and then.
       sources: [talavera-2022-reverse-sneezing]
       when: { species: dog }
-    - text: A cat that crouches and hacks is coughing, which can mean asthma.
+    - text: Crouching and hacking is different. That’s a cough, which in cats can mean asthma.
       sources: [grotheer-2019-feline-asthma]
       when: { species: cat }
   steps:

@@ -29,6 +29,7 @@
         - label: Same as usual
         - label: Quieter than usual
           phrases: [lethargic, hiding]
+          complaint: reduced-appetite
           window: today
           reason: Being quiet as well as off food means it shouldn’t wait.
   modifiers:
@@ -44,7 +45,7 @@
   window: 2 days
   related: [skipped-meal, cat-not-eating, lethargy]
   reasons:
-    - Eating less for more than a day usually has a cause, such as nausea, pain or a sore mouth.
+    - A poor appetite usually has a cause, such as nausea, pain or a sore mouth.
     - text: Cats that go off food for days can develop fatty liver disease.
       sources: [webb-2018-hepatic-lipidosis]
       when: { species: cat }
@@ -80,7 +81,7 @@
   window: 2 days
   related: [reduced-appetite, behaviour-change]
   reasons:
-    - text: Being quieter than usual can be the only sign of pain or illness.
+    - text: A change in behavior, such as being quieter than usual, can be the only sign of pain or illness.
       sources: [camps-2019-medical-behaviour]
   steps:
     - do: Let {name} rest, and keep track of eating, drinking and toileting.
@@ -113,7 +114,7 @@
     - text: In dogs, kidney disease is one cause of drinking more and losing weight.
       sources: [oneill-2013-chronic-kidney-disease-dogs]
       when: { species: dog }
-    - text: In cats, weight loss can be an early sign of kidney disease or an overactive thyroid.
+    - text: In cats, weight loss can be a sign of kidney disease or an overactive thyroid.
       sources: [freeman-2016-weight-loss-kidney-disease, carney-2016-hyperthyroidism]
       when: { species: cat }
   steps:
@@ -128,7 +129,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
     - text: Was {name} in heat in the last 4 months?
       when: { sex: female, neutered: false }
       options:

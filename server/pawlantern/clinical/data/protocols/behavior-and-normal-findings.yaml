@@ -27,7 +27,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
 
 - complaint: senior-confusion
   title: Confusion in old age
@@ -61,7 +63,7 @@
   related: [behaviour-change, trembling]
   reasons:
     - Being unsettled by a noise, a visitor or a change is common, and usually passes in a few days.
-    - text: Noise is the most common trigger of anxiety in dogs.
+    - text: Fear of noise is very common in dogs.
       sources: [salonen-2020-canine-anxiety]
       when: { species: dog }
     - text: A home that meets a cat’s needs helps to reduce stress.
@@ -108,7 +110,7 @@
   level: wait
   related: [behaviour-change]
   reasons:
-    - This sounds like normal behavior for a {species} who’s otherwise well.
+    - This sounds like normal behavior in a {species} that’s otherwise well.
   steps:
     - do: Keep up regular play, exercise and routines.
     - do: Notice if it changes, as a shift in behavior can be the only sign of illness.
@@ -124,7 +126,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
 
 - complaint: normal-anatomy
   title: Normal body feature
@@ -137,11 +141,8 @@
     - do: Point it out at the next check-up, which every cat should have at least once a year.
       sources: [quimby-2021-feline-life-stage]
       when: { species: cat }
-    - do: Point it out at the next check-up. Older dogs that seem well often have a lump worth checking.
-      sources: [willems-2016-senior-dog-screening]
-      when: { species: dog, senior: true }
     - do: Point it out at the next check-up.
-      when: { species: dog, under_age_months: 108 }
+      when: { species: dog }
   book_if:
     call: Book a visit if it grows, changes color, bleeds or bothers {them}.
   red_flags: [bleeding, allergic]
@@ -158,7 +159,7 @@
   level: wait
   related: [normal-behaviour, teething-shedding]
   reasons:
-    - This sounds normal for a young {species} who’s eating, playing and growing.
+    - This sounds normal for a young {species} that’s eating, playing and growing.
     - text: Young puppies sleep more during the day than older dogs do.
       sources: [kinsman-2020-puppy-sleep]
       when: { species: dog }
@@ -177,7 +178,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
 
 - complaint: healthy-senior
   title: Getting older

@@ -10,7 +10,7 @@
       sources: [rozanski-2005-respiratory-distress]
   steps:
     - call: Phone ahead so the clinic is ready.
-    - do: Keep {name} cool and calm, in whatever position {they} chooses. Take off any collar.
+    - do: Keep {name} cool and calm, in whatever position is easiest. Take off any collar.
     - avoid: Handle {them} as little as you can, and put nothing in {their} mouth.
   tell_vet:
     - When it started, and any cough, injury or time in the heat.
@@ -49,7 +49,7 @@
     - text: Collapse or fainting can come from the heart, so it needs checking even if {name} seems to recover.
       sources: [miller-1999-dog-syncope, ferasin-2022-cat-syncope]
   steps:
-    - do: If {name} doesn’t respond and isn’t breathing, lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat.
+    - do: "Only if {name} is unconscious and not breathing: lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat."
     - call: Phone ahead so the clinic is ready.
     - do: Keep {them} lying flat with the neck straight, and carry {them} on a blanket.
     - avoid: Give no food, water or medicine.
@@ -143,13 +143,13 @@
   sign: Overheated and not recovering
   confirmation_question: After heat or exercise, is {name} panting without easing, wobbly, vomiting or unable to get up?
   reasons:
-    - text: This may be heatstroke, which can be fatal. Cool {name} first, then travel.
+    - text: This may be heatstroke, which can be fatal. Start cooling before you travel.
       sources: [hall-2023-heatstroke-cooling]
     - text: Cats can get heat illness from hot surroundings alone.
       sources: [hall-2022-heat-illness-surveillance]
       when: { species: cat }
   steps:
-    - do: Move {name} into shade, soak {them} with cold water and fan {them}. Keep water away from the nose and mouth.
+    - do: Move {name} into shade, soak {them} from the neck down with cold water and fan {them}.
       sources: [hall-2023-heatstroke-cooling]
     - call: Phone the vet while you cool {them}, then drive with the air conditioning on.
     - avoid: Don’t wrap {them} in wet towels or force {them} to drink.
@@ -166,8 +166,8 @@
     - text: An adult dog’s normal temperature is 99.9–103.1 °F (37.7–39.5 °C).
       sources: [dorn-2024-temperature-dogs]
       when: { species: dog }
-    - text: An adult cat’s normal temperature is 98.1–102.1 °F (36.7–38.9 °C).
-      sources: [levy-2015-temperature-cats]
+    - text: An adult cat’s normal temperature is 98.1–102.1 °F (36.7–38.9 °C), and infection is a leading cause of fever.
+      sources: [levy-2015-temperature-cats, spencer-2017-pyrexia-cats]
       when: { species: cat }
   steps:
     - call: Phone ahead so the clinic is ready.
@@ -187,7 +187,7 @@
     - text: After a near-drowning, breathing trouble is the main threat to life.
       sources: [heffner-2008-drowning]
   steps:
-    - do: If {name} isn’t breathing, lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat.
+    - do: "Only if {name} is unconscious and not breathing: lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat."
     - do: Pat {them} dry and wrap {them} in warm blankets.
     - avoid: Don’t rub hard, or use a heating pad, hair dryer or hot bath.
     - call: Phone ahead so the clinic is ready.

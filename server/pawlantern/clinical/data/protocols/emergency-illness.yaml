@@ -83,7 +83,7 @@
   sign: Swollen belly or dry retching
   confirmation_question: Is {name}’s belly swollen or tight, or is {they} retching with nothing coming up?
   reasons:
-    - text: A swollen belly or dry retching can mean a twisted stomach, which can quickly lead to shock.
+    - text: A swollen belly or dry retching can mean a twisted stomach. It fills with air fast, and shock often follows.
       sources: [evans-2010-gastric-dilatation-volvulus]
     - text: In cats, it can also mean fluid in the belly or a blocked bladder.
       when: { species: cat }
@@ -114,7 +114,7 @@
   modifiers:
     - when: { species: cat, sex: male }
       reason:
-        text: A blockage can push a male cat’s blood potassium severely high.
+        text: In male cats, a blockage can raise blood potassium to dangerous levels.
         sources: [lee-2003-urethral-obstruction]
 
 - complaint: severe-gastrointestinal
@@ -166,7 +166,9 @@
   sign: Crying out in pain
   confirmation_question: Is {name} crying out, unable to settle or refusing to be touched because of pain?
   reasons:
-    - Pain this strong can mean a problem in the spine, belly or bladder. It needs proper pain relief and a diagnosis.
+    - Pain this strong can mean a problem in the spine, belly or bladder.
+    - text: Pain is best treated early, before it takes hold.
+      sources: [gruen-2022-pain-guidelines]
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Move {name} slowly, in a carrier or on a blanket. Any pet in pain may bite.
@@ -236,10 +238,10 @@
   confirmation_question: Has {name} pushed for 30 minutes with no birth, gone 2 hours between births, or become weak or shaky?
   reasons:
     - Trouble during or just after a birth puts both the mother and her litter at risk.
-    - text: About half of dogs seen for a difficult birth need a cesarean.
+    - text: About half of dogs seen for a difficult birth have a cesarean.
       sources: [oneill-2019-dystocia-outcomes]
       when: { species: dog }
-    - text: More than half of cats with a difficult birth need a cesarean.
+    - text: More than half of cats seen for a difficult birth have a cesarean.
       sources: [holst-2015-dystocia-cats]
       when: { species: cat }
   steps:

@@ -23,7 +23,7 @@
   confirmation_question: Is a leg dangling or bent at an odd angle, or does a bone look broken?
   reasons:
     - This may be a broken or dislocated bone. It’s very painful, and moving can make it worse.
-    - text: Cats with a broken bone often have a hidden chest injury too.
+    - text: Cats with a broken bone can have a hidden chest injury too.
       sources: [griffon-1994-cat-chest-injury]
       when: { species: cat }
   steps:
@@ -113,7 +113,7 @@
   confirmation_question: Is an eye bulging, cut, suddenly cloudy or clamped shut, or has {name} suddenly lost {their} sight?
   reasons:
     - An injured, bulging or suddenly cloudy eye can lose its sight within hours.
-    - text: High pressure inside the eye is one possible cause, and it damages sight.
+    - text: Glaucoma, or high pressure inside the eye, is one cause of sight loss.
       sources: [park-2019-dog-glaucoma, mclellan-2011-cat-glaucoma]
   steps:
     - call: Phone ahead so the clinic is ready.

@@ -5,7 +5,7 @@
   window: 2 days
   related: [eye-ear-normal, mild-balance-hearing]
   reasons:
-    - text: A smelly or itchy ear is often inflamed, which can be painful.
+    - text: A smelly or itchy ear may be inflamed, which is common and often painful.
       sources: [oneill-2021-otitis-externa]
     - text: In cats, a waxy ear doesn’t always mean mites, so it needs a look before any treatment.
       sources: [tyler-2019-ear-mites]
@@ -59,10 +59,15 @@
   related: [eye-infection, ear-infection]
   reasons:
     - A little clear tearing, a crumb of sleep, light wax or a brief head shake is usually normal.
+    - text: In cats, ear wax doesn’t have to mean mites.
+      sources: [tyler-2019-ear-mites]
+      when: { species: cat }
   steps:
     - do: Wipe gently with damp cotton, on the outside only.
-    - avoid: Don’t use swabs, human drops or tea tree oil, which can poison pets.
-      sources: [khan-2014-tea-tree-oil]
+    - avoid: Don’t use swabs or human drops.
+    - do: Check the ears weekly. Ear inflammation is common in dogs, especially those with hanging ears.
+      sources: [oneill-2021-otitis-externa]
+      when: { species: dog }
   book_if:
     call: Book a visit for redness, squinting, colored discharge, a smell or constant scratching.
   red_flags: [eye, balance]
@@ -108,7 +113,7 @@
   related: [acute-neurological, ear-infection]
   reasons:
     - A gradual change in hearing or balance can come from the ears, the joints or the nerves.
-    - text: It shouldn’t simply be put down to age, as treatment can help.
+    - text: Even in an older pet, it shouldn’t simply be put down to age, as treatment can help.
       sources: [dhaliwal-2023-aaha-senior-care]
   steps:
     - do: Film it for the vet, add rugs for grip and block steep stairs.

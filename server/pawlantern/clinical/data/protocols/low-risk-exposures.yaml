@@ -21,7 +21,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { species: dog, conditions: [pancreatitis] }
       reason:
@@ -53,7 +55,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
 
 - complaint: near-miss
   title: Near miss

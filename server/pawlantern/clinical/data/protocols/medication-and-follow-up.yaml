@@ -60,7 +60,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { conditions: [epilepsy, diabetes, heart, addisons] }
       step:
@@ -121,12 +123,14 @@
   window: today
   related: [healing-progress, wound-breakdown-prolapse]
   reasons:
-    - text: New swelling, redness or discharge after surgery can mean an infection, which needs a vet’s treatment.
+    - New swelling, redness or discharge after surgery should be checked.
+    - text: Surgical wounds can get infected, and then need a vet’s treatment.
       sources: [nelson-2011-surgical-site-infections]
   steps:
     - call: Call the clinic that did the surgery, and send a photo if you can.
     - do: Keep the cone on, the wound dry and activity low.
-    - avoid: Don’t put creams or peroxide on it. Don’t leave a wet or tight bandage unchecked.
+    - avoid: Don’t put creams or peroxide on it.
+    - do: If a bandage is wet, smelly or tight, tell them. It needs changing today.
   red_flags: [open-wound, bleeding, pale-gums, no-urine]
 
 - complaint: chronic-condition-review
@@ -149,18 +153,20 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { conditions: [heart] }
       window: 2 days
       reason: With a heart condition, changes are best checked early.
       step:
-        do: Count breaths while {name} sleeps. Well-controlled pets are usually under 30 a minute, so call today if it’s higher.
+        do: Count breaths while {name} sleeps, and call today if it’s over 30 a minute. Well-controlled pets usually stay under that.
         sources: [porciello-2016-sleeping-respiratory-rate]
     - when: { conditions: [diabetes] }
       window: 2 days
       reason:
-        text: With diabetes, good control means fewer signs without low blood sugar.
+        text: With diabetes, signs that come back can mean that it’s no longer well controlled.
         sources: [behrend-2018-diabetes]
 
 - complaint: healing-progress

@@ -38,6 +38,12 @@
   related: [mild-limp, arthritis-back-pain, fracture]
   reasons:
     - A limp means that something hurts. One that’s marked or doesn’t ease needs an exam.
+    - text: In dogs, a joint problem such as a torn cruciate ligament or slipping kneecap can lead to arthritis.
+      sources: [anderson-2018-osteoarthritis-dogs]
+      when: { species: dog }
+    - text: Arthritis is very common in cats over 6.
+      sources: [slingerland-2011-osteoarthritis-cats]
+      when: { species: cat, min_age_months: 72 }
   steps:
     - do: Rest {name}, with no running, jumping or stairs.
     - do: Check the paw for thorns, cuts or a torn nail, and film the limp.
@@ -60,7 +66,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { species: cat }
       step:

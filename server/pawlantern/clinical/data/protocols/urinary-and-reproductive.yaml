@@ -11,6 +11,9 @@
       when: { species: cat }
   steps:
     - do: Encourage drinking, and bring a fresh urine sample if you can.
+    - do: Tell the vet if it’s the third time in a year, as repeat infections are handled differently.
+      sources: [weese-2019-urinary-tract-infection]
+      when: { species: dog }
     - avoid: Don’t give leftover antibiotics or human painkillers. Even a little ibuprofen can do harm.
       sources: [dunayer-2004-ibuprofen]
   red_flags: [no-urine, vomiting, womb]
@@ -28,7 +31,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { species: cat }
       window: today
@@ -48,7 +53,8 @@
   window: 7 days
   related: [urinary-infection, thirst-weight-change]
   reasons:
-    - New accidents often have a medical cause, so it’s best to rule that out first.
+    - text: A change in behavior like this can have a medical cause, so it’s best to rule that out first.
+      sources: [camps-2019-medical-behaviour]
     - text: It isn’t spite. A medical, social or physical need is going unmet.
       sources: [carney-2014-house-soiling]
       when: { species: cat }
@@ -57,8 +63,7 @@
       when: { species: dog, sex: female }
   steps:
     - do: Bring a fresh urine sample, and note whether it happens awake or asleep.
-    - do: Clean with an enzyme cleaner, and note any other change in behavior, which can be the only sign of illness.
-      sources: [camps-2019-medical-behaviour]
+    - do: Clean up with an enzyme cleaner, so that the smell doesn’t draw {them} back.
     - avoid: Don’t punish {name} or limit water.
   red_flags: [no-urine, paralysis]
   questions:
@@ -94,7 +99,9 @@
         - label: Quiet or off food
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
-          reason: Being quiet or off food as well means it shouldn’t wait.
+          reason:
+            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            sources: [camps-2019-medical-behaviour]
     - text: Is {name} pregnant or nursing?
       when: { sex: female, neutered: false }
       options:
