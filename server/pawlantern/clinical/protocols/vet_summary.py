@@ -28,7 +28,7 @@ def describe_signalment(context: PetContext) -> str:
 
 
 def summarize_patient(context: PetContext) -> tuple[Statement, ...]:
-    """Return the pet's details as one statement, or no statement if nothing is known."""
+    """Return the pet's details as one statement, or no statement if at most its species is known."""
     patient = context.patient
     profile_allergens = {allergen.casefold() for allergen in patient.allergies}
     recorded_allergies = [
@@ -53,7 +53,7 @@ def summarize_patient(context: PetContext) -> tuple[Statement, ...]:
         if values
     ]
     text = " · ".join(filter(None, parts))
-    if not text:
+    if text in ("", patient.species):
         return ()
     sources = tuple(dict.fromkeys(allergy.source for allergy in recorded_allergies))
     return (Statement(text[0].upper() + text[1:], sources),)

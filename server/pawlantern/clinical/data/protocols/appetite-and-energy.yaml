@@ -14,7 +14,7 @@
       sources: [cline-2021-aaha-nutrition-guidelines]
   book_if:
     call: Book a visit if {name} eats nothing for 24 hours, or stays picky for 3 days.
-  red_flags: [bloat, vomiting, object]
+  red_flags: [collapse, bloat, vomiting, object]
   questions:
     - text: How long has {name} been eating less?
       known_if: [this morning, breakfast, tonight, one meal]

@@ -12,7 +12,7 @@
     - avoid: Skip treats, scraps and human diarrhea medicine.
   book_if:
     call: Book a visit if it lasts more than 2 days, or {name} goes off food.
-  red_flags: [bloody-stool, vomiting, object]
+  red_flags: [bloody-stool, vomiting, collapse]
   questions:
     - text: How long has it been going on?
       known_if: [this morning, today, one soft, once, since yesterday]

@@ -52,7 +52,7 @@
     - do: "Only if {name} is unconscious and not breathing: lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat."
     - call: Phone ahead so the clinic is ready.
     - do: Keep {them} lying flat with the neck straight, and carry {them} on a blanket.
-    - avoid: Give no food, water or medicine.
+    - avoid: Don’t try to make {them} eat or drink.
   tell_vet:
     - What {they} was doing just before, and how long it lasted.
   modifiers:
@@ -61,7 +61,7 @@
         text: With diabetes, this could be low blood sugar from insulin.
         sources: [whitley-1997-insulin-overdose]
       step:
-        do: The one thing to give is a little honey or syrup, rubbed on {their} gums.
+        do: Rub a little honey or syrup on {their} gums now, and give no more insulin.
     - when: { conditions: [addisons] }
       reason: With Addison’s disease, this could be an adrenal crisis.
 

@@ -13,7 +13,7 @@
     - do: Time it. Move furniture away, block any stairs and dim the lights.
     - avoid: Don’t hold {name} down or put anything in {their} mouth.
     - call: Phone the vet now, and go once the jerking stops.
-    - do: Leave at once if it reaches 5 minutes, or is the second in 24 hours. Carry {them} in a blanket.
+    - do: If it reaches 5 minutes or is the second in 24 hours, leave at once. Carry {them} in a blanket.
   tell_vet:
     - How long it lasted, how many there were, and anything toxic within reach.
   modifiers:
@@ -45,7 +45,7 @@
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} on the floor, away from stairs, and carry {them} to the car.
-    - avoid: Give no food, water or medicine.
+    - avoid: Don’t try to make {them} eat or drink.
   tell_vet:
     - When it started, and anything toxic within reach. Show a short video if you have one.
   modifiers:
@@ -54,7 +54,7 @@
         text: With diabetes, this could be low blood sugar from insulin.
         sources: [whitley-1997-insulin-overdose]
       step:
-        do: The one thing to give is a little honey or syrup, rubbed on {their} gums.
+        do: Rub a little honey or syrup on {their} gums now, and give no more insulin.
 
 - complaint: paralysis
   title: Sudden leg weakness

@@ -48,7 +48,7 @@
   steps:
     - do: Press a clean cloth firmly on the wound and keep pressing. If it soaks through, add another on top.
     - do: For a nosebleed, keep {name} calm and hold a cold pack on the bridge of the nose.
-    - avoid: Don’t pull out anything that’s stuck in the wound, or tie a tourniquet.
+    - avoid: Don’t pull out anything that’s stuck in the wound, and don’t tie a tourniquet.
     - call: Have someone phone ahead and drive while you keep up the pressure.
   tell_vet:
     - What caused it, and how long it has been bleeding.
@@ -82,7 +82,7 @@
   steps:
     - do: Carry {name} and keep {them} as still as you can. Take off any collar.
     - call: Phone ahead and ask whether the clinic has antivenom.
-    - avoid: Don’t cut, suck or ice the bite, or tie a tourniquet.
+    - avoid: Don’t cut, suck or ice the bite, and don’t tie a tourniquet.
     - avoid: Don’t try to catch the snake.
   tell_vet:
     - When and where it happened, and what the animal looked like.

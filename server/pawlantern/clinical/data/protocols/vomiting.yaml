@@ -16,7 +16,7 @@
     - avoid: Skip treats, scraps and any human medicine.
   book_if:
     call: Book a visit if it happens again tomorrow, or {name} goes off food.
-  red_flags: [vomiting, bloat, object]
+  red_flags: [vomiting, bloat, object, collapse]
   questions:
     - text: How many times has {name} vomited in the last day?
       known_if: [once, twice, one time]
