@@ -1,0 +1,130 @@
+"""The built-in assistant: the entry points that turn an owner's message into an answer."""
+
+from dataclasses import replace
+
+from pawlantern.clinical.context import HistoryEntry, Patient, PetContext
+from pawlantern.clinical.protocols import load_protocols
+from pawlantern.clinical.terms import Species, TriageLevel
+from pawlantern.clinical.triage.check_in import ask_check_in
+from pawlantern.clinical.triage.conversation import answer_conversation
+from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
+from pawlantern.clinical.triage.questioning import (
+    add_preface,
+    ask_checklist,
+    ask_for_description,
+    start_questions,
+)
+from pawlantern.clinical.triage.replies import answer_free_text, answer_tapped_label
+from pawlantern.clinical.triage.results import report_red_flag
+from pawlantern.clinical.triage.state import Dialog, Step, get_subject_context
+from pawlantern.clinical.triage.subject import find_other_animal
+from pawlantern.clinical.turns import DialogState, OwnerMessage, Turn
+
+PHOTO_NOTICE = "I can’t see what’s in a photo, so I’m going by your words."
+UNREADABLE_NOTICE = "I’m sorry, I couldn’t understand that, and I can only read English."
+
+
+def answer_message(message: OwnerMessage, context: PetContext, state: DialogState | None) -> Turn:
+    """Answer `message`. `state` is that of the previous turn in this chat, if it had one."""
+    dialog = Dialog.model_validate(state) if state else None
+    text = message.text.strip()
+    if text:
+        turn = answer_text(replace(message, text=text), context, dialog)
+    else:
+        turn = ask_for_description(Dialog(), context.patient)
+    if message.has_photo and turn.answer.triage is not TriageLevel.EMERGENCY:
+        return add_preface(turn, PHOTO_NOTICE)
+    return turn
+
+
+def detect_emergency(text: str, context: PetContext) -> Turn | None:
+    """Return the emergency result if a red-flag rule fires on `text`."""
+    interpretation, other_animal = interpret_for_subject(text, context, None)
+    hit = interpretation.find_red_flag()
+    if hit is None:
+        return None
+    dialog = Dialog(description=text, other_animal=other_animal)
+    subject_context = get_subject_context(context, other_animal)
+    turn = report_red_flag(dialog, hit, interpretation.reading, subject_context)
+    return mark_other_species(turn, other_animal, context.patient)
+
+
+def is_symptom_report(text: str) -> bool:
+    interpretation = interpret_text(text, Patient())
+    return interpretation.is_readable and interpretation.reports_symptom()
+
+
+def start_check_in(entry: HistoryEntry, context: PetContext) -> Turn:
+    """Ask how the pet is doing after the symptom `entry`."""
+    return ask_check_in(entry, context)
+
+
+def warm_up() -> None:
+    """Load the data and the classifier, which is trained first if it is not cached."""
+    load_protocols()
+    interpret_text("warm up", Patient())
+
+
+def interpret_for_subject(
+    text: str, context: PetContext, current_animal: Species | None
+) -> tuple[Interpretation, Species | None]:
+    """Interpret `text` for its subject, and return the subject's species if it is not the pet."""
+    interpretation = interpret_text(text, get_subject_context(context, current_animal).patient)
+    other_animal = find_other_animal(interpretation.reading, context.patient) or current_animal
+    if other_animal is not current_animal:
+        interpretation = interpret_text(text, Patient(species=other_animal))
+    return interpretation, other_animal
+
+
+def mark_other_species(turn: Turn, other_animal: Species | None, pet: Patient) -> Turn:
+    if other_animal in (None, pet.species):
+        return turn
+    return replace(turn, answer=replace(turn.answer, other_species=other_animal))
+
+
+def answer_text(message: OwnerMessage, context: PetContext, dialog: Dialog | None) -> Turn:
+    if dialog and (turn := continue_dialog(dialog, message.text, context)):
+        return mark_other_species(turn, dialog.other_animal, context.patient)
+    is_describing = dialog is not None and dialog.step is Step.DESCRIPTION
+    current_animal = dialog.other_animal if dialog and is_describing else None
+    interpretation, other_animal = interpret_for_subject(message.text, context, current_animal)
+    turn = answer_new_subject(
+        replace(message, is_symptom_check=message.is_symptom_check or is_describing),
+        interpretation,
+        Dialog(description=message.text, other_animal=other_animal),
+        get_subject_context(context, other_animal),
+    )
+    return mark_other_species(turn, other_animal, context.patient)
+
+
+def continue_dialog(dialog: Dialog, text: str, context: PetContext) -> Turn | None:
+    """Continue `dialog` with the reply `text`, or return None if it starts something new."""
+    subject_context = get_subject_context(context, dialog.other_animal)
+    if turn := answer_tapped_label(dialog, text, subject_context):
+        return turn
+    reply, other_animal = interpret_for_subject(text, context, dialog.other_animal)
+    if other_animal is not dialog.other_animal:
+        return None
+    hit = reply.find_red_flag()
+    if hit is None:
+        return answer_free_text(dialog, reply, subject_context)
+    if dialog.step in (Step.DESCRIPTION, Step.DISMISSAL):
+        return None
+    dialog = dialog.add_reply(text).update(description=f"{dialog.description}\n{text}")
+    return report_red_flag(dialog, hit, reply.reading, subject_context)
+
+
+def answer_new_subject(
+    message: OwnerMessage, interpretation: Interpretation, dialog: Dialog, context: PetContext
+) -> Turn:
+    if hit := interpretation.find_red_flag():
+        return report_red_flag(dialog, hit, interpretation.reading, context)
+    if not interpretation.is_readable:
+        dialog = dialog.update(minimum_level=TriageLevel.SOON)
+        return add_preface(ask_checklist(dialog, context.patient), UNREADABLE_NOTICE)
+    if interpretation.reports_symptom(message.is_symptom_check):
+        return start_questions(dialog, interpretation, context)
+    answer = answer_conversation(interpretation, context)
+    if message.has_photo and not answer.is_health_advice:
+        return ask_for_description(dialog.update(description=""), context.patient)
+    return Turn(answer)

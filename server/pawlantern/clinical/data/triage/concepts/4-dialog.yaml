@@ -1,0 +1,32 @@
+# The subject of a message, and replies to the assistant's questions.
+
+- name: ANIMAL_PHRASE
+  patterns: my/our .. CAT_WORD/DOG_WORD, my/our ... old .. CAT_WORD/DOG_WORD, the CAT_WORD/DOG_WORD
+- name: SECOND_ANIMAL
+  patterns: other CAT_WORD/DOG_WORD, friend/friends/neighbor/neighbors/neighbour/neighbours s? CAT_WORD/DOG_WORD
+- name: PET_PRONOUN
+  patterns: he/she/him/his/her
+# An animal that harmed the pet, or whose things the pet got into.
+- name: BYSTANDER_ANIMAL
+  patterns: >-
+    by/with/from/at/of/on/into/chased/chasing/bit/ate/eaten/stole/used/put/gave/like THEIR .. CAT_WORD/DOG_WORD,
+    CAT_WORD/DOG_WORD just/has/had? scratched/bit/bitten/attacked/swiped/clawed/grabbed/got/shook/mauled/chased
+
+- name: REPLY_UNSURE
+  patterns: >-
+    not sure/certain, unsure/maybe/possibly/perhaps/dunno, not really? know, no idea, can not tell/say,
+    hard to tell/say, might/could be/have
+- name: REPLY_NO
+  patterns: >-
+    no/nope/nah/none/neither/nothing/never/negative, not really/at, not think so, he/she/it is/has/did/does not,
+    all good/fine/clear
+- name: REPLY_YES
+  patterns: yes/yeah/yep/yup/yea/y/correct/definitely/exactly, i think so, afraid so, a bit/little, kind/sort of
+- name: CORRECTION
+  patterns: actually/sorry/correction/instead/oops, i meant/mean, never mind, forget that/it, scratch that
+- name: REPLY_BETTER
+  patterns: better/improved/improving/RECOVERED/fine/good/great, it is gone
+- name: REPLY_WORSE
+  patterns: worse/worsening/worsened/spreading, getting/got/gotten bigger
+- name: REPLY_SAME
+  patterns: same/unchanged/still, no change/different/better/worse, not any? better/improv*/good/great

@@ -1,0 +1,137 @@
+# Plain emergencies beyond the six keyword categories.
+
+- complaint: choking
+  signs: >-
+    choking/strangled/strangling, stuck/lodged/wedged/caught in/down THEIR throat/windpipe/airway
+
+- complaint: pale-gums
+  signs: gums/tongue LINK? LINK? VERY/nearly/almost? VERY? PALE, PALE looking? gums/tongue, gums have no colour/color
+
+- complaint: major-trauma
+  signs: >-
+    hit/struck/clipped/knocked/dragged over/down? by .. VEHICLE, got/was/been/is run/ran over,
+    VEHICLE hit/struck/clipped/knocked him/her/my/our, ran/run/reversed/backed/drove over him/her/my/our,
+    car/road/traffic accident/crash, kicked/trampled .. by .. horse/cow, impaled/gunshot, been/was/got shot,
+    fell/fallen/jumped/leapt off/from/out .. balcony/roof/cliff,
+    fell/fallen/jumped/leapt ... second/third/fourth/fifth/sixth/upstairs/nd/rd/th floor/story/storey/window,
+    fell/fallen .. COUNT floors/stories/storeys, in the dryer/washer & running/on/cycle
+
+- complaint: animal-attack
+  signs: >-
+    mauled/savaged, attacked/grabbed/taken by .. coyote/fox/bobcat/hawk/owl/bear/badger/raccoon/boar,
+    grabbed/picked/attacked/had ... shook/shaken him/her, attacked/bitten/bit & deep/gaping/flap .. WOUND/skin
+
+- complaint: severe-bleeding
+  signs: >-
+    bleeding VERY? heavily/badly/profusely/everywhere, heavy/severe/profuse/uncontrolled bleeding,
+    bleeding a lot, will/can/not not? stop/stopped/stopping the? bleeding, bleeding .. not stop/stopping,
+    BLOOD + gushing/spurting/pouring/pumping/squirting, pool/pools/puddle of blood, so much blood,
+    losing/lost a? lot/lots of blood, soaked/soaking through & BLOOD/WOUND, hemorrhaging/haemorrhaging,
+    cough* up? blood
+
+- complaint: fracture
+  signs: >-
+    broken/broke/fractured/snapped THEIR/a? front/back/hind/left/right? leg/arm/jaw/pelvis/spine/hip,
+    leg/jaw/paw LINK? LINK? broken/fractured/dangling/crooked, bone .. sticking/poking/protruding/exposed,
+    LEG + wrong/odd/weird/funny/unnatural angle
+
+- complaint: paralysis
+  signs: >-
+    paralys*/paralyz*, drag/drags/dragging/dragged both? THEIR? back/hind/rear legs/end/half/limbs,
+    HIND_LEGS .. dragging/trailing/dead/useless, UNABLE/REFUSING move/use/feel/using/moving THEIR? HIND_LEGS,
+    HIND_LEGS .. not/stopped work/working/moving, lost .. use/feeling/control of/in .. HIND_LEGS
+
+- complaint: acute-neurological
+  signs: >-
+    had/having a stroke, head pressing, pressing THEIR head against/into the/a wall/corner,
+    SUDDENLY .. blind, blind overnight, SUDDENLY + UNABLE see/walk/balance, walking/acting like a? drunk,
+    walking like he/she is drunk
+
+- complaint: heatstroke
+  signs: >-
+    heatstroke/sunstroke/hyperthermia, heat/sun stroke/exhaustion, left/locked/trapped/shut in .. hot car,
+    HEAT_EXPOSURE/overheat* & PANTING & UNSTEADY/WEAK/VOMITING
+
+- complaint: high-fever
+  signs: temp/temperature/fever .. 105/106/107/108/41/42
+
+- complaint: hypothermia-drowning
+  signs: drowned/drowning/hypotherm*, fell/fallen through the ice, bottom of the swimming? pool
+
+- complaint: burn-electrocution
+  signs: >-
+    electrocut*, electric/electrical shock, caught/on fire, scalded, boiling/scalding water/oil + on/over,
+    chewed/bit/bitten .. cord/cable/wire & shock/shocked/zapped/spark*/burn/burnt/burned
+
+- complaint: smoke-inhalation
+  signs: smoke inhalation, house/kitchen/apartment fire, carbon monoxide
+
+- complaint: snake-bite
+  signs: >-
+    bitten/bit/struck/stung .. by .. SNAKE, SNAKE bite/bit/bitten/struck, snakebite, fang marks,
+    black widow & bit/bite/bitten
+
+- complaint: anaphylaxis
+  signs: >-
+    anaphyla*, throat/tongue LINK? LINK? VERY? SWOLLEN, throat is? closing, swollen tongue,
+    FACE + SWOLLEN & STUNG/INJECTED/hives & VOMITING/WEAK/UNSTEADY/wheez*, STUNG & WEAK/UNSTEADY/PALE
+
+- complaint: eye-emergency
+  signs: >-
+    eye/eyeball .. popped/popping/hanging/came/come out, out of THEIR socket, proptos*,
+    eye/eyeball LINK? LINK? VERY? bulging/ruptured/burst/punctured, bulging eye/eyeball,
+    stuck/sticking/embedded in/out of? THEIR eye/eyeball, bleeding from THEIR eye, blood inside THEIR eye
+
+- complaint: foreign-body
+  signs: >-
+    SWALLOWED .. DANGEROUS_OBJECT, chewed/bit/punctured/crunched .. battery/batteries,
+    ate/eaten/swallowed .. STRING, STRING .. hanging/sticking/coming/dangling .. mouth/bum/butt/bottom/anus,
+    STRING .. under/around THEIR tongue, ate/eaten/swallowed .. OBJECT & REPEATEDLY VOMITING,
+    ate/eaten/swallowed .. OBJECT & VOMITING & NOT_EATING
+
+- complaint: severe-gastrointestinal
+  signs: >-
+    VOMITING up? bright/dark/fresh? red? blood, VOMITING + coffee grounds, pure blood, raspberry jam,
+    VOMITING non stop, VOMITING nonstop, can/will not stop VOMITING, UNABLE keep .. water down,
+    bloody DIARRHOEA & VOMITING & LETHARGIC/WEAK, black/tarry .. STOOL & WEAK,
+    IS_INFANT & VOMITING & DIARRHOEA & LETHARGIC/WEAK/NOT_EATING
+
+- complaint: severe-pain
+  signs: screaming/screams/howling/writhing in/with pain/agony, in agony, excruciating
+
+- complaint: diabetic-crisis
+  signs: >-
+    DIABETES/HAS_DIABETES & WEAK/UNSTEADY/TREMBLING, DIABETES/HAS_DIABETES & VOMITING & NOT_EATING/LETHARGIC,
+    hypoglyc*/ketoacidosis/dka
+
+- complaint: doubled-dose
+  signs: >-
+    double dose/dosed/dosing, GIVEN .. too much/many .. MEDICINE/DIABETES,
+    both GIVEN ... MEDICINE/DIABETES, accident*/mistake* & GIVEN ... MEDICINE/DIABETES .. twice
+
+- complaint: cardiac-crisis
+  signs: >-
+    having/had a heart attack, saddle thrombus, HEART_DISEASE/HAS_HEART_DISEASE & COUGHING/PANTING & RESTLESS/WEAK
+
+- complaint: labour
+  signs: >-
+    BABY_ANIMAL is/seems? stuck & PREGNANT/birth/labor/labour/halfway, dystocia/eclampsia,
+    PREGNANT & pushing/straining/contractions ... hour/hours, NURSING & TREMBLING/UNSTEADY/stiff
+
+- complaint: pyometra
+  signs: >-
+    pyometra, womb/uterus/uterine infection,
+    UNSPAYED/IS_INTACT_FEMALE & pus/discharge + vulva/vagina*/privates & LETHARGIC/NOT_EATING/THIRSTY/VOMITING
+
+- complaint: neonatal-weakness
+  signs: >-
+    NEWBORN & REFUSING nurse/nursing/latch*/suck*/feed/feeding/eat/eating, NEWBORN & WEAK/cold/fading,
+    IS_INFANT & WEAK/UNSTEADY & NOT_EATING/LETHARGIC/TREMBLING, fading kitten/puppy
+
+- complaint: cat-not-eating
+  signs: IS_CAT & NOT_EATING .. FOR_DAYS & LETHARGIC/HIDING/WEAK, IS_CAT & jaundice*
+
+- complaint: wound-breakdown-prolapse
+  signs: >-
+    prolaps*/maggots/flystrike, intestine*/guts/insides/organs/rectum .. hanging/sticking/coming/come out,
+    INCISION .. burst/gaping, INCISION .. split/ripped/torn/wide open

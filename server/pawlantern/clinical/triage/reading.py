@@ -1,0 +1,90 @@
+"""The words, concepts and substances in a message."""
+
+from dataclasses import dataclass
+from functools import lru_cache
+
+from pawlantern.clinical.context import Patient
+from pawlantern.clinical.substances import SubstanceMatch, Verdict, find_substances
+from pawlantern.clinical.triage.patterns import Match, MatchIndex
+from pawlantern.clinical.triage.rule_data import find_stems, load_rule_set
+from pawlantern.clinical.triage.scope import Scope, ScopeResolver
+from pawlantern.clinical.triage.spelling import correct_spelling, load_vocabulary
+from pawlantern.clinical.triage.tokens import Token, tokenize_text
+
+ARTICLES = ("a", "an", "the", "some")
+MAX_QUOTED_GAP = 8
+
+
+@dataclass(frozen=True)
+class Reading:
+    text: str
+    patient: Patient
+    tokens: list[Token]
+    index: MatchIndex
+    scopes: ScopeResolver
+    substances: dict[Match, SubstanceMatch]
+
+    def has_affirmed(self, concept: str) -> bool:
+        matches = self.index.matches.get(concept, ())
+        return any(self.scopes.get_scope(match) is Scope.AFFIRMED for match in matches)
+
+    def quote_match(self, match: Match) -> str:
+        """Return the owner's own words for `match`, with an ellipsis for each long gap."""
+        runs = [[match[0], match[0]]]
+        for index in match[1:]:
+            if index - runs[-1][1] > MAX_QUOTED_GAP:
+                runs.append([index, index])
+            runs[-1][1] = index
+        quotes = (
+            self.text[self.tokens[first].start : self.tokens[last].end] for first, last in runs
+        )
+        return " … ".join(" ".join(quote.split()) for quote in quotes)
+
+
+@lru_cache(maxsize=20_000)
+def get_word_symbols(word: str) -> tuple[str, ...]:
+    if word[0].isdigit():
+        is_year = len(word) == 4 and word.startswith("20")
+        return word, "YEAR" if is_year else "NUMBER"
+    is_unknown = len(word) > 4 and word not in load_vocabulary().known_words
+    return word, *find_stems(word), *(["UNKNOWN_WORD"] if is_unknown else [])
+
+
+def get_substance_concept(substance: SubstanceMatch) -> str:
+    if substance.verdict is Verdict.TOXIC:
+        return "DANGEROUS_OBJECT" if substance.complaint == "foreign-body" else "TOXIN"
+    if substance.complaint == "toxin-medication":
+        return "PET_MEDICINE"
+    return "IRRITANT" if substance.verdict is Verdict.CAUTION else "HARMLESS_SUBSTANCE"
+
+
+def locate_substances(
+    text: str, tokens: list[Token], patient: Patient
+) -> dict[Match, SubstanceMatch]:
+    """Find the tokens of each substance. The pet's name, as in "Lily ate", is not a substance."""
+    substances = {}
+    for substance in find_substances(text, patient.species):
+        match = tuple(
+            index
+            for index, token in enumerate(tokens)
+            if token.start < substance.end and token.end > substance.start
+        )
+        is_name = text[substance.start : substance.end] == patient.name
+        if match and (not is_name or tokens[match[0] - 1].word in ARTICLES):
+            substances[match] = substance
+    return substances
+
+
+def read_text(text: str, patient: Patient) -> Reading:
+    tokens = tokenize_text(text, correct_spelling)
+    index = MatchIndex(tokens)
+    for position, token in enumerate(tokens):
+        for symbol in get_word_symbols(token.word):
+            index.add_match(symbol, (position,))
+    substances = locate_substances(text, tokens, patient)
+    for match, substance in substances.items():
+        index.add_match(get_substance_concept(substance), match)
+    for concept in load_rule_set().concepts:
+        for match in index.find_matches(concept.patterns):
+            index.add_match(concept.name, match)
+    return Reading(text, patient, tokens, index, ScopeResolver(index), substances)

@@ -1,0 +1,191 @@
+"""Continuing a dialog with the owner's reply to its last question."""
+
+from dataclasses import replace
+
+from pawlantern.clinical.context import PetContext
+from pawlantern.clinical.protocols import (
+    UNRECOGNIZED_COMPLAINT,
+    UNSPECIFIED_EMERGENCY,
+    Option,
+    get_protocol,
+)
+from pawlantern.clinical.terms import TriageLevel
+from pawlantern.clinical.triage.check_in import answer_check_in
+from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
+from pawlantern.clinical.triage.options import (
+    NO,
+    NONE_OF_THESE,
+    NOT_SURE,
+    NOT_WHAT_I_MEANT,
+    YES,
+    find_described_option,
+    find_tapped_options,
+    get_short_reply,
+    is_label,
+)
+from pawlantern.clinical.triage.questioning import (
+    add_preface,
+    advance_dialog,
+    ask_confirmation,
+    ask_for_description,
+    get_checklist,
+    get_open_questions,
+    load_common_complaints,
+    settle_known_questions,
+)
+from pawlantern.clinical.triage.results import finish_as_emergency, report_red_flag
+from pawlantern.clinical.triage.state import Dialog, Step
+from pawlantern.clinical.turns import Turn
+
+# A shorter reply is too little text for the classifier to find a new subject in.
+MIN_NEW_SUBJECT_LENGTH = 4
+NEW_SUBJECT_PROBABILITY = 0.8
+CLEAR_COMPLAINT_SCORE = -0.3
+
+
+def answer_tapped_label(dialog: Dialog, text: str, context: PetContext) -> Turn | None:
+    """Continue if `text` is one of the offered labels, which the red-flag rules must not read."""
+    patient = context.patient
+    replied_dialog = dialog.add_reply(text)
+    if dialog.step is Step.DISMISSAL and is_label(text, NOT_WHAT_I_MEANT):
+        turn = dismiss_red_flag(dialog, context)
+        return replace(turn, retracts_previous_report=dialog.other_animal is None)
+    if dialog.step is Step.CHECKLIST:
+        if ticked := find_tapped_options(text, get_checklist(dialog, patient)):
+            complaint = ticked[0].complaint or UNSPECIFIED_EMERGENCY
+            return finish_as_emergency(replied_dialog, complaint, context)
+        if is_label(text, NONE_OF_THESE):
+            return clear_checklist(replied_dialog, context)
+    if dialog.step is Step.QUESTION:
+        for question in get_open_questions(dialog, patient)[:1]:
+            if tapped := find_tapped_options(text, question.options):
+                return choose_option(replied_dialog, tapped[-1], context)
+    if dialog.step is Step.DESCRIPTION and (
+        tapped := find_tapped_options(text, load_common_complaints())
+    ):
+        description = dialog.description or tapped[0].label
+        dialog = dialog.update(description=description, complaint=tapped[0].complaint)
+        return advance_dialog(dialog, context)
+    return None
+
+
+def dismiss_red_flag(dialog: Dialog, context: PetContext) -> Turn:
+    """Read the description again, without the red flag that the owner says was a misreading."""
+    dismissed_complaints = (*dialog.dismissed_complaints, dialog.possible_emergency or "")
+    interpretation = interpret_text(dialog.description, context.patient)
+    dialog = dialog.update(dismissed_complaints=dismissed_complaints, possible_emergency=None)
+    if hit := interpretation.find_red_flag(dismissed_complaints):
+        return report_red_flag(dialog, hit, interpretation.reading, context)
+    if dialog.replies:
+        turn = advance_dialog(dialog, context)
+    else:
+        turn = ask_for_description(Dialog(other_animal=dialog.other_animal), context.patient)
+    return add_preface(turn, "Sorry, I misread that.")
+
+
+def clear_checklist(dialog: Dialog, context: PetContext) -> Turn:
+    dialog = dialog.update(is_checklist_cleared=True, possible_emergency=None)
+    is_unreadable = not interpret_text(dialog.description, context.patient).is_readable
+    if dialog.description and is_unreadable and dialog.complaint == UNRECOGNIZED_COMPLAINT:
+        return ask_for_description(dialog, context.patient)
+    return advance_dialog(dialog, context)
+
+
+def choose_option(dialog: Dialog, option: Option | None, context: PetContext) -> Turn:
+    labels = dict(dialog.labels_by_question)
+    for question in get_open_questions(dialog, context.patient)[:1]:
+        labels[question.text] = option.label if option else None
+    return advance_dialog(dialog.update(labels_by_question=labels), context)
+
+
+def is_new_subject(dialog: Dialog, reply: Interpretation) -> bool:
+    """Tell whether the reply leaves the dialog, for a question or for a corrected complaint."""
+    if len(reply.reading.tokens) < MIN_NEW_SUBJECT_LENGTH:
+        return False
+    if reply.prediction.level_probabilities["none"] >= NEW_SUBJECT_PROBABILITY:
+        return reply.topic != "small-talk" and get_short_reply(reply.reading) is None
+    return "CORRECTION" in reply.reading.index.matches and names_other_complaint(dialog, reply)
+
+
+def names_other_complaint(dialog: Dialog, reply: Interpretation) -> bool:
+    complaint, score = reply.prediction.get_best_complaint(TriageLevel.SOON, TriageLevel.WAIT)
+    same_complaints = (dialog.complaint, *get_protocol(dialog.complaint).related)
+    return score >= CLEAR_COMPLAINT_SCORE and complaint not in same_complaints
+
+
+def answer_confirmation(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn:
+    """Continue only on a denial or a reassurance. Anything else is an emergency."""
+    complaint = dialog.possible_emergency or UNSPECIFIED_EMERGENCY
+    short_reply = get_short_reply(reply.reading)
+    is_reassuring = short_reply is None and reply.reading.has_affirmed("ACTING_NORMAL")
+    if short_reply != NO and not is_reassuring:
+        return finish_as_emergency(dialog, complaint, context)
+    dismissed_complaints = (*dialog.dismissed_complaints, complaint)
+    dialog = dialog.update(dismissed_complaints=dismissed_complaints, possible_emergency=None)
+    return advance_dialog(dialog, context)
+
+
+def answer_checklist(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn:
+    reading = reply.reading
+    short_reply = get_short_reply(reading)
+    if option := find_described_option(reading, get_checklist(dialog, context.patient)):
+        return finish_as_emergency(dialog, option.complaint or UNSPECIFIED_EMERGENCY, context)
+    if short_reply == YES:
+        return finish_as_emergency(dialog, UNSPECIFIED_EMERGENCY, context)
+    if short_reply == NOT_SURE:
+        return clear_checklist(dialog.update(minimum_level=TriageLevel.SOON), context)
+    if short_reply == NO or reading.has_affirmed("ACTING_NORMAL"):
+        return clear_checklist(dialog, context)
+    return advance_dialog(settle_known_questions(dialog, reading), context)
+
+
+def answer_protocol_question(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn:
+    questions = get_open_questions(dialog, context.patient)
+    if not questions:
+        return advance_dialog(dialog, context)
+    question = questions[0]
+    short_reply = get_short_reply(reply.reading)
+    option = find_described_option(reply.reading, question.options) or next(
+        (entry for entry in question.options if entry.label.split()[0].strip(",") == short_reply),
+        None,
+    )
+    labels = settle_known_questions(dialog, reply.reading).labels_by_question
+    labels = labels | {question.text: option.label if option else None}
+    return advance_dialog(dialog.update(labels_by_question=labels), context)
+
+
+def add_detail(dialog: Dialog, reply: Interpretation, context: PetContext) -> Dialog:
+    """Raise the minimum level if the description and the reply together are no longer mild."""
+    combined = interpret_text(f"{dialog.description}. {reply.reading.text}", context.patient)
+    is_mild = get_protocol(combined.complaint).level is TriageLevel.WAIT
+    return (
+        dialog if is_mild and reply.is_readable else dialog.update(minimum_level=TriageLevel.SOON)
+    )
+
+
+def answer_free_text(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn | None:
+    """Continue with a typed reply, or return None if it starts something new."""
+    reading = reply.reading
+    is_long = len(reading.tokens) >= MIN_NEW_SUBJECT_LENGTH
+    is_alarming = is_long and reply.is_suspected_emergency
+    if dialog.step is Step.DESCRIPTION:
+        if get_short_reply(reading) == NOT_SURE and not is_long:
+            return advance_dialog(dialog.add_reply(reading.text), context)
+        return None
+    if dialog.step is Step.CHECK_IN and not is_alarming:
+        return answer_check_in(dialog, reading, context)
+    if dialog.step in (Step.CHECK_IN, Step.DISMISSAL) or is_new_subject(dialog, reply):
+        return None
+
+    dialog = dialog.add_reply(reading.text)
+    if dialog.step is Step.CONFIRMATION:
+        return answer_confirmation(dialog, reply, context)
+    complaint = reply.possible_emergency
+    if is_alarming and complaint and complaint not in dialog.dismissed_complaints:
+        dialog = dialog.update(minimum_level=TriageLevel.SOON)
+        return ask_confirmation(dialog, complaint, context.patient)
+    if is_long or get_short_reply(reading) is None:
+        dialog = add_detail(dialog, reply, context)
+    if dialog.step is Step.CHECKLIST:
+        return answer_checklist(dialog, reply, context)
+    return answer_protocol_question(dialog, reply, context)

@@ -1,0 +1,27 @@
+"""Which animal a message is about."""
+
+from pawlantern.clinical.context import Patient
+from pawlantern.clinical.terms import Species
+from pawlantern.clinical.triage.reading import Reading
+
+
+def find_other_animal(reading: Reading, pet: Patient) -> Species | None:
+    """Return the species of the message's subject, if that is not `pet`.
+
+    The subject is the first animal that the text refers to. A message that names `pet` is about it.
+    """
+    matches = reading.index.matches
+    pet_name = (pet.name or "").lower()
+    if "ANIMAL_PHRASE" not in matches or pet.species is None or pet_name in matches:
+        return None
+    phrase = matches["ANIMAL_PHRASE"][0]
+    noun = phrase[-1]
+
+    def includes_noun(concept: str) -> bool:
+        return any(noun in match for match in matches.get(concept, ()))
+
+    follows_pronoun = any(match[0] < noun for match in matches.get("PET_PRONOUN", ()))
+    if follows_pronoun or includes_noun("BYSTANDER_ANIMAL"):
+        return None
+    species = Species.CAT if includes_noun("CAT_WORD") else Species.DOG
+    return species if species is not pet.species or includes_noun("SECOND_ANIMAL") else None
