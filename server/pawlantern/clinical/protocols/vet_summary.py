@@ -28,7 +28,7 @@ def describe_signalment(context: PetContext) -> str:
 
 
 def summarize_patient(context: PetContext) -> tuple[Statement, ...]:
-    """Return the pet's details as one statement, or no statement if at most its species is known."""
+    """Return the pet's details as one statement, or none if only its species is known."""
     patient = context.patient
     profile_allergens = {allergen.casefold() for allergen in patient.allergies}
     recorded_allergies = [
