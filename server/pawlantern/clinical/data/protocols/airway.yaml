@@ -21,13 +21,13 @@
   questions:
     - text: How many breaths a minute does {name} take while asleep?
       options:
-        - label: Under 30
-        - label: About 30 to 40
+        - label: Under 30 a minute
+        - label: 30 to 40 a minute
           window: today
           reason:
             text: That’s fast. Even pets with well-controlled heart disease usually stay under 30 while asleep.
             sources: [porciello-2016-sleeping-respiratory-rate]
-        - label: Over 40
+        - label: Over 40 a minute
           complaint: breathing-difficulty
     - text: How is {name} otherwise?
       options:

@@ -85,7 +85,7 @@
     - text: Is it an anti-inflammatory painkiller, such as meloxicam or carprofen?
       options:
         - label: "No"
-        - label: "Yes"
+        - label: Yes, a painkiller
           phrases: [meloxicam, metacam, loxicom, carprofen, rimadyl, galliprant, previcox, onsior]
           step:
             avoid: If there’s vomiting, diarrhea or a poor appetite, give no more until your vet has answered.

@@ -17,7 +17,7 @@
     - text: How does the skin look?
       known_if: [skin looks fine, skin looks normal, skin is fine]
       options:
-        - label: Normal
+        - label: It looks healthy
         - label: Red, sore or losing hair
           phrases: [raw, scabs, scabby, bald]
           complaint: itchy-skin
@@ -69,7 +69,7 @@
     - text: Is it spreading quickly or very painful?
       options:
         - label: "No"
-        - label: "Yes"
+        - label: Yes, spreading or painful
           phrases: [spreading fast, spreading quickly]
           window: today
           reason: A sore that spreads quickly needs treatment today.

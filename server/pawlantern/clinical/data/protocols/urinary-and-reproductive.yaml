@@ -106,7 +106,7 @@
       when: { sex: female, neutered: false }
       options:
         - label: "No"
-        - label: "Yes"
+        - label: Yes, pregnant or nursing
           phrases: [pregnant, nursing]
           window: today
           reason: Problems in pregnancy or nursing can worsen quickly.
