@@ -1,9 +1,9 @@
 """The base class and field types of everything that is serialized as API JSON."""
 
-from datetime import date
+from datetime import UTC, date, datetime
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -34,3 +34,6 @@ Name = Annotated[
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200), StorableText]
 LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=4000), StorableText]
 CalendarDate = Annotated[date, Field(ge=date(1980, 1, 1), le=date(2100, 1, 1))]
+Instant = Annotated[
+    AwareDatetime, Field(ge=datetime(1980, 1, 1, tzinfo=UTC), le=datetime(2100, 1, 1, tzinfo=UTC))
+]

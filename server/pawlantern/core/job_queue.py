@@ -1,0 +1,90 @@
+"""Background jobs. This is the only module that imports arq."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Mapping
+from contextlib import suppress
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+import structlog
+from arq import ArqRedis, Worker, cron, func
+from arq.connections import RedisSettings
+from redis.asyncio import Redis
+from redis.exceptions import RedisError
+
+logger = structlog.get_logger()
+
+JOB_TIMEOUT_SECONDS = 600
+RECONNECT_DELAY_SECONDS = 2
+# Reading a document takes a whole core, so more throughput comes from more workers.
+MAX_CONCURRENT_JOBS = 2
+
+
+class JobQueue:
+    def __init__(self, redis: Redis) -> None:
+        self._redis = ArqRedis(redis.connection_pool)
+
+    async def enqueue_job(self, job_name: str, subject_id: UUID) -> None:
+        """Queue a job, or log that Redis is down.
+
+        PostgreSQL records all pending work, and a periodic job queues again what was lost. A job
+        can therefore run more than once, and must be idempotent.
+        """
+        try:
+            await self._redis.enqueue_job(job_name, subject_id)
+        except RedisError:
+            logger.warning("job_not_queued", job_name=job_name)
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    name: str
+    run: Callable[[], Awaitable[None]]
+    interval_minutes: int
+
+
+def _wrap_job(name: str, run: Callable[..., Awaitable[None]]) -> Any:  # noqa: ANN401
+    async def run_job(_: dict[str, object], *arguments: UUID) -> None:
+        try:
+            await run(*arguments)
+        except Exception as error:
+            # Logged here because arq's own log would include the exception message.
+            logger.error("job_failed", job_name=name, exc_info=error)
+
+    return run_job
+
+
+async def run_worker(
+    redis_url: str,
+    jobs: Mapping[str, Callable[[UUID], Awaitable[None]]],
+    periodic_jobs: list[PeriodicJob],
+) -> None:
+    """Run jobs until cancelled. arq's worker exits when Redis drops, so it is restarted here."""
+    while True:
+        worker = Worker(
+            functions=[func(_wrap_job(name, run), name=name) for name, run in jobs.items()],
+            cron_jobs=[
+                cron(
+                    _wrap_job(job.name, job.run),
+                    name=job.name,
+                    minute=set(range(0, 60, job.interval_minutes)),
+                    run_at_startup=True,
+                )
+                for job in periodic_jobs
+            ],
+            redis_settings=RedisSettings.from_dsn(redis_url),
+            handle_signals=False,
+            job_timeout=JOB_TIMEOUT_SECONDS,
+            max_jobs=MAX_CONCURRENT_JOBS,
+            keep_result=0,
+            poll_delay=0.2,
+        )
+        try:
+            await worker.async_run()
+        except (RedisError, OSError):
+            logger.warning("worker_reconnecting")
+        finally:
+            with suppress(RedisError, OSError):
+                await worker.close()
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)

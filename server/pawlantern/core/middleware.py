@@ -1,0 +1,72 @@
+"""ASGI middleware that applies to every HTTP request."""
+
+from time import perf_counter
+from uuid import uuid4
+
+import structlog
+from starlette.datastructures import Headers, MutableHeaders
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from pawlantern.core.error_handlers import build_error_response, convert_unexpected_error
+from pawlantern.core.errors import ApiError, ErrorCode
+
+logger = structlog.get_logger()
+
+
+class RequestLogMiddleware:
+    """Gives each request an id, logs it, and answers an unexpected exception with a typed error."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            return await self.app(scope, receive, send)
+        request_id = uuid4().hex
+        status_code: int | None = None
+        start_time = perf_counter()
+
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                MutableHeaders(scope=message).append("X-Request-Id", request_id)
+            await send(message)
+
+        with structlog.contextvars.bound_contextvars(request_id=request_id):
+            try:
+                await self.app(scope, receive, send_with_request_id)
+            except Exception as error:
+                response = build_error_response(convert_unexpected_error(error))
+                if status_code is None:
+                    await response(scope, receive, send_with_request_id)
+            logger.info(
+                "request",
+                method=scope["method"],
+                route=getattr(scope.get("route"), "path", None),
+                status=status_code,
+                duration_ms=round((perf_counter() - start_time) * 1000, 1),
+            )
+        return None
+
+
+class BodyLimitMiddleware:
+    """Refuses a declared oversize body with a typed error, and stops reading a chunked one."""
+
+    def __init__(self, app: ASGIApp, upload_path: str, max_upload_bytes: int) -> None:
+        self.app = app
+        self.upload_path = upload_path
+        self.max_upload_bytes = max_upload_bytes
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            return await self.app(scope, receive, send)
+        limit_bytes = self.max_upload_bytes if scope["path"] == self.upload_path else 2**20
+        # Leaves room for the multipart framing around a file of exactly the limit.
+        max_body_bytes = limit_bytes + 2**14
+        if int(Headers(scope=scope).get("content-length", 0)) > max_body_bytes:
+            message = f"the request body exceeds the limit of {limit_bytes // 2**20} MB"
+            response = build_error_response(ApiError(ErrorCode.FILE_TOO_LARGE, message))
+            return await response(scope, receive, send)
+        return await RequestBodyLimitMiddleware(self.app, max_body_bytes)(scope, receive, send)

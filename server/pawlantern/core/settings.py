@@ -1,0 +1,43 @@
+"""Configuration, read from environment variables."""
+
+from pathlib import Path
+from typing import Annotated, Literal, Self
+
+from pydantic import Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+
+
+class Settings(DatabaseSettings):
+    redis_url: RedisDsn
+    secret_key: Annotated[SecretStr, Field(min_length=32)]
+    media_directory: Path
+    google_client_ids: list[str] = []
+    language_model_url: HttpUrl | None = None
+    language_model_name: str | None = None
+    language_model_api_key: SecretStr | None = None
+    language_model_has_vision: bool = False
+
+    @model_validator(mode="after")
+    def check_language_model(self) -> Self:
+        if (self.language_model_url is None) != (self.language_model_name is None):
+            raise ValueError("LANGUAGE_MODEL_URL and LANGUAGE_MODEL_NAME must be set together")
+        return self
+
+
+class SmtpSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+    host: str
+    port: int = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: str
