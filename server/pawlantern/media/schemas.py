@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from pawlantern.core.schema import Schema
+
+
+class MediaRef(Schema):
+    id: UUID
+    path: str
+    mime: str
+    size_bytes: int
+    page_count: int = Field(description="0 when the file cannot be opened and has no preview.")

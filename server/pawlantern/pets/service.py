@@ -1,0 +1,92 @@
+"""Creating, editing, archiving and deleting pets."""
+
+from sqlalchemy import func, select
+
+from pawlantern.accounts.caller import Caller
+from pawlantern.accounts.models import User
+from pawlantern.clinical.terms import Sex
+from pawlantern.core.errors import ApiError, ErrorCode
+from pawlantern.events.schemas import Resource
+from pawlantern.media.models import Media
+from pawlantern.media.service import attach_photo, delete_media
+from pawlantern.pets.models import ArchiveReason, Pet, PetStatus
+from pawlantern.pets.schemas import OptionalPetFields, PetCreation, PetUpdate
+from pawlantern.weights.service import add_weight
+
+
+async def list_pets(caller: Caller) -> list[Pet]:
+    statement = select(Pet).where(Pet.owner_id == caller.user.id).order_by(Pet.created_at, Pet.id)
+    return list(await caller.session.scalars(statement))
+
+
+async def create_pet(caller: Caller, creation: PetCreation) -> Pet:
+    await _reserve_pet_capacity(caller)
+    pet = Pet(owner_id=caller.user.id, created_at=caller.now)
+    _apply_fields(caller, pet, creation, set(PetCreation.model_fields) - {"weight_kg"})
+    caller.session.add(pet)
+    await caller.session.flush()
+    if creation.weight_kg is not None:
+        await add_weight(caller, pet, creation.weight_kg, caller.today)
+    caller.publish_change(Resource.PETS, pet_id=pet.id)
+    return pet
+
+
+async def update_pet(caller: Caller, pet: Pet, update: PetUpdate) -> None:
+    previous_photo_id = pet.photo_id
+    if update.photo_id is not None and update.photo_id != previous_photo_id:
+        await attach_photo(caller, pet, update.photo_id)
+    _apply_fields(caller, pet, update, update.model_fields_set)
+    if previous_photo_id not in (None, pet.photo_id):
+        await delete_media(caller.transaction, Media.id == previous_photo_id)
+    caller.publish_change(Resource.PETS, pet_id=pet.id)
+
+
+def archive_pet(caller: Caller, pet: Pet, reason: ArchiveReason) -> None:
+    pet.archive_reason = reason
+    caller.publish_change(Resource.PETS, Resource.REMINDERS, Resource.ACCOUNT, pet_id=pet.id)
+
+
+async def restore_pet(caller: Caller, pet: Pet) -> None:
+    if pet.status is PetStatus.ARCHIVED:
+        await _reserve_pet_capacity(caller)
+        pet.archive_reason = None
+        caller.publish_change(Resource.PETS, Resource.REMINDERS, pet_id=pet.id)
+
+
+async def delete_pet(caller: Caller, pet: Pet) -> None:
+    """Delete the pet and its files. Foreign keys cascade to the rest of its history."""
+    await delete_media(caller.transaction, Media.pet_id == pet.id)
+    await caller.session.delete(pet)
+    caller.publish_change(*Resource, pet_id=pet.id)
+
+
+async def lock_pets(caller: Caller) -> None:
+    """Serialize the transactions that change how many of the caller's pets are active."""
+    await caller.session.execute(
+        select(User.id).where(User.id == caller.user.id).with_for_update(key_share=True)
+    )
+
+
+async def _reserve_pet_capacity(caller: Caller) -> None:
+    await lock_pets(caller)
+    active_pet_count = await caller.session.scalar(
+        select(func.count()).where(Pet.owner_id == caller.user.id, Pet.archive_reason.is_(None))
+    )
+    caller.entitlements.require_pet_capacity(active_pet_count or 0)
+
+
+def _apply_fields(
+    caller: Caller, pet: Pet, fields: OptionalPetFields, field_names: set[str]
+) -> None:
+    if fields.birth_date is not None and fields.birth_date > caller.today:
+        raise ApiError(ErrorCode.DATE_IN_FUTURE, f"birthDate {fields.birth_date} is in the future")
+    for field_name, value in fields.model_dump(include=field_names).items():
+        setattr(pet, field_name, value)
+    pet.sex = pet.sex or Sex.UNKNOWN
+    if "age_estimate_months" in field_names:
+        pet.age_estimated_on = caller.today
+    # The age has one source: the birth date if it was just given, else a new estimate.
+    if fields.birth_date is not None:
+        pet.age_estimate_months = None
+    elif fields.age_estimate_months is not None:
+        pet.birth_date = None

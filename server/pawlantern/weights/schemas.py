@@ -1,0 +1,16 @@
+from datetime import date
+from uuid import UUID
+
+from pawlantern.core.schema import CalendarDate, Schema
+
+
+class WeightInput(Schema):
+    kg: float
+    measured_on: CalendarDate
+
+
+class WeightResponse(Schema):
+    id: UUID
+    pet_id: UUID
+    kg: float
+    measured_on: date
