@@ -1,0 +1,168 @@
+"""Background reading of records. Only the worker imports this module, which loads OpenCV."""
+
+import asyncio
+from datetime import date, timedelta
+from uuid import UUID
+
+import structlog
+from sqlalchemy import ColumnElement, select, update
+
+from pawlantern.accounts.caller import Caller, load_job_caller
+from pawlantern.chat.messages import add_assistant_message
+from pawlantern.chat.models import Tool
+from pawlantern.core.transactions import Transaction, open_transaction
+from pawlantern.documents.errors import DocumentError
+from pawlantern.documents.reader import read_document
+from pawlantern.documents.reading import DocumentReading, DocumentType
+from pawlantern.language_model.images import load_model_images
+from pawlantern.language_model.records import complete_reading
+from pawlantern.media.models import Media
+from pawlantern.pets.models import Pet
+from pawlantern.records.explanation import build_record_card, explain_record
+from pawlantern.records.models import ParseFailure, ParseStatus, Record
+from pawlantern.records.service import PARSE_RECORD_JOB, create_record, save_record
+from pawlantern.services import Services
+
+logger = structlog.get_logger()
+
+PARSE_LEASE = timedelta(seconds=30)
+LEASE_RENEWAL_INTERVAL_SECONDS = 10
+# Stops a file that kills its worker from doing so for good.
+MAX_PARSE_ATTEMPTS = 3
+
+
+async def parse_record(services: Services, record_id: UUID) -> None:
+    async with open_transaction(services) as transaction:
+        record = await transaction.session.scalar(
+            select(Record)
+            .where(Record.id == record_id, _match_unclaimed_records(transaction))
+            .with_for_update()
+        )
+        if record is None:
+            return
+        record.parse_attempt_count += 1
+        record.parse_lease_expires_at = transaction.now + PARSE_LEASE
+        media = await transaction.session.get_one(Media, record.media_id)
+        today = (await load_job_caller(transaction, media.owner_id)).today
+
+    result: DocumentReading | ParseFailure = ParseFailure.READER_ERROR
+    if record.parse_attempt_count <= MAX_PARSE_ATTEMPTS:
+        lease_renewal = asyncio.create_task(_renew_lease(services, record_id))
+        try:
+            result = await _read_record(services, media, today)
+        finally:
+            lease_renewal.cancel()
+
+    async with open_transaction(services) as transaction:
+        # None when the owner deleted the record during the reading.
+        record = await transaction.session.get(Record, record_id, with_for_update=True)
+        if record is not None and record.parse_status is ParseStatus.PENDING:
+            await _store_result(await load_job_caller(transaction, media.owner_id), record, result)
+
+
+async def file_photo_if_document(services: Services, media_id: UUID) -> None:
+    async with open_transaction(services) as transaction:
+        media = await transaction.session.get(Media, media_id)
+    if media is None:
+        return
+    result = await _read_media(services, media, services.clock().date())
+    if isinstance(result, ParseFailure) or not _is_veterinary_document(result):
+        return
+    async with open_transaction(services) as transaction:
+        pet = await transaction.session.get(Pet, media.pet_id)
+        if pet is not None:
+            caller = await load_job_caller(transaction, media.owner_id)
+            record = await create_record(caller, pet, media_id, is_from_chat=True)
+            await _store_result(caller, record, result)
+
+
+async def requeue_pending_records(services: Services) -> None:
+    """Queue the records whose job was lost to a Redis outage or a killed worker."""
+    async with open_transaction(services) as transaction:
+        statement = select(Record.id).where(_match_unclaimed_records(transaction))
+        for record_id in await transaction.session.scalars(statement):
+            transaction.enqueue_job(PARSE_RECORD_JOB, record_id)
+
+
+def _match_unclaimed_records(transaction: Transaction) -> ColumnElement[bool]:
+    lease_expiry = Record.parse_lease_expires_at
+    is_unclaimed = lease_expiry.is_(None) | (lease_expiry < transaction.now)
+    return (Record.parse_status == ParseStatus.PENDING) & is_unclaimed
+
+
+def _is_veterinary_document(reading: DocumentReading) -> bool:
+    return reading.type is not DocumentType.OTHER or bool(reading.clinic or reading.allergies)
+
+
+async def _renew_lease(services: Services, record_id: UUID) -> None:
+    while True:
+        await asyncio.sleep(LEASE_RENEWAL_INTERVAL_SECONDS)
+        async with open_transaction(services) as transaction:
+            await transaction.session.execute(
+                update(Record)
+                .where(Record.id == record_id)
+                .values(parse_lease_expires_at=transaction.now + PARSE_LEASE)
+            )
+
+
+async def _read_media(
+    services: Services, media: Media, today: date
+) -> DocumentReading | ParseFailure:
+    path = services.media_storage.get_path(media.owner_id, media.id)
+    try:
+        reading = await asyncio.to_thread(read_document, path, today=today)
+    except DocumentError as error:
+        return ParseFailure(error.cause)
+    except Exception as error:
+        logger.error("document_not_read", media_id=str(media.id), exc_info=error)
+        return ParseFailure.READER_ERROR
+    return reading if reading.has_text else ParseFailure.BLANK
+
+
+async def _read_record(
+    services: Services, media: Media, today: date
+) -> DocumentReading | ParseFailure:
+    result = await _read_media(services, media, today)
+    if isinstance(result, ParseFailure) or services.language_model is None:
+        return result
+    page_images = await load_model_images(services, [media])
+    return await complete_reading(services.language_model, result, page_images)
+
+
+async def _store_result(
+    caller: Caller, record: Record, result: DocumentReading | ParseFailure
+) -> None:
+    record.parse_lease_expires_at = None
+    if isinstance(result, ParseFailure):
+        record.parse_status = ParseStatus.FAILED
+        record.parse_failure = result
+    else:
+        record.parse_status = ParseStatus.PARSED
+        _apply_reading(record, result)
+    await save_record(caller, record)
+    if record.is_chat_reply_due:
+        record.is_chat_reply_due = False
+        pet = await caller.session.get_one(Pet, record.pet_id)
+        answer = explain_record(pet, record)
+        card = build_record_card(record)
+        await add_assistant_message(caller, pet, answer, tool=Tool.RECORD, card=card)
+
+
+def _apply_reading(record: Record, reading: DocumentReading) -> None:
+    """Replace every field that the owner has not edited."""
+    values = reading.model_dump(include={"type", "title", "record_date", "clinic", "weight_kg"})
+    values |= reading.model_dump(mode="json", include={"items", "vaccines", "allergies"})
+    for field_name, value in values.items():
+        if field_name not in record.edited_fields:
+            setattr(record, field_name, value)
+    review_reasons = {
+        "record_date": reading.record_date_review_reason,
+        "clinic": reading.clinic_review_reason,
+        "weight_kg": reading.weight_review_reason,
+    }
+    record.review_reasons = {
+        field_name: reason
+        for field_name, reason in review_reasons.items()
+        if reason and field_name not in record.edited_fields
+    }
+    record.document_text = reading.text.replace("\x00", "")
