@@ -76,6 +76,8 @@ class Answer:
     # Set for level "soon", as in "Today" or "Within 1–2 days".
     time_window: str | None = None
     follow_up: FollowUp | None = None
+    # What a vision model saw in the attached photos. The built-in engine never sets it.
+    photo_observation: str | None = None
     # The owner's words that fired a red-flag rule.
     trigger_quote: str | None = None
     # False for greetings, questions to the owner and refusals, which need no citation.

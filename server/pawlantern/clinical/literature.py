@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import AfterValidator, BaseModel
 
 from pawlantern.clinical.data_files import load_entries
+from pawlantern.clinical.terms import Species
 
 
 class Publication(BaseModel):
@@ -17,6 +18,7 @@ class Publication(BaseModel):
     year: int
     doi: str | None
     pmid: str | None
+    species: list[Species]
     summary: str
 
     @property

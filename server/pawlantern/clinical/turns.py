@@ -17,6 +17,8 @@ class OwnerMessage:
     # True when the owner started Symptom Check, rather than typing into plain chat.
     is_symptom_check: bool = False
     has_photo: bool = False
+    # True when a vision model will look at the photo, so the answer must not say that none can.
+    is_photo_interpreted: bool = False
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,32 @@
+# Long-term diagnoses that the assistant offers for the profile when an owner states one.
+# `pattern` is a regular expression, matched as whole words without regard to case.
+- { name: Diabetes, pattern: 'diabet(es|ic)' }
+- { name: Epilepsy, pattern: 'epilep(sy|tic)' }
+- { name: Kidney disease, pattern: '(kidney|renal) (disease|failure|insufficiency)|ckd' }
+- { name: Heart disease, pattern: 'heart (disease|failure|condition)|chf|hcm|dcm|m?mvd|cardiomyopathy' }
+- { name: Heart murmur, pattern: '(heart )?murmur' }
+- { name: Hyperthyroidism, pattern: 'hyperthyroid(ism)?|overactive thyroid' }
+- { name: Hypothyroidism, pattern: 'hypothyroid(ism)?|underactive thyroid' }
+- { name: Cushing’s disease, pattern: "cushing'?s" }
+- { name: Addison’s disease, pattern: "addison'?s" }
+- { name: Arthritis, pattern: '(osteo)?arthriti[sc]' }
+- { name: Hip dysplasia, pattern: hip dysplasia }
+- { name: Elbow dysplasia, pattern: elbow dysplasia }
+- { name: Luxating patella, pattern: 'luxating patellas?|patellar luxation' }
+- { name: Disc disease (IVDD), pattern: 'ivdd|dis[ck] disease' }
+- { name: Pancreatitis, pattern: pancreatitis }
+- { name: Inflammatory bowel disease, pattern: ibd|inflammatory bowel }
+- { name: Liver disease, pattern: 'liver (disease|shunt|failure)' }
+- { name: Asthma, pattern: 'asthma(tic)?' }
+- { name: Collapsing trachea, pattern: 'collaps(ing|ed) trachea|tracheal collapse' }
+- { name: Atopic dermatitis, pattern: 'atopy|atopic( dermatitis)?' }
+- { name: Urinary tract disease, pattern: 'flutd|idiopathic cystitis|bladder stones|urinary crystals' }
+- { name: Glaucoma, pattern: glaucoma }
+- { name: Dry eye, pattern: dry eye|kcs }
+- { name: Cataracts, pattern: 'cataracts?' }
+- { name: FIV, pattern: fiv }
+- { name: FeLV, pattern: 'felv|feline leuka?emia' }
+- { name: Lymphoma, pattern: lymphoma }
+- { name: Cancer, pattern: cancer }
+- { name: High blood pressure, pattern: high blood pressure|hypertension }
+- { name: Cognitive dysfunction, pattern: dementia|cognitive dysfunction }
