@@ -1,0 +1,39 @@
+"""Check the services, create and migrate the database, and train the classifier if needed."""
+
+import asyncio
+import shutil
+import sys
+
+from asyncpg import PostgresError
+from pydantic import ValidationError
+from redis import Redis, RedisError
+from sqlalchemy.exc import DBAPIError
+
+from dev.databases import prepare_database
+from dev.settings import DevSettings
+from pawlantern.clinical.assistant import warm_up
+
+
+def prepare_environment() -> None:
+    try:
+        settings = DevSettings()
+    except ValidationError as error:
+        problem = error.errors()[0]
+        sys.exit(f"{'_'.join(map(str, problem['loc'])).upper()} is invalid: {problem['msg']}")
+    try:
+        Redis.from_url(str(settings.redis_url), socket_connect_timeout=5).ping()
+    except RedisError as error:
+        sys.exit(f"Redis is unreachable: start it, or set REDIS_URL. ({error})")
+    try:
+        asyncio.run(prepare_database(settings.database_url))
+    except (OSError, PostgresError, DBAPIError) as error:
+        cause = str(error.orig if isinstance(error, DBAPIError) else error).partition("\n")[0]
+        sys.exit(f"PostgreSQL is unreachable: start it, or set DATABASE_URL. ({cause})")
+    if shutil.which("tesseract") is None:
+        print("Tesseract is not on PATH, so photos and scans of records cannot be read.")
+    print("Loading the classifier. The first run trains it, which takes about a minute.")
+    warm_up()
+
+
+if __name__ == "__main__":
+    prepare_environment()

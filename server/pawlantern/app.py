@@ -1,0 +1,81 @@
+"""Assembly of the FastAPI application from its feature routers."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+
+from pawlantern.accounts.router import router as accounts_router
+from pawlantern.chat.router import router as chat_router
+from pawlantern.clinical.assistant import warm_up
+from pawlantern.core.error_handlers import install_error_handlers
+from pawlantern.core.errors import ErrorResponse
+from pawlantern.core.health_router import router as health_router
+from pawlantern.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from pawlantern.events.router import router as events_router
+from pawlantern.media.router import router as media_router
+from pawlantern.media.service import MAX_FILE_BYTES
+from pawlantern.pets.router import router as pets_router
+from pawlantern.records.router import router as records_router
+from pawlantern.reminders.router import router as reminders_router
+from pawlantern.services import Services
+from pawlantern.timeline.router import router as timeline_router
+from pawlantern.weights.router import router as weights_router
+
+ROUTERS = (
+    health_router,
+    accounts_router,
+    pets_router,
+    chat_router,
+    media_router,
+    records_router,
+    timeline_router,
+    weights_router,
+    reminders_router,
+    events_router,
+)
+
+DESCRIPTION = """\
+Any request may send `X-Time-Zone` (an IANA name), which decides calendar dates, and \
+`X-Weight-Unit` (`kg` or `lb`), which decides the unit in generated text. A WebSocket's first \
+message is a `SocketAuthentication`. `/events` then sends `ReadyEvent` and `ChangeEvent`."""
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    await asyncio.to_thread(warm_up)
+    yield
+    await app.state.services.close_connections()
+
+
+def create_api() -> FastAPI:
+    """The routes without their services, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Pawlantern API",
+        version="0.1.0",
+        description=DESCRIPTION,
+        lifespan=manage_lifespan,
+        generate_unique_id_function=get_operation_id,
+        responses={"default": {"model": ErrorResponse, "description": "An error"}},
+        # The interactive pages load scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    install_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, upload_path="/media", max_upload_bytes=MAX_FILE_BYTES)
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_app(services: Services) -> FastAPI:
+    app = create_api()
+    app.state.services = services
+    return app

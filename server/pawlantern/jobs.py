@@ -1,0 +1,38 @@
+"""The jobs that a worker runs."""
+
+from functools import partial
+
+from pawlantern.accounts.jobs import delete_expired_credentials
+from pawlantern.core.job_queue import PeriodicJob, run_worker
+from pawlantern.media.jobs import delete_orphaned_files, delete_unattached_uploads
+from pawlantern.records.chat_attachments import FILE_PHOTO_JOB
+from pawlantern.records.jobs import file_photo_if_document, parse_record, requeue_pending_records
+from pawlantern.records.service import PARSE_RECORD_JOB
+from pawlantern.services import Services
+
+JOBS = {
+    PARSE_RECORD_JOB: parse_record,
+    FILE_PHOTO_JOB: file_photo_if_document,
+}
+
+# Each job with its interval in minutes, which must divide an hour.
+PERIODIC_JOBS = (
+    (requeue_pending_records, 1),
+    (delete_expired_credentials, 60),
+    (delete_unattached_uploads, 60),
+    (delete_orphaned_files, 60),
+)
+
+
+async def run_jobs(services: Services) -> None:
+    try:
+        await run_worker(
+            str(services.settings.redis_url),
+            {name: partial(job, services) for name, job in JOBS.items()},
+            [
+                PeriodicJob(job.__name__, partial(job, services), interval_minutes)
+                for job, interval_minutes in PERIODIC_JOBS
+            ],
+        )
+    finally:
+        await services.close_connections()
