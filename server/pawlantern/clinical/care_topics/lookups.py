@@ -1,0 +1,104 @@
+"""Answers that come from the breed list and from the list of lab analytes."""
+
+import re
+from dataclasses import replace
+
+from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
+from pawlantern.clinical.breeds import find_breed, get_risk_statements
+from pawlantern.clinical.care_topics.matching import has_term
+from pawlantern.clinical.context import Patient, PetContext
+from pawlantern.clinical.lab_values import Analyte, find_analyte
+from pawlantern.clinical.phrases import format_date
+
+BREED_RISK_CUE = (
+    "prone to, predisposed, health problem, health issue, health risk, health concern, "
+    "common problem, common issue, common illness*, healthy breed, unhealthy, what problem, "
+    "what illness*, what disease, what condition, breed _ watch, watch _ breed, breed risk"
+)
+MAX_RISK_NOTE_COUNT = 4
+BREED_STEP = (
+    "These are risks across the breed, not a prediction for one pet. Ask your vet which checks "
+    "are worth doing, and keep to a lean weight."
+)
+LAB_CUE = (
+    "high, low, raised, elevated, level, result, value, reading, count, mean, bloodwork, "
+    "blood test, blood work, bloods, lab report, urinalysis"
+)
+# These are lab values only in a message that mentions a test.
+EVERYDAY_WORDS = "sodium, calcium, potassium, magnesium, phosphorus, protein, cholesterol, folate"
+TEST_WORDS = "blood*, test, result, lab, level, urine, urinalysis"
+MIN_ANALYTE_NAME_LENGTH = 2
+LAB_STEP = (
+    "One value is not a diagnosis. Ask your vet how it fits with the exam and the other results, "
+    "and whether to repeat it."
+)
+
+
+def answer_breed_question(text: str, patient: Patient) -> Answer | None:
+    """Return the health risks of the breed that `text` names, or else of the pet's own breed."""
+    if not has_term(text, BREED_RISK_CUE):
+        return None
+    is_about_own_breed = has_term(text, "breed, he prone, she prone")
+    breed = find_breed(text) or (find_breed(patient.breed) if is_about_own_breed else None)
+    if not breed or not (risks := get_risk_statements(breed)):
+        return None
+    return Answer(
+        text=f"Here is what studies have found in {breed.plural_name}.",
+        sections=(
+            Section(SectionKind.REASONS, tuple(risks[:MAX_RISK_NOTE_COUNT])),
+            Section(SectionKind.NEXT_STEPS, (Statement(BREED_STEP, tone=StatementTone.DO),)),
+        ),
+        is_health_advice=True,
+    )
+
+
+def find_asked_analyte(text: str) -> Analyte | None:
+    """Return the lab value that `text` asks about, preferring the longest name."""
+    if not has_term(text, LAB_CUE):
+        return None
+    words = re.findall(r"[A-Za-z0-9]+", text)
+    is_urine = has_term(text, "urine, urinalysis")
+    for word_count in (3, 2, 1):
+        for index in range(len(words) - word_count + 1):
+            name = " ".join(words[index : index + word_count])
+            is_plain_word = len(name) <= MIN_ANALYTE_NAME_LENGTH and name.isalpha()
+            if is_plain_word or (has_term(name, EVERYDAY_WORDS) and not has_term(text, TEST_WORDS)):
+                continue
+            if analyte := find_analyte(name, is_urine=is_urine):
+                return analyte
+    return None
+
+
+def answer_analyte_question(text: str) -> Answer | None:
+    analyte = find_asked_analyte(text)
+    if not analyte:
+        return None
+    meanings = {"A high result": analyte.high, "A low result": analyte.low}
+    facts = tuple(
+        Statement(f"{label}: {meaning}") for label, meaning in meanings.items() if meaning
+    )
+    sections = (
+        Section(SectionKind.REASONS, facts),
+        Section(SectionKind.NEXT_STEPS, (Statement(LAB_STEP, tone=StatementTone.DO),)),
+    )
+    return Answer(
+        text=f"{analyte.name}: {analyte.description}",
+        sections=tuple(section for section in sections if section.statements),
+        is_health_advice=True,
+    )
+
+
+def add_lab_history(answer: Answer, text: str, context: PetContext) -> Answer:
+    """Add the pet's latest result for the lab value that `text` asks about, cited to its record."""
+    analyte = find_asked_analyte(text) if context.lab_results else None
+    results = [item for item in context.lab_results if analyte and item.analyte_id == analyte.id]
+    if not results:
+        return answer
+    result = results[0]
+    value = " ".join(filter(None, (result.value, result.unit)))
+    flag = f", which was marked {result.flag}" if result.flag else ""
+    statement = Statement(
+        f"On {format_date(result.source.recorded_on)}, {result.name} was {value}{flag}.",
+        (result.source,),
+    )
+    return replace(answer, sections=(Section(SectionKind.HISTORY, (statement,)), *answer.sections))

@@ -1,0 +1,46 @@
+# Word lists that the match rules of the care topics share. A rule names one as $id.
+- id: allowed
+  alternatives: >-
+    can, could, should, safe*, unsafe, ok, okay, alright, fine, bad, good, healthy, toxic*, poison*,
+    danger*, harm*, hurt, deadly, kill, allowed, give, giving, feed*, eat, use, risk*, avoid, worry,
+    worried, dose, dosage, how much, how many, what is, whats, why, kill*, lethal, fatal, happen
+- id: amount
+  alternatives: how much, how many, amount, portion, quantity, enough, too much, cups, grams
+- id: baby
+  alternatives: baby, babies, newborn, toddler, infant, kid, child, children, grandkid, grandchild*
+- id: flea
+  alternatives: flea, flee, deflea*, defle*
+- id: food
+  alternatives: food, feed*, fed, kibble, diet, meal, biscuits, dinner, breakfast
+- id: frequency
+  alternatives: how often, how many times, how frequently, how regularly, schedule, routine
+- id: medicine
+  alternatives: medicine, medication, med, pill, tablet, capsule, antibiotic, drug, dose
+- id: neuter
+  alternatives: >-
+    neuter*, nueter*, nuter*, spay*, spey*, castrat*, desex*, sterili*, get _ fixed, getting _ fixed,
+    be fixed, got fixed, been fixed, the snip, snipped, get him done, get her done
+- id: parasite_product
+  alternatives: >-
+    frontline, advantage, advocate, bravecto, nexgard, simparica, credelio, seresto, revolution,
+    stronghold, capstar, spot on, isoxazoline
+- id: pet
+  alternatives: >-
+    dog, puppy, puppies, pup, cat, kitten, kitty, pet, vet, he, hes, she, shes, him, his, her, paw,
+    fur, tail, breed*, litter, leash, kibble, bark*, meow*
+- id: prevent
+  alternatives: prevent*, avoid*, protect*, stop, risk, reduce
+- id: sign
+  alternatives: >-
+    sign, symptom, look like, looks like, how do i know, how would i know, how can i tell,
+    how do i tell, how to tell, how do you tell, how do you know, watch for, look for, recogni*
+- id: stop
+  alternatives: stop, keeps, keep, why, train*, teach*, wont, always, constantly, help, how do i, how to, tip
+- id: vaccine
+  alternatives: >-
+    vaccin*, vacin*, vax*, vacc, jab, shots, booster, immuni*, inoculat*, injections, dhpp, dapp,
+    fvrcp, shot
+- id: walk
+  alternatives: walk, walking, walked, walkies, exercis*, excercis*, run, running, hike, hiking
+- id: young
+  alternatives: puppy, puppies, pup, kitten, week old, weeks old

@@ -1,0 +1,166 @@
+- id: exercise-dogs
+  species: dog
+  match:
+    - $amount, how long, how far, $frequency, need + $walk
+    - exercis*, mental stimulation, tire _ out, bored, enrichment, hyper
+  openings:
+    - text: A puppy needs short, frequent outings and free play at {their} own pace. Five minutes of walking per month of age, once or twice a day, is a rough guide.
+      when: {under_age_months: 12}
+    - text: Most older dogs do best with two or three shorter, gentle walks every day.
+      when: {senior: true}
+    - Most adult dogs need 30 minutes to two hours of activity a day, with working breeds at the top of that range.
+  facts:
+    - text: Exercise is the most common trigger of heatstroke, so ease off in warm weather.
+      sources: [hall-2020-heat-illness-triggers]
+    - text: Flat-faced dogs are at greater risk of overheating.
+      sources: [hall-2020-heat-illness-triggers]
+      when: {breed_groups: [flat-faced]}
+  steps:
+    - avoid: Avoid jogging, long hikes and repeated jumping until growth ends, at 12 to 18 months.
+      when: {under_age_months: 12}
+    - do: Add sniffing time, training games and food puzzles, and build up distance gradually.
+    - call: Stop and see your vet if {name} limps, coughs or lags behind.
+
+- id: running-with-dogs
+  species: dog
+  strong_match:
+    - jog*, run with, running with, canicross, agility, stairs, long hike + $young, when, age, old, start, can
+  openings:
+    - Wait until growth is finished, at about 12 months for small dogs and 18 months for large ones, before running, long hikes or repeated jumping.
+  facts:
+    - Repeated impact can harm growing joints. Free play is fine, and a small puppy is best carried on long flights of stairs.
+    - text: Exercise is the most common trigger of heatstroke, especially in flat-faced dogs.
+      sources: [hall-2020-heat-illness-triggers]
+  steps:
+    - do: Get your vet’s go-ahead, build up over weeks on soft ground, and go in the cool of the day.
+
+- id: cat-enrichment
+  species: cat
+  match:
+    - bored, boredom, enrich*, exercis*, play, playtime, toy, entertain*, stimulat*, lonely, laser, keep _ happy
+  openings:
+    - Give {name} two or three short play sessions a day, plus places to climb, hide and scratch.
+  facts:
+    - text: Meeting a cat’s needs for space and social contact reduces stress, illness and unwanted behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+  steps:
+    - do: Offer small meals in puzzle feeders.
+      sources: [sadek-2018-feline-feeding]
+    - do: Use wand toys and let {them} catch the “prey”. End laser games with a toy or treat, and never aim at the eyes.
+    - avoid: Put string toys away afterward. Swallowed string is especially dangerous for cats.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+
+- id: outdoor-access
+  species: cat
+  match:
+    - outside, outdoor*, indoor*, go out, catio, harness, leash, cat flap + let, keep, cruel, should, when, safe, better, ok, walk, can
+  openings:
+    - Cats can live happily indoors if they have enough to do, and are safer there.
+  facts:
+    - text: Roaming gives exercise and stimulation, but adds risks from traffic, disease, poisons and getting lost.
+      sources: [tan-2020-outdoor-cats]
+  steps:
+    - do: Provide play, climbing space and scratching posts. A catio or harness gives safe time outside.
+    - do: Before any roaming, have {name} neutered, vaccinated and microchipped, which usually means about 6 months old. Wait three to four weeks in a new home, and keep {them} in at night.
+
+- id: hot-weather
+  match:
+    - too hot, hot weather, heatwave, heat wave, hot day, summer, the heat, keep _ cool, cool _ down, hot pavement, hot asphalt, pavement, hot outside
+    - too hot, how hot, degrees, heat, hot + $walk
+  strong_match:
+    - heatstroke, heat stroke, overheat*, heat exhaustion
+  openings:
+    - text: Heatstroke can kill within an hour. Take care above about 20 °C (68 °F), and skip exercise above about 27 °C (80 °F).
+      when: {species: dog}
+    - Cats cope with heat if they can get away from it, so provide shade, airflow and plenty of water.
+  facts:
+    - text: Exercise triggers about three quarters of cases, and flat-faced and older dogs are at extra risk.
+      sources: [hall-2020-heat-illness-triggers]
+      when: {species: dog}
+    - text: In cats, the trigger is hot surroundings.
+      sources: [hall-2022-heat-illness-surveillance]
+  steps:
+    - do: Walk early or late and bring water. If the pavement is too hot for your hand, it is too hot for paws.
+      when: {species: dog}
+    - avoid: Never leave {name} in a parked car, shed or sunroom.
+    - do: If {they} overheats, cool first with cold water and moving air, then go to the vet.
+      sources: [hall-2023-heatstroke-cooling]
+      when: {species: dog}
+  go_now:
+    - There is heavy panting, drooling, vomiting, wobbling or collapse.
+
+- id: parked-car
+  strong_match:
+    - leave, left, leaving, wait, stay + in the car, in a car, in my car, parked car, hot car
+  openings:
+    - Don’t leave {name} in a parked car, even briefly or with the windows cracked.
+  facts:
+    - A car can become deadly within minutes on a mild day.
+    - text: Any dog can get heatstroke in a hot car, and flat-faced breeds most easily.
+      sources: [hall-2020-heat-illness-triggers]
+      when: {species: dog}
+    - text: Hot surroundings are the usual trigger of heat illness in cats.
+      sources: [hall-2022-heat-illness-surveillance]
+      when: {species: cat}
+  go_now:
+    - There is heavy panting, drooling, wobbling or collapse. Cool with cold water first.
+
+- id: cold-weather
+  match:
+    - too cold, how cold, cold weather, winter, snow, freezing, frostbite, hypothermia, sweater, jumper, need a coat, wear a coat, jacket
+    - too cold, how cold, snow + $walk, outside
+  openings:
+    - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
+  facts:
+    - text: A cat that swallows antifreeze needs the antidote within about three hours.
+      sources: [connally-2010-ethylene-glycol]
+      when: {species: cat}
+  steps:
+    - do: Use a coat for a small or short-haired dog, dry {them} off afterward, and stay off frozen ponds.
+      when: {species: dog}
+    - do: Provide a warm place to sleep indoors, and head in if {name} shivers or lifts {their} paws. Wipe paws after time outside.
+    - avoid: Clean up antifreeze spills, since a few licks can kill.
+  go_now:
+    - "{name} is cold and weak, confused or no longer shivering."
+
+- id: road-salt
+  strong_match:
+    - road salt, ice melt, rock salt, grit, gritted, de icer, deicer, salted, sidewalk salt, paw balm, booties, boots
+    - salt + paw, pavement, sidewalk, road
+  openings:
+    - Road salt and ice melt can irritate and crack paws, and make {name} ill if licked off.
+  facts:
+    - text: Salt poisoning can cause vomiting, diarrhea, drooling and an abnormal walk.
+      sources: [gulersoy-2021-salt]
+      when: {species: dog}
+  steps:
+    - do: Rinse or wipe the paws and belly after every outing, and dry between the toes.
+    - do: Use boots or a paw balm, and a pet-safer product at home.
+    - avoid: Don’t let {them} lick {their} paws clean or drink from slush.
+  go_now:
+    - "{name} is vomiting, wobbly or trembling, or may have licked antifreeze."
+
+- id: sunburn
+  strong_match:
+    - sunburn*, sun burn*, sunscreen, sun cream, sunblock, suncream
+  openings:
+    - Pets can get sunburned, especially on white ears, pink noses and thinly furred skin. Over time it can cause skin cancer.
+  steps:
+    - do: Keep {name} out of the midday sun, and use a sunscreen labeled for {their} species.
+    - avoid: Avoid human sunscreens with zinc oxide or salicylates, which are toxic if licked.
+    - call: Have any crusty or non-healing patch checked.
+
+- id: swimming
+  species: dog
+  match:
+    - swim*, lake, pool, beach, life jacket
+  openings:
+    - Swimming is good exercise, but not every dog can swim, so always supervise.
+  facts:
+    - text: Some blue-green algae can kill dogs that swim in or drink the water.
+      sources: [backer-2013-blue-green-algae]
+  steps:
+    - do: Use a life jacket for a flat-faced, short-legged or new swimmer. Bring fresh water, take breaks, then rinse the coat and dry the ears.
+    - avoid: Don’t let {name} drink sea or pool water, or go near water with scum on it.
+  go_now:
+    - "{name} coughs, vomits, or is wobbly or breathing hard after swimming."

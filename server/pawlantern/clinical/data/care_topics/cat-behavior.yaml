@@ -1,0 +1,198 @@
+- id: declawing
+  species: cat
+  strong_match:
+    - declaw*, de claw*, claws removed, remove _ claws
+    - declaw* + sofa, couch, furniture, scratch*
+  openings:
+    - Declawing amputates the last bone of each toe. Vets advise against it, and it is illegal in many places.
+  facts:
+    - text: Declawed cats are more likely to have back pain, to bite and to avoid the litter box.
+      sources: [martell-moran-2018-declawing]
+  steps:
+    - do: Put tall, sturdy scratching posts beside the things {name} scratches, and reward {them} for using them.
+    - do: Trim the claw tips every few weeks, and cover furniture or try soft nail caps.
+
+- id: furniture-scratching
+  species: cat
+  match:
+    - scratch*, claw*, shred*, wreck*, ruin*, destroy* + sofa, couch, furniture, carpet, chair, curtain, door, wallpaper, rug
+  strong_match:
+    - scratching post, scratch post
+  openings:
+    - Scratching is a normal need, so redirect it rather than trying to stop it.
+  facts:
+    - text: Declawed cats are more likely to have back pain, to bite and to avoid the litter box.
+      sources: [martell-moran-2018-declawing]
+  steps:
+    - do: Put a tall, sturdy post or a flat scratcher right beside the target, and reward {name} for using it.
+    - do: Cover the spot with a throw or double-sided tape, and trim the claw tips every few weeks.
+    - avoid: Don’t punish, spray water or declaw.
+
+- id: litter-box
+  species: cat
+  match:
+    - litter box*, litter tray, litterbox*, litter
+    - how many, $frequency, best, which, what, where, train*, clean*, chang* + litter box*, litter tray, litterbox*, litter, tray
+  openings:
+    - Provide one litter box per cat, plus one extra, in separate quiet places away from food.
+  facts:
+    - text: A good litter box setup prevents most house-soiling.
+      sources: [carney-2014-house-soiling]
+  steps:
+    - do: Choose large boxes and fine, unscented litter. Scoop daily, and wash with mild soap every week or two.
+    - do: Use a low-sided box and non-clumping litter for a small kitten, and place {them} in it after meals and naps.
+      when: {under_age_months: 12}
+  go_now:
+    - "{name} strains in the box and passes little or no urine."
+
+- id: house-soiling
+  species: cat
+  strong_match:
+    - outside _ litter*, outside _ box, outside _ tray, not using _ litter*, wont use _ litter*, stopped using _ litter*, peeing on, pees on, peed on, weeing on, wees on, pooping on, pooing on
+  openings:
+    - Have a vet check first, because bladder problems, kidney disease and arthritis often cause this.
+  facts:
+    - text: Cats don’t do it out of spite. A medical, social or physical need is going unmet.
+      sources: [carney-2014-house-soiling]
+  steps:
+    - do: Provide one large, clean box per cat plus one, with unscented litter. Clean accidents with an enzyme cleaner, and reduce stress.
+    - avoid: Don’t punish, which makes it worse.
+  go_now:
+    - text: "{name} strains and passes little or no urine. A blockage is life-threatening."
+      sources: [taylor-2025-lower-urinary-tract-cats]
+
+- id: urine-marking
+  strong_match:
+    - spraying, sprays, urine marking, marking territory, marking in, marks in, marking his, territory marking
+  openings:
+    - Urine marking is communication, driven by hormones or stress rather than spite. Neutering stops or reduces most of it.
+  facts:
+    - text: Marking is more common in homes with several cats or a cat flap.
+      sources: [barcelos-2018-urine-marking]
+      when: {species: cat}
+    - text: Illness can cause behavior problems, so have a vet rule it out.
+      sources: [camps-2019-medical-behaviour]
+  steps:
+    - do: Clean with an enzyme cleaner, block the view of outside animals, and give each pet its own resources. Don’t punish.
+  go_now:
+    - "{name} strains and passes little or no urine."
+
+- id: introducing-pets
+  strong_match:
+    - introduc* + cat, kitten, dog, puppy, pup, them, pets, resident
+    - second cat, another cat, second dog, another dog, a companion, a playmate + get, getting, adopt*, should, need, bring*
+  openings:
+    - Go slowly, over days to weeks, and keep them separate at first.
+  facts:
+    - text: Half of households saw fights when a new cat arrived, and a bad first meeting was linked to lasting conflict.
+      sources: [levine-2005-introducing-cats]
+      when: {species: cat}
+    - text: Punishment can harm a dog’s mental health, so reward calm behavior instead.
+      sources: [ziv-2017-aversive-training]
+      when: {species: dog}
+  steps:
+    - do: Give the newcomer its own room, and swap bedding so that they learn each other’s scent.
+    - do: Let two dogs first meet on neutral ground, walking side by side. With a cat, keep the dog leashed and give the cat high escape routes.
+      when: {species: dog}
+    - do: Move on to glimpses through a gate, then short supervised meetings with treats. Keep separate bowls, beds and litter boxes.
+    - avoid: Never let them fight it out. Go back a step if there is hissing or growling.
+
+- id: cats-fighting
+  species: cat
+  match:
+    - cats, each other, other cat + fight*, hiss*, get along, bully*, bullies, dont get on, attack*, chas*
+  openings:
+    - Cats seldom settle disputes by fighting it out, so reduce the competition between them.
+  facts:
+    - text: Cats prefer to eat alone, and several food and water stations ease stress.
+      sources: [sadek-2018-feline-feeding]
+  steps:
+    - do: Give each cat its own bowls, litter box and high resting places. Play is quiet and takes turns, while hissing and yowling mean conflict.
+    - do: After a real fight, separate them with a barrier, not your hands, and reintroduce slowly.
+    - call: If it started suddenly, have a vet look for pain or illness.
+      sources: [camps-2019-medical-behaviour]
+
+- id: cat-biting
+  species: cat
+  match:
+    - bite, bites, biting, attack*, pounc*, ambush*, aggress*, swat* + me, hand, ankle, feet, pet, petting, strok*, play*, stop, leg
+  openings:
+    - Most biting is misdirected play, or a way of saying that petting has gone on long enough.
+  steps:
+    - do: Play with wand toys every day, never with hands. If {name} bites, go still and end the game.
+    - do: Stop stroking when the tail twitches or the ears turn back.
+    - avoid: Don’t shout, scruff or spray water, which adds fear.
+    - call: Sudden aggression can mean pain, so see your vet.
+      sources: [camps-2019-medical-behaviour]
+    - call: See a doctor promptly about any cat bite that breaks the skin.
+
+- id: night-activity
+  species: cat
+  match:
+    - meow*, miaow*, yowl*, wake* me, waking me, wakes us, vocal, cry, cries, crying + night, morning, 3am, 4am, 5am, am, much, constantly, all the time, stop
+  openings:
+    - Cats are naturally active at dawn and dusk, and meowing grows if it earns food or attention.
+  facts:
+    - text: Small, frequent meals and puzzle feeders suit a cat’s natural rhythm.
+      sources: [sadek-2018-feline-feeding]
+    - text: In an older cat, crying out and disturbed sleep can be signs of dementia.
+      sources: [sordo-2021-cognitive-dysfunction-cats]
+  steps:
+    - do: Play before bed and then feed, use a timed feeder for the early morning, and don’t get up to respond.
+    - call: See your vet if it is new, since thyroid disease, high blood pressure and pain can cause it.
+
+- id: normal-cat-habits
+  species: cat
+  match:
+    - knead*, making biscuits, purr*, head butt*, headbutt*, slow blink*, chatter*, chirp*, knock* things, bring* _ mice, bring* _ birds, bring* _ dead, hunting, hunts
+  openings:
+    - Kneading, purring, head bumps and slow blinks usually show contentment, and chattering, pouncing and bringing home prey come from the hunting instinct. All are normal.
+  facts:
+    - text: Many pet cats have a strong instinct to hunt.
+      sources: [sadek-2018-feline-feeding]
+  steps:
+    - do: Daily play with a wand toy gives it an outlet. A cat that catches prey needs regular worming.
+    - call: Cats also purr when in pain, so see your vet if it comes with hiding or not eating.
+
+- id: zoomies
+  strong_match:
+    - zoomies, mad half hour, runs around like crazy
+  openings:
+    - Zoomies are a normal burst of pent-up energy, most common in young pets.
+  steps:
+    - do: Keep {name} away from stairs, slippery floors and roads, and add regular play.
+    - call: A sudden change in behavior can be a sign of illness, so mention it to your vet if it is new in an older pet.
+      sources: [camps-2019-medical-behaviour]
+
+- id: grass-eating
+  strong_match:
+    - eat* grass, eat* _ grass, grass eating, munch* _ grass
+  openings:
+    - Eating grass is normal, and doesn’t usually mean that {name} feels sick or lacks something.
+  facts:
+    - text: It is common in healthy dogs.
+      sources: [sueda-2008-plant-eating-dogs]
+      when: {species: dog}
+    - text: Cats rarely seem unwell before eating plants, though about a third often vomit afterward.
+      sources: [hart-2021-plant-eating-cats]
+      when: {species: cat}
+  steps:
+    - avoid: Avoid lawns treated with chemicals, and keep toxic plants out of reach.
+    - call: See your vet if it comes with repeated vomiting or a poor appetite.
+
+- id: sleep
+  match:
+    - $amount, normal, all day, so much, a lot, hours + sleep*, nap
+    - dream*, twitch* _ sleep
+  openings:
+    - text: Puppies and kittens often sleep 16 to 20 hours a day.
+      when: {under_age_months: 12}
+    - Adult dogs sleep about 10 to 14 hours a day and cats 12 to 16, and seniors more.
+  facts:
+    - text: Puppies sleep more in total than adults, but less at night.
+      sources: [kinsman-2020-puppy-sleep]
+      when: {species: dog}
+    - Twitching and little noises during sleep are normal dreaming.
+  steps:
+    - call: A change in behavior can be the only sign of illness, so see your vet if {name} sleeps much more than usual.
+      sources: [camps-2019-medical-behaviour]

@@ -1,0 +1,180 @@
+- id: checkups
+  match:
+    - $frequency + vet, checkup, check up, exam
+    - checkup, check up, wellness exam, wellness visit, annual exam, first vet visit, health check
+  openings:
+    - text: Puppies and kittens see the vet every three to four weeks until about 4 months old, then at least once a year.
+      when: {under_age_months: 12}
+    - text: An older pet should see the vet every six months, with blood and urine tests at least yearly.
+      when: {senior: true}
+    - A healthy adult should see the vet at least once a year, and a senior every six months.
+  facts:
+    - text: Screening found hidden disease in 21% of seemingly healthy cats aged 7 or older.
+      sources: [mortier-2024-older-cat-screening]
+      when: {species: cat}
+    - text: Feeding, vaccines, parasite control, teeth and behavior should be reviewed at each life stage.
+      sources: [creevy-2019-canine-life-stage]
+      when: {species: dog}
+  steps:
+    - do: Expect a weight check and a nose-to-tail exam. Bring your questions and a list of foods and medicines.
+
+- id: senior-care
+  match:
+    - senior, elderly, geriatric, getting old*, old age, aging, ageing, older dog, older cat, old dog, old cat, slowing down
+  openings:
+    - "Cats count as senior after 10 years, and dogs in the last quarter of their expected life: about 7 for giant breeds and 10 or 11 for small ones."
+  facts:
+    - text: Decline shouldn’t be put down to age alone. Checkups and changes at home can improve quality of life.
+      sources: [dhaliwal-2023-aaha-senior-care]
+  steps:
+    - do: See the vet every six months, with blood and urine tests. Keep {name} lean and gently active.
+    - do: Add rugs, ramps, a warm soft bed and easy access to water and a toilet.
+    - call: Report changes in thirst, weight, appetite, movement or behavior.
+
+- id: life-span
+  strong_match:
+    - life expectancy, lifespan, life span, how long _ live, live longer, live to, longest
+  openings:
+    - text: Most dogs live 10 to 13 years, and small breeds longer than giant ones.
+      when: {species: dog}
+    - Many cats live 12 to 16 years, and some reach 20.
+  facts:
+    - text: Life expectancy at birth for UK dogs is 11.2 years, and varies widely by breed.
+      sources: [teng-2022-dog-life-tables]
+      when: {species: dog}
+    - text: Labradors kept lean lived almost two years longer than their heavier companions.
+      sources: [kealy-2002-diet-restriction-life-span]
+      when: {species: dog}
+    - text: Life expectancy at birth for UK cats is 11.7 years.
+      sources: [teng-2024-cat-life-tables]
+      when: {species: cat}
+  steps:
+    - do: A lean weight, dental care, vaccines and regular checkups give {name} the best odds.
+
+- id: human-years
+  strong_match:
+    - human years, dog years, cat years, people years, how old is _ in human
+  openings:
+    - The “times seven” rule is a myth. The first year is roughly 15 human years, the second adds about 9, and each one after that adds 4 to 5, or more in large dogs.
+  facts:
+    - text: Cats are young adults from 1 to 6, mature from 7 to 10, and senior after that.
+      sources: [quimby-2021-feline-life-stage]
+      when: {species: cat}
+    - text: A dog counts as senior in the last quarter of its expected life span.
+      sources: [creevy-2019-canine-life-stage]
+      when: {species: dog}
+
+- id: dementia
+  strong_match:
+    - dementia, cognitive, senile, alzheimer*, sundown*
+  openings:
+    - Older pets can develop dementia, with confusion, night waking, house-soiling and changes in how they interact.
+  facts:
+    - text: It is common in older dogs and often goes undiagnosed.
+      sources: [salvin-2011-cognitive-dysfunction-dogs]
+      when: {species: dog}
+    - text: Other causes need ruling out first. Changes at home, diet and sometimes medicine can then help.
+      sources: [sordo-2021-cognitive-dysfunction-cats]
+      when: {species: cat}
+  steps:
+    - call: See your vet, since pain and other illnesses look similar and treatment helps most when started early.
+    - do: Keep routines and furniture the same, and add night lights and gentle play.
+
+- id: quality-of-life
+  strong_match:
+    - euthan*, put _ to sleep, put _ down, quality of life, say goodbye, let _ go, end of life, hospice, palliative, when its time, is it time + old, sick, cancer, suffer*, know, time, when, decide, pain, how, what, should
+    - euthan*, quality of life, hospice
+  openings:
+    - I’m sorry that you’re facing this. It is one of the hardest decisions, and you don’t have to make it alone.
+  facts:
+    - text: Palliative and hospice care are options that your vet should discuss with you.
+      sources: [dhaliwal-2023-aaha-senior-care]
+  steps:
+    - do: Think about pain, breathing, eating, staying clean, moving and still enjoying favorite things. Mark good and bad days on a calendar.
+    - do: When bad days outnumber good ones, euthanasia can be a kindness. It is peaceful, usually starts with sedation, and can often be done at home.
+    - call: Ask your vet for a quality-of-life visit.
+  go_now:
+    - "{name} is struggling to breathe, or in pain that can’t be eased."
+
+- id: signs-of-pain
+  match:
+    - pain, hurting, suffering + $sign, hide, know, tell, show
+  openings:
+    - Pets hide pain, so look for changes in habits rather than crying.
+  facts:
+    - Signs include limping, stiffness, less jumping or grooming, hiding, irritability, restlessness and eating less.
+    - text: In a cat, pain shows in the ears, narrowed eyes, a tense muzzle, the whiskers and how the head is held.
+      sources: [evangelista-2019-feline-grimace-scale]
+      when: {species: cat}
+    - text: What you notice at home is especially important for judging long-term pain.
+      sources: [gruen-2022-pain-guidelines]
+  steps:
+    - call: Take a video and see your vet.
+    - avoid: Don’t give human painkillers. Pets tolerate very little ibuprofen.
+      sources: [dunayer-2004-ibuprofen]
+
+- id: temperature
+  match:
+    - temperature, temp, fever, thermometer
+  strong_match:
+    - dry nose, warm nose, wet nose, nose is dry, nose is warm, nose is wet
+  openings:
+    - Only a thermometer can tell you about fever. A warm or dry nose doesn’t mean illness.
+  facts:
+    - text: A normal rectal temperature for an adult dog is 37.7 to 39.5 °C (99.9 to 103.1 °F).
+      sources: [dorn-2024-temperature-dogs]
+      when: {species: dog}
+    - text: A normal rectal temperature for an adult cat at rest indoors is 36.7 to 38.9 °C (98.1 to 102.1 °F).
+      sources: [levy-2015-temperature-cats]
+      when: {species: cat}
+  steps:
+    - do: Use a lubricated digital thermometer, about an inch into the rectum, and stop if {name} struggles.
+    - call: Call your vet about a reading above that range, and don’t give human fever medicine.
+  go_now:
+    - It is 40 °C (104 °F) or more, or low with weakness.
+
+- id: breathing-and-pulse
+  strong_match:
+    - breathing rate, respiratory rate, breaths per, breaths a minute, heart rate, pulse, vital sign, vitals, beats per, how fast should _ breathe, count _ breath*
+  openings:
+    - At rest, pets take about 15 to 30 breaths a minute. The heart beats 60 to 140 times a minute in dogs, faster in small ones, and 140 to 220 in cats.
+  facts:
+    - text: Even pets with well-controlled heart disease usually take fewer than 30 breaths a minute when asleep.
+      sources: [porciello-2016-sleeping-respiratory-rate]
+  steps:
+    - do: Count chest rises for 30 seconds while {name} sleeps, and double it. Feel the heartbeat behind the left elbow.
+    - call: Call your vet if the sleeping rate is repeatedly over 30.
+  go_now:
+    - Breathing takes effort, stays over 40 at rest, or a cat breathes with its mouth open.
+
+- id: gums-and-hydration
+  strong_match:
+    - gum colo*, pale gums, gums look, gums be, check _ gums, dehydrat*, capillary refill, colo* _ gums
+  openings:
+    - Healthy gums are pink and moist, and turn pink again within two seconds of a fingertip press. Black pigment patches are normal.
+  facts:
+    - Dry, tacky gums, sunken eyes or skin that stays tented suggest dehydration, which needs a vet the same day.
+    - Pale gums can mean blood loss or anemia.
+    - text: Anemia can be fatal.
+      sources: [garden-2019-immune-mediated-haemolytic-anaemia]
+  go_now:
+    - The gums are white, gray, blue, yellow or brick red, or {name} is weak.
+
+- id: normal-stools
+  match:
+    - $frequency, normal, healthy, colo* + poop, poo, stool, pee, wee, urinate
+    - constipat*
+  openings:
+    - Most pets pass a firm brown stool one to three times a day, and urinate two to five times. What matters is a change from {name}’s usual pattern.
+  facts:
+    - text: Constipation is more likely in older or overweight cats and those with kidney disease.
+      sources: [benjamin-2020-constipation-cats]
+      when: {species: cat}
+    - text: Most simple bouts of diarrhea pass by themselves.
+      sources: [marks-2011-enteropathogenic-bacteria]
+      when: {species: dog}
+  steps:
+    - do: Water, wet food and exercise help keep things regular. Never use a human laxative or enema.
+    - call: Call your vet about blood, black stools, or two days of diarrhea or no stool.
+  go_now:
+    - "{name} strains and passes little or no urine."

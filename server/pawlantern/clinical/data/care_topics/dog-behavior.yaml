@@ -1,0 +1,214 @@
+- id: separation-anxiety
+  strong_match:
+    - separation anxiety, seperation anxiety, separation
+    - howl*, bark*, cries, cry, crying, whin*, destroy*, shred*, chew*, panic*, destruct*, wreck*, scream* + alone, we go, i go, we leave, i leave, im out, were out, im gone, were gone, im at work, left, go to work, the office
+  openings:
+    - Howling, destruction or accidents when left alone suggest separation anxiety. It is distress, not spite.
+  facts:
+    - text: Typical signs are barking, destruction or toileting only while the owner is out, and spoiling a dog doesn’t cause it.
+      sources: [flannigan-2001-separation-anxiety]
+      when: {species: dog}
+    - text: Meeting a cat’s needs for space and company reduces stress and unwanted behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Build up time alone gradually, from seconds, staying below the point of panic. Use a camera to check, and a sitter or daycare meanwhile.
+    - avoid: Don’t punish or use an anti-bark collar. Punishment can harm a dog’s mental health.
+      sources: [ziv-2017-aversive-training]
+      when: {species: dog}
+    - call: Ask your vet or a qualified behaviorist for a plan. Medicine can help.
+
+- id: puppy-biting
+  species: dog
+  match:
+    - bite, bites, biting, nip, nips, nipping, mouthing, mouthy + $young, hand, ankle, feet, play*, finger, stop, clothes
+  openings:
+    - text: Mouthing and nipping are normal in puppies, and fade with consistent, gentle training.
+      when: {under_age_months: 12}
+    - Playful mouthing can be trained away. Biting with growling or a stiff body is different, and needs professional help.
+  steps:
+    - do: Redirect to a toy. If teeth touch skin, pause play for a moment, then reward calm behavior.
+    - do: Provide chews and plenty of naps, since overtired puppies bite more.
+      when: {under_age_months: 12}
+    - avoid: Don’t hit, hold the muzzle shut or pin {them} down. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+    - call: See a vet or qualified behaviorist if bites break the skin or come with guarding or fear.
+
+- id: dog-aggression
+  species: dog
+  match:
+    - aggress*, growl*, snap*, reactive, reactivity, lunge*, lunging, snarl*, bit someone, muzzle
+  strong_match:
+    - resource guard*, guards, guarding, food aggress*, possessive
+  openings:
+    - Growling and snapping usually come from fear, pain or guarding, not dominance.
+  facts:
+    - text: A change in behavior is often the only sign of pain or illness.
+      sources: [camps-2019-medical-behaviour]
+  steps:
+    - call: Start with a vet check, then see a qualified, reward-based behaviorist.
+    - do: "Keep everyone safe meanwhile: keep your distance from triggers, let {name} eat undisturbed, trade treats for objects, and keep children away."
+    - avoid: Never punish a growl, which is a warning. Punishment can harm a dog’s mental health.
+      sources: [ziv-2017-aversive-training]
+
+- id: barking
+  species: dog
+  match:
+    - bark, barks, barking
+  openings:
+    - Find out why {name} barks, whether from alarm, boredom, fear or a wish for attention, and deal with that.
+  steps:
+    - do: Block the view of triggers, add exercise and food puzzles, and reward quiet moments.
+    - avoid: Don’t shout or use a shock or spray collar. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+    - call: Ask your vet if it is new, or happens only when {they} is alone.
+
+- id: training-methods
+  species: dog
+  match:
+    - train*, obedience, recall, come when called, come back when, jumping up, jumps up, jump up, jumping on, teach*, digging, digs
+  strong_match:
+    - shock collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, punish*, smack*, spank*, discipline
+  openings:
+    - Reward the behavior you want, and prevent or ignore the rest. Dogs aren’t trying to dominate us.
+  facts:
+    - text: Punishment-based training can harm a dog’s physical and mental health, and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+  steps:
+    - do: Teach what to do instead, such as sitting to greet. Keep sessions to a few minutes, and add distractions slowly.
+    - do: For recall, practice on a long line and always reward coming back.
+    - avoid: Avoid shock, prong and choke collars, hitting and pinning.
+
+- id: leash-pulling
+  species: dog
+  match:
+    - pull, pulls, pulling + leash, lead, $walk, stop
+    - loose leash, loose lead, harness
+  openings:
+    - Dogs pull because it gets them where they want to go, so make a loose leash pay better.
+  steps:
+    - do: Stop when the leash tightens, move on when it slackens, and reward {name} often for being beside you.
+    - do: A well-fitted harness with a front clip helps, and spares the neck.
+    - avoid: Avoid choke, prong and shock collars. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+
+- id: house-training
+  species: dog
+  match:
+    - $young + accidents, peeing in, pees in, weeing in, pooping in, pooing in
+  strong_match:
+    - potty train*, house train*, housetrain*, toilet train*, housebreak*, house break*, pee pad, puppy pad, hold _ bladder, hold _ pee, hold it
+  openings:
+    - Take {name} out after waking, eating and playing, and every hour or two, and reward right on the spot.
+  facts:
+    - A puppy can hold on for about an hour per month of age, and most are reliable by around 6 months.
+  steps:
+    - do: Supervise indoors, and clean accidents with an enzyme cleaner.
+    - avoid: Never scold or rub {their} nose in it. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+    - call: See your vet if a trained dog starts having accidents, or there is straining or blood.
+
+- id: crate-training
+  species: dog
+  strong_match:
+    - crate*
+    - $young + cries at night, crying at night, cry at night, through the night, whining at night, all night
+  openings:
+    - Introduce a crate slowly, as a comfortable den, and never as a punishment.
+  facts:
+    - text: Most puppies choose to sleep near people when they can.
+      sources: [kinsman-2020-puppy-sleep]
+  steps:
+    - do: Feed meals in it with the door open, then close it for slowly longer spells. At night, keep it by your bed at first and expect toilet trips.
+    - avoid: Don’t leave {name} to cry in distress, or crate for more than three to four hours by day, and less for a young puppy.
+
+- id: socialization
+  strong_match:
+    - sociali*, puppy class*
+  openings:
+    - The key time is about 3 to 14 weeks for puppies and 2 to 9 weeks for kittens, so start before vaccines are finished.
+  facts:
+    - text: Puppies that went to classes after one vaccination had no extra risk of parvovirus.
+      sources: [stepita-2013-puppy-socialisation]
+      when: {species: dog}
+    - text: Meeting a cat’s needs for social contact reduces stress and unwanted behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Offer short, happy meetings with people, sounds, handling and healthy vaccinated animals. Let {name} set the pace, at any age.
+    - avoid: Avoid dog parks and unknown dogs until the vaccines are complete.
+      when: {species: dog, under_age_months: 12}
+
+- id: destructive-chewing
+  species: dog
+  match:
+    - chew, chewing, chews, destroy*, shred* + furniture, shoe, everything, sofa, couch, stop, table, wall, cord, cable, sock
+  openings:
+    - Chewing is normal, especially in young or bored dogs, so give it a safe outlet.
+  facts:
+    - text: Destruction that happens only while you are out may be separation anxiety.
+      sources: [flannigan-2001-separation-anxiety]
+  steps:
+    - do: Put tempting things away, offer stuffed rubber toys, and praise {name} for using them. Add exercise and sniffing games.
+    - avoid: Don’t punish after the fact. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+  go_now:
+    - "{name} may have swallowed fabric, string or a piece of a toy."
+
+- id: stool-eating
+  species: dog
+  strong_match:
+    - coprophag*, eat* _ poo*, eat* _ feces, eat* _ faeces, eat* _ stool
+  openings:
+    - Eating stools is a common, if unpleasant, dog habit. It rarely means that something is missing from the diet.
+  facts:
+    - text: About 16% of dogs do it often, with no link to diet, and owners report that commercial deterrents hardly ever work.
+      sources: [hart-2018-coprophagy]
+  steps:
+    - do: Pick up stools right away, block access to litter boxes, reward coming away, and keep worming up to date.
+    - call: See your vet if it is new, or comes with weight loss, diarrhea or great hunger.
+
+- id: mounting
+  strong_match:
+    - hump*, mounting, mounts
+  openings:
+    - Humping is normal in both sexes, neutered or not, and is more often excitement or stress than sex or dominance.
+  facts:
+    - text: A change in behavior can be a sign of illness, so see your vet if it starts suddenly.
+      sources: [camps-2019-medical-behaviour]
+  steps:
+    - do: Calmly interrupt and redirect to a toy or a short break. Neutering reduces it in some males.
+    - avoid: Don’t punish it. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+      when: {species: dog}
+
+- id: noise-fear
+  strong_match:
+    - firework, thunder*, bonfire night, loud noise, fourth of july, 4th of july, new years eve, noise phobia, storms
+  openings:
+    - Keep {name} indoors with a cozy hiding place, closed curtains and background sound. It is fine to comfort {them}.
+  facts:
+    - text: Pairing noises with food or play is one of the most effective treatments, while most herbal and pheromone products are too weak for real fear.
+      sources: [riemer-2023-noise-fears]
+      when: {species: dog}
+    - text: A cat that feels secure in its surroundings suffers less stress.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Get any outings done before dark, and check ID tags and the microchip. Between events, practice with quiet recordings.
+    - call: For panic, ask your vet well ahead about prescription medicine. Don’t give human sedatives, and never punish.
+
+- id: anxiety
+  match:
+    - anxious, anxiety, nervous, stress, stressed, scared, fearful, shy, timid, calming, feliway, adaptil, thundershirt, skittish
+  openings:
+    - Give {name} a predictable routine, a safe retreat and the choice to move away from what is frightening.
+  facts:
+    - text: Pain or illness can lie behind a change in behavior.
+      sources: [camps-2019-medical-behaviour]
+    - text: A home that meets a cat’s needs reduces stress and stress-related illness.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Pair mild versions of the trigger with treats, and never force or punish. Pheromones and calming aids help only a little.
+    - call: If it is new, severe or not improving, see your vet about a behaviorist and medicine.

@@ -1,0 +1,172 @@
+- id: emergency-signs
+  match:
+    - emergency vet, an emergency, emergencies, rush _ vet, out of hours, go to the er + when, what, $sign, count*
+  openings:
+    - Some signs mean going to a vet right away, at any hour.
+  facts:
+    - text: Struggling to breathe is always an emergency.
+      sources: [rozanski-2005-respiratory-distress]
+  steps:
+    - do: Save the number of your nearest 24-hour clinic, and phone on the way.
+  go_now:
+    - There is trouble breathing, collapse, a seizure, pale gums or heavy bleeding.
+    - There is suspected poisoning, a swollen belly with retching, or straining with no urine.
+    - There is major injury, heatstroke, sudden paralysis, an eye injury or repeated vomiting with weakness.
+
+- id: first-aid-kit
+  strong_match:
+    - first aid kit, emergency kit, first aid box
+  openings:
+    - Keep a small kit at home and in the car. First aid buys time, but doesn’t replace a vet.
+  steps:
+    - do: Pack gauze, non-stick pads, self-adhesive bandage, blunt scissors, tweezers or a tick tool, saline, a digital thermometer, gloves, a towel and a muzzle.
+    - do: Add the numbers of your vet, an emergency clinic and a poison line.
+    - avoid: Leave out human painkillers. Pets tolerate very little ibuprofen.
+      sources: [dunayer-2004-ibuprofen]
+
+- id: wound-care
+  match:
+    - clean*, treat, put on, disinfect*, bandage + wound, a cut, small cut, scrape, graze
+  openings:
+    - Rinse a small, shallow wound with saline or clean water, pat it dry and stop {name} from licking it.
+  steps:
+    - avoid: Don’t use hydrogen peroxide, alcohol or human creams.
+    - avoid: Never use undiluted tea tree oil, which can poison a pet through the skin.
+      sources: [khan-2014-tea-tree-oil]
+    - call: See a vet the same day for a bite, puncture or gaping wound, or for swelling or pus.
+  go_now:
+    - Bleeding doesn’t stop after five minutes of firm pressure.
+
+- id: poisoning-signs
+  match:
+    - poison* + $sign, what do i do, what should i do, what to do, who do i call, number, hotline, control, line
+  openings:
+    - If you ever suspect poisoning, call a vet or a poison line at once, without waiting for signs.
+  facts:
+    - Signs include vomiting, drooling, wobbliness, tremors and seizures, but some poisons take days to show.
+    - text: Quick treatment greatly improves the outlook.
+      sources: [cortinovis-2016-toxic-foods]
+  steps:
+    - do: Note what it was, how much and when, and take the package. Don’t make {name} vomit.
+  go_now:
+    - "{name} may have swallowed anything toxic."
+
+- id: seizure-first-aid
+  strong_match:
+    - seizure, epilep*, convuls*, has a fit, have a fit, having a fit
+  openings:
+    - During a seizure, clear the space, dim the lights and time it. Don’t hold {name} down or put anything in {their} mouth.
+  facts:
+    - text: Most epileptic seizures are over within 2 to 3 minutes.
+      sources: [berendt-2015-epilepsy-definitions]
+    - text: Long or repeated seizures can kill, and get harder to stop the longer they go on.
+      sources: [charalambous-2023-seizure-emergencies]
+    - Epilepsy is often inherited, and is usually managed with daily medicine, which must never be stopped suddenly.
+  go_now:
+    - "{name} has a seizure. It is most urgent if it nears five minutes, repeats within 24 hours or could be from poison."
+
+- id: bloat
+  species: dog
+  strong_match:
+    - bloat, gdv, twisted stomach, stomach twist*, stomach flip*, gastric torsion, gastropexy, raised bowl, elevated bowl, raised feeder
+    - $walk + after eating, after a meal, after meals, after food, after dinner, before eating, after he eats, after she eats
+  openings:
+    - In bloat (GDV), the stomach fills with gas and twists. It can kill within hours.
+  facts:
+    - text: Large, deep-chested breeds are most at risk, as are dogs with an affected close relative.
+      sources: [evans-2010-gastric-dilatation-volvulus]
+  steps:
+    - do: Feed two or more smaller meals, slow down fast eating, and avoid hard exercise for an hour or two around meals. Raised bowls don’t prevent it and may add to the risk.
+    - call: For a high-risk breed, ask your vet about preventive surgery (gastropexy).
+  go_now:
+    - The belly is swollen or tight, or {name} is retching with nothing coming up, drooling and restless.
+
+- id: urinary-health
+  strong_match:
+    - blocked bladder, urinary blockage, urinary obstruction, get blocked, gets blocked, urethra*, flutd, cystitis, uti, urinary, bladder stone, crystals, bladder infection
+  openings:
+    - Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two, and mostly affects male cats.
+  facts:
+    - text: Stress-related cystitis, stones and infection look alike, so tests are needed to tell them apart.
+      sources: [taylor-2025-lower-urinary-tract-cats]
+      when: {species: cat}
+    - text: Bladder infections are a frequent reason for antibiotics, and repeat infections need a different approach.
+      sources: [weese-2019-urinary-tract-infection]
+      when: {species: dog}
+  steps:
+    - do: Wet food raises a cat’s water intake and dilutes the urine.
+      sources: [buckley-2011-dietary-water-urine]
+      when: {species: cat}
+    - do: Provide plenty of water and toilet access, a lean weight and a calm routine. Home remedies such as cranberry won’t cure it.
+  go_now:
+    - "{name} strains and passes little or no urine, or cries, vomits or hides."
+
+- id: choking-first-aid
+  strong_match:
+    - heimlich, choke, choked, choking, chokes
+  openings:
+    - If a choking pet can still cough, let them, and head to a vet. If no air is moving, act at once.
+  facts:
+    - text: Struggling to breathe is an emergency, whatever the cause.
+      sources: [rozanski-2005-respiratory-distress]
+  steps:
+    - do: Open the mouth and remove the object only if you can see and grasp it. Don’t sweep blindly.
+    - do: Give up to five firm blows between the shoulder blades, then five quick thrusts inward and up just behind the ribs. Check the mouth and repeat.
+  go_now:
+    - text: "{name} has choked, even if it cleared. Fluid can build up in the lungs afterward."
+      sources: [drobatz-1995-noncardiogenic-pulmonary-oedema]
+
+- id: cpr
+  strong_match:
+    - cpr, resuscitat*, chest compression, stopped breathing, stops breathing
+  openings:
+    - Start CPR only if a pet is unresponsive and not breathing, while someone calls an emergency vet.
+  facts:
+    - text: International guidelines cover basic life support for both dogs and cats.
+      sources: [burkitt-creedon-2024-cpr]
+  steps:
+    - do: With the pet on its side, push on the chest 100 to 120 times a minute, by a third to half of its width. Press over the heart in cats and small dogs, and the widest part in large dogs.
+    - do: After every 30 pushes, hold the mouth shut and give two breaths into the nose. Keep going on the way to the vet.
+
+- id: stings
+  strong_match:
+    - bee, wasp, hornet, sting, stung, anaphyla*, allergic reaction
+  openings:
+    - Most stings cause only brief pain and local swelling.
+  facts:
+    - text: A severe allergic reaction can kill within minutes, and can affect the gut, breathing and circulation as well as the skin.
+      sources: [angelou-2020-anaphylaxis]
+  steps:
+    - do: Scrape out any stinger, hold a cold pack on the spot, and watch {name} for a few hours.
+    - call: Ask your vet before giving an antihistamine.
+  go_now:
+    - The sting is in the mouth, or there is facial swelling, vomiting, weakness or trouble breathing.
+
+- id: snake-bites
+  strong_match:
+    - snake bite, snakebite, rattlesnake, adder, copperhead, snakes, bitten by a snake
+  openings:
+    - Treat any snake bite as an emergency. The rattlesnake vaccine has little evidence behind it, and doesn’t change that.
+  facts:
+    - text: Rattlesnake bites can be fatal to dogs and cats.
+      sources: [hoose-2013-rattlesnake-bite]
+  steps:
+    - do: Keep {name} on a leash or indoors in snake country. After a bite, keep {them} still and carry {them} to the car.
+    - avoid: Don’t cut, suck, ice or tie off the bite, or try to catch the snake.
+  go_now:
+    - "{name} may have been bitten, even with no signs yet."
+
+- id: swallowed-objects
+  match:
+    - blockage, obstruction, foreign body, swallow* + $sign, danger*, what happens, how long, pass, if
+    - string, thread, sock, rubber band + danger*, safe, bad, play*
+  openings:
+    - Swallowed socks, toys, bones and string can block or cut the gut.
+  facts:
+    - text: String-like objects are the most dangerous, especially for cats, and delay raises the risk of death.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+  steps:
+    - do: Put string toys and small objects away when you aren’t watching.
+    - avoid: Never pull on string from the mouth or bottom, or make {name} vomit.
+  go_now:
+    - "{name} may have swallowed something like this, or is vomiting, off food or sore in the belly."

@@ -1,0 +1,268 @@
+- id: feeding-amount
+  estimate: calories
+  match:
+    - $amount + feed*, food, kibble, fed, wet, pouch*, tin, cans, meal, dry, should _ eat, should _ be eating
+    - calories, kcal, overfeed*, underfeed*, feeding guide, feeding chart, portion size
+  openings:
+    - text: Feed a complete puppy food, starting from the feeding guide on the bag for {their} age and weight.
+      when: {species: dog, under_age_months: 12}
+    - text: Feed a complete kitten food, starting from the feeding guide on the package for {their} age and weight.
+      when: {species: cat, under_age_months: 12}
+    - Start from the feeding guide on a complete food, then adjust to keep {name} lean.
+  facts:
+    - text: Weight alone is only a rough guide, so one pet may need noticeably more or less.
+      sources: [bermingham-2014-dog-energy-requirements, bermingham-2010-cat-energy-requirements]
+      when: {min_age_months: 12}
+  steps:
+    - do: Choose a large-breed puppy food, which keeps growth steady.
+      when: {species: dog, under_age_months: 12, breed_groups: [large, giant]}
+    - avoid: Don’t add calcium. Too much can disturb a puppy’s bone development.
+      sources: [dobenecker-2011-excess-calcium-puppies]
+      when: {species: dog, under_age_months: 12}
+    - do: Split it into three or four meals a day, and raise the amount as {they} grows.
+      when: {under_age_months: 6}
+    - do: Split it into two or more meals a day.
+      when: {min_age_months: 6}
+    - do: Weigh portions, using the calories on the label, and keep treats to 10% of the total.
+    - do: Recheck every few weeks. You should feel the ribs easily and see a waist.
+    - call: With {name}’s condition, ask your vet before changing the amount.
+      when: {conditions: [diabetes, kidney, liver, pancreatitis, urinary, heart]}
+
+- id: meal-frequency
+  match:
+    - $frequency, once a day, twice a day, one meal, two meals, three meals, times a day, how many meals, once daily + feed*, fed, meal, eat, eating
+    - free feed*, free fed, graze, grazing, leave food out, leave _ food down, leave _ kibble out, leave _ food out, one meal a day, automatic feeder
+  strong_match:
+    - how many meals, meals a day, meals per day
+    - how many times + feed*, fed, eat
+  openings:
+    - text: "Young animals need frequent meals: four a day until about 3 months, three until 6 months, then at least two."
+      when: {under_age_months: 12}
+    - text: Two meals a day is the usual advice, though many healthy adult dogs do fine on one. The total daily amount matters most.
+      when: {species: dog}
+    - Several small meals suit a cat best, and at least two a day. The total daily amount matters most.
+  facts:
+    - text: In a large survey, dogs fed once a day had no more illness than others, though that doesn’t prove one meal is better.
+      sources: [bray-2022-feeding-frequency]
+      when: {species: dog, min_age_months: 12}
+    - text: Cats naturally eat small meals often, and puzzle feeders help prevent overeating.
+      sources: [sadek-2018-feline-feeding]
+      when: {species: cat}
+    - text: Feeding should be reviewed as a dog moves from one life stage to the next.
+      sources: [creevy-2019-canine-life-stage]
+      when: {species: dog, under_age_months: 12}
+    - text: Puppies, toy breeds, diabetic dogs and breeds prone to bloat should not be fed just once a day.
+      when: {species: dog, min_age_months: 12}
+  steps:
+    - do: Measure the day’s food. A bowl that is always topped up makes weight gain easy and a lost appetite hard to notice.
+
+- id: choosing-food
+  match:
+    - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
+    - by product, byproduct, aafco, complete and balanced, royal canin, purina
+  openings:
+    - Choose a food labeled “complete and balanced” for {name}’s species and life stage. Price and marketing words say little about quality.
+  facts:
+    - text: The right food is the one that meets an individual pet’s needs and keeps a healthy weight.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+  steps:
+    - do: Look for an AAFCO or FEDIAF statement, from a maker that employs nutritionists and tests its foods. By-products are nutritious organ meats, not filler.
+    - do: Use a puppy or kitten food until growth is finished.
+      when: {under_age_months: 12}
+    - do: Pick one made for large-breed puppies.
+      when: {species: dog, under_age_months: 12, breed_groups: [large, giant]}
+    - do: Change foods gradually, over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - call: With {name}’s condition, ask your vet whether a prescription diet is needed.
+      when: {conditions: [diabetes, kidney, liver, pancreatitis, urinary, heart]}
+
+- id: changing-food
+  match:
+    - switch*, chang*, transition*, swap*, move, moving + $food, brand
+    - new food
+  openings:
+    - Change foods gradually, over about a week.
+  facts:
+    - text: Spreading the change over 4 to 7 days makes a stomach upset less likely.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - text: A cat that stops eating for days can develop fatty liver disease.
+      sources: [webb-2018-hepatic-lipidosis]
+      when: {species: cat}
+  steps:
+    - do: Start with a quarter new food and three quarters old, and raise the share every two days. Slow down if stools go soft.
+    - avoid: Never starve a cat into accepting a new food.
+      when: {species: cat}
+    - call: Call your vet if vomiting or diarrhea lasts more than a day or two, or {name} won’t eat.
+
+- id: adult-food
+  strong_match:
+    - adult food, adult kibble, adult dog food, adult cat food, off puppy food, off kitten food, stop _ puppy food, stop _ kitten food, stay on puppy food, stay on kitten food
+  openings:
+    - text: "Move to adult food when growth is finished: about 12 months for small and medium dogs, and 15 to 24 months for large and giant breeds."
+      when: {species: dog}
+    - Move to adult food at about 12 months. Until then, a kitten needs a food labeled for growth.
+  facts:
+    - Growth foods are richer in calories and minerals, so they can make an adult overweight.
+  steps:
+    - do: Mix the new food in over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+
+- id: senior-food
+  strong_match:
+    - senior food, senior diet, senior kibble, senior formula, senior dog food, senior cat food
+  openings:
+    - A healthy older pet doesn’t have to change to a “senior” food. The term has no fixed nutritional meaning.
+  facts:
+    - text: Food should be chosen for the individual, checking both body fat and muscle at every life stage.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+  steps:
+    - do: Keep the protein up, adjust calories to hold a lean weight, and change only gradually.
+    - call: Ask at the next checkup, since blood tests may show a need for a kidney or other prescription diet.
+
+- id: wet-or-dry
+  match:
+    - wet food, dry food, canned food, tinned food, only kibble, just kibble, only dry, kibble + better, bad, ok, enough, need, worse, good, healthier
+  strong_match:
+    - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
+  openings:
+    - Wet and dry foods are both fine if they are labeled complete, and you can mix them.
+  facts:
+    - text: Cats take in more water on wet food, which makes their urine more dilute.
+      sources: [buckley-2011-dietary-water-urine]
+      when: {species: cat}
+    - text: Wet food is a good choice for a cat with urinary or kidney trouble or extra weight.
+      when: {species: cat}
+    - Dry food is cheaper and has more calories per bite. Ordinary kibble does little to clean teeth.
+  steps:
+    - do: Count the calories from both, so that {name} stays at a healthy weight.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+
+- id: treats
+  estimate: treats
+  match:
+    - $amount, healthy, best, low calorie, good, safe, which, what + treats, snack, dreamies, temptations, churu
+    - table scrap, leftover, human food, people food, training treat, treats
+  openings:
+    - Keep treats and extras to about 10% of {name}’s daily calories, with the rest from a complete food.
+  facts:
+    - text: Packaged dog treats are rich, averaging 332 calories per 100 g, and add up fastest in small dogs.
+      sources: [morelli-2017-dog-treats]
+      when: {species: dog}
+  steps:
+    - do: Use tiny pieces, part of the daily kibble, or plain cooked chicken. Many dogs like carrot or green beans.
+    - avoid: Never share chocolate, grapes, raisins, onion, garlic or anything with xylitol.
+      sources: [cortinovis-2016-toxic-foods]
+
+- id: water
+  estimate: water
+  match:
+    - $amount, normal + water, drink*
+    - drink more, drink enough, water intake, water fountain, hydrat*, tap water, more water
+  openings:
+    - Most pets need about 40–60 ml of water per kilogram (about 1 fl oz per pound) each day, and drink less when they eat wet food.
+  facts:
+    - text: Cats take in about 40% more water in total on wet food than on dry.
+      sources: [buckley-2011-dietary-water-urine]
+      when: {species: cat}
+    - text: Drinking and urinating more than usual can be a sign of kidney disease.
+      sources: [oneill-2013-chronic-kidney-disease-dogs]
+      when: {species: dog}
+  steps:
+    - do: Keep fresh water available at all times, and never restrict it.
+    - do: Offer wet food, a fountain, or wide bowls in several places away from food and litter.
+      when: {species: cat}
+    - call: See your vet if {name} is drinking clearly more than before. Diabetes and kidney disease are common causes.
+
+- id: fussy-eating
+  match:
+    - fussy, picky, finicky, bored of _ food, bored with _ food
+  openings:
+    - Fussiness is often learned, but rule out illness or dental pain first if it is new.
+  facts:
+    - text: Loss of appetite in a cat can come from illness, pain, nausea or stress.
+      sources: [taylor-2022-inappetent-cat]
+      when: {species: cat}
+    - text: Gum disease is painful, so have the mouth checked.
+      sources: [bellows-2019-aaha-dental-care]
+      when: {species: dog}
+  steps:
+    - do: Keep to one complete food at set times, cut out treats and scraps, and try warming the food.
+    - do: Take the bowl away after 15 to 20 minutes, without offering something tastier.
+      when: {species: dog}
+    - avoid: Never wait a cat out. Going without food can cause liver disease.
+      sources: [webb-2018-hepatic-lipidosis]
+      when: {species: cat}
+    - call: Call your vet if {name} eats nothing for 24 hours or is losing weight.
+
+- id: eating-fast
+  match:
+    - eat* _ fast, eat* _ quickly, slow feeder, slow _ down _ eating, gulp*, inhales, wolfs, scarf*, puzzle feeder
+  openings:
+    - Slow meals down, since gulping causes regurgitation and swallowed air.
+  facts:
+    - text: Small, frequent meals and puzzle feeders help prevent overeating in cats.
+      sources: [sadek-2018-feline-feeding]
+      when: {species: cat}
+    - text: In bloat, the stomach fills rapidly with air, mostly in large, deep-chested breeds.
+      sources: [evans-2010-gastric-dilatation-volvulus]
+      when: {species: dog}
+  steps:
+    - do: Use a slow-feeder bowl or food puzzle, split food into smaller meals, and feed pets apart.
+  go_now:
+    - text: The belly swells, or {name} retches with nothing coming up.
+      when: {species: dog}
+
+- id: begging
+  match:
+    - beg, begs, begging, always hungry, acts starving, constantly hungry, steal* food, counter surf*, food obsessed
+  openings:
+    - Begging is usually a habit that has been rewarded, rather than a sign of too little food.
+  facts:
+    - text: Up to 59% of dogs and cats are overweight, which can shorten life.
+      sources: [brooks-2014-aaha-weight-management]
+  steps:
+    - do: Measure the daily ration, spread it over more meals or a food puzzle, and never feed from the table. Keep counters clear.
+    - call: See your vet if the hunger is new, or comes with weight loss or more thirst. Diabetes, thyroid disease and worms can all cause it.
+
+- id: cat-eating-dog-food
+  species: cat
+  strong_match:
+    - dog food, dogs food, dog kibble, dogs kibble, dog biscuits, dogs biscuits, puppy food, dogs dinner
+  openings:
+    - One meal of dog food won’t harm a cat, but it must not be the regular diet.
+  facts:
+    - Dog food has too little taurine, protein, vitamin A and arachidonic acid for a cat.
+    - text: Too little taurine can make a cat’s heart muscle fail.
+      sources: [pion-1987-taurine-cardiomyopathy]
+  steps:
+    - do: Go back to a complete cat food as soon as you can. An inexpensive one is fine, and pet food banks can help with cost.
+
+- id: dog-eating-cat-food
+  species: dog
+  strong_match:
+    - cat food, cats food, cat kibble, cats kibble, kitten food
+  openings:
+    - A few stolen bites of cat food won’t harm a dog, but it shouldn’t be the regular diet.
+  facts:
+    - It is richer in fat and protein than a dog needs, so it causes weight gain and stomach upsets.
+    - text: Some dogs get pancreatitis after fatty food.
+      sources: [lem-2008-diet-pancreatitis]
+  steps:
+    - do: Feed the cat up high or behind a gate.
+
+- id: tuna-diet
+  species: cat
+  match:
+    - tuna
+  strong_match:
+    - tuna + only, just, live on, every day, everyday, daily, instead, nothing but, addicted
+  openings:
+    - Tuna made for people is fine as an occasional treat, but it is not a complete diet.
+  facts:
+    - On its own it causes deficiencies of taurine, vitamin E and calcium, and mercury builds up.
+    - text: Too little taurine can make a cat’s heart muscle fail.
+      sources: [pion-1987-taurine-cardiomyopathy]
+  steps:
+    - do: Move gradually to a complete cat food, mixing in less tuna each week. A tuna-flavored one can help. Choose tuna in water, with no added salt.
+    - avoid: Never starve a cat into switching. Days without food can cause fatty liver disease.
+      sources: [webb-2018-hepatic-lipidosis]

@@ -1,0 +1,216 @@
+- id: tooth-brushing
+  match:
+    - teeth, tooth, dental, toothbrush, plaque, tartar, gum disease, gingivitis
+    - brush*, clean* + teeth, tooth
+  strong_match:
+    - toothpaste
+    - brush* _ teeth
+  openings:
+    - Brushing every day is the best way to keep {name}’s teeth and gums healthy.
+  facts:
+    - text: Daily cleaning reduced plaque and gum inflammation, whether with a brush or a finger cloth.
+      sources: [olsen-2021-tooth-brushing]
+      when: {species: dog}
+    - text: Gum disease is the problem that vets record most often in cats.
+      sources: [oneill-2023-common-disorders-cats]
+      when: {species: cat}
+  steps:
+    - do: Start by letting {them} lick pet toothpaste from your finger, and build up over a few weeks to the outer surfaces.
+    - avoid: Never use human toothpaste, which can contain fluoride or xylitol.
+    - call: Have the teeth checked yearly. Hard tartar needs a professional cleaning.
+
+- id: dental-cleaning
+  strong_match:
+    - teeth, dental, tooth + anesthe*, anaesthe*, professional*, scale, scaling, extract*, pulled, removed, awake, cleaned
+    - dental cleaning, teeth cleaning, need a dental
+  openings:
+    - A proper dental cleaning needs anesthesia, so that the vet can take X-rays and clean below the gumline.
+  facts:
+    - text: Gum disease is painful, and guidelines call for anesthesia and pain relief to treat it safely.
+      sources: [bellows-2019-aaha-dental-care]
+    - Cleaning without anesthesia is only cosmetic. Pets eat well after diseased teeth are removed.
+    - text: The risk of dying under anesthesia is about 1 in 1,850 for a healthy dog and 1 in 900 for a healthy cat.
+      sources: [brodbelt-2008-anaesthetic-risk]
+  steps:
+    - do: Ask at each yearly exam whether one is due, and brush daily in between.
+
+- id: dental-chews
+  strong_match:
+    - dental chew, dental stick, dentastix, greenies, dental treat, water additive, plaque off, plaqueoff, dental food
+  openings:
+    - Dental chews and additives can reduce plaque a little, but they don’t replace brushing or professional cleaning.
+  facts:
+    - text: Daily brushing is the gold standard for preventing gum disease.
+      sources: [olsen-2021-tooth-brushing]
+      when: {species: dog}
+    - text: Gum disease is painful, so prevention matters.
+      sources: [bellows-2019-aaha-dental-care]
+      when: {species: cat}
+  steps:
+    - do: Choose products with the VOHC seal in the right size, supervise chewing, and count the calories.
+
+- id: bad-breath
+  strong_match:
+    - bad breath, breath smell*, breath stink*, smelly breath, stinky breath, halitosis, fishy breath, dog breath
+  openings:
+    - Bad breath isn’t normal. It usually means dental disease.
+  facts:
+    - text: Gum disease is painful and lowers quality of life.
+      sources: [bellows-2019-aaha-dental-care]
+    - text: It can also go with kidney disease, along with thirst and weight loss.
+      sources: [oneill-2013-chronic-kidney-disease-dogs]
+      when: {species: dog}
+  steps:
+    - call: Book a dental check, then brush daily with pet toothpaste. Fresheners only hide the smell.
+
+- id: teething
+  strong_match:
+    - teething, baby teeth, baby tooth, puppy teeth, kitten teeth, milk teeth, adult teeth, lose _ teeth
+  openings:
+    - Baby teeth fall out from about 3 months, and the adult set is in by 6 to 7 months. Chewing and a spot of blood are normal.
+  facts:
+    - text: Baby teeth that fail to fall out are common in some small breeds, such as Chihuahuas.
+      sources: [oneill-2020-chihuahua]
+      when: {species: dog}
+  steps:
+    - do: Offer soft rubber toys or a chilled damp cloth, and avoid very hard chews.
+    - avoid: Don’t use human teething gels or painkillers.
+    - call: See your vet if a baby tooth is still there beside its adult tooth.
+
+- id: bathing
+  match:
+    - bath, bathe, bathing, bathed, shampoo, wash him, wash her, wash my dog, wash my cat, shower
+    - $frequency + bath*, wash*
+  openings:
+    - text: Most dogs need a bath only when dirty or smelly, about every one to three months.
+      when: {species: dog}
+    - Most cats never need a bath, unless they are hairless or have something on their coat.
+  facts:
+    - text: Regular grooming is essential to the health of many pets.
+      sources: [mcdonald-2022-grooming]
+  steps:
+    - do: Use lukewarm water and a shampoo made for {their} species. Keep it out of the eyes and ears, rinse well and dry fully.
+    - avoid: Don’t use human shampoo, which dries the skin, or a dog flea shampoo on a cat.
+    - call: A lasting smell or itch needs a vet rather than more baths.
+
+- id: coat-care
+  match:
+    - brush*, groom*, shed, shedding, moult*, molt*, haircut, deshed*, furminator, fur everywhere, hair everywhere
+  strong_match:
+    - matted, matting, mats, knots, tangle
+  openings:
+    - Brush a short coat weekly, and a long or curly one daily. Shedding is normal, and heavier in spring and fall.
+  facts:
+    - text: Neglected mats can tighten enough to cause wounds.
+      sources: [mcdonald-2022-grooming]
+  steps:
+    - do: Comb down to the skin in short sessions, with treats. Curly coats need a groomer every six to eight weeks.
+      when: {species: dog}
+    - do: Comb down to the skin in short sessions, with treats. It also cuts down on hairballs.
+      when: {species: cat}
+    - avoid: Don’t cut mats out with scissors, which easily catch the skin. Have tight ones clipped by a groomer or vet.
+    - call: See your vet about bald patches, itching or sore skin.
+
+- id: shaving
+  strong_match:
+    - shave, shaving, shaved + summer, heat, hot, cool, coat, fur, husky, double coat*, shed*
+  openings:
+    - Don’t shave a double coat for summer. It protects from sunburn, and may not grow back properly.
+  facts:
+    - text: Regular grooming is essential for many pets, since mats can cause wounds.
+      sources: [mcdonald-2022-grooming]
+  steps:
+    - do: Brush out the undercoat instead, and provide shade, water and exercise in the cool of the day. Coats that keep growing, like a Poodle’s, can be trimmed.
+
+- id: nail-trimming
+  match:
+    - nail, claw, dewclaw, toenail
+    - trim*, cut, cutting, clip*, grind*, dremel + nail, claw, dewclaw, toenail
+  openings:
+    - Trim nails about every three to four weeks, taking just the tip.
+  facts:
+    - text: Overgrown or ingrown nails are the most frequent medical reason for dogs to have them clipped at the vet.
+      sources: [ahmed-2025-nail-clipping]
+      when: {species: dog}
+    - text: Grooming is an essential part of a pet’s health care.
+      sources: [mcdonald-2022-grooming]
+      when: {species: cat}
+  steps:
+    - do: Stay clear of the pink quick. On dark nails take thin slivers, and don’t forget the dewclaws.
+    - do: Do one or two at a time, with treats, and stop before {name} struggles. A vet or groomer can show you.
+    - do: If one bleeds, press on styptic powder or cornstarch for a few minutes.
+
+- id: ear-care
+  match:
+    - ear, ears + clean*, wash*, wax, pluck*, infection, wipe
+  openings:
+    - Healthy ears need little cleaning. Check them weekly, and clean only if they are waxy or your vet advises it.
+  facts:
+    - text: Dogs with hanging ears are more prone to ear inflammation, and allergies add to the risk.
+      sources: [oneill-2021-otitis-externa]
+      when: {species: dog}
+    - text: A waxy ear in a cat is more often linked with yeast than with mites.
+      sources: [tyler-2019-ear-mites]
+      when: {species: cat}
+  steps:
+    - do: Use a pet ear cleaner, massage the base, and wipe what you can see with cotton wool. Dry the ears after swimming.
+    - avoid: Don’t use cotton swabs, peroxide, alcohol, vinegar or leftover drops.
+    - call: Redness, a smell, discharge or head shaking needs a vet.
+
+- id: eye-care
+  strong_match:
+    - tear stain*, eye gunk, eye booger, eye drops, eye crust*
+    - clean*, wipe + eyes, eye
+  openings:
+    - A little clear or brown crust at the corner of the eye is normal. Wipe it away with cotton wool and warm water.
+  facts:
+    - text: Flat-faced dogs are far more prone to painful eye ulcers.
+      sources: [oneill-2017-corneal-ulcer]
+      when: {species: dog}
+    - text: Red, sore eyes in cats often come from an infection that needs prescription treatment.
+      sources: [gruffydd-jones-2009-chlamydia-conjunctivitis]
+      when: {species: cat}
+  steps:
+    - avoid: Don’t use human eye drops, leftover drops or stain removers near the eye.
+    - call: See a vet the same day for squinting, redness, cloudiness or yellow discharge.
+
+- id: anal-glands
+  strong_match:
+    - anal gland, anal sac, scoot*, glands expressed, express _ glands
+  openings:
+    - Anal glands normally empty on their own, so routine expressing isn’t needed unless they cause trouble.
+  facts:
+    - text: Problems are common in dogs and rare in cats. Diarrhea and skin problems raise the risk.
+      sources: [corbee-2022-anal-sac-disease]
+  steps:
+    - call: Scooting, licking or a fishy smell calls for a vet, who can empty them and look for the cause. Go the same day for swelling or pain.
+    - do: Firm stools and a lean weight help.
+
+- id: hairballs
+  species: cat
+  strong_match:
+    - hairball, hair ball, furball, fur ball
+  openings:
+    - An occasional hairball is normal, but more than one or two a month is not.
+  facts:
+    - text: Frequent hairballs usually point to a problem, such as itchy skin, fleas or food intolerance.
+      sources: [cannon-2013-hairballs]
+  steps:
+    - do: Brush {name} regularly. A hairball diet or paste may help, but don’t give butter or oil.
+    - call: See your vet about frequent vomiting, or hacking with no hairball, which can be asthma.
+  go_now:
+    - "{name} keeps retching, can’t keep food down or stops eating."
+
+- id: skunk
+  species: dog
+  strong_match:
+    - skunk*
+  openings:
+    - Skunk spray smells awful but is rarely dangerous.
+  facts:
+    - text: Rabies is a core vaccine for every dog.
+      sources: [ellis-2022-aaha-canine-vaccination]
+  steps:
+    - do: Rinse the eyes with plain water, then wash the coat outdoors with a skunk shampoo, keeping it off the face.
+  go_now:
+    - "{name} was bitten, since skunks can carry rabies, or is squinting, weak or vomiting."

@@ -1,0 +1,149 @@
+- id: pain-relief
+  match:
+    - painkiller, pain killer, pain relief, pain med*, for pain, for the pain, anti inflammator*, human med*, over the counter, otc, my own med*
+  strong_match:
+    - what can i give + pain, limp*, sore, arthritis
+  openings:
+    - No human painkiller is safe to give {name} without a vet’s instruction, and I can’t give doses.
+  facts:
+    - text: Dogs and cats tolerate very little ibuprofen.
+      sources: [dunayer-2004-ibuprofen]
+    - text: No dose of acetaminophen (paracetamol) is safe for a cat, and too much damages a dog’s liver.
+      sources: [richardson-2000-paracetamol-ibuprofen]
+  steps:
+    - call: Call your vet, who can prescribe pain relief made for pets. Keep {them} rested meanwhile.
+  go_now:
+    - "{name} has already had a human painkiller, or is in severe pain."
+
+- id: giving-medicine
+  match:
+    - give, giving, get _ to take, hide, crush*, spit*, swallow, wont take, refuses + pill, tablet, capsule, liquid medicine, his medicine, her medicine, his meds, her meds
+  openings:
+    - Hide the pill in a small, soft treat, between two plain ones.
+  facts:
+    - text: Nearly half of dog owners don’t give medicine as prescribed, often because the dog resists.
+      sources: [odom-2024-medication-adherence]
+      when: {species: dog}
+    - text: Most cat owners have seen a tablet spat out, and liquids are rated easier.
+      sources: [taylor-2022-medicating-cats]
+      when: {species: cat}
+  steps:
+    - do: If that fails, tip the head up, place it far back on the tongue, close the mouth and stroke the throat. Follow with a little water or food.
+    - call: Ask your vet before crushing anything, and whether it comes as a liquid or flavored form.
+
+- id: antibiotics
+  strong_match:
+    - antibiotic + leftover, left over, stop, finish, old, human, my own, early, need
+    - leftover, left over, expired, other dogs, other cats + $medicine
+  openings:
+    - Give only medicine prescribed for {name} for this illness, and for as long as your vet directed.
+  facts:
+    - text: Needless antibiotics may do more harm than good.
+      sources: [marks-2011-enteropathogenic-bacteria]
+  steps:
+    - avoid: Don’t use leftovers, or another pet’s or a person’s medicine. The drug or dose may be wrong, and it can mask the problem.
+    - call: Call your vet before stopping early, or about vomiting, diarrhea or a rash.
+
+- id: making-a-pet-vomit
+  strong_match:
+    - induce vomit*, inducing vomit*, make _ vomit, make _ throw up, make _ sick, make _ puke, activated charcoal
+    - peroxide, salt water + vomit*, throw up, sick
+  openings:
+    - Don’t try to make a pet vomit at home. Call a vet or a poison line first.
+  facts:
+    - Salt and hydrogen peroxide can do serious harm, and caustic or sharp things do more damage coming back up.
+    - text: Even under professional direction, vomiting brings up only about half of what was swallowed.
+      sources: [khan-2012-inducing-emesis]
+      when: {species: dog}
+    - text: With poisoning, quick treatment greatly improves the outlook.
+      sources: [cortinovis-2016-toxic-foods]
+      when: {species: cat}
+  go_now:
+    - "{name} may have swallowed something toxic. Take the package with you."
+
+- id: anesthesia
+  strong_match:
+    - anesthe*, anaesthe*, put under, go under, going under, sedation
+    - fast*, eat, food + before surgery, before _ operation, before _ spay*, before _ neuter*
+  openings:
+    - Modern anesthesia is low risk for a healthy pet, and age alone is no reason to avoid it.
+  facts:
+    - text: The risk of death is about 1 in 1,850 for healthy dogs and 1 in 900 for healthy cats, and higher in sick pets.
+      sources: [brodbelt-2008-anaesthetic-risk]
+  steps:
+    - do: Ask about blood tests beforehand and monitoring during it, and list every medicine {name} takes.
+    - do: Follow the clinic’s fasting instructions, which differ for very young and diabetic pets.
+
+- id: blood-tests
+  match:
+    - blood test, blood work, bloodwork, bloods, blood panel, cbc, lab result, urinalysis, urine test
+  openings:
+    - Routine blood and urine tests check the kidneys, liver, blood sugar and blood cells, and can find disease before it shows.
+  facts:
+    - text: Results outside the range are common in older dogs that seem well.
+      sources: [willems-2016-senior-dog-screening]
+      when: {species: dog}
+    - text: Screening found hidden disease in 21% of seemingly healthy cats aged 7 or older.
+      sources: [mortier-2024-older-cat-screening]
+      when: {species: cat}
+  steps:
+    - do: One value is not a diagnosis, so go through the results with your vet. You can ask me about any value by name.
+
+- id: kidney-values
+  strong_match:
+    - creatinine, sdma, bun, urea, kidney value, kidney number, kidney level, iris stage
+  openings:
+    - Creatinine, urea (BUN) and SDMA are waste products that rise when the kidneys filter less. Dehydration raises them too.
+  facts:
+    - text: One result can’t set a stage of kidney disease. The tests should be repeated when a pet is stable and well hydrated.
+      sources: [iris-2019-kidney-disease-staging]
+    - text: Urine protein and blood pressure are used to complete the picture.
+      sources: [iris-2019-kidney-disease-staging]
+  steps:
+    - call: Ask your vet about a urine test and a recheck. Found early, kidney disease can often be slowed with diet.
+  go_now:
+    - "{name} is vomiting, not eating or passing no urine."
+
+- id: liver-values
+  strong_match:
+    - liver enzyme, liver value, liver number, liver level, alt, alp, alkp, alk phos, alkaline phosphatase
+  openings:
+    - ALT rises when liver cells are irritated, and ALP with bile flow, steroids, Cushing’s disease or growing bone. Neither means liver failure by itself.
+  facts:
+    - text: About a quarter of older dogs that seem well have each of these raised.
+      sources: [willems-2016-senior-dog-screening]
+      when: {species: dog}
+    - text: In cats, a rise deserves a closer look, and an overactive thyroid is one common cause.
+      when: {species: cat}
+  steps:
+    - call: Tell your vet about all medicines and supplements. A mild rise is often rechecked in a few weeks, and a large or lasting one calls for more tests.
+  go_now:
+    - The gums or eyes are yellow, or {name} is vomiting or not eating.
+
+- id: hyperthyroidism
+  species: cat
+  strong_match:
+    - t4, thyroid, hyperthyroid*, thyroxine
+  openings:
+    - A high T4 usually means an overactive thyroid (hyperthyroidism). It is common in older cats and very treatable.
+  facts:
+    - It causes weight loss despite a good appetite, thirst, vomiting and restlessness.
+    - text: Every affected cat should be treated, and kidney and heart disease may need managing alongside.
+      sources: [carney-2016-hyperthyroidism]
+    - text: A normal T4 doesn’t always rule it out.
+      sources: [peterson-2001-thyroxine-cats]
+  steps:
+    - call: "Ask your vet about the options: daily medicine, radioactive iodine, a special diet or surgery."
+
+- id: hypothyroidism
+  species: dog
+  strong_match:
+    - t4, thyroid, hypothyroid*, thyroxine
+  openings:
+    - Dogs usually get an underactive thyroid (hypothyroidism), shown by a low T4. It is well controlled with daily medicine for life.
+  facts:
+    - text: Typical signs are weight gain, low energy, hair loss and feeling the cold.
+      sources: [oneill-2022-hypothyroidism]
+    - Other illnesses and some medicines also lower T4, so vets confirm it with more tests.
+  steps:
+    - call: Ask your vet about testing, and about rechecks to set the dose.

@@ -1,0 +1,212 @@
+- id: worming
+  match:
+    - worming, wormer, deworm*, de worm*, wormed, worm, roundworm, hookworm, whipworm, drontal, milbemax, panacur, fecal test, stool sample
+    - $frequency + worm*, deworm*
+  openings:
+    - text: Young animals are usually wormed every two weeks until about 12 weeks old, then monthly until six months.
+      when: {under_age_months: 12}
+    - Most adults need worming at least every three months, or regular stool tests. Monthly is advised for those that hunt, eat raw food or live with young children.
+  facts:
+    - text: At least four treatments a year are needed to cut the shedding of roundworm eggs, which can infect people.
+      sources: [mcnamara-2018-deworming]
+    - Worms are often invisible, so don’t wait to see them. Signs include a pot belly, diarrhea, weight loss and worms in the stool.
+  steps:
+    - do: Use a product that your vet recommends, dosed for {name}’s species and current weight.
+    - do: Pick up stools promptly and wash your hands.
+
+- id: tapeworm
+  strong_match:
+    - tapeworm, tape worm
+  openings:
+    - Tapeworms show up as segments like grains of rice near the tail. Pets get them by swallowing fleas or prey.
+  facts:
+    - text: Controlling fleas prevents the common tapeworm.
+      sources: [rust-2017-cat-fleas]
+  steps:
+    - call: Ask your vet for a wormer that covers tapeworms, since many don’t, and treat every pet for fleas at the same time.
+
+- id: heartworm
+  strong_match:
+    - heartworm, heart worm, heartgard
+  openings:
+    - Heartworm is spread by mosquitoes and can be fatal. It is far easier to prevent than to treat.
+  facts:
+    - text: Experts recommend year-round prevention and regular testing.
+      sources: [drake-2018-heartworm-incidence]
+      when: {species: dog}
+    - text: Cats get it too, even indoors, and there is no cure for them, so prevention matters.
+      when: {species: cat}
+  steps:
+    - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old. Test dogs yearly.
+    - call: If a dose is late, call your vet. Don’t double up, and ask whether a test is needed.
+
+- id: lungworm
+  strong_match:
+    - lungworm, lung worm
+    - slug, snail + eat*, lick*, danger*
+  openings:
+    - Pets can catch lungworm by eating slugs or snails. It can cause coughing, breathing trouble and bleeding.
+  facts:
+    - text: Contact with snails or prey puts a pet in the risk group for which monthly worming is advised.
+      sources: [mcnamara-2018-deworming]
+  steps:
+    - do: Ask your vet whether it occurs locally. Only some wormers cover it. Bring in toys and water bowls overnight.
+  go_now:
+    - "{name} has trouble breathing or unexplained bleeding."
+
+- id: flea-prevention
+  match:
+    - $flea, $parasite_product
+    - $flea + $prevent, treatment, $frequency, winter, year round, indoor*, best, collar, recommend*, tablet, $young, $sign
+  openings:
+    - Use a vet-recommended flea product on every pet in the home, all year, including indoor ones.
+  facts:
+    - text: Fleas turn up in every season, and are most common in pets under a year old.
+      sources: [farrell-2023-fleas]
+  steps:
+    - do: Match the product to {name}’s species, age and weight, and repeat it as the label says, often monthly. Many aren’t safe under 8 weeks old.
+    - do: To check, comb over damp white paper. Black specks that turn red are flea dirt.
+    - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
+      sources: [sutton-2007-permethrin]
+      when: {species: cat}
+
+- id: flea-infestation
+  strong_match:
+    - $flea + still, again, not working, isnt working, didnt work, doesnt work, keep coming, another, reapply, get rid, getting rid, infest*, house, home, carpet, everywhere
+  openings:
+    - Seeing fleas after a treatment is common, because about 95% of them live in the home as eggs, larvae and pupae.
+  facts:
+    - text: Control has to target the home as well as the pet, and can take several months.
+      sources: [halos-2014-flea-control]
+  steps:
+    - avoid: Don’t repeat the dose early or add a second product without your vet’s advice.
+    - do: Treat every pet on schedule for at least three months, each with a product for its own species.
+    - do: Vacuum often, wash bedding hot, and use a household flea spray as labeled, away from cats and fish.
+    - call: If it isn’t improving, ask your vet about a different product.
+
+- id: natural-flea-remedies
+  strong_match:
+    - $flea, tick + garlic, natural*, essential oil, tea tree, vinegar, diatomaceous, brewers yeast, coconut oil, home remed*, chemical free, lavender, herbal, dish soap, dawn, amber, ultrasonic
+    - $flea, tick + garlic, tea tree, essential oil, coconut oil, vinegar + work, natural*, good, use, help, repel*, safe
+  openings:
+    - Natural remedies such as garlic, vinegar and essential oils don’t control fleas or ticks, and some are dangerous.
+  facts:
+    - text: Garlic is toxic. It damages red blood cells.
+      sources: [salgado-2011-onion-garlic]
+    - text: Undiluted tea tree oil can poison a pet through the skin.
+      sources: [khan-2014-tea-tree-oil]
+  steps:
+    - do: Use a flea product that your vet recommends for {name}’s species and weight.
+    - do: Flea combing, vacuuming and hot-washing bedding are safe extras.
+
+- id: dog-flea-product-on-cat
+  strong_match:
+    - dog flea, dogs flea, dog spot on, dogs spot on, dog frontline, dogs frontline, for dogs on, dog tick, dogs nexgard, dogs advantix + cat, kitten, use, put, split, him, her
+    - dog flea, dogs flea, dog spot on, dogs spot on + cat, kitten + use, put, split
+  openings:
+    - Never use a dog’s flea or tick product on a cat, even a small amount.
+  facts:
+    - text: Many contain permethrin. Of cats exposed to it, 97% became ill, most had tremors or seizures, and about one in ten died.
+      sources: [sutton-2007-permethrin]
+  steps:
+    - do: Use only a product labeled for cats, and keep cats away from a treated dog until it has dried.
+  go_now:
+    - Any has touched a cat. Wash it off with dish soap and lukewarm water, and go without waiting for signs.
+
+- id: flea-product-safety
+  strong_match:
+    - $parasite_product, flea treatment, flea medicine, flea med, flea collar, flea tablet + safe, side effect, seizure, dangerous, bath*, swim*
+  openings:
+    - Licensed flea and tick products are safe for most pets when used as labeled.
+  facts:
+    - Side effects are usually mild, such as skin irritation or vomiting. Isoxazolines (Bravecto, NexGard, Simparica, Credelio) occasionally cause tremors or seizures, so tell your vet about any seizure history.
+    - text: A treatment that seems to fail has often been used the wrong way.
+      sources: [halos-2014-flea-control]
+  steps:
+    - do: Put spot-ons on the skin where {name} can’t lick, and avoid baths and swimming for two days either side.
+  go_now:
+    - "{name} trembles, drools heavily or has a seizure after a dose."
+
+- id: tick-removal
+  strong_match:
+    - tick + remov*, pull*, get _ off, get _ out, take _ off, take _ out, found, attached, head, burn, vaseline, tweezers
+  openings:
+    - Remove a tick as soon as you find it.
+  facts:
+    - text: Most dogs exposed to Lyme bacteria never become ill. When they do, it usually affects the joints or kidneys.
+      sources: [littman-2006-lyme-disease]
+      when: {species: dog}
+    - text: In Australia, paralysis ticks cause sudden weakness that moves up the body.
+      sources: [leister-2018-tick-paralysis]
+      when: {species: cat}
+  steps:
+    - do: Grip it close to the skin with a tick tool or fine tweezers, and ease it out steadily without squeezing its body. Clean the spot. A leftover mouthpart usually works its way out.
+    - avoid: Don’t burn it or smother it with petroleum jelly or alcohol.
+    - call: See your vet for fever, limping, tiredness or poor appetite in the next weeks.
+  go_now:
+    - "{name} becomes wobbly or weak, or has trouble breathing."
+
+- id: tick-prevention
+  match:
+    - tick
+    - tick + $prevent, collar, tablet, winter, season, treatment
+  strong_match:
+    - lyme, paralysis tick
+  openings:
+    - Use a vet-recommended tick preventive, and check {name}’s coat after time in grass or woods.
+  facts:
+    - text: Vets generally advise flea and tick prevention all year round.
+      sources: [lavan-2017-flea-tick-prevention]
+      when: {species: dog}
+    - Ticks can be active on any day above freezing, and spread infections such as Lyme disease. Tablets, spot-ons and prescription collars all work.
+    - text: Most dogs that test positive for Lyme never get sick. When they do, it usually affects the joints or kidneys.
+      sources: [littman-2006-lyme-disease]
+      when: {species: dog}
+  steps:
+    - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
+      sources: [sutton-2007-permethrin]
+      when: {species: cat}
+  go_now:
+    - "{name} becomes wobbly or weak, or has a changed voice or trouble breathing."
+
+- id: ear-mites
+  match:
+    - mange, mites
+  strong_match:
+    - ear mite
+  openings:
+    - Mites cause intense itching and spread between pets, but other problems look much the same.
+  facts:
+    - text: A waxy ear doesn’t necessarily mean mites. Yeast is far more common.
+      sources: [tyler-2019-ear-mites]
+      when: {species: cat}
+    - text: Vets use skin samples to tell parasites from allergies.
+      sources: [hensel-2015-atopic-dermatitis]
+      when: {species: dog}
+  steps:
+    - call: Have your vet confirm it. Prescription treatments work well, and every pet in the home may need one.
+    - avoid: Don’t put oil, vinegar or over-the-counter drops in the ear.
+
+- id: giardia
+  strong_match:
+    - giardia, coccidia
+  openings:
+    - Giardia and coccidia are gut parasites that spread through stool and dirty water, and cause diarrhea.
+  facts:
+    - text: Giardia is most common under 6 months of age. Pets can pass it to people, though the size of that risk is unclear.
+      sources: [bouzid-2015-giardia]
+  steps:
+    - do: Finish the treatment your vet prescribes, pick up stools at once, wash bedding and bathe {name} at the end. Wash your hands well.
+
+- id: ringworm
+  strong_match:
+    - ringworm, ring worm
+  openings:
+    - Ringworm is a fungus, not a worm. It causes round, scaly patches of hair loss.
+  facts:
+    - text: It is contagious, and people can catch it, though it very rarely harms them seriously.
+      sources: [moriello-2017-ringworm]
+  steps:
+    - do: Clearing it takes antifungal medicine by mouth, treatment of the coat and thorough cleaning of the home.
+      sources: [moriello-2017-ringworm]
+    - call: See your vet to confirm it, wash your hands after handling, and see a doctor about any rash of your own.

@@ -1,0 +1,86 @@
+- id: joint-supplements
+  strong_match:
+    - glucosamine, chondroitin, joint supplement, yumove, cosequin, dasuquin, green lipped mussel, collagen, joint chew
+  openings:
+    - Joint supplements are generally safe, but the evidence for most is weak.
+  facts:
+    - text: Across 72 trials, omega-3 fats eased arthritis pain, while glucosamine with chondroitin had no effect.
+      sources: [barbeau-gregoire-2022-joint-supplements]
+  steps:
+    - do: Keeping {name} lean, with regular gentle exercise, does more for joints than any supplement.
+    - call: If {they} is stiff or sore, see your vet for pain relief that works.
+
+- id: fish-oil
+  strong_match:
+    - fish oil, salmon oil, omega 3, omega3, omega, cod liver oil, krill oil
+  openings:
+    - Fish oil is safe for most pets, and can help joints and skin a little.
+  facts:
+    - text: Omega-3 supplements and diets eased arthritis pain in trials.
+      sources: [barbeau-gregoire-2022-joint-supplements]
+    - Too much causes diarrhea and weight gain. Cod liver oil can overload vitamins A and D.
+  steps:
+    - call: Use a product made for pets, and ask your vet for the amount, especially after pancreatitis or before surgery.
+
+- id: vitamins
+  match:
+    - vitamin, multivitamin, supplement, taurine, calcium
+  strong_match:
+    - need, should, give, add + calcium supplement, multivitamin, taurine, vitamins, extra calcium
+  openings:
+    - A healthy pet on a complete food doesn’t need vitamins or other supplements.
+  facts:
+    - text: Too much calcium can disturb a puppy’s bone development.
+      sources: [dobenecker-2011-excess-calcium-puppies]
+      when: {species: dog}
+    - text: Cats need taurine for their heart.
+      sources: [pion-1987-taurine-cardiomyopathy]
+      when: {species: cat}
+    - text: Complete cat foods already contain enough of it.
+      when: {species: cat}
+  steps:
+    - avoid: Don’t give human vitamins. The iron, vitamin D or xylitol in them can be toxic.
+    - call: Ask your vet before adding anything, especially to a homemade diet.
+
+- id: probiotics
+  strong_match:
+    - probiotic, fortiflora, prebiotic, pro kolin
+  openings:
+    - Probiotics made for pets are safe, but their benefit is modest at best.
+  facts:
+    - text: In dogs with sudden, simple diarrhea, gut supplements made no measurable difference to recovery.
+      sources: [pegram-2023-acute-diarrhoea]
+      when: {species: dog}
+    - text: Most simple bouts of diarrhea pass by themselves with supportive care.
+      sources: [marks-2011-enteropathogenic-bacteria]
+      when: {species: cat}
+  steps:
+    - do: A healthy pet doesn’t need one. If you try one, use a veterinary product.
+    - call: See your vet for diarrhea that lasts more than two days or keeps coming back.
+
+- id: cbd
+  strong_match:
+    - cbd, hemp oil, cannabidiol
+  openings:
+    - Talk to your vet before trying CBD. The evidence is limited, and products are poorly regulated.
+  facts:
+    - text: It eased arthritis pain somewhat in trials, less than omega-3 fats did.
+      sources: [barbeau-gregoire-2022-joint-supplements]
+    - There is little evidence for anxiety, or for cats. It can affect the liver and interact with other medicines.
+  steps:
+    - avoid: Never use a product with THC. Cannabis poisons pets, causing wobbliness and drowsiness.
+      sources: [amissah-2022-cannabis]
+
+- id: home-remedies
+  match:
+    - home remed*, natural remed*, herbal
+  strong_match:
+    - coconut oil, apple cider vinegar, acv, turmeric, golden paste, colloidal silver, homeopath*
+  openings:
+    - Most home remedies have no good evidence behind them in pets, and “natural” doesn’t mean safe.
+  facts:
+    - Coconut oil and turmeric paste are fatty and can upset the stomach. Vinegar stings sore skin and ears. None of them treats fleas, worms or infections.
+    - text: Undiluted tea tree oil has poisoned hundreds of pets, mostly when used on purpose.
+      sources: [khan-2014-tea-tree-oil]
+  steps:
+    - call: Check with your vet before trying one, so that a treatable problem isn’t left to get worse.

@@ -1,0 +1,222 @@
+- id: car-travel
+  match:
+    - car, road trip, driving, drive, long journey, travel*
+  strong_match:
+    - car sick*, carsick*, motion sick*, travel sick*
+  openings:
+    - Build up with short, pleasant trips, and always use a secured crate, carrier or harness.
+  facts:
+    - text: Dogs that get used to the car as puppies, and go to places other than the vet, have fewer problems.
+      sources: [mariti-2012-travel-problems]
+      when: {species: dog}
+    - text: Reward-based carrier training lowers a cat’s stress in the car.
+      sources: [pratsch-2018-carrier-training]
+      when: {species: cat}
+  steps:
+    - do: Skip food for a few hours beforehand, keep the car cool, and stop every two to three hours to offer water.
+    - call: For sickness or fear, ask your vet about prescription medicine rather than using a human one.
+    - avoid: Never leave {name} in a parked car.
+
+- id: air-travel
+  strong_match:
+    - flight, flying, plane, airline, airplane, abroad, pet passport, cargo, overseas, fly with, fly to, health certificate
+  openings:
+    - Start months ahead, because each airline and country has its own rules.
+  facts:
+    - Most countries require a microchip, a rabies vaccine at least 21 days before travel, and a health certificate.
+    - text: The vaccines a pet needs depend partly on where it travels.
+      sources: [squires-2024-wsava-vaccination]
+  steps:
+    - do: Get {name} used to the carrier for weeks beforehand, and choose the cabin and a direct flight if you can. Flat-faced pets shouldn’t fly in cargo.
+    - avoid: Don’t sedate for a flight unless your vet prescribes it.
+
+- id: carrier-and-vet-visits
+  strong_match:
+    - carrier, cat basket
+    - scared, hates, afraid, terrified, stress*, nervous, anxious, fear + the vet, vets, vet visit
+  openings:
+    - Make the carrier and the clinic predict good things, a little at a time.
+  facts:
+    - text: Six weeks of reward-based carrier training lowered cats’ stress and made exams quicker.
+      sources: [pratsch-2018-carrier-training]
+      when: {species: cat}
+    - text: Reward-based training works at least as well as force, without the risks.
+      sources: [ziv-2017-aversive-training]
+      when: {species: dog}
+  steps:
+    - do: Leave the carrier out as a bed and feed treats in it. On the day, add a familiar blanket and cover it with a towel.
+      when: {species: cat}
+    - do: Drop in at the clinic just for treats, and practice gentle handling at home.
+      when: {species: dog}
+    - call: If {name} panics, ask your vet about calming medicine to give before visits.
+
+- id: moving-house
+  strong_match:
+    - moving house, move house, moving home, moving to a new, new house, new apartment, new flat, moved house, were moving, im moving, are moving + settle, stress*, help, tip, how, adjust*, easier, prepare
+  openings:
+    - Keep routines the same, and start {name} off in one quiet room with familiar bedding, food and water.
+  facts:
+    - text: A cat’s comfort in its surroundings is closely tied to its health and behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Keep {them} indoors for three to four weeks after the move.
+      when: {species: cat}
+    - do: Check the fences, and use a leash until {they} knows the area.
+      when: {species: dog}
+    - do: Update the microchip. A wrong phone number is the most common reason that owners can’t be found.
+      sources: [lord-2009-microchips]
+
+- id: time-alone
+  match:
+    - how long, hours, weekend, overnight, all day, days, full time + alone, leave him, leave her, be left, on his own, on her own, by himself, by herself, leave my cat, leave my dog
+    - boarding, cattery, pet sitter, cat sitter, dog sitter, daycare
+  openings:
+    - text: A puppy can be left for only about an hour per month of age, up to three or four hours.
+      when: {species: dog, under_age_months: 12}
+    - text: Most adult dogs can be left for about four to six hours. For longer, arrange a walker, sitter or daycare.
+      when: {species: dog}
+    - An adult cat can be left for a working day, and up to about 24 hours. For longer, have someone visit at least daily. Kittens need checking every few hours.
+  facts:
+    - text: Barking, destruction or accidents only while you are out point to separation anxiety.
+      sources: [flannigan-2001-separation-anxiety]
+      when: {species: dog}
+    - text: Meeting a cat’s needs for space and company reduces stress.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Build up gradually, and leave water, a comfortable place and a food puzzle.
+    - do: Give any sitter or boarding facility your vet’s number, and check vaccines well ahead.
+
+- id: microchips
+  strong_match:
+    - microchip*, micro chip*, chipped, chipping
+  openings:
+    - A microchip is a safe, permanent ID the size of a grain of rice, given like a vaccine. It is not a GPS tracker.
+  facts:
+    - text: Shelters found the owners of 74% of chipped stray dogs and 64% of chipped stray cats.
+      sources: [lord-2009-microchips]
+    - Indoor pets escape too, and chips are required by law in many places. Complications, including tumors, are extremely rare.
+  steps:
+    - do: Register it and keep your phone number current. A wrong number is the most common reason that owners aren’t found.
+      sources: [lord-2009-microchips]
+
+- id: new-pet
+  match:
+    - new puppy, new kitten, first puppy, first kitten, first dog, first cat, just adopted, new rescue, settle in, settling in, puppy proof*, kitten proof*, bringing home, first night, first week
+  openings:
+    - Give a new pet a quiet room, a steady routine and time. Settling in can take weeks, and hiding at first is normal.
+  steps:
+    - do: Book a vet visit in the first week for vaccines, parasite control and a microchip.
+    - do: Have a new cat tested for FeLV and FIV.
+      sources: [little-2020-aafp-retrovirus]
+      when: {species: cat}
+    - do: Keep the same food at first, and make any change over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - do: Put medicines, cords, string, toxic plants and trash out of reach, and let {name} come to you.
+    - call: Call your vet if {they} eats nothing for a day, or sooner for a puppy or kitten.
+
+- id: toxic-plants
+  match:
+    - plant, houseplant, flower, bouquet + toxic, poison*, safe, danger*, avoid, harm*
+  strong_match:
+    - which plants, what plants, which houseplants, what houseplants, which flowers, what flowers
+  openings:
+    - Check each plant by name before bringing it home. You can ask me about a specific one.
+  facts:
+    - text: Lilies are the greatest danger. Every part, even the pollen, can cause kidney failure in cats.
+      sources: [fitzgerald-2010-lily]
+      when: {species: cat}
+    - text: Sago palm can kill a dog.
+      sources: [fatourechi-2013-sago-palm]
+      when: {species: dog}
+    - Also avoid oleander, azalea, foxglove, yew, lily of the valley and spring bulbs. Pothos, monstera and peace lily irritate the mouth.
+  steps:
+    - do: Safe choices include spider plants, Boston ferns, orchids, roses and sunflowers.
+  go_now:
+    - "{name} has chewed a toxic or unknown plant. Bring a piece or a photo."
+
+- id: household-hazards
+  match:
+    - cleaning product, cleaner, household, chemicals, fumigat*, pest control, exterminator, paint fumes + safe, toxic, danger*, harm*, poison*
+  openings:
+    - Store chemicals and medicines behind closed doors, and keep {name} away from treated areas until they are dry and aired.
+  facts:
+    - text: Painkillers such as ibuprofen are a frequent cause of poisoning.
+      sources: [khan-2012-nsaids]
+    - The worst household hazards also include antifreeze, rodent and slug bait, drain cleaner and detergent pods.
+  steps:
+    - do: After pest control, follow the company’s waiting time, and wash bowls and bedding.
+  go_now:
+    - "{name} has swallowed or walked through a chemical, or is drooling, coughing or trembling."
+
+- id: cost-and-insurance
+  match:
+    - cost, costs, afford, price, how expensive, vet bill + vet, $neuter, $vaccine, dental, surgery, dog, cat, pet
+  strong_match:
+    - insurance, insure, insured
+  openings:
+    - Insurance is worth considering if a sudden bill of thousands would be hard to pay. The alternative is a dedicated savings fund.
+  facts:
+    - text: In one small study of emergency stomach surgery, 63% of uninsured dogs were put to sleep beforehand, and none of the insured ones.
+      sources: [anderson-2021-pet-insurance]
+      when: {species: dog}
+  steps:
+    - do: Buy early, since existing conditions are excluded. Compare limits, deductibles, waiting periods and dental cover.
+    - do: Prices vary a lot by area, so ask for a written estimate. Charities, vet schools and payment plans can help.
+
+- id: zoonoses
+  strong_match:
+    - can i catch, can humans, can people, can we catch, can kids catch, can i get _ from, give me worms, contagious to humans, contagious to people, pass _ to humans, spread to humans, zoono*, lick* my face, mouth is cleaner, sleep in my bed, sleep on my bed, sleep in our bed
+  openings:
+    - A healthy, wormed and flea-free pet is a low risk to most people, though some infections do pass between us.
+  facts:
+    - text: Pets can pass on infections, and people at high risk often don’t know the precautions.
+      sources: [stull-2015-pet-zoonoses]
+    - Roundworms, ringworm, Giardia and Salmonella are the usual ones. Young children and anyone pregnant, elderly or immunocompromised need the most care.
+  steps:
+    - do: Wash your hands after handling stools, keep up parasite control, and don’t allow licking of mouths or wounds.
+    - call: See a doctor about any bite that breaks the skin.
+
+- id: human-colds
+  strong_match:
+    - catch my, catch _ from me, catch _ from us, give _ my cold, give _ my flu, covid, get colds, catch a cold, catch colds, bird flu
+  openings:
+    - Pets don’t catch ordinary human colds, though they have their own. COVID-19 and flu can occasionally pass to them, usually mildly.
+  facts:
+    - text: Mild coughs and colds in pets usually need no antibiotics unless there is fever, lethargy or loss of appetite.
+      sources: [lappin-2017-respiratory-antimicrobials]
+  steps:
+    - do: If you are ill, wash your hands and avoid face contact. To avoid bird flu, keep {name} from raw poultry, raw milk and dead birds.
+    - avoid: Never give human cold medicine.
+
+- id: toxoplasmosis
+  species: cat
+  strong_match:
+    - toxoplasm*, toxo
+    - im pregnant, i am pregnant, wife is pregnant, partner is pregnant, were expecting, while pregnant, during pregnancy, weeks pregnant, pregnant wom* + litter, cat, rehome, safe, rid
+  openings:
+    - There is no need to give up a cat because of pregnancy or toxoplasmosis. Undercooked meat and soil are more common sources.
+  facts:
+    - text: A cat is a risk only while shedding the parasite, usually for 3 to 10 days once in its life.
+      sources: [hartmann-2013-toxoplasma]
+  steps:
+    - do: If you are pregnant or immunocompromised, have someone else scoop the litter daily, or wear gloves and wash your hands.
+    - avoid: Don’t feed {name} raw meat.
+    - call: Talk to your doctor or midwife about your own risk.
+
+- id: children
+  match:
+    - $baby + introduc*, prepare, arriv*, due, expecting, safe, around, with the, coming, new, bringing, meet
+  openings:
+    - Never leave a pet alone with a baby or young child, however gentle the pet is.
+  facts:
+    - text: Most dogs that bit a child had never done so before, and young children were most often bitten over food or toys.
+      sources: [reisner-2007-bites-to-children]
+      when: {species: dog}
+    - text: A cat that feels secure in its surroundings shows less stress and unwanted behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Change routines well before a baby arrives, give {name} a child-free retreat, and reward calm behavior. Keep pets out of the crib.
+    - do: Teach children to leave a pet alone when it is eating, sleeping or walking away.

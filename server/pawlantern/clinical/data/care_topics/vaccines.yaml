@@ -1,0 +1,147 @@
+- id: vaccine-schedule
+  match:
+    - $vaccine
+    - $vaccine + when, $frequency, due, need, which, what, every year, yearly, annual*, overdue, late, missed, lapsed, first, second, last, $young
+    - titer, titre
+  openings:
+    - text: Puppy vaccines start at about 6–8 weeks and repeat every 2–4 weeks until at least 16 weeks. One injection is not full protection.
+      when: {species: dog, under_age_months: 12}
+    - text: Kitten vaccines are a series, followed by a booster at 6 to 12 months. One injection is not full protection.
+      when: {species: cat, under_age_months: 12}
+    - After the booster at about a year, core vaccines are usually repeated every three years, and some others yearly.
+  facts:
+    - text: Every dog needs distemper, adenovirus, parvovirus and rabies vaccines. Others depend on lifestyle and region.
+      sources: [ellis-2022-aaha-canine-vaccination]
+      when: {species: dog}
+    - text: Leptospirosis vaccination is recommended for all dogs every year.
+      sources: [sykes-2023-leptospirosis-consensus]
+      when: {species: dog, min_age_months: 12}
+    - text: The core vaccines are panleukopenia, herpesvirus, calicivirus and rabies, plus leukemia virus in the first year.
+      sources: [stone-2020-aaha-aafp-feline-vaccination]
+      when: {species: cat}
+    - text: Kittens start at 6 weeks at the earliest, with a dose every 3 to 4 weeks until 16 to 20 weeks.
+      sources: [stone-2020-aaha-aafp-feline-vaccination]
+      when: {species: cat, under_age_months: 12}
+  steps:
+    - avoid: Avoid places used by unknown dogs until your vet says {they} is protected, usually one to two weeks after the last dose. Carry {them} out to see the world meanwhile.
+      when: {species: dog, under_age_months: 6}
+    - do: Keep {them} indoors until the series is finished.
+      when: {species: cat, under_age_months: 6}
+    - call: "Review vaccines with your vet every year. If one is overdue, book now: it seldom means starting over, and a titer test can check some."
+      when: {min_age_months: 6}
+
+- id: puppy-first-walks
+  species: dog
+  match:
+    - go outside, go out, take _ outside, take _ out, first walk, go _ walk, start walk*, on the ground, meet other dogs, dog park, the park, in the garden, in the yard + $young, $vaccine, what age, how old, unvaccinated
+  strong_match:
+    - $vaccine + go outside, go out, walk, walks, on the ground, meet other dogs
+  openings:
+    - Wait for walks in public until your vet says the vaccines have taken effect, usually one to two weeks after the last puppy dose.
+  facts:
+    - Vaccines start at about 6–8 weeks and repeat every 2–4 weeks, often until 16 weeks. One injection is not full protection.
+    - text: Parvovirus is very contagious and hits puppies under six months hardest.
+      sources: [mylonakis-2016-parvovirus]
+  steps:
+    - avoid: Until then, avoid parks and other places used by unknown dogs.
+    - do: Use your own yard, carry {name} out to see the world, and meet healthy, vaccinated dogs.
+    - do: Puppy classes after the first vaccine did not raise the risk of parvovirus in one study.
+      sources: [stepita-2013-puppy-socialisation]
+
+- id: indoor-cat-prevention
+  species: cat
+  strong_match:
+    - indoor*, inside only, never goes out*, doesnt go out*, house cat, stays inside + $vaccine, rabies
+  openings:
+    - Indoor cats still need their core vaccines.
+  facts:
+    - text: Panleukopenia, herpesvirus, calicivirus and rabies vaccines are core for every cat. Others depend on lifestyle.
+      sources: [stone-2020-aaha-aafp-feline-vaccination]
+    - Viruses come in on shoes and hands, cats escape, and rabies vaccination is the law in many places.
+  steps:
+    - do: After the first booster, the live panleukopenia, herpesvirus and calicivirus vaccine is repeated every three years.
+      sources: [stone-2020-aaha-aafp-feline-vaccination]
+
+- id: vaccine-side-effects
+  strong_match:
+    - $vaccine + side effect, reaction, react, safe, risk*, dangerous, sleepy, tired, sore, autism, cancer, expect after, normal after
+  openings:
+    - Being sleepy, sore or off food for a day or two after a vaccine is normal, and serious reactions are rare.
+  facts:
+    - text: About 38 in 10,000 dogs had a reaction recorded, most often small dogs given several vaccines at once.
+      sources: [moore-2005-vaccine-reactions-dogs]
+      when: {species: dog}
+    - text: About 52 in 10,000 cats had a reaction recorded, most often lethargy.
+      sources: [moore-2007-vaccine-reactions-cats]
+      when: {species: cat}
+    - text: Guidelines strongly advise vaccinating every dog and cat.
+      sources: [squires-2024-wsava-vaccination]
+  steps:
+    - call: Call your vet if signs last over two days, or a lump at the site grows or remains after a month.
+  go_now:
+    - The face swells, or there are hives, repeated vomiting, trouble breathing or collapse.
+
+- id: rabies
+  strong_match:
+    - rabies, rabid
+  openings:
+    - Rabies is always fatal once signs begin, and vaccination prevents it.
+  facts:
+    - text: Rabies is a core vaccine.
+      sources: [ellis-2022-aaha-canine-vaccination, stone-2020-aaha-aafp-feline-vaccination]
+    - The first dose is given from about 12 weeks, with a booster a year later, then every one to three years as the product and local law require. Rabies-free countries need it only for travel.
+  go_now:
+    - "{name} has been bitten by, or has touched, a bat or other wild animal. A person who is bitten should wash the wound and call a doctor right away."
+
+- id: leptospirosis
+  species: dog
+  strong_match:
+    - lepto*
+    - lepto* + $vaccine
+  openings:
+    - Leptospirosis is a bacterial infection, spread in wildlife urine and standing water, that damages the kidneys and liver.
+  facts:
+    - text: It affects all kinds of dogs, including small city dogs, and people can catch it. Experts advise vaccinating every dog each year.
+      sources: [sykes-2023-leptospirosis-consensus]
+  steps:
+    - do: The vaccine starts with two doses. Keep {name} from drinking from puddles and ponds.
+  go_now:
+    - "{name} has fever, vomiting, yellow gums or a sudden change in thirst or urination."
+
+- id: kennel-cough
+  species: dog
+  strong_match:
+    - kennel cough, bordetella, canine flu, dog flu, canine influenza
+    - $vaccine + boarding, kennels, daycare, day care
+  openings:
+    - Kennel cough is a contagious airway infection with a harsh, honking cough.
+  facts:
+    - text: Most dogs are only mildly ill and recover in about a week.
+      sources: [reagan-2020-kennel-cough]
+    - text: Bordetella and canine flu vaccines are given according to risk, on top of the core vaccines.
+      sources: [ellis-2022-aaha-canine-vaccination]
+  steps:
+    - do: For boarding or daycare, ask what they require and vaccinate at least two weeks ahead. It reduces illness but can’t prevent every case.
+    - do: Keep a coughing dog away from others until a week or two after the cough stops.
+    - call: See your vet for fever, lethargy, loss of appetite or a cough lasting over 10 days.
+      sources: [lappin-2017-respiratory-antimicrobials]
+  go_now:
+    - Breathing is fast or labored.
+
+- id: parvovirus
+  strong_match:
+    - parvo*, panleuk*, distemper
+  openings:
+    - Parvovirus and distemper are life-threatening infections that vaccination prevents.
+  facts:
+    - text: Parvovirus is very contagious and is worst in puppies under six months. Few survive without treatment.
+      sources: [mylonakis-2016-parvovirus]
+      when: {species: dog}
+    - text: Panleukopenia, the cat form of parvovirus, is covered by a core vaccine.
+      sources: [stone-2020-aaha-aafp-feline-vaccination]
+      when: {species: cat}
+    - Parvovirus spreads in stool and survives for months on ground, shoes and bedding.
+  steps:
+    - do: Finish the whole vaccine series, and until then avoid places used by unknown animals.
+  go_now:
+    - A young or unvaccinated pet is vomiting, listless or has bloody diarrhea. Phone ahead.

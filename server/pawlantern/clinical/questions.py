@@ -1,0 +1,136 @@
+"""Answers to general questions: care topics, substances, breed risks and lab values."""
+
+import re
+from dataclasses import replace
+
+from pawlantern.clinical.answers import Answer
+from pawlantern.clinical.care_topics import build_topic_answer, find_topic
+from pawlantern.clinical.care_topics.lookups import (
+    add_lab_history,
+    answer_analyte_question,
+    answer_breed_question,
+)
+from pawlantern.clinical.care_topics.matching import compile_rules, has_term
+from pawlantern.clinical.care_topics.substance_answers import (
+    build_substance_answer,
+    find_asked_substances,
+    score_substances,
+)
+from pawlantern.clinical.context import Patient, PetContext
+from pawlantern.clinical.pet_intake.vocabulary import get_words
+from pawlantern.clinical.substances import index_name_lengths
+from pawlantern.clinical.terms import Species
+from pawlantern.clinical.wording import fill_placeholders
+
+OTHER_SPECIES_REPLY = (
+    "I only cover dogs and cats, and advice meant for them could harm another animal. Please ask "
+    "a vet who treats that species, such as an exotics vet."
+)
+OUT_OF_SCOPE_REPLY = (
+    "I can only help with dog and cat health and care, so I can’t help with that. Is there "
+    "anything you’d like to ask about {name}?"
+)
+HUMAN_HEALTH_REPLY = (
+    "I can only help with dog and cat health and care. For a person’s health, please ask a doctor "
+    "or pharmacist, or call your emergency number if it’s urgent."
+)
+UNKNOWN_REPLY = (
+    "I don’t have good information on that, and I’d rather not guess. Your vet is the best person "
+    "to ask. If {name} seems unwell, tell me what you’re seeing and I’ll help you judge how urgent "
+    "it is."
+)
+
+SPECIES_WORDS = {
+    Species.DOG: "dog, puppy, puppies, pup",
+    Species.CAT: "cat, kitten, kitty",
+}
+OTHER_SPECIES_LEAD_INS = ("my", "our", "pet", "can", "can a", "do", "does a", "should a", "feed a")
+PRONOUNS = "he, hes, she, shes, him, his, her"
+HUMAN_HEALTH = (
+    "can i take, should i take, could i take, i have a headache, i have a fever, i have a rash, "
+    "i have a cold, my own health, for myself, my doctor, my blood pressure is, my chest, my back hurts"
+)
+# The ages assumed for "a puppy" or "a kitten" that is not this pet, and for a pet of unknown age.
+YOUNG_AGE_MONTHS = 3
+ADULT_AGE_MONTHS = 36
+
+
+def warm_up() -> None:
+    """Load the data and compile the rules, so that the first question is not slow."""
+    compile_rules()
+    index_name_lengths()
+
+
+def answer_question(text: str, context: PetContext) -> Answer | None:
+    """Return the answer to `text`, or None when nothing matches it confidently."""
+    if is_about_other_species(text):
+        return Answer(OTHER_SPECIES_REPLY)
+    if has_term(text, HUMAN_HEALTH) and not has_term(text, "$pet"):
+        return Answer(HUMAN_HEALTH_REPLY)
+    text = replace_pet_name(text, context.patient)
+    subject = choose_subject(text, context.patient)
+    answer = find_answer(text, replace(context, patient=subject))
+    is_this_pet = subject.name == context.patient.name
+    return add_lab_history(answer, text, context) if answer and is_this_pet else answer
+
+
+def answer_unknown_question(text: str, context: PetContext) -> Answer:
+    """Return a decline when `text` is not about a pet, and otherwise say that it is not known."""
+    if is_about_other_species(text):
+        return Answer(OTHER_SPECIES_REPLY)
+    is_about_pet = has_term(replace_pet_name(text, context.patient), "$pet")
+    # A bare "what is leishmaniasis?" names no pet, but may well be about one.
+    is_definition = has_term(text, "what is, what are, whats") and len(text.split()) <= 4
+    reply = UNKNOWN_REPLY if is_about_pet or is_definition else OUT_OF_SCOPE_REPLY
+    return Answer(fill_placeholders(reply, context.patient))
+
+
+def find_answer(text: str, context: PetContext) -> Answer | None:
+    if breed_answer := answer_breed_question(text, context.patient):
+        return breed_answer
+    topic_match = find_topic(text, context.patient.species)
+    substances = find_asked_substances(text, context.patient.species)
+    if substances and (not topic_match or score_substances(substances) > topic_match.score):
+        return build_substance_answer(substances, context.patient)
+    if topic_match and topic_match.topic.id != "blood-tests":
+        return build_topic_answer(topic_match.topic, context)
+    # The general article on blood tests gives way to the explanation of a named value.
+    return answer_analyte_question(text) or (
+        build_topic_answer(topic_match.topic, context) if topic_match else None
+    )
+
+
+def replace_pet_name(text: str, patient: Patient) -> str:
+    """Replace the pet's name with a pronoun, so that a pet named Lily is not read as a plant."""
+    if not patient.name:
+        return text
+    name = rf"(?<!\ba )(?<!\beat )(?<!\bhave )(?<!\bpeace )\b{re.escape(patient.name)}\b"
+    # In "is ginger safe for Ginger", only one of the two is the pet.
+    is_only_subject = has_term(text, "is _ toxic, is _ poisonous, is _ safe for")
+    return text if is_only_subject else re.sub(name, "she", text, count=1, flags=re.IGNORECASE)
+
+
+def is_about_other_species(text: str) -> bool:
+    """Return whether `text` is about a pet such as a rabbit, and not about one as food or prey."""
+    animals = [*get_words("other-species"), "bunny", "bunnies", "bird", "turtle", "pony"]
+    subjects = [f"{lead_in} {animal}" for lead_in in OTHER_SPECIES_LEAD_INS for animal in animals]
+    return (
+        has_term(text, ", ".join(subjects))
+        and not has_term(text, ", ".join(SPECIES_WORDS.values()))
+        and not has_term(text, "snake plant, rat poison, rat bait, rat terrier, rabbit food")
+    )
+
+
+def choose_subject(text: str, patient: Patient) -> Patient:
+    """Return the animal that `text` asks about: this pet, the other species, or a young one."""
+    if patient.age_months is None:
+        patient = replace(patient, age_months=ADULT_AGE_MONTHS)
+    if has_term(text, PRONOUNS):
+        return patient
+    animal_text = re.sub(r"(?i)\b\w+ (?:food|kibble|flea|treat|shampoo|litter|poo)", "", text)
+    named_species = [name for name, words in SPECIES_WORDS.items() if has_term(animal_text, words)]
+    if len(named_species) == 1 and named_species[0] is not patient.species:
+        patient = Patient(species=named_species[0], age_months=ADULT_AGE_MONTHS)
+    if has_term(animal_text, "$young") and (patient.age_months or 0) >= 12:
+        return Patient(species=patient.species, age_months=YOUNG_AGE_MONTHS)
+    return patient
