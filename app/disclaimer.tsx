@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { BackHeader } from '@/components/ui/Headers';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Logo } from '@/components/ui/Logo';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+
+const POINTS = [
+  { key: 'emergency', icon: 'medkit', tone: 'danger' },
+  { key: 'limits', icon: 'alert-circle', tone: 'warning' },
+  { key: 'medicine', icon: 'bandage', tone: 'primary' },
+  { key: 'sources', icon: 'library', tone: 'primary' },
+  { key: 'species', icon: 'paw', tone: 'primary' },
+] as const;
+
+export default function DisclaimerScreen() {
+  const { t } = useTranslation('disclaimer');
+  return (
+    <Screen header={<BackHeader title={t('title')} />} isOfflinePillHidden>
+      <ScreenScrollView>
+        <Card variant="hero">
+          <Logo size={48} />
+          <Text role="heading" variant="heading" color="onHero">
+            {t('headline')}
+          </Text>
+          <Text color="onHeroMuted">{t('summary')}</Text>
+        </Card>
+        <ListGroup>
+          {POINTS.map(({ key, icon, tone }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              iconTone={tone}
+              title={t(`points.${key}.title`)}
+              subtitle={t(`points.${key}.text`)}
+            />
+          ))}
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

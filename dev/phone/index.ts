@@ -1,0 +1,15 @@
+import Constants from 'expo-constants';
+
+import { nativeServices } from '@/platform/native/nativeServices';
+import { registerApp } from '@/registerApp';
+
+import { TestLogins } from '../TestLogins';
+
+// A phone cannot reach localhost, so the API is addressed on the host that serves the bundle.
+const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+
+registerApp({
+  ...nativeServices,
+  apiUrl: `http://${bundlerHost}:8000`,
+  ExtraSignInMethods: TestLogins,
+});

@@ -1,0 +1,3 @@
+const { name, slug, scheme, userInterfaceStyle } = require('../../app.json').expo;
+
+module.exports = { name, slug, scheme, userInterfaceStyle, platforms: ['web'] };

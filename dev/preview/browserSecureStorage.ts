@@ -1,0 +1,7 @@
+import type { SecureStorage } from '@/platform/secureStorage';
+
+export const browserSecureStorage: SecureStorage = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async (key) => localStorage.removeItem(key),
+};

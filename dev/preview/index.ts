@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+
+import { registerApp } from '@/registerApp';
+
+import { TestLogins } from '../TestLogins';
+import { browserConnectivity } from './browserConnectivity';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserSecureStorage } from './browserSecureStorage';
+
+registerApp({
+  // The end-to-end tests store the address of their own API under this key.
+  apiUrl: localStorage.getItem('previewApiUrl') ?? `http://${location.hostname}:8000`,
+  connectivity: browserConnectivity,
+  DateTimePicker: BrowserDateTimePicker,
+  ExtraSignInMethods: TestLogins,
+  googleSignIn: {
+    requestIdToken: () => Promise.reject(new Error('The preview has no Google client id')),
+  },
+  secureStorage: browserSecureStorage,
+});

@@ -1,0 +1,23 @@
+import type {
+  MessageResponse,
+  PetDraftResponse,
+  PetResponse,
+  UserResponse,
+} from '@/network/generated';
+
+export function createState() {
+  return {
+    users: [] as UserResponse[],
+    userIdsByToken: {} as Record<string, string | undefined>,
+    pets: [] as PetResponse[],
+    /** Oldest first. */
+    messages: [] as MessageResponse[],
+    /** The next answers to messages, consumed in order. */
+    scriptedAnswers: [] as Partial<MessageResponse>[],
+    scriptedCheckIns: [] as Partial<MessageResponse>[],
+    /** The next replies of the add-pet conversation, consumed in order. */
+    scriptedDraftReplies: [] as Partial<PetDraftResponse>[],
+  };
+}
+
+export type StandInState = ReturnType<typeof createState>;

@@ -1,0 +1,105 @@
+import { createEmailAddress, expect, selectTool, sendChatText, test } from '../support/fixtures';
+import { inspectScreen } from '../support/screenshots';
+
+test.use({ locale: 'en-CA' });
+
+test('sign-in screens', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Pawlantern' })).toBeVisible();
+  await inspectScreen(page, 'welcome');
+
+  await page.getByRole('button', { name: 'Continue with email' }).click();
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await inspectScreen(page, 'email-error');
+
+  await page.getByRole('textbox', { name: 'Email' }).fill(createEmailAddress());
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByRole('textbox', { name: '6-digit code' }).fill('246');
+  await inspectScreen(page, 'code');
+});
+
+test('emergency and disclaimer screens', async ({ page }) => {
+  await page.goto('/emergency');
+  await expect(page.getByText('Get to a vet now')).toBeVisible();
+  await inspectScreen(page, 'emergency');
+
+  await page.getByRole('button', { name: /^Seizure/ }).click();
+  await inspectScreen(page, 'first-aid');
+
+  await page.goto('/disclaimer');
+  await expect(page.getByText('Answers can be wrong')).toBeVisible();
+  await inspectScreen(page, 'disclaimer');
+});
+
+test('add-pet screens', async ({ page, owner }) => {
+  await owner.signIn();
+  await page.goto('/');
+  await sendChatText(page, 'Milo, cat, 3 years, 4.2 kg');
+  await expect(page.getByRole('button', { name: 'Save Milo' })).toBeVisible();
+  await inspectScreen(page, 'add-pet');
+
+  await page.getByRole('button', { name: 'Edit Milo’s details' }).click();
+  await inspectScreen(page, 'edit-draft');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Save Milo' }).click();
+  await expect(page.getByText('How is Milo today?')).toBeVisible();
+  await inspectScreen(page, 'chat-empty');
+});
+
+test.describe('with a pet', () => {
+  test.beforeEach(async ({ page, owner }) => {
+    await owner.signIn('family');
+    await owner.addPet({ breed: 'Beagle', sex: 'female', weightKg: 11.5, allergies: ['chicken'] });
+    await owner.addPet({ name: 'Sir Bartholomew Whiskerton the Third', species: 'cat' });
+    await page.goto('/');
+  });
+
+  test('triage screens', async ({ page }) => {
+    const neutralOption = page.getByRole('button', { name: /^(Not sure|None of these)$/ });
+    const citation = page.getByRole('button', { name: /^Source 1/ });
+    await selectTool(page, 'Symptom Check');
+    await expect(page.getByText('How is Luna today?')).toBeHidden();
+    await sendChatText(page, 'Her ear smells a bit and she keeps shaking her head');
+    for (let index = 1; await citation.isHidden(); index += 1) {
+      await expect(neutralOption).toBeVisible();
+      await inspectScreen(page, `question-${index}`);
+      await neutralOption.click();
+      await expect(neutralOption.or(citation)).toBeVisible();
+    }
+    await inspectScreen(page, 'triage');
+
+    await citation.click();
+    await inspectScreen(page, 'citation');
+  });
+
+  test('emergency and offline chat', async ({ page, context }) => {
+    await sendChatText(page, 'belly is hard as a drum and she keeps trying to throw up');
+    await expect(page.getByText('Take Luna to a vet now')).toBeVisible();
+    await inspectScreen(page, 'chat-emergency');
+
+    await context.setOffline(true);
+    await sendChatText(page, 'We are on our way');
+    await inspectScreen(page, 'chat-offline');
+  });
+
+  test('menus', async ({ page }) => {
+    await page.getByRole('button', { name: 'Tools' }).click();
+    await inspectScreen(page, 'tools');
+
+    await page.keyboard.press('Escape');
+    await page.getByRole('button', { name: 'Luna, switch pet' }).click();
+    await inspectScreen(page, 'pet-switcher');
+
+    await page.getByRole('radio', { name: /Bartholomew/ }).click();
+    await page.route('**/messages', (route) =>
+      route.request().method() === 'POST' ? route.abort() : route.continue(),
+    );
+    await sendChatText(page, 'He keeps sneezing');
+    await expect(page.getByText('Couldn’t answer right now')).toBeVisible();
+    await inspectScreen(page, 'chat-error');
+
+    await page.getByRole('tab', { name: 'Settings' }).click();
+    await inspectScreen(page, 'settings');
+  });
+});

@@ -1,0 +1,52 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import {
+  apiUrl,
+  externalApiUrl,
+  externalPreviewUrl,
+  previewUrl,
+  serverEnvironment,
+} from './e2e/support/environment';
+
+const STARTUP_TIMEOUT_MS = 300_000;
+
+const apiServer = {
+  command: 'npm run -s dev:prepare && concurrently --kill-others npm:dev:api npm:dev:worker',
+  url: `${apiUrl}/health/live`,
+  env: serverEnvironment,
+  timeout: STARTUP_TIMEOUT_MS,
+};
+
+const previewServer = {
+  command: `expo start dev/preview --port ${new URL(previewUrl).port}`,
+  // Requesting the bundle builds it, so that no test waits for the first build.
+  url: `${previewUrl}/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+  env: { CI: '1' },
+  timeout: STARTUP_TIMEOUT_MS,
+};
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: previewUrl,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      // Without a `chromium` on PATH, Playwright uses the browser that it installed.
+      executablePath: which.sync('chromium', { nothrow: true }) ?? undefined,
+      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+    },
+  },
+  webServer: [
+    ...(externalApiUrl ? [] : [apiServer]),
+    ...(externalPreviewUrl ? [] : [previewServer]),
+  ],
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOpenAddPet } from '@/components/pets/useOpenAddPet';
+import type { IconName } from '@/components/ui/Icon';
+import { useSendMessage } from '@/hooks/useSendMessage';
+import type { PetResponse } from '@/network/generated';
+
+export interface ChatTool {
+  /** The dark card at the top, a row of the list, or a tile of the bottom row. */
+  placement: 'hero' | 'row' | 'tile';
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  /** Shows the Premium badge on a row. */
+  isLocked?: boolean;
+  isDisabled?: boolean;
+  /** Runs after the menu has closed. */
+  onSelect: () => void;
+}
+
+/** The entries of the "+" menu, in display order. */
+export function useChatTools(pet: PetResponse): ChatTool[] {
+  const { t } = useTranslation(['chat', 'pets']);
+  const sendMessage = useSendMessage();
+  const openAddPet = useOpenAddPet();
+  return [
+    {
+      placement: 'hero',
+      icon: 'pulse',
+      title: t('tools.symptomCheck'),
+      subtitle: t('tools.symptomCheckHint'),
+      onSelect: () => sendMessage(pet.id, { text: '', tool: 'symptom' }),
+    },
+    {
+      placement: 'tile',
+      icon: 'paw-outline',
+      title: t('pets:addPet'),
+      onSelect: openAddPet,
+    },
+  ];
+}

@@ -1,0 +1,3 @@
+export const MAX_MESSAGE_LENGTH = 4000;
+export const MAX_NAME_LENGTH = 80;
+export const SIGN_IN_CODE_LENGTH = 6;

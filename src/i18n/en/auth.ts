@@ -1,0 +1,30 @@
+export const auth = {
+  welcome: {
+    tagline: 'Clear, sourced health guidance for your dog or cat, at any hour.',
+    continueWithEmail: 'Continue with email',
+    continueWithGoogle: 'Continue with Google',
+    googleFailed: 'Google sign-in isn’t available right now. You can continue with email.',
+    emergency: 'Emergency? Find a vet now',
+    disclaimer: 'Pawlantern is a wellness companion. It doesn’t replace a licensed veterinarian.',
+    readMore: 'Read more',
+  },
+  email: {
+    screenTitle: 'Sign in',
+    title: 'What’s your email?',
+    message: 'We’ll send you a 6-digit code. New here? The same code creates your account.',
+    label: 'Email',
+    placeholder: 'you@example.com',
+    invalid: 'Enter an email address like you@example.com.',
+    submit: 'Send code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    label: '6-digit code',
+    incomplete: 'Enter all 6 digits.',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+} as const;

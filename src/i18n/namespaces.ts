@@ -1,0 +1,19 @@
+import { auth } from './en/auth';
+import { chat } from './en/chat';
+import { common } from './en/common';
+import { disclaimer } from './en/disclaimer';
+import { emergency } from './en/emergency';
+import { errors } from './en/errors';
+import { pets } from './en/pets';
+import { settings } from './en/settings';
+
+export const namespaces = {
+  auth,
+  chat,
+  common,
+  disclaimer,
+  emergency,
+  errors,
+  pets,
+  settings,
+};

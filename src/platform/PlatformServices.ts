@@ -1,0 +1,25 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { Connectivity } from './connectivity';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { GoogleSignIn } from './googleSignIn';
+import type { SecureStorage } from './secureStorage';
+
+/** What an entry point passes to the app: everything that differs between builds and devices. */
+export interface PlatformServices {
+  apiUrl: string;
+  connectivity: Connectivity;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Further ways to sign in, shown on Welcome. */
+  ExtraSignInMethods?: ComponentType;
+  googleSignIn: GoogleSignIn;
+  secureStorage: SecureStorage;
+}
+
+export const PlatformServicesContext = createContext<PlatformServices | null>(null);
+
+export function usePlatformServices(): PlatformServices {
+  const services = use(PlatformServicesContext);
+  if (!services) throw new Error('usePlatformServices requires a PlatformServicesContext');
+  return services;
+}

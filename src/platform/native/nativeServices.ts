@@ -1,0 +1,12 @@
+import { nativeConnectivity } from './nativeConnectivity';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeGoogleSignIn } from './nativeGoogleSignIn';
+import { nativeSecureStorage } from './nativeSecureStorage';
+
+/** The implementations that run in both a release build and Expo Go. */
+export const nativeServices = {
+  connectivity: nativeConnectivity,
+  DateTimePicker: NativeDateTimePicker,
+  googleSignIn: nativeGoogleSignIn,
+  secureStorage: nativeSecureStorage,
+};

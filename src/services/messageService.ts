@@ -1,0 +1,18 @@
+import { apiClient } from '@/network/apiClient';
+import type { CheckIn, MessageCreation, MessageExchange, MessagePage } from '@/network/generated';
+
+// The server gives up on an answer after 30 s. This leaves time for its error to arrive.
+const ANSWER_TIMEOUT_MS = 33_000;
+
+export async function fetchMessages(petId: string, cursor: string | null): Promise<MessagePage> {
+  return (await apiClient.get<MessagePage>(`/pets/${petId}/messages`, { params: { cursor } })).data;
+}
+
+export async function postMessage(petId: string, body: MessageCreation): Promise<MessageExchange> {
+  const config = { timeout: ANSWER_TIMEOUT_MS };
+  return (await apiClient.post<MessageExchange>(`/pets/${petId}/messages`, body, config)).data;
+}
+
+export async function requestCheckIn(petId: string): Promise<CheckIn> {
+  return (await apiClient.post<CheckIn>(`/pets/${petId}/check-in`)).data;
+}

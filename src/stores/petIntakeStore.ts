@@ -1,0 +1,41 @@
+import { create } from 'zustand';
+
+import type { AnswerContent, FollowUp, PetDraftOutput } from '@/network/generated';
+
+import { onSessionEnd } from './sessionStore';
+
+export type IntakeEntry =
+  | { type: 'owner'; text: string }
+  | { type: 'assistant'; text: string }
+  | { type: 'emergency'; answer: AnswerContent };
+
+interface PetIntakeState {
+  /** The conversation before `question`. */
+  entries: IntakeEntry[];
+  /** The assistant's unanswered question. */
+  question: { text: string; followUp: FollowUp | null } | null;
+  draft: PetDraftOutput | null;
+  /** Messages that described a symptom, to be answered once the pet is saved. */
+  symptomTexts: string[];
+  /** The pet that was saved before its allergies and conditions were asked about. */
+  healthQuestionPetId: string | null;
+}
+
+/** The add-pet conversation. It outlives its screen, so leaving loses nothing. */
+export const usePetIntakeStore = create<PetIntakeState>(() => ({
+  entries: [],
+  question: null,
+  draft: null,
+  symptomTexts: [],
+  healthQuestionPetId: null,
+}));
+
+export function resetPetIntake(): void {
+  usePetIntakeStore.setState(usePetIntakeStore.getInitialState());
+}
+
+export function closeHealthQuestion(): void {
+  usePetIntakeStore.setState({ healthQuestionPetId: null });
+}
+
+onSessionEnd(resetPetIntake);

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import type { PetDraftResponse } from '@/network/generated';
+
+import { buildMessage, DEFAULT_ANSWER_TEXT } from '../../dev/standInServer/handlers/messages';
+import { buildPetDraft } from '../../dev/standInServer/handlers/pets';
+import { enterText, pressControl, sendChatText, TestApp } from '../support/TestApp';
+
+const MILO = buildPetDraft({ name: 'Milo', species: 'cat', ageEstimateMonths: 36, weightKg: 4.2 });
+
+async function launchWithReplies(...replies: Partial<PetDraftResponse>[]) {
+  const app = new TestApp();
+  app.signIn();
+  app.server.state.scriptedDraftReplies.push(...replies);
+  await app.launch();
+  return app;
+}
+
+async function openDraftForm() {
+  const app = await launchWithReplies({ draft: MILO });
+  await sendChatText('Milo, cat, 3 years, 4.2 kg');
+  await pressControl('Edit Milo’s details');
+  return app;
+}
+
+it('shows what was understood on a draft card', async () => {
+  await launchWithReplies({ draft: MILO });
+
+  await sendChatText('Milo, cat, 3 years, 4.2 kg');
+
+  expect(await screen.findByText('About 3 years')).toBeOnTheScreen();
+  expect(screen.getByText('4.2 kg')).toBeOnTheScreen();
+});
+
+it('opens the saved pet’s chat', async () => {
+  await launchWithReplies({ draft: MILO });
+  await sendChatText('Milo, cat, 3 years, 4.2 kg');
+
+  await pressControl('Save Milo');
+
+  expect(await screen.findByRole('button', { name: 'Milo, switch pet' })).toBeOnTheScreen();
+});
+
+it('asks about allergies when the pet is saved before that question', async () => {
+  const app = await launchWithReplies({ draft: MILO });
+  await sendChatText('Milo, cat');
+  await pressControl('Save Milo');
+
+  await pressControl('Add them');
+  await enterText('Allergies', 'chicken, fish');
+  await pressControl('Save');
+
+  await screen.findByRole('button', { name: 'How much should I feed Milo?' });
+  expect(app.server.state.pets).toMatchObject([{ allergies: ['chicken', 'fish'] }]);
+});
+
+it('selects a second pet once it is saved', async () => {
+  const app = new TestApp();
+  app.signIn({ plan: 'family' });
+  app.addPet();
+  app.server.state.scriptedDraftReplies.push({ draft: MILO });
+  await app.launch('/add-pet');
+  await sendChatText('Milo, cat');
+
+  await pressControl('Save Milo');
+
+  expect(await screen.findByRole('button', { name: 'Milo, switch pet' })).toBeOnTheScreen();
+});
+
+it('keeps the draft when saving fails', async () => {
+  const app = await launchWithReplies({ draft: MILO });
+  app.server.failRoute('POST /pets');
+  await sendChatText('Milo, cat');
+
+  await pressControl('Save Milo');
+
+  expect(await screen.findByRole('alert', { name: /Something went wrong/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save Milo' })).toBeEnabled();
+});
+
+it('shows the emergency banner before any pet exists', async () => {
+  const emergencyAnswer = buildMessage({ petId: '', triage: 'emergency' });
+  await launchWithReplies({ triage: 'emergency', emergencyAnswer });
+
+  await sendChatText('my dog is having a seizure');
+
+  expect(await screen.findByRole('button', { name: 'Find emergency vet' })).toBeOnTheScreen();
+});
+
+it('answers an earlier symptom once the pet is saved', async () => {
+  await launchWithReplies({ hasSymptom: true }, { draft: MILO });
+  await sendChatText('my cat keeps sneezing');
+  await sendChatText('Milo');
+
+  await pressControl('Save Milo');
+
+  expect(await screen.findByText(DEFAULT_ANSWER_TEXT)).toBeOnTheScreen();
+  expect(screen.getByText('my cat keeps sneezing')).toBeOnTheScreen();
+});
+
+describe('the draft form', () => {
+  it('reads a weight with a decimal comma', async () => {
+    await openDraftForm();
+
+    await enterText('Weight', '5,1');
+    await pressControl('Done');
+
+    expect(await screen.findByText('5.1 kg')).toBeOnTheScreen();
+  });
+
+  it('explains a weight that is not a number', async () => {
+    await openDraftForm();
+
+    await enterText('Weight', 'heavy');
+    await pressControl('Done');
+
+    expect(await screen.findByRole('alert', { name: /Enter a weight like/ })).toBeOnTheScreen();
+  });
+
+  it('saves a birth date in place of the estimated age', async () => {
+    const app = await openDraftForm();
+
+    await pressControl(/^Birth date/);
+    await enterText('Birth date picker', '2022-03-01T00:00');
+    await pressControl('Done');
+    await pressControl('Save Milo');
+
+    await screen.findByRole('button', { name: 'Milo, switch pet' });
+    expect(app.server.state.pets).toMatchObject([
+      { birthDate: '2022-03-01', ageEstimateMonths: null },
+    ]);
+  });
+
+  it('asks before discarding edits', async () => {
+    await openDraftForm();
+
+    await enterText('Breed', 'Siamese');
+    await pressControl('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,37 @@
+import { TextInput } from 'react-native';
+
+import type { DateTimePickerProps } from '@/platform/dateTimePicker';
+import type { PlatformServices } from '@/platform/PlatformServices';
+import type { SecureStorage } from '@/platform/secureStorage';
+
+function createMemoryStorage(): SecureStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+/** Takes a local ISO date and time as text, in the input labeled "<label> picker". */
+function TestDateTimePicker({ label, onChange, onClose }: DateTimePickerProps) {
+  return (
+    <TextInput
+      aria-label={`${label} picker`}
+      onChangeText={(text) => {
+        onClose();
+        onChange(new Date(text));
+      }}
+    />
+  );
+}
+
+export function createTestServices(): PlatformServices {
+  return {
+    apiUrl: 'http://localhost',
+    connectivity: { subscribe: () => () => undefined },
+    DateTimePicker: TestDateTimePicker,
+    googleSignIn: { requestIdToken: async () => 'google-id-token' },
+    secureStorage: createMemoryStorage(),
+  };
+}
