@@ -1,4 +1,5 @@
 const createProject = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/tests', '<rootDir>/app', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],

@@ -13,7 +13,9 @@ test('acceptance 2: a pet added by chat is saved with its weight', async ({ page
 
   await expect(page.getByRole('button', { name: 'Milo, switch pet' })).toBeVisible();
   const [pet] = await owner.callApi<PetResponse[]>('GET', '/pets');
-  expect(await owner.callApi('GET', `/pets/${pet!.id}/weights`)).toMatchObject([{ kg: 4.2 }]);
+  expect(await owner.callApi('GET', `/pets/${pet!.id}/weights`)).toMatchObject({
+    items: [{ kg: 4.2 }],
+  });
 });
 
 test('an emergency before any pet exists shows the banner', async ({ page }) => {

@@ -95,7 +95,7 @@ it('answers an earlier symptom once the pet is saved', async () => {
   await pressControl('Save Milo');
 
   expect(await screen.findByText(DEFAULT_ANSWER_TEXT)).toBeOnTheScreen();
-  expect(screen.getByText('my cat keeps sneezing')).toBeOnTheScreen();
+  expect(await screen.findByText('my cat keeps sneezing')).toBeOnTheScreen();
 });
 
 describe('the draft form', () => {

@@ -76,7 +76,7 @@ describe('sending', () => {
     await sendChatText('She ate breakfast');
 
     expect(await screen.findByText(DEFAULT_ANSWER_TEXT)).toBeOnTheScreen();
-    expect(screen.getByText('She ate breakfast')).toBeOnTheScreen();
+    expect(await screen.findByText('She ate breakfast')).toBeOnTheScreen();
   });
 
   it('starts Symptom Check from the "+" menu', async () => {
