@@ -28,6 +28,7 @@ async def run_jobs(services: Services) -> None:
     try:
         await run_worker(
             str(services.settings.redis_url),
+            services.settings.job_queue_name,
             {name: partial(job, services) for name, job in JOBS.items()},
             [
                 PeriodicJob(job.__name__, partial(job, services), interval_minutes)

@@ -57,7 +57,7 @@ def build_services(settings: Settings, mailer: Mailer) -> Services:
         session_factory=async_sessionmaker(engine, expire_on_commit=False),
         redis=redis,
         rate_limiter=RateLimiter(redis),
-        job_queue=JobQueue(redis),
+        job_queue=JobQueue(redis, settings.job_queue_name),
         event_bus=EventBus(redis),
         media_storage=MediaStorage(settings.media_directory),
         mailer=mailer,

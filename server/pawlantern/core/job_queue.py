@@ -22,8 +22,8 @@ MAX_CONCURRENT_JOBS = 2
 
 
 class JobQueue:
-    def __init__(self, redis: Redis) -> None:
-        self._redis = ArqRedis(redis.connection_pool)
+    def __init__(self, redis: Redis, queue_name: str) -> None:
+        self._redis = ArqRedis(redis.connection_pool, default_queue_name=queue_name)
 
     async def enqueue_job(self, job_name: str, subject_id: UUID) -> None:
         """Queue a job, or log that Redis is down.
@@ -57,6 +57,7 @@ def _wrap_job(name: str, run: Callable[..., Awaitable[None]]) -> Any:  # noqa: A
 
 async def run_worker(
     redis_url: str,
+    queue_name: str,
     jobs: Mapping[str, Callable[[UUID], Awaitable[None]]],
     periodic_jobs: list[PeriodicJob],
 ) -> None:
@@ -67,12 +68,13 @@ async def run_worker(
             cron_jobs=[
                 cron(
                     _wrap_job(job.name, job.run),
-                    name=job.name,
+                    name=f"{queue_name}:{job.name}",
                     minute=set(range(0, 60, job.interval_minutes)),
                     run_at_startup=True,
                 )
                 for job in periodic_jobs
             ],
+            queue_name=queue_name,
             redis_settings=RedisSettings.from_dsn(redis_url),
             handle_signals=False,
             job_timeout=JOB_TIMEOUT_SECONDS,

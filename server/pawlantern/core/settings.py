@@ -23,6 +23,11 @@ class Settings(DatabaseSettings):
     language_model_api_key: SecretStr | None = None
     language_model_has_vision: bool = False
 
+    @property
+    def job_queue_name(self) -> str:
+        """Named after the database, so that deployments can share a Redis server."""
+        return f"jobs:{(self.database_url.path or '').lstrip('/')}"
+
     @model_validator(mode="after")
     def check_language_model(self) -> Self:
         if (self.language_model_url is None) != (self.language_model_name is None):

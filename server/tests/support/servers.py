@@ -1,0 +1,32 @@
+import asyncio
+import socket
+from contextlib import asynccontextmanager
+
+import uvicorn
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+async def wait_until(check, timeout_seconds=30):
+    """Poll the coroutine function `check`, and return its first truthy result."""
+    async with asyncio.timeout(timeout_seconds):
+        while not (result := await check()):  # noqa: ASYNC110
+            await asyncio.sleep(0.05)
+        return result
+
+
+@asynccontextmanager
+async def serve_app(app):
+    """Serve an ASGI app on a loopback port, and yield its `host:port`."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    config = uvicorn.Config(app, lifespan="off", log_level="critical", timeout_graceful_shutdown=1)
+    server = uvicorn.Server(config)
+    task = asyncio.create_task(server.serve([listener]))
+    try:
+        yield f"127.0.0.1:{listener.getsockname()[1]}"
+    finally:
+        server.should_exit = True
+        await task
