@@ -79,5 +79,6 @@ async def revoke_sessions(
     transaction.publish_change(user_id, Resource.ACCOUNT, pet_id=None)
 
 
-def _get_secret_key(transaction: Transaction) -> str:
-    return transaction.services.settings.secret_key.get_secret_value()
+def _get_secret_key(transaction: Transaction) -> jwt.Key:
+    secret = transaction.services.settings.secret_key.get_secret_value()
+    return jwt.Key.from_secret(secret, TOKEN_ALGORITHM)

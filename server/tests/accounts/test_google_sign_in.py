@@ -31,7 +31,8 @@ def post_id_token(client, services):
             "email": "Owner@example.com",
             "email_verified": True,
         }
-        token = jwt.encode(claims | overrides, key, "RS256", headers={"kid": "key"})
+        signing_key = jwt.Key.load(key, "RS256")
+        token = jwt.encode(claims | overrides, signing_key, "RS256", headers={"kid": "key"})
         return (await client.post("/auth/google", json={"idToken": token})).json()
 
     return sign_and_post
