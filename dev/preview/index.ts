@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
 
+import { createFilePicker } from '@/platform/native/createFilePicker';
 import { registerApp } from '@/registerApp';
 
 import { TestLogins } from '../TestLogins';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileStorage } from './browserFileStorage';
 import { browserSecureStorage } from './browserSecureStorage';
 
 registerApp({
@@ -13,6 +15,8 @@ registerApp({
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
   ExtraSignInMethods: TestLogins,
+  filePicker: createFilePicker(browserFileStorage),
+  fileStorage: browserFileStorage,
   googleSignIn: {
     requestIdToken: () => Promise.reject(new Error('The preview has no Google client id')),
   },

@@ -1,4 +1,5 @@
 import type {
+  MediaRef,
   MessageResponse,
   PetDraftResponse,
   PetResponse,
@@ -10,6 +11,7 @@ export function createState() {
     users: [] as UserResponse[],
     userIdsByToken: {} as Record<string, string | undefined>,
     pets: [] as PetResponse[],
+    media: [] as MediaRef[],
     /** Oldest first. */
     messages: [] as MessageResponse[],
     /** The next answers to messages, consumed in order. */

@@ -4,6 +4,7 @@ import { common } from './en/common';
 import { disclaimer } from './en/disclaimer';
 import { emergency } from './en/emergency';
 import { errors } from './en/errors';
+import { media } from './en/media';
 import { pets } from './en/pets';
 import { settings } from './en/settings';
 
@@ -14,6 +15,7 @@ export const namespaces = {
   disclaimer,
   emergency,
   errors,
+  media,
   pets,
   settings,
 };

@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { FilePicker, FileStorage } from './files';
 import type { GoogleSignIn } from './googleSignIn';
 import type { SecureStorage } from './secureStorage';
 
@@ -12,6 +13,8 @@ export interface PlatformServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Further ways to sign in, shown on Welcome. */
   ExtraSignInMethods?: ComponentType;
+  filePicker: FilePicker;
+  fileStorage: FileStorage;
   googleSignIn: GoogleSignIn;
   secureStorage: SecureStorage;
 }

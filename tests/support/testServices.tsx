@@ -4,6 +4,8 @@ import type { DateTimePickerProps } from '@/platform/dateTimePicker';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import type { SecureStorage } from '@/platform/secureStorage';
 
+import { createTestFilePicker, testFileStorage } from './testFiles';
+
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
   return {
@@ -31,6 +33,8 @@ export function createTestServices(): PlatformServices {
     apiUrl: 'http://localhost',
     connectivity: { subscribe: () => () => undefined },
     DateTimePicker: TestDateTimePicker,
+    filePicker: createTestFilePicker(),
+    fileStorage: testFileStorage,
     googleSignIn: { requestIdToken: async () => 'google-id-token' },
     secureStorage: createMemoryStorage(),
   };

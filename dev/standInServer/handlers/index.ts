@@ -1,10 +1,12 @@
 import type { Handlers } from '../routing';
 import { accountHandlers } from './accounts';
+import { mediaHandlers } from './media';
 import { messageHandlers } from './messages';
 import { petHandlers } from './pets';
 
 export const handlers: Handlers = {
   ...accountHandlers,
+  ...mediaHandlers,
   ...messageHandlers,
   ...petHandlers,
 };

@@ -1,5 +1,7 @@
+import { createFilePicker } from './createFilePicker';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFileStorage } from './nativeFileStorage';
 import { nativeGoogleSignIn } from './nativeGoogleSignIn';
 import { nativeSecureStorage } from './nativeSecureStorage';
 
@@ -7,6 +9,8 @@ import { nativeSecureStorage } from './nativeSecureStorage';
 export const nativeServices = {
   connectivity: nativeConnectivity,
   DateTimePicker: NativeDateTimePicker,
+  filePicker: createFilePicker(nativeFileStorage),
+  fileStorage: nativeFileStorage,
   googleSignIn: nativeGoogleSignIn,
   secureStorage: nativeSecureStorage,
 };
