@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 
-from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.patterns import DIGIT_LOOKALIKES, compile_words
 
 # English, then the Dutch, German, French and Spanish names that start differently.
 _MONTH_NAMES = (
@@ -37,6 +37,9 @@ _FORMATS = [
 ]
 _NUMERIC_FORMAT = _FORMATS[1]
 _CENTURY_PIVOT = 70
+_MISREAD_DIGITS = re.compile(
+    r"\b[\dOIlS]{1,2}(?:([/.-])[\dOIlS]{1,2}\1[\dOIlS]{2,4}\b|(?=(?:th|st),? \d{4}|th [A-Z]))"
+)
 
 _US_STATES = (
     "A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]"
@@ -47,7 +50,7 @@ _PRINTED_DAY_FIRST = re.compile(r"\bdd\W?mm|\btt\.mm", re.IGNORECASE)
 _US_ADDRESS = re.compile(rf"\b(?:{_US_STATES}),? ?\d{{5}}\b|[a-z], (?:{_US_STATES})$", re.MULTILINE)
 _DAY_FIRST_COUNTRY = re.compile(
     r"[£€]|\b(?:VAT|ABN|BTW|MwSt|TVA|IBAN|GBP|EUR|AUD|NZD|[MF]RCVS|BVSc|Ltd|GmbH)\b"
-    r"|\b[A-Z]{1,2}\d[\dA-Z]? \d[A-Z]{2}\b|\b(?:NSW|VIC|QLD|SA|WA|TAS|ACT|NT) \d{4}\b"
+    r"|\b[A-Z]{1,2}\d[\dA-Z]? ?\d[A-Z]{2}\b|\b(?:NSW|VIC|QLD|SA|WA|TAS|ACT|NT) \d{4}\b"
     r"|\b(?:Australia|New Zealand|Ireland|United Kingdom|Netherlands|Germany|France|Spain)\b"
     r"|\b\d\d?\.\d\d?\.\d{4}\b"
 )
@@ -73,7 +76,7 @@ class DateOrder:
 
 def find_printed_dates(text: str) -> list[PrintedDate]:
     dates: list[PrintedDate] = []
-    for candidate in _iterate_candidates(text):
+    for candidate in _iterate_candidates(_repair_digits(text)):
         is_separate = all(candidate.end <= d.start or d.end <= candidate.start for d in dates)
         if is_separate and (candidate.day_first or candidate.month_first):
             dates.append(candidate)
@@ -92,6 +95,11 @@ def infer_date_order(text: str) -> DateOrder:
         return DateOrder(is_day_first=evidence > 0, is_certain=not is_contradicted)
     is_day_first = len(_DAY_FIRST_HABITS.findall(text)) > len(_US_HABITS.findall(text))
     return DateOrder(is_day_first, is_certain=False)
+
+
+def _repair_digits(text: str) -> str:
+    """Replace letters that OCR put in place of a date's digits, keeping the length of `text`."""
+    return _MISREAD_DIGITS.sub(lambda match: match[0].translate(DIGIT_LOOKALIKES), text)
 
 
 def _iterate_candidates(text: str) -> Iterator[PrintedDate]:

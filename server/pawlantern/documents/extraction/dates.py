@@ -26,6 +26,7 @@ class DateRole(Enum):
 
     UNRELATED = auto()
     DUE = auto()
+    EXPIRY = auto()
     PREVIOUS = auto()
     GIVEN = auto()
     VISIT = auto()
@@ -35,6 +36,7 @@ class DateRole(Enum):
     UNLABELED = auto()
 
 
+FUTURE_ROLES = (DateRole.DUE, DateRole.EXPIRY)
 _ROLE_LABELS = {
     DateRole.UNRELATED: compile_words(
         r"(?:date of )?birth\w*|born|d\.?o\.?b|geb\w*|naissance|nacimiento|print(?:ed)?|generated"
@@ -43,10 +45,11 @@ _ROLE_LABELS = {
         r"|manufactur\w*|valid from"
     ),
     DateRole.DUE: compile_words(
-        r"(?:over)?due(?: date)?|next|expir\w+|valid (?:until|to|through|thru)|until|good through"
+        r"(?:over)?due(?: date)?|next|valid (?:until|to|through|thru)|until|good through"
         r"|re-?vaccinat\w*|renew\w*|re-?check|follow-?up|return|reminders?|repeat|booster(?: date)?$"
         r"|upcoming|scheduled|by$|before$|geldig tot|g[üu]ltig bis|vervaldatum|f[äa]llig"
     ),
+    DateRole.EXPIRY: compile_words(r"expir\w+"),
     DateRole.PREVIOUS: compile_words(r"previous\w*|prior|prev|last (?:visit|result|seen|exam)"),
     DateRole.GIVEN: compile_words(
         r"(?:date )?(?:given|administered|vaccinated)|(?:vaccin\w+|immuni\w+) date|last done"
@@ -127,7 +130,7 @@ def _choose_reading(
     values = [value for value in (readings if order.is_day_first else readings[::-1]) if value]
     if order.is_certain or len(set(values)) == 1:
         return values[0], None
-    possible = [value for value in values if role is DateRole.DUE or value <= today]
+    possible = [value for value in values if role in FUTURE_ROLES or value <= today]
     return (possible or values)[0], ReviewReason.AMBIGUOUS_DATE
 
 
@@ -158,7 +161,7 @@ def _classify_neighbors(rows: Sequence[Row], row_index: int, cell_index: int) ->
     if left_role and (is_explicit or left_role is not DateRole.VISIT):
         return left_role
     header_role = _classify_column_header(rows, row_index, cells[cell_index])
-    return header_role if header_role is DateRole.DUE else left_role or header_role
+    return header_role if header_role in FUTURE_ROLES else left_role or header_role
 
 
 def _classify_column_header(rows: Sequence[Row], row_index: int, cell: Cell) -> DateRole | None:
@@ -173,6 +176,9 @@ def _classify_column_header(rows: Sequence[Row], row_index: int, cell: Cell) -> 
                 return DateRole.DUE
         elif count_letters(above.text) >= 3 and not re.search(r"\d", above.text):
             is_label = len(above.text.split()) <= _MAX_LABEL_WORD_COUNT
+            following = row.cells[row.cells.index(above) + 1 :][:1]
+            if following and find_printed_dates(following[0].text):
+                return None
             if is_label and (role := _classify_label(above.text)):
                 return role
             if not above.is_unclear:

@@ -22,11 +22,16 @@ _PRICE_LABEL = compile_words(r"price|cost|fees?|net|prijs|preis|prix|qty|quantit
 _SUMMARY = compile_words(
     r"^(?:\w+ ){0,2}(?:sub-? )?tota+l(?! (?:t4|protein|thyrox|hip|ear|bili))\w*"
     r"|^(?:sales |state |incl\w*\.? |plus )?(?:tax|vat|gst|hst|pst|btw|mwst|ust|tva|iva)"
-    r"|^net(?:to)?(?: amount)?$|balance|amount (?:due|paid|to pay|payable|owing|tendered)|to pay"
+    r"|^net(?: amount)?$|^netto\w*|balance|amount (?:due|paid|to pay|payable|owing|tendered)|to pay"
     r"|payments?|paid|^(?:visa|master card|amex|discover|debit|credit|cash|card|eftpos|change"
     r"|che(?:ck|que)(?: #| no|$)|rounding|deposit|due|tender\w*|care credit|outstanding)"
     r"|discount|savings|you saved|\w*summe|gesamt\w*|te betalen|rechnungsbetrag"
 )
+_CREDIT = compile_words(
+    r"credit|refund\w*|coupon|voucher|rebate|return\w*|adjust\w*|off|plan|promo\w*|less|insurance"
+    r"|courtesy|loyalty|member\w*|waived|rabatt|korting"
+)
+_DECLINED = compile_words(r"declined")
 _STAFF = compile_words(r"^dr|dvm|mrcvs")
 _LEADING_FIELDS = re.compile(r"^(?:\d+(?:\.\d+)? ?[xX×@] +|\d{1,2}(?:\.00?)? +(?=[A-Z][a-z]))")
 _TRAILING_FIELDS = re.compile(r"(?:\s+(?:[xX×] ?\d+|\d+ ?@.*|[$£€]?\d+[.,]\d\d))+$")
@@ -57,13 +62,25 @@ def find_invoice_lines(rows: Sequence[Row]) -> list[InvoiceLine]:
             continue
         amount, reason = found
         name = _find_description(rows, row_index, header)
-        if any(_SUMMARY.search(clean_name(text)) for text in (name, row.cells[0].text)):
+        if amount < 0 and row.cells[0].is_from_ocr and not _CREDIT.search(row.text):
+            # A speck before an amount reads as a minus sign.
+            amount, reason = -amount, ReviewReason.UNCLEAR_TEXT
+        if _is_summary(row, name, header):
             totals.append(amount)
-        elif name and amount >= 0:
+        elif name and amount >= 0 and not _DECLINED.search(row.text):
             item = Item(name=name, value=str(amount), unit=currency, review_reason=reason)
             lines.append(InvoiceLine(item, row_index))
     is_from_ocr = rows[0].cells[0].is_from_ocr
     return _mark_unbalanced(lines, totals) if is_from_ocr and totals else lines
+
+
+def _is_summary(row: Row, name: str, header: _Header | None) -> bool:
+    """Tell a total, tax, discount or payment from a charge, by its words or its indentation."""
+    if header and header.description and header.total:
+        middle = (header.description.left + header.total.left) / 2
+        if row.cells[0].left > max(middle, header.description.right):
+            return True
+    return any(_SUMMARY.search(clean_name(text)) for text in (name, row.cells[0].text))
 
 
 def _find_header(rows: Sequence[Row]) -> _Header | None:
@@ -87,6 +104,12 @@ def _find_line_total(
     amounts = [(split[1], split[2]) for cell in row.cells if (split := split_amount(cell))]
     in_column = [pair for pair in amounts if total_label and pair[1].shares_column(total_label)]
     last = row.cells[-1]
+    whole = re.fullmatch(r"[$£€] ?(\d{1,3}(?:,\d{3})?)", last.text)
+    if whole and not in_column:
+        is_doubtful = last.is_from_ocr and (amounts or len(whole[1]) > 2)
+        return Decimal(
+            whole[1].replace(",", "")
+        ), ReviewReason.UNCLEAR_TEXT if is_doubtful else None
     digits = re.fullmatch(r"[$£€]? ?(\d+) ?(\d\d)", last.text)
     if not in_column and digits and last.is_from_ocr and (amounts or not last.text[0].isdigit()):
         return Decimal(f"{digits[1]}.{digits[2]}"), ReviewReason.DECIMAL_POINT_RESTORED

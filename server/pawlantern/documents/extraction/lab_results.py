@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 from pawlantern.clinical.lab_values import find_analyte
-from pawlantern.documents.extraction.date_formats import infer_date_order
+from pawlantern.documents.extraction.date_formats import find_printed_dates, infer_date_order
 from pawlantern.documents.extraction.patterns import clean_name, compile_words, count_letters
 from pawlantern.documents.extraction.result_checks import check_result
 from pawlantern.documents.extraction.result_columns import Column, Header, parse_header
@@ -90,7 +90,7 @@ def _split_side_by_side(cells: Sequence[Cell], header: Header | None) -> list[li
         is_name = kinds[:1] == [TokenKind.OTHER] and count_letters(cell.text) > 1
         is_in_name_column = header and header.get_column(cell) is Column.NAME
         if not groups:
-            if count_letters(cell.text) > 1 or is_known:
+            if is_known or (count_letters(cell.text) > 1 and not find_printed_dates(cell.text)):
                 groups.append([cell])
         elif (is_known and not cell.text.isdigit()) or (is_name and is_in_name_column):
             groups.append([cell])
@@ -122,8 +122,8 @@ def _build_result(
         return None
 
     analyte_id = analyte.id if analyte else None
-    if unit and value.cell.is_from_ocr:
-        unit = correct_unit_prefix(unit, analyte_id)
+    if unit and value.cell.is_from_ocr and value.kind is TokenKind.NUMBER:
+        unit = correct_unit_prefix(unit, analyte_id, parse_number(value.text))
     low, high = _parse_range(printed_range, analyte_id)
     item = Item(
         name=name,
@@ -167,7 +167,9 @@ def _is_prose(tokens: Sequence[Token], value: Token) -> bool:
 
 
 def _is_verdict(interpretation: str) -> bool:
-    return bool(re.search(r"(?i)positive|negative|borderline|equivocal|detected", interpretation))
+    return bool(
+        re.search(r"(?i)positive|negative|borderline|equivocal|detected|seen", interpretation)
+    )
 
 
 def _find_range(tokens: Sequence[Token], columns: dict[Token, Column | None]) -> str:

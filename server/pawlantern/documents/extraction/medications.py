@@ -14,14 +14,15 @@ _STRENGTH = re.compile(
     re.IGNORECASE,
 )
 _NAME = re.compile(r"(?:[^\W\d][\w/'-]*[ ,:-]*){1,4}(?:\([^)]*\)[ ,:-]*)?$")
-_LEAD_IN = compile_words(
-    r"^(?:.* )?(?:give|given|gave|start(?:ed)?(?: on)?|continue|administer(?:ed)?|prescribed"
-    r"|dispensed?|received|rx|with|and|of|on|then|plus|medications?|drug|treatment)\W+"
+_LEAD_IN = re.compile(
+    r"^.*\b(?:give|given|gave|start(?:ed)?(?: on)?|continue|administer(?:ed)?|prescribed"
+    r"|dispensed?|received|rx|with|and|of|on|then|plus|medications?|drug|treatment)\b\W*",
+    re.IGNORECASE,
 )
 _NOT_A_MEDICINE = compile_words(
     r"give|take|apply|inject|instill|feed|offer|by|mouth|every|daily|weight|dose|strength|qty"
     r"|quantity|each|per|total|to|is|was|about|approximately|at|for|the|vat|tax|discount|than"
-    r"|food|water|dehydrat\w+|pcv|spo2|^(?:tablets?|capsules?|chews?)"
+    r"|mg|ml|food|water|dehydrat\w+|pcv|spo2|^(?:tablets?|capsules?|chews?)"
 )
 _FORM = compile_words(r"(?:oral |chewable )?(?:tablets?|tabs?|capsules?|caps?)\W*$")
 
@@ -52,9 +53,8 @@ def _parse_name(text: str) -> str | None:
     match = _NAME.search(text.rstrip("( "))
     if not match:
         return None
-    name = clean_name(
-        _FORM.sub("", re.sub(r"^(?:.*[:,] (?=\w)|[eo] )", "", _LEAD_IN.sub("", match[0])))
-    )
+    phrase = re.sub(r"^(?:.*[:,] (?=\w)|[eo] )", "", re.sub(r"\(.*", "", match[0]))
+    name = clean_name(_FORM.sub("", _LEAD_IN.sub("", phrase)))
     return name if len(name) > 3 and not _NOT_A_MEDICINE.search(name) else None
 
 

@@ -75,7 +75,9 @@ def parse_header(row: Row, order: DateOrder) -> Header | None:
         ]
     units = [(unit, cell) for cell in row.cells[1:] if (unit := _find_unit(cell))]
     columns += [(Column.RESULT, cell) for _, cell in units if not _classify_label(cell)]
-    has_values = any(re.fullmatch(r"[\d.,]+", cell.text) for cell in row.cells)
+    has_values = any(
+        re.match(r"[<>]?[\d.,]+(?![\w^/])", cell.text) and not _is_dated(cell) for cell in row.cells
+    )
     has_result = any(kind in (Column.RESULT, Column.CLASS) for kind, _ in columns)
     if has_values or not has_result or not kinds or len(columns) < 2:
         return None

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from pawlantern.documents.extraction.date_formats import find_printed_dates
+from pawlantern.documents.extraction.patterns import DIGIT_LOOKALIKES
 from pawlantern.documents.extraction.units import match_unit
 from pawlantern.documents.layout import Cell
 
@@ -45,8 +46,11 @@ _TOKEN_PATTERNS = {
         TokenKind.FLAG: r"(?:(?:very\s*)?high|low|hi|lo|hh?|ll?|elevated|[↑↓▲▼])(?![a-z/])",
     }.items()
 }
+_NAME_END = re.compile(
+    rf"(?<=[\w)%+-])(?:[\s.:=]*[\s:=]|\.{{2,}})(?=[<>]?\d|(?:{_QUALITATIVE_WORDS})\W*$)|:\s+",
+    re.IGNORECASE,
+)
 _FILLER = re.compile(r"[\s()\[\]{}|*!_:;,'‘’\"“”=~-]+|\.+(?!\d)|\.{2,}")
-_DIGIT_LOOKALIKES = str.maketrans("OoIl|SB§:", "00111585.")
 
 
 def tokenize_cells(cells: Sequence[Cell]) -> list[Token]:
@@ -60,7 +64,7 @@ def tokenize_cells(cells: Sequence[Cell]) -> list[Token]:
 def split_name(cells: Sequence[Cell]) -> tuple[str, list[Cell]]:
     """Return a row's name and its remaining cells, even if the name runs into the value."""
     first, *rest = cells
-    match = re.search(r"(?<=[^\W\d]|[)%])(?::\s*|\s+|\s*\.{2,}\s*)(?=[<>]?\d)|:\s+", first.text)
+    match = _NAME_END.search(first.text)
     has_value_cell = any(
         token.kind in (TokenKind.NUMBER, TokenKind.WORD, TokenKind.GRADE)
         for token in tokenize_cells(rest[:1])
@@ -122,6 +126,6 @@ def _repair_digits(text: str) -> str:
     """Replace letters that OCR put inside numbers, keeping the length of `text`."""
     return re.sub(
         r"(?<![^\s(<>-])(?=\S*\d)(?!\d\d?:\d\d [AP]M|1:)[\dOoIlSB§][\dOoIlSB§.,:]*[\dOoSB](?![^\s)-])",
-        lambda match: match[0].translate(_DIGIT_LOOKALIKES),
+        lambda match: match[0].translate(DIGIT_LOOKALIKES),
         text,
     )

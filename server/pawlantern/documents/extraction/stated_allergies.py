@@ -19,15 +19,20 @@ _ALLERGIC_TO = re.compile(
     r"|adverse (?:\w+ )?reactions?) ?(?:to\b|\()\s*(?P<names>[^.;:!]+)",
     re.IGNORECASE,
 )
+# "Verdantis Allergy" and "Penicillin allergy" have one form, so this one needs a known allergen.
+_ALLERGEN = (
+    r"(?:chicken|poultry|beef|lamb|pork|turkey|duck|rabbit|venison|fish|salmon|tuna|shellfish|eggs?"
+    r"|dairy|milk|lactose|wheat|gluten|grains?|corn|soya?|rice|barley|oats?|potato|peas?|peanuts?"
+    r"|(?:grass |tree )?pollen|grass|(?:house )?dust mites?|mou?ld|(?:bee|wasp)(?: stings?)?|latex"
+    r"|sulfa|sulph?onamides?|sulfonamides?|nsaids?|ce[fp]\w+|\w+(?:cillin|mycin|floxacin|cycline"
+    r"|profen|oxicam|azole|caine|ectin|laner)s?|clavamox|convenia|rimadyl|metacam|morphine)"
+)
 _NAMED_ALLERGY = re.compile(
-    r"(?P<names>(?:[\w-]+(?:, | and | ?/ ?))*[\w-]+)(?: protein)? allerg(?:y|ies)\b"
-    r"(?! (?:panel|test|screen|lab|profile|report|result|inj|shot|consult|diet|relief|med|to\b))",
+    rf"\b(?P<names>(?:{_ALLERGEN}(?:,? and |, | ?[/&] ?))*{_ALLERGEN})(?: protein)? ?allerg(?:y|ies)\b"
+    r"(?! (?:panel|test|screen|diet|to\b))",
     re.IGNORECASE,
 )
-_FINDING_CONTEXT = compile_words(
-    r"alerts?|warnings?|cautions?|diagnos\w+|assessment|problems?|conditions?|history|known"
-    r"|confirmed|has|notes?"
-)
+_LIST_ENTRY = re.compile(rf"[-•*·+«»e] |(?={_ALLERGEN}\b)", re.IGNORECASE)
 _NOT_A_FINDING = compile_words(
     r"no|not|none|nil|never|denies|without|negative|nk[df]?a|n/a|unknown|if|whether|unless|may"
     r"|might|can|could|possibl[ey]|suspect\w*|rul(?:ed?|ing) out|r/o|watch|monitor|signs of|risk"
@@ -77,10 +82,10 @@ def _find_field_value(rows: Sequence[Row], row_index: int, cell_index: int) -> I
         return
     for index in range(row_index, len(rows) - 1):
         below = find_cell_below(rows, index, label)
-        is_bullet = below and re.match(r"[-•*·+«»e] ", below.text)
-        if below is None or _is_label(below) or (index > row_index and not is_bullet):
+        entry = _LIST_ENTRY.match(below.text) if below else None
+        if below is None or _is_label(below) or (index > row_index and not entry):
             return
-        yield below.text[2:] if is_bullet else below.text
+        yield below.text[entry.end() :] if entry else below.text
 
 
 def _is_label(cell: Cell) -> bool:
@@ -97,8 +102,7 @@ def _iterate_sentence_mentions(rows: Sequence[Row]) -> Iterator[str]:
             if not _is_doubted(sentence, match.start()):
                 yield match["names"].split("  ")[0]
         for match in _NAMED_ALLERGY.finditer(sentence):
-            is_finding = _FINDING_CONTEXT.search(sentence) or match.start() == 0
-            if is_finding and not _is_doubted(sentence, match.end()):
+            if not _is_doubted(sentence, match.end()):
                 yield match["names"]
 
 

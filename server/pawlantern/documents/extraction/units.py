@@ -13,7 +13,7 @@ _UNITS = (
     *("K/µL", "M/µL", "/µL", "cells/µL", "/HPF", "/LPF", "fL", "pg", "%", "sec", "seconds"),
     *("EAU", "EA units", "HERBU", "AU", "EU", "OD", "epg", "ratio"),
 )
-_POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]?)[l1i]", re.IGNORECASE)
+_POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]{0,2})[l1i]", re.IGNORECASE)
 # The analytes that are measured in picomoles. For any other, "pmol/L" is a misread "µmol/L".
 _PICOMOLAR_ANALYTES = frozenset({"free_t4", "probnp", "cobalamin"})
 _MICROGRAM_ANALYTES = frozenset({"sdma", "total_t4", "cortisol"})
@@ -61,9 +61,11 @@ def match_unit(text: str, *, is_from_ocr: bool) -> str | None:
     return _UNITS_BY_KEY[match[0]] if match else None
 
 
-def correct_unit_prefix(unit: str, analyte_id: str | None) -> str:
+def correct_unit_prefix(unit: str, analyte_id: str | None, value: float) -> str:
     """Undo OCR's reading of µ as another prefix, where the analyte leaves no doubt."""
     if unit == "pmol/L" and analyte_id not in _PICOMOLAR_ANALYTES:
+        return "µmol/L"
+    if unit == "mmol/L" and analyte_id in ("creatinine", "bilirubin") and value >= 2:
         return "µmol/L"
     if unit.endswith("g/dL") and analyte_id in _MICROGRAM_ANALYTES:
         return "µg/dL"

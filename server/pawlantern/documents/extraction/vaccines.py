@@ -8,7 +8,7 @@ from datetime import date
 from rapidfuzz import fuzz, utils
 
 from pawlantern.documents.extraction.date_formats import find_printed_dates
-from pawlantern.documents.extraction.dates import DateMention, DateRole
+from pawlantern.documents.extraction.dates import FUTURE_ROLES, DateMention, DateRole
 from pawlantern.documents.extraction.invoices import InvoiceLine
 from pawlantern.documents.extraction.patterns import (
     clean_name,
@@ -23,7 +23,7 @@ from pawlantern.documents.extraction.vaccine_names import (
     is_not_a_dose,
 )
 from pawlantern.documents.layout import Row
-from pawlantern.documents.reading import Vaccine
+from pawlantern.documents.reading import ReviewReason, Vaccine
 
 _NAME_END = re.compile(
     r"[:;|]|\s[-–—]\s(?!\d ?y)|\(?\b(?:lot|batch|serial|exp|given|administered|was|were|is|on|due"
@@ -59,10 +59,11 @@ class _Entry:
     def pair_dates(self, today: date) -> tuple[DateMention | None, DateMention | None]:
         """Return (given, due). Of two dates with no labels, the earlier is the dose."""
         dates = sorted(self.dates, key=lambda mention: mention.value)
-        past = [m for m in dates if m.role is not DateRole.DUE and m.value <= today]
+        past = [m for m in dates if m.role not in FUTURE_ROLES and m.value <= today]
         labeled = [m for m in past if m.role is DateRole.GIVEN]
         given = next(iter(labeled or past), None)
         later = [m for m in dates if given is None or m.value > given.value]
+        # An expiry date counts only where no due date is printed, since it may be the lot's.
         due = [m for m in later if m.role is DateRole.DUE] or later
         return given, due[-1] if due else None
 
@@ -75,7 +76,17 @@ def find_listed_vaccines(
     for entry in _find_entries(rows, mentions):
         given, due = entry.pair_dates(today)
         if entry.name and given:
-            vaccines.append(_build_vaccine(entry.name, given, due))
+            vaccine = _build_vaccine(entry.name, given, due)
+            # A due date that is not after the dose means that one of the two was misread.
+            if due is None and any(m.role is DateRole.DUE for m in entry.dates):
+                vaccine = vaccine.model_copy(update={"review_reason": ReviewReason.UNCLEAR_TEXT})
+            vaccines.append(vaccine)
+    if len(vaccines) == 1 and _is_rabies_certificate(rows):
+        # Such a form names only the product, such as "Imrab 3 TF", which tells an owner little.
+        name = vaccines[0].name
+        return [
+            vaccines[0].model_copy(update={"name": name if "rabies" in name.lower() else "Rabies"})
+        ]
     return list(dict.fromkeys(vaccines)) or _read_certificate(rows, mentions, today)
 
 
@@ -94,7 +105,7 @@ def find_billed_vaccines(
         )
         if is_named_vaccine(name) or (is_generic and not is_not_a_dose(name)):
             line_dates = (m for m in mentions if m.row_index == line.row_index)
-            given = next((m for m in line_dates if m.role is not DateRole.DUE), visit)
+            given = next((m for m in line_dates if m.role not in FUTURE_ROLES), visit)
             vaccines.append(
                 _build_vaccine(name, given, _find_reminder(rows, mentions, name, given))
             )
@@ -140,7 +151,7 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
         is_below = (
             0 < mention.row_index - entry.row_index <= 3 and distance < 3 * _MAX_DATE_DISTANCE
         )
-        is_labeled = mention.role in (DateRole.GIVEN, DateRole.DUE)
+        is_labeled = mention.role in (DateRole.GIVEN, *FUTURE_ROLES)
         if distance < _MAX_DATE_DISTANCE / 2 or (
             is_labeled and (is_below or distance < _MAX_DATE_DISTANCE)
         ):
@@ -170,6 +181,11 @@ def _parse_name(text: str) -> str | None:
     return None
 
 
+def _is_rabies_certificate(rows: Sequence[Row]) -> bool:
+    texts = (cell.text for row in rows for cell in row.cells)
+    return any(_TITLE.search(text) and "rabies" in text.lower() for text in texts)
+
+
 def _read_certificate(
     rows: Sequence[Row], mentions: Sequence[DateMention], today: date
 ) -> list[Vaccine]:
@@ -177,7 +193,7 @@ def _read_certificate(
     titles = [cell.text for row in rows for cell in row.cells if _TITLE.search(cell.text)]
     products = [v.text for v in find_labeled_values(rows, _NAME_LABEL) if count_letters(v.text) > 2]
     names = [
-        *("Rabies" for title in titles if "rabies" in identify_diseases(title)),
+        *(["Rabies"] if _is_rabies_certificate(rows) else []),
         *filter(None, map(_parse_name, products)),
         *(name for row in rows for cell in row.cells if (name := _parse_name(cell.text))),
     ]

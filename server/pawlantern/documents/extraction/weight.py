@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from pawlantern.documents.extraction.patterns import compile_words, find_cell_below
 from pawlantern.documents.layout import Cell, Row
@@ -59,10 +60,12 @@ def _iterate_candidates(rows: Sequence[Row]) -> Iterator[tuple[Cell, int, str | 
                     below = find_cell_below(rows, row_index, cell)
                     for neighbor in filter(None, (*row.cells[cell_index + 1 :][:1], below)):
                         yield neighbor, 0, suffix["unit"]
-    for row in rows:
-        if _SIGNALMENT.search(row.text) and not _PRODUCT.search(row.text):
+    for above, row in pairwise([rows[0], *rows]):
+        if _SIGNALMENT.search(f"{above.text} {row.text}") and not _PRODUCT.search(row.text):
             for cell in row.cells:
-                for match in re.finditer(r"(?:^|[,(|•·/] ?)([\d.,]+ ?(?:kg|[lI]b))", cell.text):
+                for match in re.finditer(
+                    r"(?:^|[,(|•·/] ?|\ban? )(\d[\d.,]* ?(?:kg|[lI]b))", cell.text
+                ):
                     yield cell, match.start(1), None
 
 

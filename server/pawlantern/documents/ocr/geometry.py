@@ -16,7 +16,9 @@ _OUTLINE_SEARCH_SIDE = 700
 _EDGE_THRESHOLDS = (90, 50, 25)
 _MIN_PAPER_AREA_SHARE = 0.15
 _MAX_SKEW_DEGREES = 45
-_MAX_CONVERGENCE = 0.24
+# (angle step in degrees, convergence step, strip width in glyphs). The first passes score narrow
+# strips, because across a whole table a wrong angle can align one row with the next.
+_SEARCH_PASSES = ((0.8, 0.03, 16), (0.2, 0.008, 24), (0.05, 0.003, 1000))
 
 
 def get_centers(glyphs: Boxes) -> Points:
@@ -82,18 +84,20 @@ def compute_leveling(centers: Points, glyph_size: float) -> Transform:
     points = centers - middle
     extent = max(float(np.abs(points).max()), glyph_size)
     angle, convergence = _estimate_line_angle(points, glyph_size), 0.0
-    for angle_step, convergence_step in ((0.5, _MAX_CONVERGENCE / 12), (0.08, 0.004)):
+    for angle_step, convergence_step, strip_width in _SEARCH_PASSES:
         candidates = [
             (angle + angle_index * angle_step, convergence + index * convergence_step)
-            for angle_index in sorted(range(-10, 11), key=abs)
-            for index in sorted(range(-8, 9), key=abs)
+            for angle_index in sorted(range(-8, 9), key=abs)
+            for index in sorted(range(-6, 7), key=abs)
         ]
-        angle, convergence = max(
-            candidates,
-            key=lambda pair: _score_alignment(
-                transform_points(points, _build_transform(pair[0], pair[1] / extent)), glyph_size
-            ),
-        )
+        along_lines = transform_points(points, _build_transform(angle, 0))[:, 0]
+        strips = ((along_lines - along_lines.min()) / (strip_width * glyph_size)).astype(int)
+        transforms = (_build_transform(degrees, rate / extent) for degrees, rate in candidates)
+        scores = [
+            _score_alignment(transform_points(points, transform)[:, 1] / glyph_size, strips)
+            for transform in transforms
+        ]
+        angle, convergence = candidates[int(np.argmax(scores))]
     centering = np.array([(1, 0, -middle[0]), (0, 1, -middle[1]), (0, 0, 1)])
     leveling: Transform = _build_transform(angle, convergence / extent) @ centering
     return leveling
@@ -117,8 +121,8 @@ def _build_transform(angle: float, convergence: float) -> Transform:
     )
 
 
-def _score_alignment(points: Points, glyph_size: float) -> float:
-    """Return how sharply the points' heights cluster into lines."""
-    bins = ((points[:, 1] - points[:, 1].min()) * 8 / glyph_size).astype(int)
-    profile = np.convolve(np.bincount(bins), (1, 2, 3, 2, 1))
+def _score_alignment(heights: Points, strips: Points) -> float:
+    """Return how sharply `heights`, in glyph sizes, cluster into lines within each strip."""
+    bins = ((heights - heights.min()) * 8).astype(int)
+    profile = np.convolve(np.bincount(bins + strips * (bins.max() + 8)), (1, 2, 3, 2, 1))
     return float((profile**2).sum())

@@ -85,12 +85,13 @@ def erase_table_lines(flattened: Pixels, glyph_height: float) -> Pixels:
     # Thin lines are fainter than text, so they get a more lenient threshold.
     marks = cv2.threshold(flattened, 215, WHITE, cv2.THRESH_BINARY_INV)[1]
     horizontal = cv2.morphologyEx(marks, cv2.MORPH_OPEN, make_kernel(4 * glyph_height, 1))
-    vertical = cv2.morphologyEx(marks, cv2.MORPH_OPEN, make_kernel(1, 2.6 * glyph_height))
-    # The serifs of a blurred word join into a run too, but a much shorter one than a line.
-    _, labels, boxes, _ = cv2.connectedComponentsWithStats(horizontal)
-    for label in np.flatnonzero(boxes[:, 2] < 9 * glyph_height):
+    vertical = cv2.morphologyEx(marks, cv2.MORPH_OPEN, make_kernel(1, 2 * glyph_height))
+    # A blurred word's serifs and a handwritten 1 are straight runs too, but short and isolated.
+    runs = cv2.bitwise_or(horizontal, vertical)
+    _, labels, boxes, _ = cv2.connectedComponentsWithStats(runs)
+    is_short = (boxes[:, 2] < 9 * glyph_height) & (boxes[:, 3] < 4.5 * glyph_height)
+    for label in np.flatnonzero(is_short):
         left, top, width, height, _ = boxes[label]
         region = np.s_[top : top + height, left : left + width]
-        horizontal[region][labels[region] == label] = 0
-    lines = cv2.dilate(cv2.bitwise_or(horizontal, vertical), make_kernel(3, 3))
-    return cv2.max(flattened, lines)
+        runs[region][labels[region] == label] = 0
+    return cv2.max(flattened, cv2.dilate(runs, make_kernel(3, 3)))

@@ -1,13 +1,15 @@
 """Reads the words in a page image."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 import cv2
 import numpy as np
 from PIL import Image
 
 from pawlantern.documents.layout import Word
-from pawlantern.documents.ocr import ink
+from pawlantern.documents.ocr import handwritten_dates, ink
+from pawlantern.documents.ocr.decimal_points import restore_decimal_point
 from pawlantern.documents.ocr.page_cleanup import clean_page
 from pawlantern.documents.ocr.recognition import Rendering, recognize_segments
 from pawlantern.documents.ocr.segments import Segment, find_segments, is_upside_down
@@ -15,8 +17,11 @@ from pawlantern.documents.ocr.segments import Segment, find_segments, is_upside_
 _FIRST_RENDERING = Rendering(height=28)
 _SECOND_RENDERING = Rendering(height=24, stretch=1.25)
 _MIN_UPRIGHT_CONFIDENCE = 60
+_MIN_PAGE_CONFIDENCE = 35
 _MIN_SETTLED_CONFIDENCE = 80
 _MIN_TEXT_CONFIDENCE = 25
+_HANDWRITING_CONFIDENCE = 50
+_MAX_DATE_GLYPH_COUNT = 12
 _MAX_SEGMENT_COUNT = 1200
 _MAX_BLANK_CONTRAST = 60
 _MAX_BLANK_INK_SHARE = 0.002
@@ -39,7 +44,13 @@ def read_image_words(image: Image.Image) -> list[Word]:
         rotated_segments = _find_text_segments(cv2.rotate(page, cv2.ROTATE_180))
         rotated_words = recognize_segments(rotated_segments, _FIRST_RENDERING)
         words = max(words, rotated_words, key=_measure_page_confidence)
+    if _measure_page_confidence(words) < _MIN_PAGE_CONFIDENCE:
+        return []
     _reread_unclear_segments(words)
+    for segment, run in words.items():
+        words[segment] = _correct_handwritten_date(segment, run) or restore_decimal_point(
+            segment, run
+        )
     return [word for run in words.values() if _is_text(run) for word in run]
 
 
@@ -68,9 +79,33 @@ def _reread_unclear_segments(words: dict[Segment, list[Word]]) -> None:
         words[segment] = max(words[segment], run, key=_measure_confidence)
 
 
+def _correct_handwritten_date(segment: Segment, run: Sequence[Word]) -> list[Word] | None:
+    text = "".join(word.text for word in run)
+    confidence = _measure_confidence(run)
+    has_date_characters = "/" in text or sum(map(str.isdigit, text)) >= 3
+    is_illegible = bool(run) and segment.is_irregular and confidence < _HANDWRITING_CONFIDENCE
+    has_date_length = 4 <= len(segment.glyphs) <= _MAX_DATE_GLYPH_COUNT
+    if not (has_date_length and (has_date_characters or is_illegible)):
+        return None
+    is_date = handwritten_dates.DATE.fullmatch(text)
+    if not segment.is_irregular and (is_date or confidence >= _MIN_SETTLED_CONFIDENCE):
+        return None
+    if confidence >= _MIN_SETTLED_CONFIDENCE and sum(map(str.isalpha, text)) > 2:
+        return None
+    written = handwritten_dates.read_handwritten_date(segment.pixels)
+    if written is None:
+        return None
+    # Unless both readers agree, the confidence is low enough to have the owner check the date.
+    confidence = confidence if written == text else _HANDWRITING_CONFIDENCE
+    return [replace(run[0], text=written, right=run[-1].right, confidence=confidence)]
+
+
 def _is_text(run: Sequence[Word]) -> bool:
     character_count = sum(character.isalnum() for word in run for character in word.text)
-    return character_count >= 3 or _measure_confidence(run) >= _MIN_TEXT_CONFIDENCE
+    digit_count = sum(character.isdigit() for word in run for character in word.text)
+    return (
+        character_count >= 3 or digit_count >= 2 or _measure_confidence(run) >= _MIN_TEXT_CONFIDENCE
+    )
 
 
 def _measure_page_confidence(words: dict[Segment, list[Word]]) -> float:

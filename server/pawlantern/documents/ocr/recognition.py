@@ -16,7 +16,8 @@ from pawlantern.documents.ocr.segments import Segment
 
 _TIMEOUT_SECONDS = 120
 _MARGIN = 16
-_SEGMENT_GAP = 24
+# With a gap near a space's width, Tesseract mistakes real spaces for letter spacing.
+_SEGMENT_GAP = 80
 # Tesseract refuses an image with a side over 32,767 pixels.
 _MAX_SHEET_SIDE = 30_000
 
@@ -27,7 +28,6 @@ class Rendering:
 
     height: int
     stretch: float = 1
-    allowed_characters: str | None = None
 
 
 @dataclass(frozen=True)
@@ -50,7 +50,7 @@ def recognize_segments(
     readings: dict[Segment, list[tuple[str, float]]] = {segment: [] for segment in segments}
     if placements := list(_place_segments(segments, rendering)):
         sheet = _draw_sheet(placements)
-        for text, x, y, confidence in _run_tesseract(sheet, rendering.allowed_characters):
+        for text, x, y, confidence in _run_tesseract(sheet):
             placement = min(placements, key=lambda candidate: candidate.measure_distance(x, y))
             readings[placement.segment].append((text, confidence))
     return {segment: list(_locate_words(segment, run)) for segment, run in readings.items()}
@@ -106,16 +106,12 @@ def _draw_sheet(placements: Sequence[_Placement]) -> Pixels:
     return sheet
 
 
-def _run_tesseract(
-    sheet: Pixels, allowed_characters: str | None
-) -> Iterator[tuple[str, float, float, float]]:
+def _run_tesseract(sheet: Pixels) -> Iterator[tuple[str, float, float, float]]:
     """Yield (text, center x, center y, confidence) for each word."""
     image = io.BytesIO()
     Image.fromarray(sheet).save(image, "PPM")
     command = ["tesseract", "stdin", "stdout", "--psm", "6", "--dpi", "300"]
     command += ["-c", "tessedit_do_invert=0"]
-    if allowed_characters:
-        command += ["-c", f"tessedit_char_whitelist={allowed_characters}"]
     result = subprocess.run(
         [*command, "tsv"],
         input=image.getvalue(),

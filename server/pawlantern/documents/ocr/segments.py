@@ -4,7 +4,7 @@ Tesseract's own layout analysis drops short table cells and merges lines of uneq
 runs are found here and Tesseract only recognizes them.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 
 import cv2
@@ -16,6 +16,7 @@ from pawlantern.documents.ocr.page_cleanup import GLYPH_HEIGHT
 _MIN_HEIGHT = 0.45 * GLYPH_HEIGHT
 _MAX_HEIGHT = 5 * GLYPH_HEIGHT
 _PADDING = 8
+_MAX_PITCH_SAMPLE = 800
 
 
 @dataclass(frozen=True, eq=False)
@@ -33,6 +34,12 @@ class Segment:
     def right(self) -> int:
         return self.left + int(self.pixels.shape[1])
 
+    @property
+    def is_irregular(self) -> bool:
+        """Tell handwriting from print, whose glyphs mostly stand exactly on the baseline."""
+        offsets = np.abs(self.glyphs[:, 1] + self.glyphs[:, 3] - self.baseline)
+        return bool(np.mean(offsets > 0.06 * self.height) > 0.34)
+
 
 def find_segments(page: Pixels) -> list[Segment]:
     _, labels, boxes, _ = cv2.connectedComponentsWithStats(mask_ink(page))
@@ -44,7 +51,7 @@ def find_segments(page: Pixels) -> list[Segment]:
     is_mark = (height < _MIN_HEIGHT) & (width < 1.5 * GLYPH_HEIGHT)
     is_glyph[0] = False
 
-    run_ids = _link_runs(page.shape, boxes, is_glyph | is_dash)
+    run_ids = _link_runs(page.shape, boxes, is_glyph | is_dash, is_mark)
     # A comma sits too low to join its run, and must not be erased as another run's glyph.
     is_alone = np.bincount(run_ids)[run_ids] == 1
     is_mark |= is_alone & (height < 0.7 * GLYPH_HEIGHT) & (width < 0.5 * GLYPH_HEIGHT)
@@ -56,22 +63,51 @@ def find_segments(page: Pixels) -> list[Segment]:
         is_foreign[0] = False
         glyphs = boxes[is_member & is_glyph]
         segments.append(_crop_segment(page, labels, boxes[is_member], glyphs, is_foreign))
-    return [segment for segment in segments if _has_ink_contrast(segment)]
+    return _equalize_heights([segment for segment in segments if _has_ink_contrast(segment)])
 
 
-def _link_runs(shape: tuple[int, ...], boxes: Boxes, is_linked: Boxes) -> Boxes:
+def _equalize_heights(segments: list[Segment]) -> list[Segment]:
+    """Give body text one height, since a word with no tall letter measures too short."""
+    body_height = float(np.median([segment.height for segment in segments] or [0]))
+    return [
+        replace(segment, height=body_height)
+        if 0.7 < segment.height / body_height < 1.15
+        else segment
+        for segment in segments
+    ]
+
+
+def _link_runs(shape: tuple[int, ...], boxes: Boxes, is_linked: Boxes, is_mark: Boxes) -> Boxes:
     """Return each box's run number. Boxes join when their widened middle strips touch."""
+    min_reach = max(0.6 * GLYPH_HEIGHT, 0.9 * _measure_fixed_pitch(boxes[is_linked]))
     strips = np.zeros((shape[0] // 2 + 1, shape[1] // 2 + 1), np.uint8)
+
+    def draw_strip(left: int, right: int, top: int, bottom: int, reach: int) -> None:
+        strips[top // 2 : bottom // 2 + 1, max(left - reach, 0) // 2 : (right + reach) // 2] = 1
+
     for left, top, width, height, _ in boxes[is_linked].tolist():
-        reach = int(0.6 * min(max(height, GLYPH_HEIGHT), 2 * GLYPH_HEIGHT))
-        inset = int(0.3 * height)
-        strips[
-            (top + inset) // 2 : (top + height - inset) // 2 + 1,
-            max(left - reach, 0) // 2 : (left + width + reach) // 2,
-        ] = 1
+        reach, inset = max(min_reach, 0.6 * min(height, 2 * GLYPH_HEIGHT)), int(0.3 * height)
+        draw_strip(left, left + width, top + inset, top + height - inset, int(reach))
+    # A period or comma below the end of a strip extends it, so that "14. 2" stays one run.
+    marks = boxes[is_mark & ~is_linked & (boxes[:, 4] > 6)]
+    levels = np.maximum(marks[:, 1] - int(0.3 * GLYPH_HEIGHT), 0)
+    is_attached = strips[levels // 2, marks[:, 0] // 2] > 0
+    for (left, _, width, _, _), level in zip(marks[is_attached], levels[is_attached], strict=True):
+        draw_strip(left, left + width, level, level, int(min_reach))
     runs = cv2.connectedComponents(strips)[1]
     centers = (boxes[:, :2] + boxes[:, 2:4] // 2) // 2
     return np.where(is_linked, runs[centers[:, 1], centers[:, 0]], 0)
+
+
+def _measure_fixed_pitch(glyphs: Boxes) -> float:
+    """Return the character spacing of a page in a typewriter font, whose spaces are wide, or 0."""
+    centers = (glyphs[:, :2] + glyphs[:, 2:4] / 2)[:_MAX_PITCH_SAMPLE]
+    offsets = centers[None] - centers[:, None]
+    is_next = (offsets[..., 0] > 0) & (np.abs(offsets[..., 1]) < 0.4 * GLYPH_HEIGHT)
+    steps = np.where(is_next, offsets[..., 0], np.inf).min(axis=1, initial=np.inf)
+    steps = steps[steps < 1.5 * GLYPH_HEIGHT]
+    pitch = float(np.median(steps)) if len(steps) else 0
+    return pitch if pitch and np.mean(np.abs(steps - pitch) < 0.1 * pitch) > 0.75 else 0
 
 
 def _crop_segment(
@@ -79,7 +115,7 @@ def _crop_segment(
 ) -> Segment:
     left, top = np.maximum(members[:, :2].min(axis=0) - (_PADDING, _PADDING // 2), 0)
     right, bottom = (members[:, :2] + members[:, 2:4]).max(axis=0) + (
-        _PADDING + 4,
+        2 * _PADDING,
         _PADDING,
     )
     region = np.s_[top:bottom, left:right]
@@ -92,7 +128,9 @@ def _crop_segment(
 def _has_ink_contrast(segment: Segment) -> bool:
     """Tell print from the faint texture of a table top, a crease or the remains of a line."""
     is_sliver = segment.glyphs[:, 2].max() < 0.2 * segment.glyphs[:, 3].max()
-    return bool(segment.pixels.min() < 140 and not is_sliver)
+    width, height, area = segment.glyphs[0, 2:]
+    is_blot = len(segment.glyphs) == 1 and area > 0.7 * width * height and width > 0.6 * height
+    return bool(segment.pixels.min() < 140 and not is_sliver and not is_blot)
 
 
 def is_upside_down(segments: list[Segment]) -> bool:

@@ -1,0 +1,1 @@
+"""Generates test documents with known fields: `python -m evaluation.record_generator`."""
