@@ -1,15 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  Keyboard,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type NativeScrollEvent,
-} from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/design/theme';
 import { spacing } from '@/design/tokens';
@@ -17,9 +9,9 @@ import type { ChatRow } from '@/domain/chatRows';
 import type { PetResponse } from '@/network/generated';
 
 import { MessageRow } from './MessageRow';
+import { useFollowLastRow } from './useFollowLastRow';
 
 const START_FROM_BOTTOM = { startRenderingFromBottom: true };
-const END_THRESHOLD = 80;
 
 interface MessageListProps {
   pet: PetResponse;
@@ -28,66 +20,41 @@ interface MessageListProps {
   onStartReached: () => void;
 }
 
+const getRowKey = (row: ChatRow) => row.key;
 const getRowType = (row: ChatRow) => (row.type === 'message' ? row.message.role : row.type);
 
 export function MessageList({ pet, rows, isLoadingOlder, onStartReached }: MessageListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const list = useRef<FlashListRef<ChatRow>>(null);
-  const isNearEnd = useRef(true);
-  const listHeight = useRef(0);
   const lastRow = rows.at(-1);
-  const lastRowVersion = `${lastRow?.key}:${lastRow && 'pending' in lastRow && lastRow.pending.status}`;
   const [initialRowKey] = useState(lastRow?.key);
+  const newRow = lastRow?.key === initialRowKey ? undefined : lastRow;
+  const { list, followLastRow, trackOffset } = useFollowLastRow<ChatRow>(rows.length, lastRow?.key);
 
-  // An answer taller than the screen is aligned by its top edge, so that its verdict shows.
-  function revealLastRow(animated: boolean) {
-    void list.current?.scrollToIndex({ index: rows.length - 1, animated });
-  }
-
-  const handleNewRow = useEffectEvent(() => {
-    if (lastRow?.type === 'message') {
-      if (lastRow.key === initialRowKey) return;
-      if (lastRow.message.triage || lastRow.message.followUp) Keyboard.dismiss();
-      AccessibilityInfo.announceForAccessibility(lastRow.message.text);
-    }
-    revealLastRow(true);
+  const presentNewAnswer = useEffectEvent(() => {
+    if (newRow?.type !== 'message') return;
+    const { triage, followUp, text } = newRow.message;
+    if (triage || followUp) Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(text);
   });
 
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => handleNewRow());
-    return () => cancelAnimationFrame(frame);
-  }, [lastRowVersion]);
-
-  function trackPosition({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isNearEnd.current = endDistance < END_THRESHOLD;
-  }
-
-  function keepEndAboveKeyboard({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.height < listHeight.current && isNearEnd.current) revealLastRow(false);
-    listHeight.current = layout.height;
-  }
+  useEffect(() => presentNewAnswer(), [newRow?.key]);
 
   return (
-    <View style={styles.container} onLayout={keepEndAboveKeyboard}>
+    <View style={styles.container} onLayout={followLastRow}>
       <FlashList
         ref={list}
         data={rows}
-        keyExtractor={(row) => row.key}
+        keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={({ item }) => (
-          <MessageRow
-            pet={pet}
-            row={item}
-            isLast={item === lastRow}
-            isNew={item === lastRow && item.key !== initialRowKey}
-          />
+          <MessageRow pet={pet} row={item} isLast={item === lastRow} isNew={item === newRow} />
         )}
         maintainVisibleContentPosition={START_FROM_BOTTOM}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onScroll={(event) => trackPosition(event.nativeEvent)}
+        onContentSizeChange={followLastRow}
+        onScroll={trackOffset}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
       />

@@ -15,7 +15,7 @@ export interface FieldProps {
 /** The label, hint and error text around a form control. */
 export function Field({ label, hint, errorText, children }: FieldProps & { children: ReactNode }) {
   return (
-    <Column gap="xs">
+    <Column style={{ gap: 6 }}>
       <Text variant="captionStrong">{label}</Text>
       {children}
       {errorText ? (

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     fontFamily: fontFamilies.regular,
-    fontSize: 16,
+    fontSize: 15,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -2,6 +2,7 @@ export const chat = {
   composer: {
     label: 'Message',
     placeholder: 'Ask about {{name}}…',
+    shortPlaceholder: 'Ask anything…',
     send: 'Send',
     tooLong:
       'Messages can be up to {{maximum, number}} characters. This one has {{length, number}}.',
