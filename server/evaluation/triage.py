@@ -9,8 +9,8 @@ from pathlib import Path
 from pydantic import BaseModel
 
 from pawlantern.clinical.answers import Answer
-from pawlantern.clinical.assistant import answer_message
 from pawlantern.clinical.context import Patient, PetContext
+from pawlantern.clinical.conversation import compose_turn
 from pawlantern.clinical.terms import Sex, Species
 from pawlantern.clinical.triage.options import NONE_OF_THESE, NOT_SURE
 from pawlantern.clinical.turns import OwnerMessage
@@ -62,12 +62,12 @@ def run_case(case: Case) -> Outcome:
     """Run Symptom Check, replying "None of these" if it is offered and "Not sure" otherwise."""
     patient = Patient(**case.pet.model_dump(exclude_none=True))
     context = PetContext(patient, EVALUATION_DATE)
-    turn = answer_message(OwnerMessage(case.message, is_symptom_check=True), context, None)
+    turn = compose_turn(OwnerMessage(case.message, is_symptom_check=True), context, None)
     question_count = 0
     while turn.answer.follow_up and not turn.answer.triage and question_count < MAX_REPLY_COUNT:
         labels = [option.label for option in turn.answer.follow_up.options]
         reply = NONE_OF_THESE if NONE_OF_THESE in labels else NOT_SURE
-        turn = answer_message(OwnerMessage(reply, is_symptom_check=True), context, turn.state)
+        turn = compose_turn(OwnerMessage(reply, is_symptom_check=True), context, turn.state)
         question_count += 1
     return Outcome(case, turn.answer, question_count)
 

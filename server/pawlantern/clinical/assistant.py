@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from pawlantern.clinical import questions
 from pawlantern.clinical.context import HistoryEntry, Patient, PetContext
 from pawlantern.clinical.protocols import load_protocols
 from pawlantern.clinical.terms import Species, TriageLevel
@@ -32,7 +33,8 @@ def answer_message(message: OwnerMessage, context: PetContext, state: DialogStat
         turn = answer_text(replace(message, text=text), context, dialog)
     else:
         turn = ask_for_description(Dialog(), context.patient)
-    if message.has_photo and turn.answer.triage is not TriageLevel.EMERGENCY:
+    has_unseen_photo = message.has_photo and not message.is_photo_interpreted
+    if has_unseen_photo and turn.answer.triage is not TriageLevel.EMERGENCY:
         return add_preface(turn, PHOTO_NOTICE)
     return turn
 
@@ -62,6 +64,7 @@ def start_check_in(entry: HistoryEntry, context: PetContext) -> Turn:
 def warm_up() -> None:
     """Load the data and the classifier, which is trained first if it is not cached."""
     load_protocols()
+    questions.warm_up()
     interpret_text("warm up", Patient())
 
 

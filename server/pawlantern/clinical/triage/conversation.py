@@ -6,15 +6,16 @@ from functools import cache
 from pawlantern.clinical.answers import Answer, Section, SectionKind
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.data_files import DataModel, load_entries
+from pawlantern.clinical.history.questions import answer_history_question
 from pawlantern.clinical.protocols import build_cannot_reach_vet_answer
 from pawlantern.clinical.protocols.catalog import load_red_flags
 from pawlantern.clinical.protocols.triage_answer import build_go_now_signs
-from pawlantern.clinical.triage.interpretation import Interpretation
+from pawlantern.clinical.questions import answer_question, answer_unknown_question
+from pawlantern.clinical.triage.interpretation import QUESTION_TOPICS, Interpretation
 from pawlantern.clinical.triage.patterns import PatternList
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.wording import Template, fill_placeholders
 
-QUESTION_TOPICS = ("general-question", "history-question")
 # A longer message that is not about health mentions care topics only in passing.
 MAX_OFF_TOPIC_QUESTION_LENGTH = 30
 
@@ -41,19 +42,17 @@ def answer_small_talk(interpretation: Interpretation, context: PetContext) -> An
     return Answer(fill_placeholders(reply, context.patient))
 
 
-def find_known_answer(text: str, context: PetContext) -> Answer | None:
-    return None
-
-
 def answer_topic(interpretation: Interpretation, context: PetContext) -> Answer:
     reading, topic = interpretation.reading, interpretation.topic
     if topic == "cannot-reach-vet":
         return build_cannot_reach_vet_answer(context)
+    if topic == "history-question" and (answer := answer_history_question(reading.text, context)):
+        return answer
     if topic in QUESTION_TOPICS:
-        answer = find_known_answer(reading.text, context)
-        return answer or Answer("I don’t have good information on that.")
+        answer = answer_question(reading.text, context)
+        return answer or answer_unknown_question(reading.text, context)
     may_be_question = topic != "small-talk" and len(reading.tokens) <= MAX_OFF_TOPIC_QUESTION_LENGTH
-    answer = find_known_answer(reading.text, context) if may_be_question else None
+    answer = answer_question(reading.text, context) if may_be_question else None
     return answer or answer_small_talk(interpretation, context)
 
 

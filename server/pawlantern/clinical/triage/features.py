@@ -1,14 +1,15 @@
 """The classifier's view of a message."""
 
 from dataclasses import dataclass
-from itertools import pairwise
-from math import log1p
+from itertools import combinations, pairwise
 
 from pawlantern.clinical.triage.reading import Reading
 from pawlantern.clinical.triage.red_flags import RuleHit
+from pawlantern.clinical.triage.rule_data import load_rule_set
 from pawlantern.clinical.triage.scope import Scope
 
 UNREPORTED_SCOPES = (Scope.DENIED, Scope.PAST)
+MAX_PAIR_DISTANCE = 8
 
 
 @dataclass(frozen=True)
@@ -17,9 +18,14 @@ class Features:
     words: list[str]
     # The other words, as the source of character n-grams.
     reported_text: str
+    # Every concept and rule hit with its scope, alone and joined to the species.
     concepts: list[str]
+    # The affirmed concepts of the clinical vocabulary, and the pairs of them that are close.
+    findings: list[str]
+    finding_pairs: list[str]
     # Numbers for the calibration model.
     signals: list[float]
+    word_count: int
 
 
 def extract_features(reading: Reading, hits: list[RuleHit]) -> Features:
@@ -32,11 +38,32 @@ def extract_features(reading: Reading, hits: list[RuleHit]) -> Features:
             words.append(token.word)
             reported_words.append(token.word)
     word_pairs = [f"{first} {second}" for first, second in pairwise(["^", *words])]
+    findings = locate_findings(reading)
+    finding_pairs = {
+        f"{first} {second}"
+        for (first, first_index), (second, second_index) in combinations(findings, 2)
+        if first != second and abs(first_index - second_index) <= MAX_PAIR_DISTANCE
+    }
     return Features(
         words=words + word_pairs,
         reported_text=" ".join(reported_words),
         concepts=extract_concepts(reading, hits),
+        findings=sorted({concept for concept, _ in findings}),
+        finding_pairs=sorted(finding_pairs),
         signals=extract_signals(reading, hits),
+        word_count=len(words),
+    )
+
+
+def locate_findings(reading: Reading) -> list[tuple[str, int]]:
+    """Return the name and the token index of each affirmed clinical concept, sorted."""
+    cue_names = load_rule_set().cue_names
+    return sorted(
+        (symbol, match[0])
+        for symbol, matches in reading.index.matches.items()
+        if symbol.isupper() and symbol not in cue_names
+        for match in matches
+        if reading.scopes.get_scope(match) is Scope.AFFIRMED
     )
 
 
@@ -54,8 +81,4 @@ def extract_concepts(reading: Reading, hits: list[RuleHit]) -> list[str]:
 
 def extract_signals(reading: Reading, hits: list[RuleHit]) -> list[float]:
     affirmed_complaints = {hit.complaint for hit in hits if hit.scope is Scope.AFFIRMED}
-    return [
-        log1p(len(reading.tokens)),
-        float(len(affirmed_complaints) > 0),
-        float(len(affirmed_complaints) > 1),
-    ]
+    return [float(len(affirmed_complaints) > 0), float(len(affirmed_complaints) > 1)]

@@ -10,7 +10,7 @@ from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.features import extract_features
 from pawlantern.clinical.triage.model import Prediction
 from pawlantern.clinical.triage.model_cache import load_model
-from pawlantern.clinical.triage.reading import Reading, read_text
+from pawlantern.clinical.triage.reading import Reading, get_substance_concept, read_text
 from pawlantern.clinical.triage.red_flags import RuleHit, find_rule_hits
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.triage.spelling import is_english
@@ -19,19 +19,22 @@ from pawlantern.clinical.triage.tokens import tokenize_text
 # Emergency probabilities. From the first the result is never "wait", and from the second the
 # owner is asked about the suspected sign directly.
 CAUTION_PROBABILITY = 0.08
-SUSPICION_PROBABILITY = 0.3
+SUSPICION_PROBABILITY = 0.2
 # Below this emergency probability, a rule hit is put on the checklist instead of firing.
-DOUBT_PROBABILITY = 0.2
-# A keyword category always fires in a message of at most this many words.
-MAX_UNDOUBTED_WORD_COUNT = 25
+DOUBT_PROBABILITY = 0.15
+# A rule hit is not doubted in a message of at most this many words, unless it is a question.
+MAX_UNDOUBTED_WORD_COUNT = 10
+MAX_UNDOUBTED_KEYWORD_WORD_COUNT = 25
+PLAIN_QUESTION_PROBABILITY = 0.95
 # The probability of "no symptom" from which a message is not triaged.
 NO_SYMPTOM_PROBABILITY = 0.5
 NO_SYMPTOM_PROBABILITY_IN_SYMPTOM_CHECK = 0.65
 # The SVM margin under which the best complaint is no better than a guess.
 MIN_COMPLAINT_SCORE = -0.75
 
+QUESTION_TOPICS = ("general-question", "history-question")
 UNKNOWN_INGESTION = "unknown-ingestion"
-INGESTION_COMPLAINTS = ("harmless-ingestion", "harmless-plant-exposure", "near-miss")
+HARMLESS_INGESTIONS = ("harmless-ingestion", "harmless-plant-exposure")
 
 
 @dataclass(frozen=True)
@@ -58,23 +61,55 @@ class Interpretation:
 
     def find_red_flag(self, dismissed_complaints: Collection[str] = ()) -> RuleHit | None:
         """Return the hit that makes this message an emergency with no question asked."""
-        is_supported = self.emergency_probability >= DOUBT_PROBABILITY
-        is_short = len(self.reading.tokens) <= MAX_UNDOUBTED_WORD_COUNT
-        for hit in self.affirmed_hits:
-            is_certain = is_supported or (is_short and hit.rule.is_keyword_category)
-            if is_certain and hit.complaint not in dismissed_complaints:
-                return hit
-        return None
+        hits = (hit for hit in self.affirmed_hits if hit.complaint not in dismissed_complaints)
+        return next((hit for hit in hits if not self.is_doubtful(hit)), None)
+
+    def is_doubtful(self, hit: RuleHit) -> bool:
+        if self.emergency_probability >= DOUBT_PROBABILITY:
+            return False
+        is_question = self.topic in QUESTION_TOPICS and "?" in self.reading.text
+        if (
+            is_question
+            and self.prediction.level_probabilities["none"] >= PLAIN_QUESTION_PROBABILITY
+        ):
+            return True
+        is_keyword = hit.rule.is_keyword_category
+        max_count = MAX_UNDOUBTED_KEYWORD_WORD_COUNT if is_keyword else MAX_UNDOUBTED_WORD_COUNT
+        return len(self.reading.tokens) > max_count
 
     @property
     def is_suspected_emergency(self) -> bool:
-        return self.is_readable and self.emergency_probability >= SUSPICION_PROBABILITY
+        is_probable = (
+            self.emergency_probability >= SUSPICION_PROBABILITY
+            and self.prediction.level_probabilities["none"]
+            < NO_SYMPTOM_PROBABILITY_IN_SYMPTOM_CHECK
+        )
+        return self.is_readable and (is_probable or self.swallowed_toxin is not None)
+
+    @property
+    def swallowed_toxin(self) -> str | None:
+        """The complaint of a named toxin that contradicts the classifier's harmless ingestion."""
+        probabilities = self.prediction.level_probabilities
+        is_harmless = self.prediction.get_best_complaint(*probabilities)[0] in HARMLESS_INGESTIONS
+        toxins = (
+            substance.complaint
+            for match, substance in self.reading.substances.items()
+            if get_substance_concept(substance) == "TOXIN"
+            and self.reading.scopes.get_scope(match) is Scope.AFFIRMED
+        )
+        return (
+            next(toxins, None)
+            if is_harmless and probabilities["none"] < NO_SYMPTOM_PROBABILITY
+            else None
+        )
 
     @property
     def possible_emergency(self) -> str | None:
         """The emergency complaint that the dialog has to rule out, if there is one."""
         if self.affirmed_hits:
             return self.affirmed_hits[0].complaint
+        if self.swallowed_toxin:
+            return self.swallowed_toxin
         if self.emergency_probability < CAUTION_PROBABILITY or not self.is_readable:
             return None
         complaint, score = self.prediction.get_best_complaint(TriageLevel.EMERGENCY)
@@ -100,7 +135,7 @@ class Interpretation:
         level = TriageLevel.WAIT if is_mild else TriageLevel.SOON
         complaint, score = self.prediction.get_best_complaint(level)
         is_guess = score < MIN_COMPLAINT_SCORE and not is_mild
-        if (is_guess or complaint in INGESTION_COMPLAINTS) and self.names_unknown_substance:
+        if (is_guess or complaint in HARMLESS_INGESTIONS) and self.names_unknown_substance:
             return UNKNOWN_INGESTION
         return UNRECOGNIZED_COMPLAINT if is_guess or not self.is_readable else complaint
 

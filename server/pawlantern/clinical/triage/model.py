@@ -7,7 +7,7 @@ from typing import Any
 
 import numpy as np
 from numpy.typing import NDArray
-from sklearn.feature_extraction.text import TfidfVectorizer
+from sklearn.feature_extraction.text import CountVectorizer, TfidfVectorizer
 from sklearn.linear_model import LogisticRegression
 from sklearn.pipeline import FeatureUnion
 
@@ -15,6 +15,8 @@ from pawlantern.clinical.triage.features import Features
 
 # The columns of level probabilities. "none" is a message that reports no symptom.
 LEVEL_LABELS = ("emergency", "none", "soon", "wait")
+
+TYPICAL_WORD_COUNT = 20
 
 Matrix = NDArray[np.floating[Any]]
 
@@ -29,8 +31,11 @@ def create_vectorizer() -> FeatureUnion:
             ("words", TfidfVectorizer(analyzer=attrgetter("words"), **options)),
             ("characters", characters),
             ("concepts", TfidfVectorizer(analyzer=attrgetter("concepts"), **options)),
+            ("finding_pairs", TfidfVectorizer(analyzer=attrgetter("finding_pairs"), **options)),
+            # Not normalized, so that a long message does not dilute a finding.
+            ("findings", CountVectorizer(analyzer=attrgetter("findings"), dtype=np.float32)),
         ],
-        transformer_weights={"concepts": 0.6},
+        transformer_weights={"concepts": 0.5, "finding_pairs": 0.4, "findings": 0.15},
     )
 
 
@@ -51,11 +56,15 @@ def build_calibration_input(
     complaint_scores: Matrix,
     complaint_levels: Sequence[str],
 ) -> Matrix:
-    """Join the level scores, each level's best complaint score and the rule signals."""
+    """Join the level scores, each level's best complaint score and the rule signals.
+
+    Each is repeated times the log length, since it weighs differently in a long message.
+    """
     levels = np.array(complaint_levels)
     best_scores = [complaint_scores[:, levels == level].max(axis=1) for level in LEVEL_LABELS]
-    signals = np.array([entry.signals for entry in features])
-    return np.column_stack([level_scores, *best_scores, signals])
+    scores = np.column_stack([level_scores, *best_scores, [entry.signals for entry in features]])
+    lengths = np.log1p([[entry.word_count] for entry in features]) - np.log(TYPICAL_WORD_COUNT)
+    return np.column_stack([scores, lengths, scores * lengths])
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 """The concepts and red-flag rules in `data/triage`."""
 
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from typing import Annotated
 
 from pydantic import PlainValidator, StringConstraints
@@ -23,6 +23,8 @@ class Concept(DataModel):
 
     name: Annotated[str, StringConstraints(pattern=r"^[A-Z_]+$")]
     patterns: PatternList
+    # True for grammar words, which say nothing about the pet's health.
+    is_cue: bool = False
 
 
 # Patterns that must all occur, anywhere in the message.
@@ -48,6 +50,10 @@ class RuleSet:
     rules: tuple[RedFlagRule, ...]
     words: frozenset[str]
     stems: frozenset[str]
+
+    @cached_property
+    def cue_names(self) -> frozenset[str]:
+        return frozenset(concept.name for concept in self.concepts if concept.is_cue)
 
 
 def collect_words(patterns: list[Pattern], defined_concepts: set[str]) -> set[str]:

@@ -2,8 +2,8 @@ from datetime import date
 
 import pytest
 
-from pawlantern.clinical.assistant import answer_message
 from pawlantern.clinical.context import Patient, PetContext
+from pawlantern.clinical.conversation import compose_turn
 from pawlantern.clinical.terms import Sex, Species
 from pawlantern.clinical.turns import OwnerMessage
 
@@ -25,7 +25,7 @@ class Chat:
 
     def send(self, text, **flags):
         state = self.turn.state if self.turn else None
-        self.turn = answer_message(OwnerMessage(text, **flags), self.context, state)
+        self.turn = compose_turn(OwnerMessage(text, **flags), self.context, state)
         return self.answer
 
     def skip_to_checklist(self):

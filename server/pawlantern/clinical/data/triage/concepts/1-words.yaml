@@ -7,21 +7,29 @@
 - name: DOG_WORD
   patterns: dog/dogs/puppy/puppies/pup/pups/doggy/doggie/doggo/pooch
 - name: PERSON
+  is_cue: true
   patterns: >-
     i/we/husband/wife/partner/boyfriend/girlfriend/son/daughter/toddler/kid/kids/roommate/dad/father,
     grandma/grandpa/grandmother/grandfather/nan/uncle/aunt/boss/coworker, my mom/mum/mother/sister/brother/friend
 - name: THEIR
+  is_cue: true
   patterns: his/her/their/its/the/my/our
 - name: COUNT
+  is_cue: true
   patterns: >-
     NUMBER/two/three/four/five/six/seven/eight/nine/ten/eleven/twelve/several/few/couple/many
 
+- name: HIGH_COUNT
+  patterns: 50/52/54/55/56/58/60/62/64/65/66/68/70/72/74/75/76/78/80/84/85/88/90/100/120
+
 # Degree and ability
 - name: VERY
+  is_cue: true
   patterns: >-
     very/really/so/super/extremely/quite/pretty/all/totally/completely/incredibly/too/kinda/still/now,
     suddenly/just/also/slightly/rather/getting, a bit/little, kind/sort of
 - name: LINK
+  is_cue: true
   patterns: >-
     is/are/was/were/look*/seem*/feel*/felt/sound*/appear*/gone/went/going/turn*/got/gotten/getting,
     been/become/became/becoming/has/have
@@ -47,7 +55,9 @@
 
 # Body
 - name: BELLY
-  patterns: belly/bellies/tummy/stomach/abdomen/abdominal/tum/gut/midsection, his/her middle
+  patterns: >-
+    belly/bellies/tummy/stomach/abdomen/abdominal/tum/gut/guts/midsection/flank/flanks/waist,
+    his/her middle/sides, behind THEIR ribs
 - name: GUMS
   patterns: gums/tongue, gum colour/color, inside of? THEIR mouth
 - name: EYE
@@ -60,6 +70,22 @@
   patterns: >-
     back/hind/rear legs/end/half/limbs/feet/quarters, hindquarters/hindlegs/backend, lower half/body,
     his/her/both/four legs
+- name: HEAD_OR_NECK
+  patterns: head/skull/neck/throat/jaw/windpipe/spine
+- name: CHEST
+  patterns: chest/ribs/ribcage/lungs/lung/heart
+- name: MOUTH
+  patterns: mouth/tooth/teeth/lip/lips/chin/canine/molar/fang
+- name: EAR
+  patterns: ear/ears
+- name: SKIN
+  patterns: skin/fur/coat/hair/scab/scabs/patch/spot/spots
+- name: NAIL
+  patterns: nail/nails/claw/claws/dewclaw/toenail/toe/toes/pad/pads
+- name: GENITALS
+  patterns: penis/willy/vulva/vagina/privates/genital*/testic*/scrotum, private parts/area
+- name: ANUS
+  patterns: anus/anal/bum/butt/butthole/bottom/rectum/rear
 - name: INCISION
   patterns: incision/stitches/sutures/staples/wound, spay/surgery/surgical/neuter site/scar
 - name: LITTER_BOX
@@ -72,7 +98,7 @@
 - name: DISTENDED
   patterns: >-
     SWOLLEN/distend*/distension/inflated/huge/enormous/drum/barrel/expanding/expanded/taut/rigid,
-    rock hard, hard and tight/big/round, big/tight/round and hard/tight
+    massive/bloated/wider/rounder, sticking out, looks pregnant, rock hard, hard and tight/big/round, big/tight/round and hard/tight
 - name: PALE
   patterns: >-
     pale/paler/white/whitish/grey/gray/greyish/grayish/colourless/colorless/ashen/muddy,
@@ -82,7 +108,7 @@
 - name: BLOOD
   patterns: blood/bloody/bleeding/bleed/bleeds/bled
 - name: BREATH
-  patterns: breathing/breathe/breathes/breaths/respiration/respirations
+  patterns: breathing/breathe/breathes/breaths/respiration/respirations, each/every breath
 - name: LABOURED
   patterns: >-
     labored/laboured/heavy/heavily/heavier/hard/harder/fast/faster/rapid/rapidly/quick/quickly/shallow,
@@ -107,7 +133,8 @@
     ate/eaten/swallowed/swallowing/ingested/ingesting/ingestion/consumed/drank/scoffed/scarfed/gobbled,
     devoured/gulped/wolfed/guzzled/downed/lapped/lapping/slurped/hoovered/snaffled/demolished/inhaled,
     polished/finished off, has/had/have/is drunk, helped himself/herself/themselves to,
-    him/her/them/did/was/been/is eat/eating/swallow/drink/drinking
+    him/her/them/did/was/been/is eat/eating/swallow/drink/drinking,
+    he/she/CAT_WORD/DOG_WORD eat/eats/swallow/drink, had a mouthful
 - name: MOUTHED
   patterns: >-
     SWALLOWED/chewed/chewing/licked/licking/nibbled/nibbling/munched/munching/crunched/gnawed/raided,
@@ -115,17 +142,26 @@
     got/gotten in/to, got/gotten a? hold/ahold of, bit/bitten into/through/open,
     took/had a bite/lick/sip/nibble
 - name: GIVEN
-  patterns: gave/given/fed/giving/dosed
+  patterns: gave/given/fed/giving/feeding/dosed/shared
+- name: CONTAINER
+  patterns: >-
+    bottle/bottles/pack/packet/packets/package/tub/strip/blister/sleeve/box/boxes/jar/bag/tin/tray/tube,
+    wrapper/wrappers/punnet/pan/supply/container
+- name: EMPTIED
+  patterns: missing/gone/empty/vanished/disappeared/shredded, ripped/torn open, bite/teeth/tooth marks
+- name: LARGE_AMOUNT
+  patterns: whole/entire/loads/lots/tons/bunch/massive/huge/heaps, a lot, most/all/half of, half a/an/the
 - name: MEDICINE
   patterns: >-
-    pill/pills/tablet/tablets/capsule/capsules/medication/medications/meds/medicine/medicines,
+    pill/pills/tablet/tablets/capsule/capsules/mg/medication/medications/meds/medicine/medicines,
     dose/doses/prescription/painkiller*/insulin/vitamins/supplements/antibiotic*/PET_MEDICINE
 - name: POISON
   patterns: >-
     poison/rodenticide/pesticide/insecticide/herbicide/weedkiller/antifreeze/coolant/chemical/chemicals,
     rat/mouse/mice/slug/snail/weed/roach/gopher/mole bait/killer/pellets/blocks, bait station/block*,
     toxic/poisonous plant/mushroom/berries/substance/flower*,
-    toadstool*, wild mushroom*
+    toadstool*, wild mushroom*,
+    radiator fluid, horse wormer/dewormer, rat/mouse cubes
 - name: DANGEROUS_OBJECT
   patterns: >-
     battery/batteries/magnet/magnets/needle/needles/razor/razors/fishhook/skewer/skewers/toothpick*,

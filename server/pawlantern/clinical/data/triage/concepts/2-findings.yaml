@@ -43,12 +43,51 @@
   patterns: >-
     unaware/unresponsive/glazed/vacant, not respond*, not with it, eyes .. rolled/rolling,
     fell/fallen/falls/dropped/keeled over/down, on/onto THEIR side, wet/peed/pooped himself/herself
+- name: FELL_OVER
+  patterns: >-
+    crumpl*/toppl*/buckl*/slumped/sprawled/conked, fell/fallen/falls/falling/tipped/tipping over,
+    sank/sinks/dropped/went to the floor/ground, legs .. gave/give/giving/given way/out, flat out, out cold
+- name: BARELY_RESPONSIVE
+  patterns: >-
+    not/barely/hardly/no respond*/react*/response, barely/hardly opens/lifts/moves, out of it, nobody home,
+    staring/stares at/into nothing/space, head .. lolled/lolling/hangs/flops, dead weight, groggy/delirious,
+    cold to the? touch, is/feels VERY? cold, is/be dying
 - name: FOAMING
   patterns: foaming/frothing/foam/froth
 - name: DROOLING
   patterns: drool*/dribbling/salivat*/slobber*, dripping spit/saliva
 - name: PANTING
   patterns: panting/pants/huffing
+- name: BREATHING_EFFORT
+  patterns: >-
+    BREATH + LABOURED/effort/work/struggl*/grunt*/noisy/loud/mouth, wheez*/winded/puffing/stridor/gurgl*,
+    CHEST/BELLY + heaving/pumping/sucking/caving, for/enough/gulping/pulling/sucking air/oxygen,
+    mouth .. open, neck .. stretched/extended, nostrils flaring, NUMBER breaths, resp/respiratory/breathing rate
+- name: BREATHING_NORMALLY
+  patterns: BREATH LINK? VERY? fine/normal/normally/ok/okay/calm/easy/steady, normal breathing
+- name: PINK_GUMS
+  patterns: GUMS + pink
+- name: SWOLLEN_BELLY
+  patterns: BELLY + DISTENDED/hard/tight/solid/firm/bigger, swallowed a beach? ball/balloon/football/basketball
+- name: FAST_RESTING_RATE
+  patterns: >-
+    HIGH_COUNT breaths, breaths/BREATH ... HIGH_COUNT a/per/every min*, resp/respiratory/breathing rate .. HIGH_COUNT,
+    breaths a/per min* ... HIGH_COUNT
+- name: JAUNDICE
+  patterns: jaundic*, GUMS/EAR/skin/eyes LINK LINK? VERY? a? yellow/yellowish/mustard, yellow GUMS/eyes/skin/ears
+- name: DEFORMED_LEG
+  patterns: >-
+    LEG + bent/twisted/crooked/dangling/dangles/swings/flops/flopping/deformed, heard a snap/crack
+- name: REPEAT_DOSE
+  patterns: >-
+    doubled/double up/dose/dosed/dosing, both GIVEN/injected, GIVEN/injected ... twice/again/extra,
+    already GIVEN/did/had/done, two/2/three/3/ten/10 times the
+- name: DARK_STOOL
+  patterns: STOOL/DIARRHOEA + black/tar/tarry
+- name: SWOLLEN_FACE
+  patterns: FACE + SWOLLEN
+- name: SNEEZING
+  patterns: sneez*/snot*/snort*/congest*/sniffl*/hiccup*, runny nose
 - name: COUGHING
   patterns: cough*/hacking
 - name: RESTLESS
@@ -100,6 +139,41 @@
     in and out of .. LITTER_BOX, back and forth to .. LITTER_BOX,
     keeps/kept going/running/visiting/returning/getting/squatting .. LITTER_BOX,
     trips/visits to .. LITTER_BOX, keeps/kept squatting
+- name: STRAINING
+  patterns: strain*/pushing/pushes/squat*/crouch*/posturing, cocking/cocked/lifting/lifts his leg
+- name: NO_URINE
+  patterns: >-
+    no/zero/without .. pee/wee/urine/clump/clumps/puddle/output, not .. peed/weed/urinated/peeing/urinating,
+    not done a pee/wee, LITTER_BOX .. dry/clean/empty, URINATE + NOTHING_PRODUCED/drops/drips/drop/dribbles
+- name: URINATING_NORMALLY
+  patterns: URINATE + fine/normal/normally/ok/okay/stream, normal/good/big .. clumps
+- name: BLOOD_IN_STOOL
+  patterns: BLOOD + STOOL/DIARRHOEA
+- name: BLOOD_IN_URINE
+  patterns: BLOOD/pink/pinkish/red + URINATE
+- name: FREQUENT_VOMITING
+  patterns: >-
+    VOMITING + REPEATEDLY/everything/water, VOMITING ... NUMBER/four/five/six/seven/eight/nine/ten/several times,
+    UNABLE keep .. down, nothing stays/staying down, straight back
+- name: NO_STOOL
+  patterns: constipat*, no/not .. STOOL
+- name: SWALLOWED_OBJECT
+  patterns: ate/eaten/swallow* ... OBJECT, OBJECT/DANGEROUS_OBJECT + EMPTIED
+- name: SUBSTANCE_TAKEN
+  patterns: >-
+    MOUTHED/eating/had/got ... TOXIN/POISON, TOXIN/POISON/MEDICINE + EMPTIED, CONTAINER/LARGE_AMOUNT .. TOXIN/MEDICINE
+- name: SPECK
+  patterns: crumb/crumbs/speck/dab/trace/smear, a/one lick, tiny bit/piece/amount, spat .. out, sealed/unopened/intact
+- name: FALL_OR_BLOW
+  patterns: >-
+    fell/fallen/dropped off/from/out/down, stepped/trod/sat/landed on him/her, slammed/crushed/kicked/squashed,
+    hit/banged/bumped THEIR head, balcony, by/on/in/into the road/street
+- name: ATTACKED
+  patterns: attack/attacked/fight/bitten/grabbed/mauled/shook/coyote
+- name: SLEEPING
+  patterns: asleep/dream*/snoring/snoozing/napping, in THEIR sleep, while sleeping
+- name: SURGERY
+  patterns: surgery/operation/anesthe*/anaesthe*/INCISION/cone, was spayed/neutered, post op
 - name: UNKNOWN_INGESTION
   patterns: >-
     MOUTHED .. UNKNOWN_WORD/something/unknown/unidentified, MOUTHED ... not know/sure/see what,
@@ -144,6 +218,14 @@
 - name: OWNERSHIP_TOPIC
   patterns: >-
     adopt*/breeder*/rehom*/landlord/insurance/recommend*/suggestions/names/brand/brands/sitter/flight
+- name: ALARM
+  patterns: emergency/urgent/er/asap/panic*/terrified/desperate, please help, freaking out
+- name: SEEKING_ADVICE
+  patterns: any tips/advice/ideas/experience*, anyone else, how do/can/should i/you/we, what is the best
+- name: WORRY_ABOUT_HEALTH
+  patterns: >-
+    is this/that/it normal/serious, should i be? worry/worried/concerned, what could/is this/it be?,
+    need/needs/see/go/take .. vet, what is wrong, noticed
 - name: OTHER_ANIMAL
   patterns: >-
     my/our pet? rabbit/bunny/hamster/parrot/budgie/bird/ferret/horse/pony/turtle/tortoise/lizard/gecko,

@@ -2,35 +2,41 @@
 
 # A denial covers the next content word, and a list that continues with "or".
 - name: DENIAL
+  is_cue: true
   patterns: no/not/never/without/nor/neither/zero/none, ruled out
 - name: NO_DENIAL
+  is_cue: true
   patterns: >-
     not stop/stopping/stopped/sure/certain/know/tell/believe/only/realize/realise/realized/realised,
     no idea/clue, can/will/could not stop, never ... before/until, not ... until
 - name: DENIAL_FILLER
+  is_cue: true
   patterns: >-
     a/an/any/the/his/her/he/she/it/is/was/be/been/being/has/had/have/having/to/of/in/at/all/even/ever,
     seem/seems/seeming/appear/appears/look/looks/looking/feel/feels/like/think/seen/noticed/showing/shown,
     sign/signs/history/evidence/symptoms/more/further/other/obvious/visible/apparent/real/really/actual,
-    actually/noticeable/known/currently/overly/particularly/very/too/that/got/get/gotten
+    open/actually/noticeable/known/currently/overly/particularly/very/too/that/got/get/gotten
 - name: STATEMENT_START
+  is_cue: true
   patterns: i/we/he/she/they/it/but/and/just/only/now/so/is/was/maybe/then/though
 
 # A distant date covers its clause and the following ones, until a present-tense clause.
 - name: DISTANT_PAST
   patterns: >-
-    years/year/yrs/months/month/weeks/summers/winters/ages/while ago/back, long time? ago,
+    years/year/yrs/months/month/weeks/summers/winters/christmases/ages/while ago/back, long time? ago,
     last year/month/summer/winter/spring/autumn/fall/christmas/easter/halloween/thanksgiving,
-    in YEAR, as a puppy/pup/kitten/baby/stray/youngster, history of, used to, in the past,
+    in/of YEAR, back in the summer/spring/winter/fall/autumn, as a puppy/pup/kitten/baby/stray/youngster, history of, used to, in the past,
     when he/she was a? puppy/pup/kitten/young/younger/little/small/baby, previously/survived/survivor,
     in/last january/february/march/april/june/july/august/september/october/november, earlier this year,
-    recovered from, previous/late/childhood/last dog/cat, died/euthanized/euthanised, passed away,
+    recovered from, before we/i adopted/got/rescued, when he/she was COUNT, years on,
+    previous/late/childhood/last dog/cat, died/euthanized/euthanised, passed away,
     put him/her? to sleep, was put down
 - name: PRESENT_TIME
   patterns: >-
-    now/today/tonight/again/yesterday/currently/another, this morning/evening/afternoon/time/week,
-    last night, minutes/mins/hour/hours ago, is having, just had/ate/started/collapsed
+    now/today/tonight/yesterday/currently/another, this morning/evening/afternoon/time/week,
+    is .. again, last night, minutes/mins/hour/hours ago, is having, just had/ate/started/collapsed
 - name: PRESENT_TENSE
+  is_cue: true
   patterns: is/are/am/keeps/can/will/has/just/seems/looks/lately/recently/since/still
 - name: ONSET
   patterns: since/started/starting/began/begun/keeps, has/is been
@@ -43,10 +49,12 @@
     can/could/may/might it/that/this? cause/trigger, lead/leads to, protect .. from/against,
     what is/are the? first/early/warning? signs/symptoms, what causes, what does/would a,
     how to/do/would/can i/you? tell/know/spot/recognize/recognise, read/heard/learned/article/video about,
-    can/do/does/why/when dogs/cats/puppies/kittens/pets, can/does/would a dog/cat/puppy/kitten,
+    can/do/does/why/when dogs/cats/puppies/kittens/pets/pugs/bulldogs, first aid for, does it/that cause,
+    can/does/would a dog/cat/puppy/kitten,
     how much/many .. would/can/does/is, scared/afraid/terrified/paranoid of/about, stop/keep him/her from,
     worried/scared/afraid that? he/she/they will/would, so he/she/they does/do/will not,
-    what is bloat/gdv/pyometra/heatstroke/parvo, what is a, how common/likely
+    what is bloat/gdv/pyometra/heatstroke/parvo, what is a, how common/likely, difference between,
+    what does/do, stories about, symptoms/signs of ... to watch/look
 - name: SUSPICION
   patterns: >-
     sure/know/wonder*/tell/unsure/idea/certain/see/check/ask*/as/sorry/apologies/even if,
@@ -68,14 +76,14 @@
     poison ivy/oak/control/helpline/hotline/line, pine needle/needles, string cheese/bean/beans,
     chocolate lab/labrador/labradoodle/brown/point/colored/coloured/poodle/cocker/spaniel/doodle,
     PERSON just/nearly/almost/was/were/am/have/had/has/is? ate/eaten/drank/swallowed/collapsed/fainted,
-    PERSON was/were/am/is eating/drinking, i/we just/nearly/almost? had/have/having a seizure/stroke/fit,
-    i/me nearly/almost? had/have/having? a heart attack, i can/could not/barely/hardly breathe/stand/walk,
+    PERSON was/were/am/is eating/drinking, i was/am gasping/choking, i/we just/nearly/almost? had/have/having a seizure/stroke/fit,
+    i/me .. had/have/having? a heart attack, food poisoning, drowning in, i can/could not/barely/hardly breathe/stand/walk,
     can not stand it/him/her/the/being/when/other/to/that/dogs/cats/water/baths/seeing/having/people,
-    not breathing VERY? LABOURED, not stand still, UNABLE walk him/her/them/past/by/nicely,
+    not breathing VERY? LABOURED, not breathing through/with, not stand still, UNABLE walk him/her/them/past/by/nicely,
     ate/eaten/eating/drank/drinking VERY? fine/well/normally/ok/okay/less/more,
     ate/eaten/eating all/most/some? of? his/her dinner/breakfast/food/kibble/supper/tea/meal/meals,
     licking/licked/chewing/chewed at? his/her/my paw*/feet/foot/lips/leg*/tail/face/hand,
+    BREATH .. fast/quick/quickly ... while/when dreaming, licked .. empty plate/bowl, was already empty,
     blood work/test/tests/panel/results/pressure/sugar/draw/glucose/sample, heart broke/broken,
     white chest/paws/fur/coat/patch/foam/spot/spots/bump/blob, blue/purple/black spot/spots/patch,
-    thought/feared ... but ... found/only/just/turned,
     will/would/does/did/is not respond* to .. commands/training/recall/treatment/antibiotics/meds

@@ -1,13 +1,16 @@
 # The subject of a message, and replies to the assistant's questions.
 
 - name: ANIMAL_PHRASE
+  is_cue: true
   patterns: my/our .. CAT_WORD/DOG_WORD, my/our ... old .. CAT_WORD/DOG_WORD, the CAT_WORD/DOG_WORD
 - name: SECOND_ANIMAL
   patterns: other CAT_WORD/DOG_WORD, friend/friends/neighbor/neighbors/neighbour/neighbours s? CAT_WORD/DOG_WORD
 - name: PET_PRONOUN
+  is_cue: true
   patterns: he/she/him/his/her
 # An animal that harmed the pet, or whose things the pet got into.
 - name: BYSTANDER_ANIMAL
+  is_cue: true
   patterns: >-
     by/with/from/at/of/on/into/chased/chasing/bit/ate/eaten/stole/used/put/gave/like THEIR .. CAT_WORD/DOG_WORD,
     CAT_WORD/DOG_WORD just/has/had? scratched/bit/bitten/attacked/swiped/clawed/grabbed/got/shook/mauled/chased
@@ -17,10 +20,12 @@
     not sure/certain, unsure/maybe/possibly/perhaps/dunno, not really? know, no idea, can not tell/say,
     hard to tell/say, might/could be/have
 - name: REPLY_NO
+  is_cue: true
   patterns: >-
     no/nope/nah/none/neither/nothing/never/negative, not really/at, not think so, he/she/it is/has/did/does not,
     all good/fine/clear
 - name: REPLY_YES
+  is_cue: true
   patterns: yes/yeah/yep/yup/yea/y/correct/definitely/exactly, i think so, afraid so, a bit/little, kind/sort of
 - name: CORRECTION
   patterns: actually/sorry/correction/instead/oops, i meant/mean, never mind, forget that/it, scratch that

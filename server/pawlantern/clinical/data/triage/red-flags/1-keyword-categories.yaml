@@ -13,26 +13,33 @@
     BREATH .. mouth .. open, BREATH .. open mouth, BREATH through/from THEIR mouth/belly/stomach/abdomen,
     belly/abdominal/stomach breathing, sides/flanks/chest/ribs .. heaving/pumping/sucking,
     GUMS LINK? LINK? VERY? a? funny/bit? BLUE, BLUE GUMS, turning/going/gone/turned blue,
-    neck .. stretched/extended & BREATH/PANTING, asthma attack,
+    each/every breath .. effort/struggle, STRUGGLING each/every breath, STRUGGLING inhale, BREATH with THEIR? belly,
+    neck .. stretched/extended & BREATH/PANTING, asthma attack, FAST_RESTING_RATE, hyperventilat*,
     IS_CAT & panting like a dog, IS_CAT & PANTING + mouth + open
 
 - complaint: seizure
   is_keyword_category: true
   signs: >-
-    seizure/seizures/seizing/seizuring/seized/convuls*, epileptic fit/fits/episode/attack, grand mal,
+    seizure/seizures/seizing/seizuring/seized/seizer/seizers/seisure/ceasure/convuls*,
+    cluster seizure*/started, a small/little/short/big fit, for a fit to,
+    epileptic fit/fits/episode/attack, grand mal,
     had/having/has/have/in a/another/COUNT big/small/little/bad/short/long? fit/fits, having fits,
+    COUNT/second/third/fourth/more/another fit/fits today/tonight/since/in, some sort/kind of fit,
     is/was/started/been/keeps/stop/still fitting, status epilepticus,
-    JERKING & FOAMING, paddling & UNAWARE, went/gone/going stiff/rigid & JERKING & UNAWARE
+    JERKING & FOAMING, paddling/thrashing/jerking/flailing & UNAWARE/BARELY_RESPONSIVE, went/gone/going stiff/rigid & JERKING & UNAWARE
 
 - complaint: collapse
   is_keyword_category: true
   signs: >-
     collapse/collapsed/collapses/collapsing/unconscious/unresponsive/comatose/syncope/lifeless,
-    fainted/fainting/faints, passed/passing/passes/blacked/blacking out, keeled/keeling/keels over,
+    fainted/fainting/faints, he/she/dog/cat faint, UNABLE feel/find a/THEIR pulse/heartbeat,
+    passed/passing/passes/blacked/blacking out, keeled/keeling/keels over,
     lost/losing/loses/loss of? consciousness, went/gone/goes/going/is VERY? limp/floppy, like a rag doll,
     limp/floppy and cold/not/weak, UNABLE/REFUSING wake/rouse him/her/up, not waking up,
     UNABLE responsive/conscious/responding/alive, not responsive/conscious, not respond* at all,
-    UNABLE stand, UNABLE get up, UNABLE/REFUSING lift/hold/raise up? THEIR head, no pulse/heartbeat
+    UNABLE stand, UNABLE get up, UNABLE/REFUSING lift/hold/raise up? THEIR head, no pulse/heartbeat,
+    UNABLE get back up, UNABLE hold himself/herself up, was/is out cold, pass out, not respond* to anything,
+    FELL_OVER & BARELY_RESPONSIVE/WEAK, floppy & BARELY_RESPONSIVE
 
 - complaint: bloat
   is_keyword_category: true
@@ -42,7 +49,7 @@
     swollen/distended/inflated/rigid/tight/hard/enlarged and? hard/tight/swollen? BELLY,
     BELLY LINK LINK? VERY? hard/tight, BELLY .. like a drum/barrel/balloon/basketball,
     IS_DOG & RETCHING ... NOTHING_PRODUCED & RESTLESS/DROOLING/REPEATEDLY/PANTING,
-    IS_DOG & dry heav*/retch* & RESTLESS/DROOLING/REPEATEDLY/PANTING, unproductive retch*/vomit*
+    SWOLLEN_BELLY/distended & RETCHING, IS_DOG & dry heav*/retch* & RESTLESS/DROOLING/REPEATEDLY/PANTING, unproductive retch*/vomit*
 
 - complaint: urinary-blockage
   is_keyword_category: true
@@ -52,18 +59,21 @@
     IS_CAT & CRYING when/while/as .. URINATE, IS_CAT & CRYING in .. LITTER_BOX,
     IS_CAT & FREQUENT_LITTER_VISITS & NOTHING_PRODUCED/CRYING, IS_CAT & IS_MALE & FREQUENT_LITTER_VISITS,
     IS_CAT & REPEATEDLY trying/tries to URINATE, IS_CAT & squat*/crouch* ... NOTHING_PRODUCED,
+    STRAINING & NO_URINE, UNABLE get .. pee/wee/urine out, IS_CAT & CRYING & NO_URINE,
     UNABLE pee/wee/urinate, UNABLE pass any? urine/water, UNABLE empty THEIR bladder,
     trying/tries/tried/straining to URINATE ... NOTHING_PRODUCED, trying/tries to URINATE .. can not,
     not peed/weed/urinated .. since yesterday, not peed/weed/urinated .. 24/36/48/two/2 hours/hrs/days,
     blocked bladder/urethra/cat/tom, urinary/urethral/bladder block*/obstruct*, bladder is? blocked,
-    IS_CAT & he is/be blocked
+    IS_CAT & he is/be blocked, IS_CAT & blocked again, days without peeing/weeing/urinating
 
 # Suspected poisoning: a named substance that is toxic to the species, then unnamed ones.
 - is_keyword_category: true
   signs: >-
     MOUTHED ... TOXIN, TOXIN ... MOUTHED it/them/some/one/all/most/half, TOXIN poisoning/toxicity/overdose,
     he/she/dog/cat/puppy/kitten has/is/just? had/got a/an/some/COUNT/half .. TOXIN,
-    GIVEN him/her/them .. TOXIN, TOXIN + missing
+    GIVEN .. him/her/them/CAT_WORD/DOG_WORD .. TOXIN, TOXIN + EMPTIED, eating/drinking .. TOXIN,
+    got/had .. CONTAINER of .. TOXIN, GIVEN/feeding ... TOXIN .. to him/her/THEIR,
+    TOXIN ingestion, IS_CAT & put/applied/used/sprayed .. TOXIN .. on
 
 - complaint: suspected-poisoning
   is_keyword_category: true
@@ -72,20 +82,22 @@
 - complaint: toxin-chemical
   is_keyword_category: true
   signs: >-
-    MOUTHED ... POISON, POISON ... MOUTHED it/them/some/one, exposed/exposure to .. POISON
+    MOUTHED ... POISON, POISON ... and .. SWALLOWED, POISON ... MOUTHED it/them/some/one, exposed/exposure to .. POISON
 
 - complaint: toxin-medication
   is_keyword_category: true
   signs: >-
     overdos*, stole/stolen/raided/devoured/scoffed .. PET_MEDICINE, got/gotten into .. MEDICINE,
     MOUTHED .. my/our/human/dad/mom/mum/husband/wife/grandma/nan .. MEDICINE,
-    MOUTHED .. bottle/pack/packet/tub/strip/box/jar/supply/bag of .. MEDICINE,
+    MOUTHED/got .. CONTAINER of .. MEDICINE, GIVEN .. my own MEDICINE,
     MOUTHED .. pill/medicine/medication/blister bottle/organi*/box/pack/packet,
     SWALLOWED a/an/some/COUNT unknown/random/dropped/stray? pill/pills/tablets/capsules
 
 - complaint: toxin-plant
   is_keyword_category: true
-  signs: IS_CAT & lily/lilies/lilly/lillies & pollen
+  signs: >-
+    IS_CAT & lily/lilies/lilly/lillies/lilys/stargazer*/daylil*/asiatic & pollen/MOUTHED,
+    MOUTHED .. mushroom/mushrooms/fungus/fungi & yard/garden/woods/lawn/walk/park/forest/outside/growing
 
 - complaint: toxin-animal
   is_keyword_category: true

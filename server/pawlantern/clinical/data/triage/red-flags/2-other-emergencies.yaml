@@ -9,12 +9,12 @@
 
 - complaint: major-trauma
   signs: >-
-    hit/struck/clipped/knocked/dragged over/down? by .. VEHICLE, got/was/been/is run/ran over,
+    hit/struck/clipped/knocked/dragged over/down? by .. VEHICLE, got/was/been/is/CAT_WORD/DOG_WORD run over, got/was/been ran over,
     VEHICLE hit/struck/clipped/knocked him/her/my/our, ran/run/reversed/backed/drove over him/her/my/our,
     car/road/traffic accident/crash, kicked/trampled .. by .. horse/cow, impaled/gunshot, been/was/got shot,
     fell/fallen/jumped/leapt off/from/out .. balcony/roof/cliff,
     fell/fallen/jumped/leapt ... second/third/fourth/fifth/sixth/upstairs/nd/rd/th floor/story/storey/window,
-    fell/fallen .. COUNT floors/stories/storeys, in the dryer/washer & running/on/cycle
+    fell/fallen .. COUNT floors/stories/storeys, in the tumble? dryer/washer & running/cycle/minutes
 
 - complaint: animal-attack
   signs: >-
@@ -27,13 +27,13 @@
     bleeding a lot, will/can/not not? stop/stopped/stopping the? bleeding, bleeding .. not stop/stopping,
     BLOOD + gushing/spurting/pouring/pumping/squirting, pool/pools/puddle of blood, so much blood,
     losing/lost a? lot/lots of blood, soaked/soaking through & BLOOD/WOUND, hemorrhaging/haemorrhaging,
-    cough* up? blood
+    cough* up? bright/fresh? red? blood, artery/arterial, gushing & WOUND/BLOOD
 
 - complaint: fracture
   signs: >-
     broken/broke/fractured/snapped THEIR/a? front/back/hind/left/right? leg/arm/jaw/pelvis/spine/hip,
     leg/jaw/paw LINK? LINK? broken/fractured/dangling/crooked, bone .. sticking/poking/protruding/exposed,
-    LEG + wrong/odd/weird/funny/unnatural angle
+    LEG .. bent/twisted wrong/backward*/sideways/round/around, LEG + wrong/odd/weird/funny/unnatural angle
 
 - complaint: paralysis
   signs: >-
@@ -56,7 +56,9 @@
   signs: temp/temperature/fever .. 105/106/107/108/41/42
 
 - complaint: hypothermia-drowning
-  signs: drowned/drowning/hypotherm*, fell/fallen through the ice, bottom of the swimming? pool
+  signs: >-
+    drowned/drowning/hypotherm*, fell/fallen through the ice, bottom of the swimming? pool,
+    shut/stuck/locked/trapped in the chest? freezer
 
 - complaint: burn-electrocution
   signs: >-
@@ -64,7 +66,7 @@
     chewed/bit/bitten .. cord/cable/wire & shock/shocked/zapped/spark*/burn/burnt/burned
 
 - complaint: smoke-inhalation
-  signs: smoke inhalation, house/kitchen/apartment fire, carbon monoxide
+  signs: smoke inhalation, house/kitchen/apartment fire, housefire, carbon monoxide
 
 - complaint: snake-bite
   signs: >-
@@ -84,16 +86,17 @@
 
 - complaint: foreign-body
   signs: >-
-    SWALLOWED .. DANGEROUS_OBJECT, chewed/bit/punctured/crunched .. battery/batteries,
+    SWALLOWED .. DANGEROUS_OBJECT, SWALLOWED .. of .. DANGEROUS_OBJECT, chewed/bit/punctured/crunched .. battery/batteries,
     ate/eaten/swallowed .. STRING, STRING .. hanging/sticking/coming/dangling .. mouth/bum/butt/bottom/anus,
-    STRING .. under/around THEIR tongue, ate/eaten/swallowed .. OBJECT & REPEATEDLY VOMITING,
-    ate/eaten/swallowed .. OBJECT & VOMITING & NOT_EATING
+    STRING .. under/around THEIR tongue, SWALLOWED_OBJECT & FREQUENT_VOMITING,
+    SWALLOWED_OBJECT & VOMITING & NOT_EATING/NO_STOOL/LETHARGIC
 
 - complaint: severe-gastrointestinal
   signs: >-
     VOMITING up? bright/dark/fresh? red? blood, VOMITING + coffee grounds, pure blood, raspberry jam,
     VOMITING non stop, VOMITING nonstop, can/will not stop VOMITING, UNABLE keep .. water down,
-    bloody DIARRHOEA & VOMITING & LETHARGIC/WEAK, black/tarry .. STOOL & WEAK,
+    bloody DIARRHOEA & VOMITING & LETHARGIC/WEAK, DARK_STOOL & WEAK/PALE, parvo & VOMITING/DIARRHOEA & LETHARGIC/WEAK/BLOOD,
+    VOMITING up? clots, VOMITING smells/smelling like/of STOOL,
     IS_INFANT & VOMITING & DIARRHOEA & LETHARGIC/WEAK/NOT_EATING
 
 - complaint: severe-pain
@@ -107,20 +110,22 @@
 - complaint: doubled-dose
   signs: >-
     double dose/dosed/dosing, GIVEN .. too much/many .. MEDICINE/DIABETES,
-    both GIVEN ... MEDICINE/DIABETES, accident*/mistake* & GIVEN ... MEDICINE/DIABETES .. twice
+    both GIVEN/injected & MEDICINE/DIABETES, doubled up on,
+    two/2/three/3/five/5/ten/10 times the/his/her .. MEDICINE,
+    accident*/mistake* & GIVEN ... MEDICINE/DIABETES .. twice
 
 - complaint: cardiac-crisis
   signs: >-
-    having/had a heart attack, saddle thrombus, HEART_DISEASE/HAS_HEART_DISEASE & COUGHING/PANTING & RESTLESS/WEAK
+    having/had a heart attack, saddle thrombus, HEART_DISEASE/HAS_HEART_DISEASE & COUGHING/PANTING & RESTLESS/WEAK/FOAMING
 
 - complaint: labour
   signs: >-
     BABY_ANIMAL is/seems? stuck & PREGNANT/birth/labor/labour/halfway, dystocia/eclampsia,
-    PREGNANT & pushing/straining/contractions ... hour/hours, NURSING & TREMBLING/UNSTEADY/stiff
+    green discharge & PREGNANT/born, PREGNANT & pushing/straining/contractions ... hour/hours, NURSING & TREMBLING/UNSTEADY/stiff
 
 - complaint: pyometra
   signs: >-
-    pyometra, womb/uterus/uterine infection,
+    pyometra/pyo, womb/uterus/uterine infection,
     UNSPAYED/IS_INTACT_FEMALE & pus/discharge + vulva/vagina*/privates & LETHARGIC/NOT_EATING/THIRSTY/VOMITING
 
 - complaint: neonatal-weakness
@@ -129,9 +134,9 @@
     IS_INFANT & WEAK/UNSTEADY & NOT_EATING/LETHARGIC/TREMBLING, fading kitten/puppy
 
 - complaint: cat-not-eating
-  signs: IS_CAT & NOT_EATING .. FOR_DAYS & LETHARGIC/HIDING/WEAK, IS_CAT & jaundice*
+  signs: IS_CAT & NOT_EATING .. FOR_DAYS & LETHARGIC/HIDING/WEAK, JAUNDICE & NOT_EATING/LETHARGIC/VOMITING
 
 - complaint: wound-breakdown-prolapse
   signs: >-
     prolaps*/maggots/flystrike, intestine*/guts/insides/organs/rectum .. hanging/sticking/coming/come out,
-    INCISION .. burst/gaping, INCISION .. split/ripped/torn/wide open
+    intestines/guts are? showing/visible/exposed,    INCISION .. burst/gaping, INCISION .. split/ripped/torn/wide open
