@@ -6,6 +6,7 @@ from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.assistant import answer_message, detect_emergency
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.history import find_profile_suggestions, link_history
+from pawlantern.clinical.nutrition.chat_advice import add_food_advice
 from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.turns import DialogState, OwnerMessage, Turn
 
@@ -23,13 +24,15 @@ def apply_emergency_override(turn: Turn, message: OwnerMessage, context: PetCont
 
 
 def finish_turn(turn: Turn, message: OwnerMessage, context: PetContext) -> Turn:
-    """Link a result to the pet's history, and offer stated facts for the profile."""
+    """Link a result to the pet's history and allergies, and offer stated facts for the profile."""
     if turn.answer.other_species is not None:
         return turn
     if turn.symptom_report is not None:
         turn = replace_answer(
             turn, link_history(turn.answer, turn.symptom_report.complaint, context)
         )
+    report = turn.symptom_report
+    turn = add_food_advice(turn, report.description if report else message.text, context)
     if turn.answer.triage is TriageLevel.EMERGENCY:
         return turn
     suggestions = find_profile_suggestions(message.text, context.patient)

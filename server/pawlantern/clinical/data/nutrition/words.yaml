@@ -1,0 +1,45 @@
+# Words that describe an ingredient without changing what it is.
+- role: descriptor
+  phrases: >-
+    dried, dry, dehydrated, dehydrate, desiccated, freeze, air, sun, spray, oven, fresh, freshly, frozen, raw,
+    cooked, boiled, steamed, baked, roasted, roast, toasted, grilled, smoked, braised, fried, cured, prepared,
+    deboned, boned, de, boneless, skinless, skin, lean, whole, wholegrain, wholemeal, whole grain, ground,
+    finely, coarse, milled, cracked, crushed, rolled, pearled, pearl, flaked, flake, chopped, diced, sliced,
+    minced, shredded, shred, split, hulled, dehulled, peeled, pressed, cold, expeller, puffed, extruded,
+    precooked, pre, gelatinized, pregelatinized, sprouted, sprout, fermented, fermentation, cultured, culture,
+    hydrolyzed, autolyzed, hydrogenated, partially, refined, unrefined, purified, filtered, deodorized,
+    stabilized, rendered, processed, mechanically, separated, pasteurized, condensed, concentrated,
+    concentrate, isolate, isolated, defatted, skim, skimmed, nonfat, low fat, full fat, low ash, reduced,
+    enriched, bleached, unbleached, fortified, iodized, unsalted, salted, unsweetened, plain, pure, virgin,
+    extra, organic, certified, natural, naturally, artificial, wild, caught, farmed, farm, raised, free range,
+    cage free, free run, grass fed, grain fed, corn fed, pasture, humanely, sustainably, sustainable, sourced,
+    real, premium, quality, high, grade, human, food, feed, select, selected, various, assorted, mixed, blend,
+    mix, premix, other, added, active, inactive, inactivated, live, deactivated, decaffeinated, soluble,
+    insoluble, nutritional, dietary, essential, trace, non gmo, rich, crude, total, textured, modified,
+    meal, powder, powdered, extract, extracted, extractive, essence, oleoresin, juice, puree, pureed, paste,
+    solid, granule, granulated, piece, chunk, chip, bit, kibble, cube, nib, product, supplement, complex,
+    root, leaf, leaves, seed, flower, blossom, petal, stem, bark, peel, rind, pod, kernel, germ, groat, shell,
+    head, tail, top, greens, nutrient, plant, animal, marine, sea, ocean, freshwater, origin, based, derived,
+    red, green, yellow, white, black, brown, blue, golden, pink, purple, dark, light, sweet, baby, young, long,
+    short, chain, steel cut, broken, brewers, bakers, heat, treated, gently, oleic, creamy, smooth, crunchy,
+    atlantic, pacific, arctic, antarctic, nordic, alaskan, norwegian, scottish, british, english, irish,
+    welsh, french, italian, spanish, iberian, german, greek, swiss, icelandic, scandinavian, canadian,
+    american, australian, new zealand, himalayan, mediterranean, usa, uk, eu, usda, msc, approved, permitted,
+    sulfate, oxide, dioxide, hydroxide, chloride, hydroxychloride, hydrochloride, monohydrochloride, hcl,
+    carbonate, bicarbonate, citrate, acetate, palmitate, gluconate, lactate, fumarate, succinate, bitartrate,
+    mononitrate, proteinate, glycinate, picolinate, chelate, chelated, polysaccharide, hydrate, monohydrate,
+    dihydrate, pentahydrate, heptahydrate, anhydrous, coated, basic, dibasic, tribasic, mono, di, tri,
+    monocalcium, dicalcium, tricalcium, monodicalcium, monosodium, disodium, trisodium, tetrasodium,
+    pentasodium, dipotassium, monopotassium, tetrapotassium, ammonium, defluorinated, hydroxy, analogue,
+    alpha, beta, dl, all rac, ii, iii, fd, lake, activity, acidity regulator, sp, spp, ncimb, dsm, cfu,
+    a, an, the, and, or, of, in, as, with, for, from, to, by, on, plus, source, used, preserved, preserve,
+    freshness, maintain, contain, containing, including, include, incl, which, equivalent, equal, min,
+    minimum, max, approx, at least, less, than, may, made, following, each, per, no, number, processing
+# Phrases that contain an ingredient's name, but are not food.
+- role: not-food
+  phrases: >-
+    flea egg, worm egg, egg sized, egg shaped, size of an egg, pea sized, size of a pea, grain of rice,
+    grains of rice, like rice, like a grain, fish tank, fish bowl, like fish, chicken coop, chicken wire,
+    chicken pox, yeast infection, ear yeast, ear cream, skin cream, steroid cream, antibiotic cream,
+    hydrocortisone cream, sun cream, cream colored, toe bean, going nuts, milk teeth, milk tooth,
+    oatmeal bath, oatmeal shampoo, chocolate lab, blue buffalo

@@ -1,0 +1,1 @@
+"""Food labels and questions about food, judged for one pet."""

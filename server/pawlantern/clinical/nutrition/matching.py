@@ -1,0 +1,166 @@
+"""Finding the table's phrases in text, and combining them into what an ingredient is made of."""
+
+import re
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from pawlantern.clinical.nutrition.table import (
+    Ingredient,
+    IngredientGroup,
+    Meaning,
+    Origin,
+    Part,
+    WordRole,
+    get_ingredient,
+    index_phrases,
+    load_groups,
+)
+from pawlantern.clinical.nutrition.words import Word, normalize_word, split_words
+from pawlantern.clinical.triage.spelling import load_vocabulary
+
+MAX_PHRASE_WORD_COUNT = 5
+MIN_CORRECTED_LENGTH = 4
+MIN_LENGTH_FOR_TWO_EDITS = 8
+PHRASE_BOUNDARY = re.compile(r"[,;.?!]")
+# A lone letter or a number, as in "L-lysine" or "omega 3", and EU additive codes such as "3b103".
+CODE = re.compile(r"[a-z]|\d+|\d[a-z]\d+[a-z]*")
+# What OCR prints, and what the label says.
+OCR_CONFUSIONS = (("0", "o"), ("1", "l"), ("1", "i"), ("5", "s"), ("rn", "m"), ("m", "rn"))
+NEGATED_BEFORE = re.compile(
+    r"\b(no|without|free (of|from)|instead of|other than|except)"
+    r"( (any|added|\w+(?= (or|nor) )|or|nor))* $"
+)
+NEGATED_AFTER = re.compile(r"( (and|or|&) \w+)?[ -]?free\b(?![ -](range|run))")
+PLACE_OF_ORIGIN = re.compile(r"\b(from|in|equivalent to|equal to) .*", re.IGNORECASE)
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """A span of the text. `meaning` is None for a word that is not in the table."""
+
+    meaning: Meaning | None
+    start: int
+    end: int
+
+
+@dataclass(frozen=True)
+class Identity:
+    """What one ingredient name stands for."""
+
+    ingredients: tuple[Ingredient, ...]
+    # The groups that its parts select, such as "organ" for "chicken liver".
+    part_groups: tuple[IngredientGroup, ...]
+    has_unknown_word: bool
+
+    @property
+    def is_recognized(self) -> bool:
+        return bool(self.ingredients) and not self.has_unknown_word
+
+
+@cache
+def list_table_words() -> dict[str, None]:
+    """Return the table's words as an ordered set. Animals come first, to win spelling ties."""
+    index = index_phrases()
+    keys = sorted(index, key=lambda key: not is_animal(index[key]))
+    return dict.fromkeys(word for key in keys for word in key)
+
+
+def is_animal(meaning: Meaning | None) -> bool:
+    return isinstance(meaning, Ingredient) and meaning.origin is not Origin.OTHER
+
+
+@lru_cache(maxsize=10_000)
+def correct_word(key: str, written: str) -> str:
+    """Return the table word that a misspelled or misread word stands for, or else `key`."""
+    table_words = list_table_words()
+    # An English word is never changed, so "beer" cannot become "beef".
+    if key in table_words or CODE.fullmatch(key) or written in load_vocabulary().known_words:
+        return key
+    for printed, meant in OCR_CONFUSIONS:
+        if (candidate := normalize_word(written.replace(printed, meant))) in table_words:
+            return candidate
+    if len(key) < MIN_CORRECTED_LENGTH:
+        return key
+    max_edit_count = 2 if len(key) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    nearest = process.extractOne(
+        key, list(table_words), scorer=OSA.distance, score_cutoff=max_edit_count
+    )
+    # One additive number is never a misspelling of another.
+    return nearest[0] if nearest and nearest[0].isalpha() else key
+
+
+def match_longest_phrase(text: str, words: list[Word]) -> tuple[Meaning | None, int]:
+    """Return the meaning and the word count of the longest phrase that `words` start with."""
+    keys = tuple(correct_word(word.key, word.written) for word in words)
+    for word_count in range(len(words), 0, -1):
+        if PHRASE_BOUNDARY.search(text, words[0].start, words[word_count - 1].end):
+            continue
+        meaning = index_phrases().get(keys[:word_count])
+        if meaning is None and word_count == 2 and len(words[0].key) > 1:
+            # A word that a space or a line break split, as in "chick en".
+            meaning = index_phrases().get((normalize_word(words[0].written + words[1].written),))
+        if meaning is not None:
+            return meaning, word_count
+    return (WordRole.DESCRIPTOR if CODE.fullmatch(keys[0]) else None), 1
+
+
+def is_negated(text: str, start: int, end: int) -> bool:
+    """Whether the span is said to be absent, as in "grain-free" or "without chicken"."""
+    before = text[max(0, start - 60) : start].lower()
+    return bool(NEGATED_BEFORE.search(before) or NEGATED_AFTER.match(text[end : end + 40].lower()))
+
+
+def find_phrases(text: str) -> list[Phrase]:
+    """Cover `text` with phrases, longest first, so that "milk thistle" is never "milk"."""
+    words = split_words(text)
+    phrases = []
+    index = 0
+    while index < len(words):
+        window = words[index : index + MAX_PHRASE_WORD_COUNT]
+        meaning, word_count = match_longest_phrase(text, window)
+        start, end = window[0].start, window[word_count - 1].end
+        is_absent = isinstance(meaning, Ingredient | Part) and is_negated(text, start, end)
+        if is_absent or (meaning is None and window[0].key in ("free", "without")):
+            meaning = WordRole.DESCRIPTOR
+        phrases.append(Phrase(meaning, start, end))
+        index += word_count
+    return phrases
+
+
+def identify_ingredient(name: str) -> Identity:
+    phrases = find_phrases(name)
+    ingredients = [phrase.meaning for phrase in phrases if isinstance(phrase.meaning, Ingredient)]
+    origins = {ingredient.origin for ingredient in ingredients}
+    part_groups = []
+    for part in (phrase.meaning for phrase in phrases if isinstance(phrase.meaning, Part)):
+        group_ids = [group_id for origin, group_id in part.groups.items() if origin in origins]
+        if group_ids:
+            part_groups += [load_groups()[group_id] for group_id in group_ids[:1] if group_id]
+        else:
+            ingredients.append(get_ingredient(part.alone))
+    return Identity(
+        drop_redundant_sources(ingredients), tuple(part_groups), has_unknown_word(name, phrases)
+    )
+
+
+def drop_redundant_sources(ingredients: list[Ingredient]) -> tuple[Ingredient, ...]:
+    """Drop a family word that follows its member, as "fish" does in "menhaden fish meal"."""
+    return tuple(
+        ingredient
+        for index, ingredient in enumerate(ingredients)
+        if index == 0 or not ingredients[index - 1].is_kind_of(ingredient)
+    )
+
+
+def has_unknown_word(name: str, phrases: list[Phrase]) -> bool:
+    """Ignore a place of origin, and a variety before an animal's name, as in "coho salmon".
+
+    A word before a plant's name does count, because "rosary pea" is not a pea.
+    """
+    place = PLACE_OF_ORIGIN.search(name)
+    end = place.start() if place and place.start() > 0 else len(name)
+    start = min((phrase.start for phrase in phrases if is_animal(phrase.meaning)), default=0)
+    return any(phrase.meaning is None and start <= phrase.start < end for phrase in phrases)
