@@ -19,9 +19,12 @@ function toFailedMessage({ id, petId, text, tool, attachments }: MessageResponse
 export function buildChatRows(
   messages: MessageResponse[],
   pendingMessages: PendingMessage[],
+  hasOlderMessages: boolean,
 ): ChatRow[] {
   const rows: ChatRow[] = [];
-  let previousDate: string | undefined;
+  // The list anchors on its first row when an older page loads, and a day row there could vanish.
+  const oldestMessage = messages.at(-1);
+  let previousDate = hasOlderMessages && oldestMessage && toCalendarDate(oldestMessage.createdAt);
   for (const message of [...messages].reverse()) {
     const date = toCalendarDate(message.createdAt);
     if (date !== previousDate) rows.push({ type: 'day', key: `day:${message.id}`, date });

@@ -16,7 +16,10 @@ export function Conversation({ pet }: { pet: PetResponse }) {
     useMessages(pet.id);
   useCheckIn(pet.id);
   const pendingMessages = usePendingMessages(pet.id);
-  const rows = useMemo(() => buildChatRows(data ?? [], pendingMessages), [data, pendingMessages]);
+  const rows = useMemo(
+    () => buildChatRows(data ?? [], pendingMessages, hasNextPage),
+    [data, pendingMessages, hasNextPage],
+  );
 
   function loadOlderMessages() {
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
