@@ -14,6 +14,7 @@ from pawlantern.clinical.nutrition.table import IngredientRating
 from pawlantern.clinical.terms import Species
 
 DEFAULT_CASE_PATHS = sorted((Path(__file__).parent / "cases").glob("food-labels-*.jsonl"))
+CASE_DATE = date(2027, 1, 10)
 
 Case = dict[str, Any]
 
@@ -27,7 +28,7 @@ def scan_case(case: Case) -> tuple[RatedIngredient, ...]:
         allergies=tuple(pet["allergies"]),
         conditions=tuple(pet.get("conditions", ())),
     )
-    assessment = assess_food(case["label_text"], PetContext(patient, date.today()))
+    assessment = assess_food(case["label_text"], PetContext(patient, CASE_DATE))
     return assessment.ingredients if assessment else ()
 
 

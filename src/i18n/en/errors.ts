@@ -8,8 +8,12 @@ export const errors = {
   file_type_unsupported: 'That kind of file isn’t supported. Use a JPEG, PNG, HEIC or PDF.',
   file_unreadable: 'That file couldn’t be opened. It may be damaged.',
   google_token_invalid: 'Google couldn’t confirm your account. Try again, or continue with email.',
+  ingredients_not_recognized:
+    'None of that looks like an ingredient. Enter the list from the label, in English.',
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_request: 'Some of those details aren’t valid. Check them and try again.',
+  label_unreadable:
+    'The ingredient list couldn’t be read. Try a closer, sharper photo of just the list, or type it.',
   network_unreachable: 'This needs a connection. Check yours and try again.',
   not_found: 'This is no longer here. It may have been deleted.',
   outside_history_window: 'This is older than 30 days. It’s safely kept, and Premium shows it.',

@@ -16,7 +16,7 @@ from pawlantern.clinical.nutrition.allergies import (
 )
 from pawlantern.clinical.nutrition.label import parse_label
 from pawlantern.clinical.nutrition.matching import find_phrases
-from pawlantern.clinical.nutrition.scan import FoodAssessment, assess_food
+from pawlantern.clinical.nutrition.scan import FoodAssessment, FoodVerdict, assess_food
 from pawlantern.clinical.nutrition.table import Ingredient, IngredientRating
 from pawlantern.clinical.phrases import join_words
 from pawlantern.clinical.substances import Verdict, find_substances
@@ -82,7 +82,7 @@ def add_food_advice(turn: Turn, text: str, context: PetContext) -> Turn:
 def answer_food_question(text: str, context: PetContext) -> Answer | None:
     """Answer a pasted ingredient list, or a message about feeding one of the pet's allergens."""
     if is_ingredient_list(text) and (assessment := assess_food(text, context)):
-        return summarize_assessment(assessment, context.patient)
+        return answer_ingredient_list(assessment, context.patient)
     mentions = find_mentions(text, context, collect_allergies(context))
     mentions = [mention for mention in mentions if is_conflict(mention)] or mentions
     if not mentions:
@@ -131,8 +131,7 @@ def find_mentions(text: str, context: PetContext, allergies: list[Allergy]) -> l
     if context.patient.name:
         # A pet called Peanut or Tuna is not a food.
         text = re.sub(rf"\b{re.escape(context.patient.name)}\b", ",", text)
-    # Spelling correction would read the "com" of a web address as "corn".
-    return match_foods(STATED_ALLERGY.sub(",", text.replace(".com", ",")), allergies)
+    return match_foods(STATED_ALLERGY.sub(",", text), allergies)
 
 
 def match_foods(text: str, allergies: list[Allergy]) -> list[FoodMention]:
@@ -169,23 +168,30 @@ def explain_mentions(mentions: list[FoodMention], patient: Patient) -> tuple[Sta
     return (*statements.values(), *render_diet_trial_note(list(statements), patient))
 
 
-def summarize_assessment(assessment: FoodAssessment, patient: Patient) -> Answer:
-    """Report the ingredients to avoid. The rating of every ingredient is the Nutrition tool's."""
+def answer_ingredient_list(assessment: FoodAssessment, patient: Patient) -> Answer:
+    """Report only what to avoid. The rating of every ingredient is the Nutrition tool's."""
+    if assessment.verdict.is_rejected:
+        return summarize_assessment(assessment)
+    text = (
+        "I recognized nothing toxic in that list, and no conflict with the allergies on file for "
+        "{name}. Nutrition, in the + menu, rates each ingredient."
+    )
+    return Answer(fill_placeholders(text, patient), is_health_advice=True)
+
+
+def summarize_assessment(assessment: FoodAssessment) -> Answer:
+    """State the verdict with the ingredients that decided it."""
     reasons = [
         replace(rated.reason, text=f"{rated.item.name}: {rated.reason.text}")
         for rated in assessment.ingredients
         if rated.rating is IngredientRating.AVOID
     ]
-    if not reasons:
-        text = (
-            "I recognized nothing toxic in that list, and no conflict with the allergies on file "
-            "for {name}. Nutrition, in the + menu, rates each ingredient."
-        )
-        return Answer(fill_placeholders(text, patient), is_health_advice=True)
-    section = Section(SectionKind.HISTORY, (*reasons[:MAX_REASON_COUNT], *assessment.notes))
-    is_toxic = any(rated.is_toxic for rated in assessment.ingredients)
+    notes = assessment.notes if assessment.verdict.is_rejected else ()
     return Answer(
-        f"{assessment.headline}.", (section,), is_health_advice=True, offers_poison_line=is_toxic
+        f"{assessment.headline}.",
+        (Section(SectionKind.HISTORY, (*reasons[:MAX_REASON_COUNT], *notes)),),
+        is_health_advice=True,
+        offers_poison_line=assessment.verdict is FoodVerdict.TOXIC,
     )
 
 

@@ -3,7 +3,12 @@
 import re
 from dataclasses import dataclass, field
 
-from pawlantern.clinical.nutrition.matching import Identity, find_phrases, identify_ingredient
+from pawlantern.clinical.nutrition.matching import (
+    Identity,
+    find_phrases,
+    identify_ingredient,
+    is_animal,
+)
 from pawlantern.clinical.nutrition.table import Ingredient, Part
 
 LIST_HEADING = r"(?:ingredients?|lngredients|composition)(?: list)?"
@@ -114,7 +119,7 @@ def is_description(entry: Entry, item: LabelItem, parent: LabelItem, is_only_chi
     if any(ingredient.group.is_toxic for ingredient in ingredients):
         return False
     if all(ingredient in parent.identity.ingredients for ingredient in ingredients):
-        return bool(ingredients) or is_only_child
+        return is_only_child
     is_supplement = all(ingredient.group.is_supplement for ingredient in ingredients)
     if is_supplement and is_only_child and not is_heading(parent):
         return True
@@ -129,7 +134,7 @@ def is_heading(item: LabelItem) -> bool:
 
 
 def names_ingredient(entry: Entry, item: LabelItem) -> bool:
-    """False for a footnote, a stray mark, or descriptors such as "min." with nothing to describe."""
+    """False for a footnote, a stray mark, or a lone descriptor such as "approx"."""
     if item.identity.ingredients:
         return True
     is_footnote = entry.text.lstrip().startswith(("*", "†")) and len(item.name.split()) > 2
@@ -137,13 +142,27 @@ def names_ingredient(entry: Entry, item: LabelItem) -> bool:
     return item.identity.has_unknown_word and has_word and not is_footnote
 
 
+def build_item(name: str, parent: LabelItem | None) -> LabelItem:
+    if parent is None or is_heading(parent):
+        return LabelItem(name, identify_ingredient(name))
+    meanings = [phrase.meaning for phrase in find_phrases(name)]
+    has_part = any(isinstance(meaning, Part) for meaning in meanings)
+    has_source = any(isinstance(meaning, Ingredient) for meaning in meanings)
+    is_parent_plain = len(parent.identity.ingredients) == 1 and not parent.identity.part_groups
+    if has_part and not has_source and is_parent_plain:
+        # The "liver" of "rabbit (meat, liver)" is rabbit liver.
+        source = parent.identity.ingredients[0]
+        if is_animal(source):
+            return LabelItem(name, identify_ingredient(f"{source.name} {name}"), parent.name)
+    return LabelItem(name, identify_ingredient(name), parent.name)
+
+
 def flatten_entries(entries: list[Entry], parent: LabelItem | None) -> list[LabelItem]:
     items = []
     entry_count = sum(bool(clean_name(entry.text)) for entry in entries)
     for entry in entries:
         name = clean_name(entry.text)
-        parent_name = parent.name if parent and not is_heading(parent) else None
-        item = LabelItem(name, identify_ingredient(name), parent_name)
+        item = build_item(name, parent)
         is_bracket_note = parent and is_description(entry, item, parent, entry_count == 1)
         if is_bracket_note or not names_ingredient(entry, item):
             items += flatten_entries(entry.children, parent)

@@ -62,10 +62,17 @@ class Identity:
 
 @cache
 def list_table_words() -> dict[str, None]:
-    """Return the table's words as an ordered set. Animals come first, to win spelling ties."""
+    """Return the table's words as an ordered set. The first word wins a spelling tie."""
     index = index_phrases()
-    keys = sorted(index, key=lambda key: not is_animal(index[key]))
+    keys = sorted(index, key=lambda key: (len(key) == 1, get_risk_rank(index[key])), reverse=True)
     return dict.fromkeys(word for key in keys for word in key)
+
+
+def get_risk_rank(meaning: Meaning) -> tuple[bool, bool, bool]:
+    """Rank poisons, then allergens, then other foods, so that "raisen" is not read as "raised"."""
+    if not isinstance(meaning, Ingredient):
+        return False, False, False
+    return meaning.group.is_toxic, meaning.is_common_allergen, True
 
 
 def is_animal(meaning: Meaning | None) -> bool:

@@ -32,6 +32,10 @@ class FoodVerdict(StrEnum):
     UNSUITABLE = "unsuitable"
     TOXIC = "toxic"
 
+    @property
+    def is_rejected(self) -> bool:
+        return self in (FoodVerdict.UNSUITABLE, FoodVerdict.TOXIC)
+
 
 HEADLINES = {
     FoodVerdict.SUITABLE: "A good fit for {name}",
@@ -58,11 +62,11 @@ def assess_food(label_text: str, context: PetContext) -> FoodAssessment | None:
         for item in parse_label(label_text)
     ]
     verdict = decide_verdict(ingredients)
-    is_rejected = verdict in (FoodVerdict.TOXIC, FoodVerdict.UNSUITABLE)
-    if not is_rejected and not any(rated.item.identity.is_recognized for rated in ingredients):
+    has_known_ingredient = any(rated.item.identity.is_recognized for rated in ingredients)
+    if not (verdict.is_rejected or has_known_ingredient):
         return None
     ingredients.sort(key=lambda rated: (not rated.conflicts, -rated.rating.severity))
-    if is_rejected:
+    if verdict.is_rejected:
         notes = build_rejection_notes(ingredients, context)
     else:
         notes = build_feeding_notes(context, concerns, has_allergies=bool(allergies))

@@ -14,7 +14,7 @@
 - name: fish
   members: >-
     whitefish, salmon, trout, arctic char, tuna, herring, sardine, anchovy, mackerel, menhaden, sprat,
-    capelin, smelt, carp, catfish, tilapia, perch, bass, bream, rockfish, mahi mahi, eel
+    capelin, smelt, carp, catfish, tilapia, perch, bass, bream, rockfish, mahi mahi, eel, sturgeon, shark
   related: salmon, trout, arctic char, tuna, herring, sardine, anchovy, mackerel, menhaden, whitefish, cod
 - name: whitefish
   members: cod, haddock, pollock, hake, whiting, hoki, flounder

@@ -74,6 +74,8 @@
     - rockfish, redfish, monkfish
     - mahi mahi, mullet, kahawai, trevally
     - eel
+    - sturgeon
+    - shark
     - shrimp, prawn
     - crab
     - lobster, crayfish, crawfish, langoustine

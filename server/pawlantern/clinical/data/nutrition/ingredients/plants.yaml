@@ -13,6 +13,8 @@
     - wheat: bulgur, couscous, semolina, farina, freekeh
     - wheat + rye: triticale
     - corn, maize, sweetcorn, cornmeal, polenta, hominy, grits, popcorn
+    # OCR often reads "corn" as "com".
+    - corn: com meal, ground com, grain com, yellow com
     - sorghum, milo
     - millet
     - teff
@@ -29,7 +31,7 @@
     - {concern: diabetes, rating: caution, reason: Refined starch raises blood sugar quickly.}
   ingredients:
     - rice, white rice, brewers rice, rice milk
-    - corn: cornstarch, cornflour
+    - corn: cornstarch, cornflour, com starch
     - potato
     - sweet potato, yam, kumara
     - tapioca, cassava, manioc, yuca
@@ -46,7 +48,7 @@
   ingredients:
     - gluten
     - wheat: wheat gluten, seitan
-    - corn: corn gluten, maize gluten, prairie meal
+    - corn: corn gluten, maize gluten, com gluten, prairie meal
     - rice: rice gluten
     - soy, soya, soybean, soy bean, soya bean, soyabean, edamame, soy milk, soya milk, soy grits, soybean grits
     - soy: tofu, tempeh, miso, textured vegetable protein, tvp
@@ -99,6 +101,10 @@
     - seaweed, kelp, ascophyllum nodosum, wakame, nori, dulse, bladderwrack, lithothamnium
     - algae, microalgae, algal, spirulina, chlorella, schizochytrium
     - bamboo
+    - kohlrabi
+    - mustard greens
+    - timothy, timothy hay
+    - plankton, phytoplankton
 - id: high-oxalate-vegetable
   rating: good
   reason: A vegetable that adds fiber and nutrients.
@@ -141,6 +147,12 @@
     - cherry
     - kiwi, kiwifruit
     - fig
+    - guava
+    - persimmon
+    - quince
+    - acerola
+    - rowan berry
+    - boysenberry
     - date
     - orange, mandarin, citrus, lemon, lime, grapefruit
     - coconut, coconut milk, coconut cream, coconut butter, coconut meat, copra
@@ -179,8 +191,8 @@
     - inulin
     - cellulose, lignocellulose, microcrystalline cellulose, sugar cane fiber, sugarcane fiber
     - miscanthus, miscanthus grass
-    - fructooligosaccharide, fructo oligosaccharide, fructose oligosaccharide, oligofructose, fos, scfos
-    - mannanoligosaccharide, mannan oligosaccharide, manno oligosaccharide, mannooligosaccharide, mos
+    - fructooligosaccharide, fructo oligosaccharide, fructo oligo saccharide, fructose oligosaccharide, oligofructose, fos, scfos
+    - mannanoligosaccharide, mannan oligosaccharide, mannan oligo saccharide, manno oligo saccharide, manno oligosaccharide, mannooligosaccharide, mos
     - xylooligosaccharide, xylo oligosaccharide, xos
     - galactooligosaccharide, galacto oligosaccharide, gos
     - beta glucan, betaglucan, glucan, beta glucane
@@ -250,7 +262,24 @@
     - aloe, aloe vera
     - green tea
     - clove
-    - black pepper
+    - black pepper, peppercorn
+    - cardamom
+    - saffron
+    - bay leaf
+    - eucalyptus
+    - mallow
+    - meadowsweet
+    - clover
+    - gentian
+    - angelica
+    - passionflower, passion flower
+    - linden
+    - birch leaf
+    - pine bark
+    - oak bark
+    - olive leaf
+    - schisandra
+    - eyebright
     - chervil
     - tarragon
     - lovage
