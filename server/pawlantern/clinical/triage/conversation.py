@@ -51,8 +51,10 @@ def answer_topic(interpretation: Interpretation, context: PetContext) -> Answer:
     if topic in QUESTION_TOPICS:
         answer = answer_question(reading.text, context)
         return answer or answer_unknown_question(reading.text, context)
-    may_be_question = topic != "small-talk" and len(reading.tokens) <= MAX_OFF_TOPIC_QUESTION_LENGTH
-    answer = answer_question(reading.text, context) if may_be_question else None
+    is_question = "?" in reading.text or "QUESTION" in reading.index.matches
+    is_brief = len(reading.tokens) <= MAX_OFF_TOPIC_QUESTION_LENGTH
+    may_be_care_question = is_question and is_brief and topic != "small-talk"
+    answer = answer_question(reading.text, context) if may_be_care_question else None
     return answer or answer_small_talk(interpretation, context)
 
 

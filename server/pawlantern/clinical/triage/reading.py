@@ -6,12 +6,12 @@ from functools import lru_cache
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.substances import SubstanceMatch, Verdict, find_substances
 from pawlantern.clinical.triage.patterns import Match, MatchIndex
-from pawlantern.clinical.triage.rule_data import find_stems, load_rule_set
+from pawlantern.clinical.triage.rule_data import find_stems, load_pet_names, load_rule_set
 from pawlantern.clinical.triage.scope import Scope, ScopeResolver
 from pawlantern.clinical.triage.spelling import correct_spelling, load_vocabulary
 from pawlantern.clinical.triage.tokens import Token, tokenize_text
 
-ARTICLES = ("a", "an", "the", "some")
+WORDS_BEFORE_SUBSTANCE = ("a", "an", "the", "some", "of", "ate", "eaten", "chewed", "drank")
 MAX_QUOTED_GAP = 8
 
 
@@ -58,10 +58,17 @@ def get_substance_concept(substance: SubstanceMatch) -> str:
     return "IRRITANT" if substance.verdict is Verdict.CAUTION else "HARMLESS_SUBSTANCE"
 
 
+def is_pet_name(source: str, previous_word: str, patient: Patient) -> bool:
+    """Tell whether the substance name `source` is used as a pet's name, as in "Lily ate"."""
+    is_common_name = source.istitle() and source.lower() in load_pet_names()
+    return (
+        is_common_name or source == patient.name
+    ) and previous_word not in WORDS_BEFORE_SUBSTANCE
+
+
 def locate_substances(
     text: str, tokens: list[Token], patient: Patient
 ) -> dict[Match, SubstanceMatch]:
-    """Find the tokens of each substance. The pet's name, as in "Lily ate", is not a substance."""
     substances = {}
     for substance in find_substances(text, patient.species):
         match = tuple(
@@ -69,8 +76,8 @@ def locate_substances(
             for index, token in enumerate(tokens)
             if token.start < substance.end and token.end > substance.start
         )
-        is_name = text[substance.start : substance.end] == patient.name
-        if match and (not is_name or tokens[match[0] - 1].word in ARTICLES):
+        previous_word = tokens[match[0] - 1].word if match and match[0] else ""
+        if match and not is_pet_name(text[substance.start : substance.end], previous_word, patient):
             substances[match] = substance
     return substances
 

@@ -80,6 +80,13 @@ def load_rule_set() -> RuleSet:
     return RuleSet(tuple(concepts), tuple(rules), frozenset(words - stems), stems)
 
 
+@cache
+def load_pet_names() -> set[str]:
+    """Return the common pet names that are also the names of substances."""
+    concept = next(entry for entry in load_rule_set().concepts if entry.name == "SUBSTANCE_AS_NAME")
+    return {name for pattern in concept.patterns for name in pattern.symbols}
+
+
 def find_stems(word: str) -> frozenset[str]:
     """Return the `stem*` symbols of the rule data that `word` starts with."""
     prefixes = (f"{word[:length]}*" for length in range(3, len(word) + 1))

@@ -6,6 +6,12 @@
   patterns: cat/cats/kitten/kittens/kitty/kitties/tomcat/moggy/tabby/feline
 - name: DOG_WORD
   patterns: dog/dogs/puppy/puppies/pup/pups/doggy/doggie/doggo/pooch
+# Capitalized, and with no article or swallowing verb before it, each is read as a pet's name.
+- name: SUBSTANCE_AS_NAME
+  is_cue: true
+  patterns: >-
+    lily/lilly/cocoa/mocha/espresso/latte/whiskey/whisky/brandy/baileys/guinness/kahlua/brownie/fudge,
+    snickers/oreo/hershey/twix/truffle/raisin/grape/daisy/holly/ivy/poppy/iris/tulip/azalea/nutmeg/molly
 - name: PERSON
   is_cue: true
   patterns: >-

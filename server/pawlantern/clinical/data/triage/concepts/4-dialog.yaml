@@ -15,6 +15,8 @@
     by/with/from/at/of/on/into/chased/chasing/bit/ate/eaten/stole/used/put/gave/like THEIR .. CAT_WORD/DOG_WORD,
     CAT_WORD/DOG_WORD just/has/had? scratched/bit/bitten/attacked/swiped/clawed/grabbed/got/shook/mauled/chased
 
+- name: QUESTION
+  patterns: how/why/what/which/tips/advice, can/should/do/does/is/are i/he/she/it/my/you/dogs/cats
 - name: REPLY_UNSURE
   patterns: >-
     not sure/certain, unsure/maybe/possibly/perhaps/dunno, not really? know, no idea, can not tell/say,

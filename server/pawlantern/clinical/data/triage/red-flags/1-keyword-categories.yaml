@@ -96,7 +96,8 @@
 - complaint: toxin-plant
   is_keyword_category: true
   signs: >-
-    IS_CAT & lily/lilies/lilly/lillies/lilys/stargazer*/daylil*/asiatic & pollen/MOUTHED,
+    IS_CAT & lily/lilies/lilly/lillies/lilys/stargazer* & pollen,
+    IS_CAT & lilies/lillies/stargazer*/daylil*/asiatic & MOUTHED,
     MOUTHED .. mushroom/mushrooms/fungus/fungi & yard/garden/woods/lawn/walk/park/forest/outside/growing
 
 - complaint: toxin-animal
