@@ -7,6 +7,7 @@ from typing import Protocol, TypeVar
 
 # Distances are multiples of the height of a capital letter.
 _CELL_GAP = 1.3
+_CELL_GAP_AFTER_COMMA = 3
 _BASELINE_TOLERANCE = 0.6
 _MIN_CLEAR_CONFIDENCE = 70
 
@@ -139,7 +140,8 @@ def _split_cells(line: Sequence[Word]) -> tuple[Cell, ...]:
     groups = [[line[0]]]
     for word in line[1:]:
         previous = groups[-1][-1]
-        if word.left - previous.right > _CELL_GAP * min(word.height, previous.height):
+        max_gap = _CELL_GAP_AFTER_COMMA if previous.text.endswith(",") else _CELL_GAP
+        if word.left - previous.right > max_gap * min(word.height, previous.height):
             groups.append([])
         groups[-1].append(word)
     return tuple(Cell(tuple(group)) for group in groups)

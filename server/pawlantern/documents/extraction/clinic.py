@@ -13,7 +13,7 @@ from pawlantern.documents.extraction.patterns import (
 from pawlantern.documents.layout import Cell, Row
 
 _LABEL = re.compile(
-    r"(?:(?:submitting|referring|requesting|ordering|issuing|veterinary|vet)\s*)?"
+    r"(?:(?:submitting|requesting|ordering|issuing|veterinary|vet)\s*)?"
     r"(?:clinic|practice|hospital|facility|account|praxis|praktijk)(?:\s*name)?\s*(?::|$)"
     r"|(?:(?:submitted|requested|ordered|issued|sent|dispensed|administered)\s*(?:by|at)"
     r"|submitter|einsender)\b:?",
@@ -26,7 +26,7 @@ _ANIMAL_WORDS = compile_words(
 _PREMISES_WORDS = compile_words(
     r"hospital|clinic|cent(?:er|re)|surgery|surgeons|practice|care|group|associates|services"
     r"|specialists|referrals|partners|society|vets|veterinary$|vet$|doctors|\w*klini\w+|\w*praxis"
-    r"|\w*praktijk|clinique|cl[íi]nica|cabinet|dierenarts\w*|vetcare|petcare|health|wellness"
+    r"|\w*praktijk|clinique|cl[íi]nica|cabinet|dierenarts\w*|vetcare|petcare|health|wellness|er|emergency"
 )
 _LABORATORY_WORDS = compile_words(r"labs?|labor\w*|diagnostics?|pathology|idexx|antech|insurance")
 _NOT_A_NAME = compile_words(
@@ -36,8 +36,14 @@ _NOT_A_NAME = compile_words(
     r"|veterinary surgeon|urinalysis|chemistry|h\w+matology|prescription|rechnung|factuur|discharge"
 )
 _PERSON = compile_words(r"dr|dvm|vmd|mrcvs|bvsc|mr|mrs|ms")
-_PREFIX = re.compile(r".*(?::|\b(?:choosing|visiting|trusting|from|at|by)\b)\s*", re.IGNORECASE)
-_SEPARATOR = re.compile(r"\s*(?:[,|•·!(]|\s[-–—*+]\s|\s(?=\d)|\b(?:Tel|Phone|Ph)\b|\.\s*$)\s*")
+_OTHER_PRACTICE = compile_words(r"referring|referred by|regular vet\w*|primary care|previous|rdvm")
+_PREFIX = re.compile(
+    r"(?:.*:|.*\b(?i:choosing|visiting|trusting|call|contact)\b"
+    r"|(?:.*\b[a-z]+ |\w+ )?(?:[Ff]rom|at|by|to)\b)\s*"
+)
+_SEPARATOR = re.compile(
+    r"\s*(?:[,|•·!(]|\s[-–—*+]\s|\s(?:at |on )?(?=[\d(])|\s(?=to |today|for (?:your|an?) )|\b(?:Tel|Phone|Ph)\b|\.\s*$)\s*"
+)
 _MAX_NAME_WORD_COUNT = 8
 _LETTERHEAD_ROW_COUNT = 4
 _ADDRESS = re.compile(r"\d+\w? [A-Z][a-z]+ |[a-z] \d+\w?,|\d{3}[- ]\d{3,4}")
@@ -50,7 +56,7 @@ def find_clinic(rows: Sequence[Row]) -> Cell | None:
             if _score_name(name.text) > 0:
                 return name
     candidates = [
-        (score + 1 / (1 + row_index), name)
+        (score + 1 / (1 + row_index) - bool(_OTHER_PRACTICE.search(row.text)), name)
         for row_index, row in enumerate(rows)
         for cell in row.cells
         for name in _split_names(_join_wrapped_name(rows, row_index, cell))

@@ -57,7 +57,7 @@ _ROLE_LABELS = {
     ),
     DateRole.VISIT: compile_words(
         r"visit(?:ed)?|(?:date )?collect(?:ed|ion)|sampled?|sampling|drawn?|taken|seen|service"
-        r"|exam(?:ined|ination)?|consult(?:ation)?|admi(?:tted|ssion)|presented|appointment"
+        r"|exam(?:ined|ination)?|consult(?:ation)?|admi(?:t|tted|ssion)|presented|appointment"
         r"|treat(?:ed|ment)|surgery|procedure|dos|test(?:ed)? date|tested|entnahme\w*|afname\w*"
     ),
     DateRole.RECEIVED: compile_words(r"received|receipt|submitted|ordered|order date"),

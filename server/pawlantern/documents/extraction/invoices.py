@@ -25,7 +25,7 @@ _SUMMARY = compile_words(
     r"|^net(?: amount)?$|^netto\w*|balance|amount (?:due|paid|to pay|payable|owing|tendered)|to pay"
     r"|payments?|paid|^(?:visa|master card|amex|discover|debit|credit|cash|card|eftpos|change"
     r"|che(?:ck|que)(?: #| no|$)|rounding|deposit|due|tender\w*|care credit|outstanding)"
-    r"|discount|savings|you saved|\w*summe|gesamt\w*|te betalen|rechnungsbetrag"
+    r"|(?:brought|carried) forward|^received|discount|savings|you saved|\w*summe|gesamt\w*|te betalen|rechnungsbetrag"
 )
 _CREDIT = compile_words(
     r"credit|refund\w*|coupon|voucher|rebate|return\w*|adjust\w*|off|plan|promo\w*|less|insurance"

@@ -75,7 +75,9 @@ def _parse_row(row: Row, header: Header | None, is_urine: bool) -> Iterator[LabR
         if cells[0].is_from_ocr:
             name = _OCR_NAMES.get(name.lower(), name)
         is_name = count_letters(name) and len(name.split()) <= _MAX_NAME_WORD_COUNT
-        if is_name and not _NOT_A_TEST.search(name):
+        is_sentence = len(cells[0].words) > _MAX_NAME_WORD_COUNT + 2
+        is_scribble = len(cells) == 1 and cells[0].is_unclear and not find_analyte(name)
+        if is_name and not (is_sentence or is_scribble or _NOT_A_TEST.search(name)):
             result = _build_result(name, value_cells, header, is_urine)
             if result:
                 yield result

@@ -49,6 +49,7 @@ def match_unit(text: str, *, is_from_ocr: bool) -> str | None:
         is_unit = re.fullmatch(r"[^\W\d]{1,6}/[^\W\d]{1,4}", text) and key != "n/a"
         return text if is_unit else None
     with_micro = re.sub(r"(?:^|(?<=/))[pyjh]{1,2}u?(?=g|mol|l$)", "u", key)
+    with_micro = re.sub(r"^([km])/.?l$", r"\1/ul", with_micro)
     if unit := _UNITS_BY_KEY.get(with_micro) or _UNITS_WITHOUT_SLASH.get(with_micro):
         return unit
     if re.match(r"x1[0o]", key):

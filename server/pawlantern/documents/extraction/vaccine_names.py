@@ -18,7 +18,7 @@ _DISEASES = {
     ),
     "lyme": compile_words(r"lyme|borreli\w+|crlyme"),
     "influenza": compile_words(r"influenza|civ|h3n[28]|canine flu"),
-    "leukemia": compile_words(r"fe[l1i]v|leuka?emia|leucogen|leukocell|leucose"),
+    "leukemia": compile_words(r"fe[l1i]v|leuka?emia|leuco\w*gen|leukocell|leucose"),
     "other": compile_words(r"parainfluenza|rattlesnake|chlamydia|letifend|fiv"),
 }
 _BRANDS = compile_words(

@@ -22,7 +22,7 @@ from pawlantern.documents.extraction.vaccine_names import (
     is_named_vaccine,
     is_not_a_dose,
 )
-from pawlantern.documents.layout import Row
+from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import ReviewReason, Vaccine
 
 _NAME_END = re.compile(
@@ -39,6 +39,8 @@ _OTHER_CARE = compile_words(
     r"\w*worm\w*|fleas?|ticks?|fa?ecal|exam|dental|bravecto|nexgard|simparica|milbemax|drontal"
 )
 _NAME_LABEL = re.compile(r"(?:vaccine|product)(?:\s*(?:name|type|used|given))?\s*(?::|$)", re.I)
+_NAME_COLUMN = compile_words(r"^(?:vaccine|vaccination$|immuni[sz]ation$)")
+_DATE_LABEL = compile_words(r"date|given|due|administered|valid|expir\w+|print\w*|signed|born")
 _TITLE = compile_words(r"certificate|record|proof|history|card")
 _GIVEN_WORDS = compile_words(r"given|administered|received|gave|vaccinated|boostered")
 _NOT_GIVEN_WORDS = compile_words(r"due|not|will|should|next|last|previous\w*|up to date|if")
@@ -160,13 +162,30 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
 
 
 def _iterate_entries(rows: Sequence[Row]) -> Iterator[_Entry]:
+    name_label: Cell | None = None
     for row_index, row in enumerate(rows):
-        is_excluded = is_not_a_dose(row.cells[0].text) or _DECLINED.search(row.text)
         names = [name for cell in row.cells if (name := _parse_name(cell.text))]
-        if names and not is_excluded:
-            yield _Entry(names[0], row_index)
-        elif is_excluded or _OTHER_CARE.search(row.text):
+        has_date = bool(find_printed_dates(row.text))
+        if not has_date and not names and len(row.cells) > 1 and _DATE_LABEL.search(row.text):
+            name_label = next((c for c in row.cells if _NAME_COLUMN.search(c.text)), None)
+        if is_not_a_dose(row.cells[0].text) or _DECLINED.search(row.text):
             yield _Entry(None, row_index)
+        elif names:
+            yield _Entry(names[0], row_index)
+        elif _OTHER_CARE.search(row.text):
+            yield _Entry(None, row_index)
+        elif has_date and name_label and (name := _find_unknown_name(row, name_label)):
+            yield _Entry(name, row_index)
+
+
+def _find_unknown_name(row: Row, label: Cell) -> str | None:
+    """Return the text under a "Vaccine" header, for a brand that `vaccine_names` lacks."""
+    cell = min(row.cells, key=label.measure_offset)
+    name = clean_name(_NAME_END.split(cell.text)[0].strip())
+    is_name = count_letters(name) >= 3 and not (cell.is_unclear or find_printed_dates(cell.text))
+    is_aligned = label.measure_offset(cell) < 2 * cell.height
+    is_label = _DATE_LABEL.search(cell.text) or cell.text.endswith(":") or is_not_a_dose(name)
+    return name if is_name and is_aligned and not is_label else None
 
 
 def _parse_name(text: str) -> str | None:

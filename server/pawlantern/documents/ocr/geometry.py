@@ -15,6 +15,8 @@ Points = NDArray[Any]
 _OUTLINE_SEARCH_SIDE = 700
 _EDGE_THRESHOLDS = (90, 50, 25)
 _MIN_PAPER_AREA_SHARE = 0.15
+_SIDE_SAMPLE_OFFSET = 14
+_MIN_SIDE_CONTRAST = 0.08
 _MAX_SKEW_DEGREES = 45
 # (angle step in degrees, convergence step, strip width in glyphs). The first passes score narrow
 # strips, because across a whole table a wrong angle can align one row with the next.
@@ -58,14 +60,20 @@ def _fit_quadrilateral(contour: Points) -> Points | None:
 
 
 def _is_paper(corners: Points, image: Pixels) -> bool:
-    """Tell a sheet from a frame or panel printed on one: a sheet is lighter than its surround."""
+    """Tell a sheet from a frame or a fold on one: brightness changes across all four sides."""
     if cv2.contourArea(corners) < _MIN_PAPER_AREA_SHARE * image.size:
         return False
-    inside = np.zeros_like(image)
-    cv2.fillConvexPoly(inside, corners, 1)
-    surround = cv2.dilate(inside, make_kernel(25, 25)) > inside
-    margin = inside > cv2.erode(inside, make_kernel(25, 25))
-    return bool(surround.any() and np.median(image[margin]) > 1.06 * np.median(image[surround]))
+    last_pixel = np.array(image.shape[::-1]) - 1
+    for start, end in zip(corners, np.roll(corners, -1, axis=0), strict=True):
+        side = np.linspace(start, end, 30)[3:-3]
+        normal = (end - start)[::-1] * (1, -1) * _SIDE_SAMPLE_OFFSET / np.linalg.norm(end - start)
+        inside, outside = (
+            image[tuple(np.clip(points, 0, last_pixel).astype(int).T[::-1])] + 1.0
+            for points in (side - normal, side + normal)
+        )
+        if np.median(np.abs(np.log(inside / outside))) < _MIN_SIDE_CONTRAST:
+            return False
+    return True
 
 
 def compute_rectification(corners: Points) -> Transform:

@@ -17,7 +17,7 @@ from pawlantern.documents.ocr.digit_shapes import CHARACTERS, measure_distances
 from pawlantern.documents.ocr.ink import WHITE, Pixels
 
 _FIELD = r"(?:0?[1-9]|[12]\d|3[01])"
-DATE = re.compile(rf"{_FIELD}/{_FIELD}/(?:20)?[123]\d")
+_DATE = re.compile(rf"{_FIELD}/{_FIELD}/(?:20)?[123]\d")
 _DATE_PREFIX = re.compile(rf"(?:{_FIELD}/)?(?:{_FIELD}|0)?|{_FIELD}/{_FIELD}/(?:20)?(?:[123]\d?)?")
 _BEAM_WIDTH = 40
 # Lengths are multiples of the height of a digit.
@@ -29,7 +29,7 @@ _MIN_SLASH_HEIGHT = 0.8
 # Costs are in the unit of `measure_distances`.
 _CUT_COST = 0.05
 _JOIN_COST = 0.04
-_MAX_MEAN_COST = 0.14
+_MAX_MEAN_COST = 0.125
 _MAX_SINGLE_CHARACTER_DISTANCE = 0.07
 
 
@@ -81,7 +81,7 @@ def _search_dates(slices: Sequence[_Slice], digit_height: float) -> list[tuple[f
                 for total, text in beam
                 if _DATE_PREFIX.fullmatch(text + character)
             ]
-    return [(cost, text) for cost, text in beams[-1] if DATE.fullmatch(text)]
+    return [(cost, text) for cost, text in beams[-1] if _DATE.fullmatch(text)]
 
 
 def _iterate_characters(

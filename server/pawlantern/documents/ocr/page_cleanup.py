@@ -18,11 +18,11 @@ def clean_page(image: Pixels) -> Pixels | None:
     rectification = np.eye(3)
     corners = geometry.find_paper_corners(image)
     if corners is not None:
-        image = _fill_surround(image, corners)
         outline = corners.astype(np.float32)
         depths = [cv2.pointPolygonTest(outline, xy, True) for xy in geometry.get_centers(glyphs)]
-        glyphs = glyphs[np.array(depths) > max(image.shape) / 150]
-        rectification = geometry.compute_rectification(corners)
+        is_inside = np.array(depths) > max(image.shape) / 150
+        if not _is_text_outside(image, glyphs, is_inside):
+            glyphs, rectification = glyphs[is_inside], geometry.compute_rectification(corners)
     if len(glyphs) < _MIN_GLYPH_COUNT:
         return None
 
@@ -38,23 +38,26 @@ def clean_page(image: Pixels) -> Pixels | None:
     return ink.erase_table_lines(ink.flatten_illumination(page, GLYPH_HEIGHT), GLYPH_HEIGHT)
 
 
+def _is_text_outside(image: Pixels, glyphs: ink.Boxes, is_inside: Pixels) -> bool:
+    """Detect an outline that is a panel on the page: the marks outside it are on paper too."""
+    lightest = np.array([image[y : y + h, x : x + w].max() for x, y, w, h, _ in glyphs.tolist()])
+    if not is_inside.any():
+        return True
+    is_on_paper = lightest >= np.percentile(lightest[is_inside], 25)
+    return bool((is_on_paper & ~is_inside).sum() > 0.15 * is_inside.sum())
+
+
 def _measure_glyph_size(glyphs: ink.Boxes) -> float:
     """Return the median long side, weighted by that side so that specks count for little."""
     sides = glyphs[:, 2:4].max(axis=1)
     return float(np.median(np.repeat(sides, np.minimum(sides, 20))))
 
 
-def _fill_surround(image: Pixels, corners: geometry.Points) -> Pixels:
-    inside = np.zeros_like(image)
-    cv2.fillConvexPoly(inside, corners.astype(np.int32), 1)
-    return np.where(inside, image, np.uint8(cv2.mean(image, inside)[0]))
-
-
 def _warp_text_area(
     image: Pixels, transform: geometry.Transform, centers: geometry.Points, glyph_size: float
 ) -> Pixels:
     # The margin keeps light-on-dark letterheads, whose glyphs are not among the centers.
-    margin = 10 * glyph_size
+    margin = 14 * glyph_size
     points = geometry.transform_points(centers, transform)
     origin = points.min(axis=0) - margin
     size = points.max(axis=0) + margin - origin

@@ -19,6 +19,7 @@ _SECOND_RENDERING = Rendering(height=24, stretch=1.25)
 _MIN_UPRIGHT_CONFIDENCE = 60
 _MIN_PAGE_CONFIDENCE = 35
 _MIN_SETTLED_CONFIDENCE = 80
+_MIN_PRINT_CONFIDENCE = 88
 _MIN_TEXT_CONFIDENCE = 25
 _HANDWRITING_CONFIDENCE = 50
 _MAX_DATE_GLYPH_COUNT = 12
@@ -83,14 +84,16 @@ def _correct_handwritten_date(segment: Segment, run: Sequence[Word]) -> list[Wor
     text = "".join(word.text for word in run)
     confidence = _measure_confidence(run)
     has_date_characters = "/" in text or sum(map(str.isdigit, text)) >= 3
-    is_illegible = bool(run) and segment.is_irregular and confidence < _HANDWRITING_CONFIDENCE
+    is_illegible = bool(run) and confidence < _HANDWRITING_CONFIDENCE
     has_date_length = 4 <= len(segment.glyphs) <= _MAX_DATE_GLYPH_COUNT
     if not (has_date_length and (has_date_characters or is_illegible)):
         return None
-    is_date = handwritten_dates.DATE.fullmatch(text)
-    if not segment.is_irregular and (is_date or confidence >= _MIN_SETTLED_CONFIDENCE):
-        return None
-    if confidence >= _MIN_SETTLED_CONFIDENCE and sum(map(str.isalpha, text)) > 2:
+    is_print = not segment.is_irregular and (
+        confidence >= _MIN_PRINT_CONFIDENCE or len(segment.glyphs) == len(text)
+    )
+    has_letters = confidence >= _MIN_SETTLED_CONFIDENCE and sum(map(str.isalpha, text)) > 2
+    is_unit = text.startswith(("10", "x10")) and text.endswith("L")
+    if is_print or has_letters or is_unit:
         return None
     written = handwritten_dates.read_handwritten_date(segment.pixels)
     if written is None:
