@@ -10,6 +10,7 @@ from redis import Redis, RedisError
 from sqlalchemy.exc import DBAPIError
 
 from dev.databases import prepare_database
+from dev.operators import create_test_operator
 from dev.settings import DevSettings
 from pawlantern.clinical.assistant import warm_up
 
@@ -26,6 +27,7 @@ def prepare_environment() -> None:
         sys.exit(f"Redis is unreachable: start it, or set REDIS_URL. ({error})")
     try:
         asyncio.run(prepare_database(settings.database_url))
+        asyncio.run(create_test_operator(settings))
     except (OSError, PostgresError, DBAPIError) as error:
         cause = str(error.orig if isinstance(error, DBAPIError) else error).partition("\n")[0]
         sys.exit(f"PostgreSQL is unreachable: start it, or set DATABASE_URL. ({cause})")

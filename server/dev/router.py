@@ -5,7 +5,8 @@ from fastapi import APIRouter
 from dev.mailer import ConsoleMailer
 from pawlantern.accounts.schemas import SignInResponse
 from pawlantern.accounts.sessions import get_or_create_user, start_session
-from pawlantern.billing.plans import Plan, PlanSource
+from pawlantern.billing.plans import Plan, PlanGrant, PlanOrigin, PlanSource
+from pawlantern.billing.service import grant_plan
 from pawlantern.core.dependencies import ServicesDependency, TransactionDependency
 from pawlantern.core.mailer import Email
 from pawlantern.core.schema import Name, Schema
@@ -24,9 +25,8 @@ async def log_in(body: DevLogin, transaction: TransactionDependency) -> SignInRe
     """Sign in as `email`, and put that user on `plan` if one is given."""
     user = await get_or_create_user(transaction, body.email.lower())
     if body.plan is not None:
-        user.plan = body.plan
-        user.plan_source = PlanSource.NONE if body.plan is Plan.FREE else PlanSource.LIFETIME
-        user.plan_expires_at = None
+        source = PlanSource.NONE if body.plan is Plan.FREE else PlanSource.LIFETIME
+        await grant_plan(transaction, user, PlanGrant(body.plan, source, PlanOrigin.STORE, None))
     return start_session(transaction, user)
 
 

@@ -7,7 +7,9 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
+from pawlantern.account_data.router import router as account_data_router
 from pawlantern.accounts.router import router as accounts_router
+from pawlantern.billing.router import router as billing_router
 from pawlantern.chat.router import router as chat_router
 from pawlantern.clinical.assistant import warm_up
 from pawlantern.core.error_handlers import install_error_handlers
@@ -17,6 +19,8 @@ from pawlantern.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from pawlantern.events.router import router as events_router
 from pawlantern.media.router import router as media_router
 from pawlantern.media.service import MAX_FILE_BYTES
+from pawlantern.nutrition.router import router as nutrition_router
+from pawlantern.operator_console.router import install_operator_console
 from pawlantern.pets.router import router as pets_router
 from pawlantern.records.router import router as records_router
 from pawlantern.reminders.router import router as reminders_router
@@ -27,6 +31,8 @@ from pawlantern.weights.router import router as weights_router
 ROUTERS = (
     health_router,
     accounts_router,
+    account_data_router,
+    billing_router,
     pets_router,
     chat_router,
     media_router,
@@ -34,6 +40,7 @@ ROUTERS = (
     timeline_router,
     weights_router,
     reminders_router,
+    nutrition_router,
     events_router,
 )
 
@@ -69,6 +76,7 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    install_operator_console(app)
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, upload_path="/media", max_upload_bytes=MAX_FILE_BYTES)
     app.add_middleware(RequestLogMiddleware)

@@ -2,9 +2,11 @@
 
 from functools import partial
 
+from pawlantern.account_data.deletion import purge_due_accounts, send_deletion_emails
 from pawlantern.accounts.jobs import delete_expired_credentials
 from pawlantern.core.job_queue import PeriodicJob, run_worker
-from pawlantern.media.jobs import delete_orphaned_files, delete_unattached_uploads
+from pawlantern.media.file_deletion import delete_scheduled_files
+from pawlantern.media.jobs import delete_unattached_uploads
 from pawlantern.records.chat_attachments import FILE_PHOTO_JOB
 from pawlantern.records.jobs import file_photo_if_document, parse_record, requeue_pending_records
 from pawlantern.records.service import PARSE_RECORD_JOB
@@ -20,7 +22,9 @@ PERIODIC_JOBS = (
     (requeue_pending_records, 1),
     (delete_expired_credentials, 60),
     (delete_unattached_uploads, 60),
-    (delete_orphaned_files, 60),
+    (delete_scheduled_files, 10),
+    (send_deletion_emails, 10),
+    (purge_due_accounts, 60),
 )
 
 

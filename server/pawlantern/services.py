@@ -6,6 +6,7 @@ from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from pawlantern.accounts.google import GoogleTokenVerifier
+from pawlantern.billing.receipts import ReceiptVerifier
 from pawlantern.core.clock import Clock, get_system_time
 from pawlantern.core.database import create_engine
 from pawlantern.core.job_queue import JobQueue
@@ -34,6 +35,8 @@ class Services:
     mailer: Mailer
     google_verifier: GoogleTokenVerifier
     language_model: LanguageModel | None
+    # None while no store is connected, in which case every receipt is refused.
+    receipt_verifier: ReceiptVerifier | None
 
     async def close_connections(self) -> None:
         await self.redis.aclose()
@@ -42,7 +45,9 @@ class Services:
             await self.language_model.close_connections()
 
 
-def build_services(settings: Settings, mailer: Mailer) -> Services:
+def build_services(
+    settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVerifier | None = None
+) -> Services:
     engine = create_engine(settings.database_url)
     redis = Redis.from_url(
         str(settings.redis_url),
@@ -63,4 +68,5 @@ def build_services(settings: Settings, mailer: Mailer) -> Services:
         mailer=mailer,
         google_verifier=GoogleTokenVerifier(settings.google_client_ids),
         language_model=build_language_model(settings),
+        receipt_verifier=receipt_verifier,
     )

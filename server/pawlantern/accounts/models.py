@@ -1,11 +1,13 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pawlantern.billing.plans import Plan, PlanSource
+from pawlantern.billing.plans import Plan, PlanOrigin, PlanSource
 from pawlantern.core.database import Base
+
+DELETION_GRACE_PERIOD = timedelta(days=14)
 
 
 class User(Base):
@@ -21,8 +23,16 @@ class User(Base):
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     plan_source: Mapped[PlanSource] = mapped_column(default=PlanSource.NONE)
     plan_expires_at: Mapped[datetime | None]
+    plan_origin: Mapped[PlanOrigin | None]
+    plan_will_renew: Mapped[bool] = mapped_column(default=False, server_default="false")
     trial_used: Mapped[bool] = mapped_column(default=False)
-    deletion_requested_at: Mapped[datetime | None]
+    deletion_requested_at: Mapped[datetime | None] = mapped_column(index=True)
+    is_deletion_email_due: Mapped[bool] = mapped_column(default=False, server_default="false")
+
+    @property
+    def purge_at(self) -> datetime | None:
+        requested_at = self.deletion_requested_at
+        return None if requested_at is None else requested_at + DELETION_GRACE_PERIOD
 
 
 class UserSession(Base):

@@ -47,6 +47,7 @@ class UserResponse(Schema):
     plan_source: PlanSource
     trial_used: bool
     deletion_requested_at: datetime | None
+    purge_at: datetime | None
     vet_name: str | None
     vet_phone: str | None
 

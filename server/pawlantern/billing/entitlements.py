@@ -31,9 +31,13 @@ class Entitlements:
 
     def require_pet_capacity(self, active_pet_count: int) -> None:
         """Refuse to activate one more pet beside `active_pet_count` active pets."""
-        if self.active_pet_limit is not None and active_pet_count >= self.active_pet_limit:
+        if self.exceeds_pet_limit(active_pet_count + 1):
             message = f"plan {self.plan} allows {self.active_pet_limit} active pet"
             raise ApiError(ErrorCode.PET_LIMIT_REACHED, message)
+
+    def exceeds_pet_limit(self, active_pet_count: int) -> bool:
+        """True after a downgrade, until the owner has chosen which pet stays active."""
+        return self.active_pet_limit is not None and active_pet_count > self.active_pet_limit
 
     def require_within_history(self, created_at: datetime) -> None:
         if created_at < self.history_start:

@@ -17,7 +17,12 @@ from pawlantern.chat.schemas import (
 )
 from pawlantern.core.dependencies import ServicesDependency
 from pawlantern.core.pagination import PageRequestDependency
-from pawlantern.pets.access import PetDependency, PetIdPath, get_history_row
+from pawlantern.pets.access import (
+    PetDependency,
+    PetIdPath,
+    get_history_row,
+    needs_active_pet_choice,
+)
 from pawlantern.pets.models import PetStatus
 
 router = APIRouter(tags=["chat"])
@@ -49,7 +54,7 @@ async def send_message(
 @router.post("/pets/{petId}/check-in")
 async def request_check_in(pet: PetDependency, caller: CallerDependency) -> CheckIn:
     """Called when the chat opens. Adds a "How is the pet doing?" message if one is due."""
-    is_active = pet.status is PetStatus.ACTIVE
+    is_active = pet.status is PetStatus.ACTIVE and not await needs_active_pet_choice(caller)
     message = await symptoms.add_check_in_if_due(caller, pet) if is_active else None
     responses = await messages.build_message_responses(caller, [message] if message else [])
     return CheckIn(message=next(iter(responses), None))

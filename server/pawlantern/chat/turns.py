@@ -118,7 +118,7 @@ async def _prepare_answer(
     )
 
     if not is_urgent(turn):
-        require_writable(pet)
+        await require_writable(caller, pet)
         await caller.services.rate_limiter.enforce_limit(MESSAGE_LIMIT, "messages", caller.user.id)
         if record_id is not None:
             record, record_pet = await get_history_row(caller, Record, record_id)

@@ -20,12 +20,18 @@ class ErrorCode(StrEnum):
     PET_LIMIT_REACHED = "pet_limit_reached"
     OUTSIDE_HISTORY_WINDOW = "outside_history_window"
     PET_ARCHIVED = "pet_archived"
+    ACTIVE_PET_CHOICE_REQUIRED = "active_pet_choice_required"
+    TRIAL_UNAVAILABLE = "trial_unavailable"
+    PURCHASES_UNAVAILABLE = "purchases_unavailable"
+    RECEIPT_INVALID = "receipt_invalid"
     WEIGHT_IMPLAUSIBLE = "weight_implausible"
     DATE_IN_FUTURE = "date_in_future"
     ASSISTANT_UNAVAILABLE = "assistant_unavailable"
     FILE_TOO_LARGE = "file_too_large"
     FILE_TYPE_UNSUPPORTED = "file_type_unsupported"
     FILE_UNREADABLE = "file_unreadable"
+    LABEL_UNREADABLE = "label_unreadable"
+    INGREDIENTS_NOT_RECOGNIZED = "ingredients_not_recognized"
     REMINDER_LIMIT_REACHED = "reminder_limit_reached"
     REMINDER_ALREADY_DONE = "reminder_already_done"
 
@@ -45,12 +51,18 @@ STATUS_BY_CODE = {
     ErrorCode.PET_LIMIT_REACHED: 402,
     ErrorCode.OUTSIDE_HISTORY_WINDOW: 402,
     ErrorCode.PET_ARCHIVED: 409,
+    ErrorCode.ACTIVE_PET_CHOICE_REQUIRED: 409,
+    ErrorCode.TRIAL_UNAVAILABLE: 409,
+    ErrorCode.PURCHASES_UNAVAILABLE: 409,
+    ErrorCode.RECEIPT_INVALID: 400,
     ErrorCode.WEIGHT_IMPLAUSIBLE: 422,
     ErrorCode.DATE_IN_FUTURE: 422,
     ErrorCode.ASSISTANT_UNAVAILABLE: 503,
     ErrorCode.FILE_TOO_LARGE: 413,
     ErrorCode.FILE_TYPE_UNSUPPORTED: 415,
     ErrorCode.FILE_UNREADABLE: 422,
+    ErrorCode.LABEL_UNREADABLE: 422,
+    ErrorCode.INGREDIENTS_NOT_RECOGNIZED: 422,
     ErrorCode.REMINDER_LIMIT_REACHED: 409,
     ErrorCode.REMINDER_ALREADY_DONE: 409,
 }

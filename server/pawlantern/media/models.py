@@ -26,3 +26,13 @@ class Media(Base):
     @property
     def is_image(self) -> bool:
         return self.mime.startswith("image/")
+
+
+class FileDeletion(Base):
+    """Files to delete, recorded with the deletion of their rows so that a crash loses neither."""
+
+    __tablename__ = "file_deletions"
+
+    owner_id: Mapped[UUID]
+    # None for all of the owner's files.
+    media_id: Mapped[UUID | None]

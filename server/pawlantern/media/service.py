@@ -2,12 +2,10 @@
 
 import asyncio
 from collections.abc import Iterable
-from functools import partial
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-import structlog
 from sqlalchemy import ColumnElement, delete, exists, select
 
 from pawlantern.accounts.caller import Caller
@@ -20,12 +18,11 @@ from pawlantern.documents.files import (
     detect_file_type,
     render_page_jpeg,
 )
+from pawlantern.media.file_deletion import schedule_file_deletions
 from pawlantern.media.models import Media
 from pawlantern.media.schemas import MediaRef
 from pawlantern.media.storage import MediaStorage
 from pawlantern.pets.models import Pet
-
-logger = structlog.get_logger()
 
 MAX_FILE_MEGABYTES = 20
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 2**20
@@ -131,17 +128,7 @@ async def delete_media(transaction: Transaction, condition: ColumnElement[bool])
     rows = await transaction.session.execute(
         delete(Media).where(condition).returning(Media.owner_id, Media.id)
     )
-    storage = transaction.services.media_storage
-    for owner_id, media_id in rows:
-        transaction.run_after_commit(partial(_delete_files, storage, owner_id, media_id))
-
-
-async def _delete_files(storage: MediaStorage, owner_id: UUID, media_id: UUID) -> None:
-    try:
-        await asyncio.to_thread(storage.delete_media_files, owner_id, media_id)
-    except OSError as error:
-        # The periodic job `delete_orphaned_files` retries.
-        logger.error("media_files_not_deleted", exc_info=error)
+    schedule_file_deletions(transaction, [(owner_id, media_id) for owner_id, media_id in rows])
 
 
 async def _is_profile_photo(caller: Caller, media: Media) -> bool:

@@ -2,7 +2,6 @@
 
 import os
 import shutil
-from collections.abc import Iterator
 from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
@@ -30,20 +29,10 @@ class MediaStorage:
     def write_derived_image(self, path: Path, content: bytes) -> None:
         _write_atomically(path, BytesIO(content))
 
-    def delete_media_files(self, owner_id: UUID, media_id: UUID) -> None:
+    def delete_files(self, owner_id: UUID, media_id: UUID | None) -> None:
+        """Delete the files of `media_id`, or all of the owner's files when it is None."""
         with suppress(FileNotFoundError):
-            shutil.rmtree(self.get_path(owner_id, media_id).parent)
-
-    def delete_owner_files(self, owner_id: UUID) -> None:
-        with suppress(FileNotFoundError):
-            shutil.rmtree(self._root_directory / str(owner_id))
-
-    def list_stored_media(self, modified_before: float) -> Iterator[tuple[UUID, UUID]]:
-        """Yield `(owner_id, media_id)` for directories older than the POSIX timestamp."""
-        for directory in self._root_directory.glob("*-*-*-*-*/*-*-*-*-*"):
-            with suppress(FileNotFoundError):
-                if directory.stat().st_mtime < modified_before:
-                    yield UUID(directory.parent.name), UUID(directory.name)
+            shutil.rmtree(self._root_directory / str(owner_id) / str(media_id or ""))
 
 
 def _write_atomically(path: Path, source: BinaryIO) -> None:

@@ -4,7 +4,7 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Path
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, func, select
 
 from pawlantern.accounts.caller import Caller, CallerDependency
 from pawlantern.core.errors import ApiError, ErrorCode, NotFoundError
@@ -22,14 +22,29 @@ async def get_pet(caller: CallerDependency, pet_id: PetIdPath) -> Pet:
     return pet
 
 
-def require_writable(pet: Pet) -> None:
+async def count_active_pets(caller: Caller) -> int:
+    is_active = Pet.archive_reason.is_(None)
+    statement = select(func.count()).where(Pet.owner_id == caller.user.id, is_active)
+    return await caller.session.scalar(statement) or 0
+
+
+async def needs_active_pet_choice(caller: Caller) -> bool:
+    entitlements = caller.entitlements
+    has_limit = entitlements.active_pet_limit is not None
+    return has_limit and entitlements.exceeds_pet_limit(await count_active_pets(caller))
+
+
+async def require_writable(caller: Caller, pet: Pet) -> None:
     if pet.status is PetStatus.ARCHIVED:
         raise ApiError(ErrorCode.PET_ARCHIVED, f"pet {pet.id} is archived and read-only")
+    if await needs_active_pet_choice(caller):
+        message = f"plan {caller.entitlements.plan} allows 1 active pet, which must be chosen first"
+        raise ApiError(ErrorCode.ACTIVE_PET_CHOICE_REQUIRED, message)
 
 
 async def get_writable_pet(caller: CallerDependency, pet_id: PetIdPath) -> Pet:
     pet = await get_pet(caller, pet_id)
-    require_writable(pet)
+    await require_writable(caller, pet)
     return pet
 
 
@@ -62,7 +77,7 @@ async def get_history_row(
     row, pet = await get_pet_row(caller, model, row_id, for_update=for_update)
     caller.entitlements.require_within_history(row.created_at)
     if for_update:
-        require_writable(pet)
+        await require_writable(caller, pet)
     return row, pet
 
 

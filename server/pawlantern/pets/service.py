@@ -1,6 +1,6 @@
 """Creating, editing, archiving and deleting pets."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.accounts.models import User
@@ -9,6 +9,7 @@ from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.events.schemas import Resource
 from pawlantern.media.models import Media
 from pawlantern.media.service import attach_photo, delete_media
+from pawlantern.pets.access import count_active_pets
 from pawlantern.pets.models import ArchiveReason, Pet, PetStatus
 from pawlantern.pets.schemas import OptionalPetFields, PetCreation, PetUpdate
 from pawlantern.weights.service import add_weight
@@ -69,10 +70,7 @@ async def lock_pets(caller: Caller) -> None:
 
 async def _reserve_pet_capacity(caller: Caller) -> None:
     await lock_pets(caller)
-    active_pet_count = await caller.session.scalar(
-        select(func.count()).where(Pet.owner_id == caller.user.id, Pet.archive_reason.is_(None))
-    )
-    caller.entitlements.require_pet_capacity(active_pet_count or 0)
+    caller.entitlements.require_pet_capacity(await count_active_pets(caller))
 
 
 def _apply_fields(

@@ -41,7 +41,7 @@ async def load_reminder(
     if reminder.done_at is not None:
         caller.entitlements.require_within_history(reminder.created_at)
     if for_update:
-        require_writable(pet)
+        await require_writable(caller, pet)
     return reminder, pet
 
 

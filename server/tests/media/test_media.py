@@ -1,11 +1,11 @@
-from datetime import UTC, datetime, timedelta
 from io import BytesIO
-from uuid import UUID, uuid4
+from unittest.mock import patch
 
 import pytest
 from PIL import ExifTags, Image
 
-from pawlantern.media.jobs import delete_orphaned_files, delete_unattached_uploads
+from pawlantern.media.file_deletion import delete_scheduled_files
+from pawlantern.media.jobs import delete_unattached_uploads
 from pawlantern.media.service import MAX_FILE_BYTES
 from tests.support.files import build_jpeg
 
@@ -96,9 +96,10 @@ async def test_only_unattached_uploads_expire(owner, pet, services, clock, media
     assert [path.name for path in media_directory.glob("*/*")] == [attached["id"]]
 
 
-async def test_only_files_without_a_row_are_swept(owner, services, clock, media_directory):
+async def test_failed_file_deletion_is_retried(owner, pet, services, media_directory):
     media = await owner.upload_file(build_jpeg())
-    services.media_storage.write_original(UUID(owner.user["id"]), uuid4(), BytesIO(b"orphan"))
-    clock.now = datetime.now(UTC) + timedelta(hours=2)
-    await delete_orphaned_files(services)
-    assert [path.name for path in media_directory.glob("*/*")] == [media["id"]]
+    await owner.send_message(pet, "", attachmentIds=[media["id"]])
+    with patch("shutil.rmtree", side_effect=PermissionError):
+        await owner.request_json("DELETE", f"/pets/{pet['id']}")
+    await delete_scheduled_files(services)
+    assert list(media_directory.glob("*/*")) == []

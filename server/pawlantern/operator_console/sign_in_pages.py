@@ -1,0 +1,55 @@
+from fastapi import APIRouter, Response
+from limits import RateLimitItemPerMinute
+
+from pawlantern.core.dependencies import ClientAddressDependency
+from pawlantern.operator_console import operators
+from pawlantern.operator_console.audit import record_action
+from pawlantern.operator_console.models import AuditAction
+from pawlantern.operator_console.pages import FormText, OperatorVisitDependency, VisitDependency
+
+ATTEMPTS_PER_CLIENT_LIMIT = RateLimitItemPerMinute(10, 15)
+# Higher than one client can reach, so that one client cannot lock an operator out.
+ATTEMPTS_PER_USERNAME_LIMIT = RateLimitItemPerMinute(30, 15)
+
+router = APIRouter()
+
+
+@router.get("/sign-in")
+async def show_sign_in(visit: VisitDependency) -> Response:
+    if visit.operator is not None:
+        return visit.redirect_to("")
+    return visit.render_page("sign_in.html", username="", error=None)
+
+
+@router.post("/sign-in")
+async def sign_in_operator(
+    visit: VisitDependency,
+    client_address: ClientAddressDependency,
+    username: FormText = "",
+    password: FormText = "",
+) -> Response:
+    transaction = visit.transaction
+    limiter = transaction.services.rate_limiter
+    username = username.strip().lower()
+    is_allowed = await limiter.count_request(
+        ATTEMPTS_PER_CLIENT_LIMIT, "operator sign-ins per client", client_address
+    ) and await limiter.count_request(
+        ATTEMPTS_PER_USERNAME_LIMIT, "operator sign-ins per username", username
+    )
+    if not is_allowed:
+        error = "Too many attempts. Try again in 15 minutes."
+        return visit.render_page("sign_in.html", 429, username=username, error=error)
+    operator = await operators.check_password(transaction.session, username, password)
+    if operator is None:
+        error = "That username and password don’t match."
+        return visit.render_page("sign_in.html", 400, username=username, error=error)
+    visit.cookie = await operators.start_operator_session(transaction, operator)
+    record_action(transaction, operator, AuditAction.SIGN_IN)
+    return visit.redirect_to("")
+
+
+@router.post("/sign-out")
+async def sign_out_operator(visit: OperatorVisitDependency) -> Response:
+    await operators.end_operator_session(visit.transaction, visit.cookie)
+    record_action(visit.transaction, visit.operator, AuditAction.SIGN_OUT)
+    return visit.redirect_to("/sign-in")

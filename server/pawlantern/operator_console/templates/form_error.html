@@ -1,0 +1,1 @@
+{% if error %}<p class="notice danger" role="alert">{{ error }}</p>{% endif %}

@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from pawlantern.records.jobs import parse_record
+from tests.support.files import build_jpeg, build_vaccine_card
+
+
+async def populate_account(owner, services):
+    """Give `owner` a row in every table of user data, and return the ids by path parameter."""
+    pet = await owner.create_pet(weightKg=11.5)
+    pet_path = f"/pets/{pet['id']}"
+    media = await owner.upload_file(build_vaccine_card(("Rabies", "Mar 3, 2026", "Mar 3, 2027")))
+    await owner.send_request("GET", f"{media['path']}/thumbnail")
+    await owner.upload_file(build_jpeg())
+    record = await owner.post_json(f"{pet_path}/records", {"mediaId": media["id"]})
+    await parse_record(services, UUID(record["id"]))
+    [proposal] = await owner.get_json("/booster-proposals")
+    booster = await owner.post_json(f"{pet_path}/booster-answers", proposal | {"isAccepted": True})
+    await owner.send_message(pet, "she is having a seizure")
+    [symptom] = await owner.list_timeline(pet, kind="symptom")
+    [weight] = await owner.list_timeline(pet, kind="weight")
+    return {
+        "petId": pet["id"],
+        "mediaId": media["id"],
+        "pageNumber": 1,
+        "recordId": record["id"],
+        "reminderId": booster["reminder"]["id"],
+        "symptomId": symptom["id"],
+        "weightId": weight["id"],
+    }
