@@ -19,7 +19,7 @@ CASE_DATE = date(2027, 1, 10)
 
 
 def build_context(pet: dict[str, Any]) -> PetContext:
-    parsed_fields = {
+    parsed_fields: dict[str, Any] = {
         "species": Species(pet["species"]),
         "sex": Sex(pet["sex"]),
         "conditions": tuple(pet["conditions"]),

@@ -11,6 +11,7 @@ from pawlantern.clinical.care_topics.lookups import (
     answer_breed_question,
 )
 from pawlantern.clinical.care_topics.matching import compile_rules, has_term
+from pawlantern.clinical.care_topics.similarity import index_topics
 from pawlantern.clinical.care_topics.substance_answers import (
     build_substance_answer,
     find_asked_substances,
@@ -46,9 +47,9 @@ SPECIES_WORDS = {
 }
 OTHER_SPECIES_LEAD_INS = ("my", "our", "pet", "can", "can a", "do", "does a", "should a", "feed a")
 PRONOUNS = "he, hes, she, shes, him, his, her"
-HUMAN_HEALTH = (
-    "can i take, should i take, could i take, i have a headache, i have a fever, i have a rash, "
-    "i have a cold, my own health, for myself, my doctor, my blood pressure is, my chest, my back hurts"
+OWNER_HEALTH = (
+    "can i take, should i take, could i take, i have a $ailment, i have $ailment, "
+    "ive got a $ailment, my own health, for myself, my doctor, my blood pressure is, my back hurts"
 )
 # The ages assumed for "a puppy" or "a kitten" that is not this pet, and for a pet of unknown age.
 YOUNG_AGE_MONTHS = 3
@@ -59,13 +60,14 @@ def warm_up() -> None:
     """Load the data and compile the rules, so that the first question is not slow."""
     compile_rules()
     index_name_lengths()
+    index_topics()
 
 
 def answer_question(text: str, context: PetContext) -> Answer | None:
     """Return the answer to `text`, or None when nothing matches it confidently."""
     if is_about_other_species(text):
         return Answer(OTHER_SPECIES_REPLY)
-    if has_term(text, HUMAN_HEALTH) and not has_term(text, "$pet"):
+    if is_about_human_health(text, context.patient):
         return Answer(HUMAN_HEALTH_REPLY)
     text = replace_pet_name(text, context.patient)
     subject = choose_subject(text, context.patient)
@@ -119,6 +121,16 @@ def is_about_other_species(text: str) -> bool:
         and not has_term(text, ", ".join(SPECIES_WORDS.values()))
         and not has_term(text, "snake plant, rat poison, rat bait, rat terrier, rabbit food")
     )
+
+
+def is_about_human_health(text: str, patient: Patient) -> bool:
+    names_pet = has_term(text, "dog, puppy, pup, cat, kitten, pet, vet") or bool(
+        patient.name and patient.name.lower() in text.lower()
+    )
+    if names_pet:
+        return False
+    is_about_owner = has_term(text, OWNER_HEALTH) and not has_term(text, PRONOUNS)
+    return is_about_owner or has_term(text, "$relative has a $ailment, $relative has $ailment")
 
 
 def choose_subject(text: str, patient: Patient) -> Patient:

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
 from pawlantern.clinical.breeds import find_breed, get_risk_statements
-from pawlantern.clinical.care_topics.matching import has_term
+from pawlantern.clinical.care_topics.matching import get_question_text, has_term
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.lab_values import Analyte, find_analyte
 from pawlantern.clinical.phrases import format_date
@@ -13,7 +13,8 @@ from pawlantern.clinical.phrases import format_date
 BREED_RISK_CUE = (
     "prone to, predisposed, health problem, health issue, health risk, health concern, "
     "common problem, common issue, common illness*, healthy breed, unhealthy, what problem, "
-    "what illness*, what disease, what condition, breed _ watch, watch _ breed, breed risk"
+    "what illness*, what disease, what condition, breed _ watch, watch _ breed, breed risk, "
+    "health wise"
 )
 MAX_RISK_NOTE_COUNT = 4
 BREED_STEP = (
@@ -27,7 +28,9 @@ LAB_CUE = (
 # These are lab values only in a message that mentions a test.
 EVERYDAY_WORDS = "sodium, calcium, potassium, magnesium, phosphorus, protein, cholesterol, folate"
 TEST_WORDS = "blood*, test, result, lab, level, urine, urinalysis"
-MIN_ANALYTE_NAME_LENGTH = 2
+# Abbreviations of analytes that are also English words.
+AMBIGUOUS_NAME = re.compile(r"[a-z]{1,2}|got|lip|ret|bas|mono?|seg|bands?|gran", re.IGNORECASE)
+MAX_UNMARKED_WORD_COUNT = 15
 LAB_STEP = (
     "One value is not a diagnosis. Ask your vet how it fits with the exam and the other results, "
     "and whether to repeat it."
@@ -36,7 +39,7 @@ LAB_STEP = (
 
 def answer_breed_question(text: str, patient: Patient) -> Answer | None:
     """Return the health risks of the breed that `text` names, or else of the pet's own breed."""
-    if not has_term(text, BREED_RISK_CUE):
+    if not has_term(get_question_text(text), BREED_RISK_CUE):
         return None
     is_about_own_breed = has_term(text, "breed, he prone, she prone")
     breed = find_breed(text) or (find_breed(patient.breed) if is_about_own_breed else None)
@@ -54,15 +57,16 @@ def answer_breed_question(text: str, patient: Patient) -> Answer | None:
 
 def find_asked_analyte(text: str) -> Analyte | None:
     """Return the lab value that `text` asks about, preferring the longest name."""
-    if not has_term(text, LAB_CUE):
-        return None
     words = re.findall(r"[A-Za-z0-9]+", text)
+    mentions_test = has_term(text, TEST_WORDS)
+    if not has_term(text, LAB_CUE) or (len(words) > MAX_UNMARKED_WORD_COUNT and not mentions_test):
+        return None
     is_urine = has_term(text, "urine, urinalysis")
     for word_count in (3, 2, 1):
         for index in range(len(words) - word_count + 1):
             name = " ".join(words[index : index + word_count])
-            is_plain_word = len(name) <= MIN_ANALYTE_NAME_LENGTH and name.isalpha()
-            if is_plain_word or (has_term(name, EVERYDAY_WORDS) and not has_term(text, TEST_WORDS)):
+            is_everyday_word = has_term(name, EVERYDAY_WORDS) and not mentions_test
+            if is_everyday_word or AMBIGUOUS_NAME.fullmatch(name):
                 continue
             if analyte := find_analyte(name, is_urine=is_urine):
                 return analyte

@@ -11,6 +11,7 @@ import re
 from dataclasses import dataclass
 from functools import cache
 
+from pawlantern.clinical.care_topics.similarity import compute_similarities
 from pawlantern.clinical.care_topics.topics import CareTopic, load_topics
 from pawlantern.clinical.data_files import DataModel, load_entries
 from pawlantern.clinical.terms import Species
@@ -22,9 +23,12 @@ QUESTION_BONUS = 1.5
 # Break ties in favor of a subject that is repeated, and then of the longer phrase.
 REPEAT_BONUS = 0.4
 CHARACTER_BONUS = 0.01
-MAX_TERM_DISTANCE = 160
-# In a longer text, one mention of one word outside the question says little about its subject.
+MAX_TERM_DISTANCE = 110
+# A longer text matches rules in passing, so the similarity of its wording to the article decides.
 MAX_SHORT_TEXT_LENGTH = 200
+MIN_SIMILARITY = 0.14
+MIN_STRONG_MATCH_SIMILARITY = 0.08
+SIMILARITY_WEIGHT = 50
 
 SENTENCE = re.compile(r"[^.!?\n]+[.!?]*")
 QUESTION_SENTENCE = re.compile(
@@ -49,6 +53,11 @@ class TopicMatch:
     topic: CareTopic
     score: float
 
+    @property
+    def min_similarity(self) -> float:
+        is_strong = self.score >= TERM_SCORE + STRONG_MATCH_BONUS
+        return MIN_STRONG_MATCH_SIMILARITY if is_strong else MIN_SIMILARITY
+
 
 @cache
 def load_concepts() -> dict[str, str]:
@@ -56,7 +65,7 @@ def load_concepts() -> dict[str, str]:
 
 
 def normalize_text(text: str) -> str:
-    return " ".join(re.findall(r"[a-z0-9]+", re.sub("['’]", "", text.lower())))
+    return " ".join(re.findall(r"[a-z]+[0-9]*|[0-9]+", re.sub("['’]", "", text.lower())))
 
 
 def build_term_pattern(term: str) -> str:
@@ -108,9 +117,6 @@ def score_rule(rule: Rule, text: str, question_text: str) -> float:
         return 0
     is_in_question = bool(find_rule_phrases(rule, question_text))
     repeat_count = min(len(rule.terms[0].findall(text)) - 1, 3)
-    is_weak = rule.base_score == TERM_SCORE and not is_in_question and not repeat_count
-    if is_weak and len(text) > MAX_SHORT_TEXT_LENGTH:
-        return 0
     return (
         rule.base_score
         + QUESTION_BONUS * is_in_question
@@ -133,4 +139,11 @@ def find_topic(text: str, species: Species | None) -> TopicMatch | None:
         if rule.topic.species in (None, species or rule.topic.species)
         and (score := score_rule(rule, normalized_text, question_text))
     ]
-    return max(matches, key=lambda match: match.score, default=None)
+    if len(text) <= MAX_SHORT_TEXT_LENGTH:
+        return max(matches, key=lambda match: match.score, default=None)
+    similarities = compute_similarities(f"{normalized_text} {question_text}")
+    return max(
+        (match for match in matches if similarities[match.topic.id] >= match.min_similarity),
+        key=lambda match: match.score + SIMILARITY_WEIGHT * similarities[match.topic.id],
+        default=None,
+    )

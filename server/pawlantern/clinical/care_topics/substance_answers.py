@@ -1,7 +1,11 @@
 """Answers to "can she eat this?" and "is this toxic?"."""
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
-from pawlantern.clinical.care_topics.matching import get_question_text, has_term
+from pawlantern.clinical.care_topics.matching import (
+    MAX_SHORT_TEXT_LENGTH,
+    get_question_text,
+    has_term,
+)
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.phrases import join_words
 from pawlantern.clinical.substances import SubstanceKind, SubstanceMatch, Verdict, find_substances
@@ -10,7 +14,9 @@ from pawlantern.clinical.wording import DataStatement, fill_placeholders, render
 
 MAX_SUBSTANCE_COUNT = 4
 # On the scale of topic scores, where a rule of one term in the question scores 3.5, and of two 5.5.
-SCORES = {Verdict.HARMLESS: 5.0, Verdict.CAUTION: 5.2, Verdict.TOXIC: 8.0}
+SCORES = {Verdict.HARMLESS: 5.0, Verdict.CAUTION: 6.5, Verdict.TOXIC: 9.5}
+MEDICINE_SCORE = 8.0
+DANGER_WORDS = "toxic*, poison*, danger*, deadly, kill*, safe*, fatal"
 NOT_A_SAFETY_QUESTION = "recipe, bake, baking a, name, named, call him, call her, where can i buy"
 
 OPENINGS = {
@@ -19,18 +25,43 @@ OPENINGS = {
     Verdict.HARMLESS: "{name} won’t be poisoned by {substances}.",
 }
 HARMLESS_FOOD_OPENING = "{name} can have {substances} in small amounts."
-MEDICINE_OPENING = "Don’t give {name} {substances} unless your vet has told you to."
+OPENINGS_BY_KIND = {
+    (SubstanceKind.FOOD, Verdict.HARMLESS): HARMLESS_FOOD_OPENING,
+    (SubstanceKind.FOOD, Verdict.CAUTION): "It’s best not to give {name} {substances}.",
+    (SubstanceKind.OBJECT, Verdict.CAUTION): "Don’t give {name} {substances}.",
+    (SubstanceKind.MEDICINE, Verdict.CAUTION): "Use {substances} only as {name}’s vet directs.",
+    (SubstanceKind.MEDICINE, Verdict.TOXIC): "Don’t give {name} {substances}.",
+}
 
 TREAT_STEPS = (
     DataStatement(text="Keep all treats and extras to about 10% of {their} daily calories."),
     DataStatement(
-        text="Extras add up: as many as 59% of dogs and cats are overweight.",
+        text="As many as 59% of dogs and cats are overweight, so go easy.",
         sources=("brooks-2014-aaha-weight-management",),
     ),
 )
-MEDICINE_STEP = (
-    "I can’t give a dose. Call your vet, who can choose something that is safe for {name}."
-)
+# Prevention, by the triage complaint of the substance.
+STEPS_BY_COMPLAINT = {
+    "toxin-medication": (
+        DataStatement(text="I can’t give a dose. Call your vet, who can say what suits {name}."),
+        DataStatement(
+            text="Keep medicines shut away. Pets are most often poisoned by ones they find.",
+            sources=("cortinovis-2015-human-drugs",),
+        ),
+    ),
+    "toxin-plant": (
+        DataStatement(
+            text="Don’t count on {name} ignoring it. Curious or bored pets chew plants.",
+            sources=("bertero-2020-houseplants",),
+        ),
+    ),
+    "toxin-chemical": (
+        DataStatement(
+            text="Keep it shut away. Pesticides and household products often poison pets.",
+            sources=("caloni-2012-animal-poisoning",),
+        ),
+    ),
+}
 GO_NOW_TEXTS = {
     Verdict.TOXIC: "{name} may have had any. Call a vet or a poison line right away, even with no "
     "signs, and don’t try to make {them} vomit.",
@@ -41,33 +72,29 @@ GO_NOW_TEXTS = {
 
 def find_asked_substances(text: str, species: Species | None) -> list[SubstanceMatch]:
     """Return the substances whose safety `text` asks about, the most dangerous first."""
-    question_text = get_question_text(text)
     is_bare_name = len(text.split()) <= 3
     if not (is_bare_name or has_term(text, "$allowed")) or has_term(text, NOT_A_SAFETY_QUESTION):
         return []
-    matches = find_substances(question_text, species)
-    if has_term(question_text, "$allowed") or not matches:
-        # The dangerous substances of the background story count too, and alone if none is asked.
-        story_matches = find_substances(text, species)
-        matches += [match for match in story_matches if match.verdict is Verdict.TOXIC]
-        if not matches and len(text.split()) <= 30:
-            matches = story_matches
+    matches = find_substances(text, species)
+    if len(text) > MAX_SHORT_TEXT_LENGTH:
+        # A long message mentions foods in passing. Outside its question, only poisons count.
+        asked_matches = find_substances(get_question_text(text), species)
+        toxic_matches = [match for match in matches if match.verdict is Verdict.TOXIC]
+        matches = [match for match in asked_matches if match.verdict is not Verdict.HARMLESS]
+        matches += toxic_matches if has_term(text, DANGER_WORDS) else []
     unique_matches = {match.substance.name: match for match in matches}.values()
     return sorted(unique_matches, key=lambda match: -SCORES[match.verdict])[:MAX_SUBSTANCE_COUNT]
 
 
 def score_substances(matches: list[SubstanceMatch]) -> float:
     is_medicine = matches[0].substance.group.kind is SubstanceKind.MEDICINE
-    return SCORES[Verdict.TOXIC if is_medicine else matches[0].verdict]
+    toxic_count = sum(match.verdict is Verdict.TOXIC for match in matches)
+    return max(SCORES[matches[0].verdict], MEDICINE_SCORE * is_medicine) + max(toxic_count - 1, 0)
 
 
 def get_opening(match: SubstanceMatch) -> str:
-    kind = match.substance.group.kind
-    if kind is SubstanceKind.MEDICINE and match.verdict is Verdict.CAUTION:
-        return MEDICINE_OPENING
-    if kind is SubstanceKind.FOOD and match.verdict is Verdict.HARMLESS:
-        return HARMLESS_FOOD_OPENING
-    return OPENINGS[match.verdict]
+    key = (match.substance.group.kind, match.verdict)
+    return OPENINGS_BY_KIND.get(key, OPENINGS[match.verdict])
 
 
 def build_substance_answer(matches: list[SubstanceMatch], patient: Patient) -> Answer:
@@ -79,15 +106,13 @@ def build_substance_answer(matches: list[SubstanceMatch], patient: Patient) -> A
         for opening, names in names_by_opening.items()
     )
 
-    steps: list[Statement] = []
-    if HARMLESS_FOOD_OPENING in names_by_opening:
-        steps += render_statements(TREAT_STEPS, patient)
-    if any(match.substance.group.kind is SubstanceKind.MEDICINE for match in matches):
-        steps.append(Statement(fill_placeholders(MEDICINE_STEP, patient)))
+    steps = STEPS_BY_COMPLAINT.get(matches[0].complaint, ())
+    if get_opening(matches[0]) == HARMLESS_FOOD_OPENING:
+        steps = TREAT_STEPS
     go_now_text = GO_NOW_TEXTS.get(matches[0].verdict)
     sections = (
         Section(SectionKind.REASONS, list_facts(matches, patient)),
-        Section(SectionKind.NEXT_STEPS, tuple(steps)),
+        Section(SectionKind.NEXT_STEPS, render_statements(steps, patient)),
         Section(
             SectionKind.GO_NOW,
             (Statement(fill_placeholders(go_now_text, patient)),) if go_now_text else (),

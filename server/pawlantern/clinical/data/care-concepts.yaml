@@ -1,7 +1,7 @@
 # Word lists that the match rules of the care topics share. A rule names one as $id.
 - id: allowed
   alternatives: >-
-    can, could, should, safe*, unsafe, ok, okay, alright, fine, bad, good, healthy, toxic*, poison*,
+    can, cant, could, should, shouldnt, damage, safe*, unsafe, ok, okay, alright, fine, bad, good, better, healthy, toxic*, poison*,
     danger*, harm*, hurt, deadly, kill, allowed, give, giving, feed*, eat, use, risk*, avoid, worry,
     worried, dose, dosage, how much, how many, what is, whats, why, kill*, lethal, fatal, happen
 - id: amount
@@ -44,3 +44,11 @@
   alternatives: walk, walking, walked, walkies, exercis*, excercis*, run, running, hike, hiking
 - id: young
   alternatives: puppy, puppies, pup, kitten, week old, weeks old
+- id: relative
+  alternatives: >-
+    my kid, my child, my son, my daughter, my toddler, my husband, my wife, my partner, my mom,
+    my mum, my dad, my boyfriend, my girlfriend
+- id: ailment
+  alternatives: >-
+    headache, migraine, fever, temperature, rash, cough, sore throat, chest pain, toothache,
+    diarrhea, diarrhoea, stomach ache, back pain

@@ -22,5 +22,5 @@
     rose up, rose to, paper trained, egg shaped, fish tank, fish bowl, chicken coop, hops up, hops on,
     hops around, hops off, bunny hops, he hops, she hops, and hops, cookie jar, root beer, ginger beer,
     ginger ale, beer garden, beer belly, tide came, high tide, low tide, dog chocolate,
-    doggy chocolate, has weed, hasnt weed, not weed, like a weed, sticky weed, phone battery,
+    doggy chocolate, has weed, hasnt weed, not weed, like a weed, milk or dark, oatmeal bath, oatmeal shampoo, sticky weed, pond weed, duck weed, phone battery,
     low battery, beer mat, coffee machine, cocktail napkin, like nail polish remover

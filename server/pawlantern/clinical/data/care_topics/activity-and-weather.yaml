@@ -2,7 +2,7 @@
   species: dog
   match:
     - $amount, how long, how far, $frequency, need + $walk
-    - exercis*, mental stimulation, tire _ out, bored, enrichment, hyper
+    - exercis*, mental stimulation, tire _ out, is bored, seems bored, boredom, enrichment, hyper
   openings:
     - text: A puppy needs short, frequent outings and free play at {their} own pace. Five minutes of walking per month of age, once or twice a day, is a rough guide.
       when: {under_age_months: 12}
@@ -29,7 +29,7 @@
     - Wait until growth is finished, at about 12 months for small dogs and 18 months for large ones, before running, long hikes or repeated jumping.
   facts:
     - Repeated impact can harm growing joints. Free play is fine, and a small puppy is best carried on long flights of stairs.
-    - text: Exercise is the most common trigger of heatstroke, especially in flat-faced dogs.
+    - text: Exercise is the most common trigger of heatstroke, and flat-faced dogs are at greater risk.
       sources: [hall-2020-heat-illness-triggers]
   steps:
     - do: Get your vet’s go-ahead, build up over weeks on soft ground, and go in the cool of the day.
@@ -37,7 +37,9 @@
 - id: cat-enrichment
   species: cat
   match:
-    - bored, boredom, enrich*, exercis*, play, playtime, toy, entertain*, stimulat*, lonely, laser, keep _ happy
+    - bored, boredom, enrich*, exercis*, play, playtime, toy, entertain*, stimulat*, lonely, keep _ happy
+  strong_match:
+    - laser
   openings:
     - Give {name} two or three short play sessions a day, plus places to climb, hide and scratch.
   facts:
@@ -53,7 +55,10 @@
 - id: outdoor-access
   species: cat
   match:
-    - outside, outdoor*, indoor*, go out, catio, harness, leash, cat flap + let, keep, cruel, should, when, safe, better, ok, walk, can
+    - outside, outdoors, indoors, go out, catio, harness, leash, cat flap + let, keep, cruel, should, when, safe, better, ok, walk, can
+    - indoor, inside + cruel, versus, vs, outdoor
+  strong_match:
+    - let* him out, let* her out, let* them out, let* _ kitten out, let* _ cat out
   openings:
     - Cats can live happily indoors if they have enough to do, and are safer there.
   facts:
@@ -65,10 +70,13 @@
 
 - id: hot-weather
   match:
-    - too hot, hot weather, heatwave, heat wave, hot day, summer, the heat, keep _ cool, cool _ down, hot pavement, hot asphalt, pavement, hot outside
+    - summer, pavement, the heat + $pet
+    - too hot, hot weather, heatwave, heat wave, hot day, keep _ cool, cool _ down, hot pavement, hot asphalt, hot outside
     - too hot, how hot, degrees, heat, hot + $walk
   strong_match:
     - heatstroke, heat stroke, overheat*, heat exhaustion
+    - overheat* + flat faced
+    - pavement, asphalt, tarmac, sidewalk + hot, burn*, temperature
   openings:
     - text: Heatstroke can kill within an hour. Take care above about 20 °C (68 °F), and skip exercise above about 27 °C (80 °F).
       when: {species: dog}
@@ -86,11 +94,14 @@
     - do: If {they} overheats, cool first with cold water and moving air, then go to the vet.
       sources: [hall-2023-heatstroke-cooling]
       when: {species: dog}
+    - do: If {they} overheats, wet the coat with cool water and fan {them} on the way to the vet.
+      when: {species: cat}
   go_now:
     - There is heavy panting, drooling, vomiting, wobbling or collapse.
 
 - id: parked-car
   strong_match:
+    - in the car, in my car + while i, while we, minutes, mins, window
     - leave, left, leaving, wait, stay + in the car, in a car, in my car, parked car, hot car
   openings:
     - Don’t leave {name} in a parked car, even briefly or with the windows cracked.
@@ -107,7 +118,9 @@
 
 - id: cold-weather
   match:
-    - too cold, how cold, cold weather, winter, snow, freezing, frostbite, hypothermia, sweater, jumper, need a coat, wear a coat, jacket
+    - feel the cold, get cold, gets cold, in the cold, is he cold, is she cold, keep _ warm
+    - winter, snow, freezing, sweater, jumper, jacket + $pet
+    - too cold, how cold, cold weather, frostbite, hypothermia, need a coat, wear a coat
     - too cold, how cold, snow + $walk, outside
   openings:
     - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
@@ -124,8 +137,10 @@
     - "{name} is cold and weak, confused or no longer shivering."
 
 - id: road-salt
+  match:
+    - paw balm, booties, boots
   strong_match:
-    - road salt, ice melt, rock salt, grit, gritted, de icer, deicer, salted, sidewalk salt, paw balm, booties, boots
+    - road salt, ice melt, rock salt, grit, gritted, de icer, deicer, sidewalk salt
     - salt + paw, pavement, sidewalk, road
   openings:
     - Road salt and ice melt can irritate and crack paws, and make {name} ill if licked off.

@@ -31,12 +31,13 @@
 - id: litter-box
   species: cat
   match:
+    - tray, trays, one box + share, cats, how many, enough
     - litter box*, litter tray, litterbox*, litter
     - how many, $frequency, best, which, what, where, train*, clean*, chang* + litter box*, litter tray, litterbox*, litter, tray
   openings:
     - Provide one litter box per cat, plus one extra, in separate quiet places away from food.
   facts:
-    - text: A good litter box setup prevents most house-soiling.
+    - text: Most house-soiling can be prevented or managed, starting with a good litter box setup.
       sources: [carney-2014-house-soiling]
   steps:
     - do: Choose large boxes and fine, unscented litter. Scoop daily, and wash with mild soap every week or two.
@@ -63,6 +64,8 @@
 
 - id: urine-marking
   strong_match:
+    - cock* _ leg, lift* _ leg + indoor*, inside, house, sofa, furniture
+    - spray + after, male, stop, cats, urine, house
     - spraying, sprays, urine marking, marking territory, marking in, marks in, marking his, territory marking
   openings:
     - Urine marking is communication, driven by hormones or stress rather than spite. Neutering stops or reduces most of it.
@@ -79,6 +82,8 @@
 
 - id: introducing-pets
   strong_match:
+    - two kittens, two puppies, two cats + get, adopt, better
+    - get _ a friend, need a friend, needs a friend, get _ a buddy
     - introduc* + cat, kitten, dog, puppy, pup, them, pets, resident
     - second cat, another cat, second dog, another dog, a companion, a playmate + get, getting, adopt*, should, need, bring*
   openings:
@@ -129,7 +134,7 @@
 - id: night-activity
   species: cat
   match:
-    - meow*, miaow*, yowl*, wake* me, waking me, wakes us, vocal, cry, cries, crying + night, morning, 3am, 4am, 5am, am, much, constantly, all the time, stop
+    - meow*, miaow*, yowl*, wake* me, waking me, wakes us, vocal, cry, cries, crying + night, morning, am, much, constantly, all the time, stop
   openings:
     - Cats are naturally active at dawn and dusk, and meowing grows if it earns food or attention.
   facts:
@@ -144,6 +149,8 @@
 - id: normal-cat-habits
   species: cat
   match:
+    - paw*, pad* + blanket
+    - sleep* on my, sit* on my, follow* me, lick* me, stare* at me, boxes, show* _ belly + why
     - knead*, making biscuits, purr*, head butt*, headbutt*, slow blink*, chatter*, chirp*, knock* things, bring* _ mice, bring* _ birds, bring* _ dead, hunting, hunts
   openings:
     - Kneading, purring, head bumps and slow blinks usually show contentment, and chattering, pouncing and bringing home prey come from the hunting instinct. All are normal.

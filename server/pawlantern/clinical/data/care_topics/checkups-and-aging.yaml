@@ -33,7 +33,7 @@
 
 - id: life-span
   strong_match:
-    - life expectancy, lifespan, life span, how long _ live, live longer, live to, longest
+    - life expectancy, lifespan, life span, how long do _ live, how long will _ live, how long can _ live, live longer
   openings:
     - text: Most dogs live 10 to 13 years, and small breeds longer than giant ones.
       when: {species: dog}
@@ -82,8 +82,8 @@
 
 - id: quality-of-life
   strong_match:
-    - euthan*, put _ to sleep, put _ down, quality of life, say goodbye, let _ go, end of life, hospice, palliative, when its time, is it time + old, sick, cancer, suffer*, know, time, when, decide, pain, how, what, should
-    - euthan*, quality of life, hospice
+    - put to sleep, put him to sleep, put her to sleep, put him down, put her down, put my dog down, put my cat down, be put down, say goodbye, let him go, let her go, when its time + suffer*, know, time, decide, kinder, pain, cancer, right
+    - euthan*, quality of life, hospice, end of life, palliative
   openings:
     - I’m sorry that you’re facing this. It is one of the hardest decisions, and you don’t have to make it alone.
   facts:
@@ -155,7 +155,7 @@
   facts:
     - Dry, tacky gums, sunken eyes or skin that stays tented suggest dehydration, which needs a vet the same day.
     - Pale gums can mean blood loss or anemia.
-    - text: Anemia can be fatal.
+    - text: Some kinds of anemia can be fatal.
       sources: [garden-2019-immune-mediated-haemolytic-anaemia]
   go_now:
     - The gums are white, gray, blue, yellow or brick red, or {name} is weak.

@@ -45,12 +45,12 @@
     - text: It is more likely in dogs that are over 8 or heavy.
       sources: [anderson-2018-osteoarthritis-dogs]
       when: {species: dog}
-    - text: X-rays show it in 61% of cats aged 6 or older.
+    - text: In one study, X-rays showed it in 61% of cats aged 6 or older.
       sources: [slingerland-2011-osteoarthritis-cats]
       when: {species: cat}
   steps:
     - do: Keep {name} lean, with regular gentle exercise, rugs, ramps and a soft bed.
-    - call: Ask your vet about pain relief, which works best combined with non-drug care.
+    - call: Ask your vet about pain relief. Guidelines favor combining medicine with non-drug care.
       sources: [gruen-2022-pain-guidelines]
     - avoid: Don’t give human painkillers. Pets tolerate very little ibuprofen.
       sources: [dunayer-2004-ibuprofen]
@@ -121,13 +121,15 @@
 - id: skin-allergies
   match:
     - allerg*, hay fever, hayfever, atop*, itchy skin, pollen, cytopoint, hot spot, dry skin, dandruff
+  strong_match:
+    - itch*, dry skin + oatmeal, best thing, what can i, relief, help
   openings:
     - Allergies in pets mostly show as itchy skin, paw licking and ear infections. Fleas, pollen, dust mites and food are the usual causes.
   facts:
     - text: Vets rule out fleas and other look-alikes first, and year-round itching calls for a diet trial.
       sources: [hensel-2015-atopic-dermatitis]
       when: {species: dog}
-    - text: Different causes of itching look alike in cats, and flea allergy is the most common.
+    - text: Different causes of itching look alike in cats, and flea allergy was the most common in one study.
       sources: [hobi-2011-pruritus-cats]
       when: {species: cat}
   steps:
@@ -169,12 +171,16 @@
 - id: flat-faced-breathing
   strong_match:
     - boas, brachycephal*, flat faced, flat face, snor*
+    - pug, frenchie, bulldog, french bulldog + breathing problem, breathing issue
   openings:
     - Loud snoring, snorting and tiring quickly aren’t normal, even in flat-faced breeds. They can mean a narrowed airway.
   facts:
     - text: The risk climbs as the muzzle gets shorter, and obesity adds to it.
       sources: [packer-2015-brachycephalic-airway]
       when: {species: dog}
+    - text: The flatter a cat’s face, the more breathing trouble it tends to have.
+      sources: [farnworth-2016-flat-faced-cats]
+      when: {species: cat}
   steps:
     - do: Keep {name} lean and cool, and use a harness rather than a collar.
     - call: Ask your vet for an airway check, especially if the noise is new. Surgery can help.
@@ -199,7 +205,7 @@
 - id: feline-viruses
   species: cat
   strong_match:
-    - fiv, felv, feline leuk*, feline aids, leukemia virus, leukaemia
+    - fiv, felv, feline leuk*, feline aids, leukemia, leukaemia
   openings:
     - FIV spreads mainly through deep bites, and FeLV through close contact such as grooming and shared bowls. Neither infects people.
   facts:
@@ -217,6 +223,8 @@
   openings:
     - FIP is a serious disease, mostly of young cats, that develops when a common gut coronavirus mutates. It was once always fatal, but antiviral treatment now saves most cats.
   facts:
+    - text: Antiviral drugs can treat it, but unregulated products are of unknown composition.
+      sources: [taylor-2023-fip-treatment]
     - Signs include a lasting fever, weight loss, a swollen belly, and eye or balance problems.
   steps:
     - call: See your vet quickly about those signs, and get the medicine through them.

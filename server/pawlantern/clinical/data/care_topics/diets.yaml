@@ -35,6 +35,7 @@
   match:
     - homemade, home cook*, homecook*, cook for
   strong_match:
+    - chicken and rice, chicken rice, just chicken, only chicken, meat and veg*, human food + forever, long term, permanently, every day, live on, all the time, instead of
     - home made, homemade, home cook*, homecook*, cook for, cooking for, make _ own food, cook _ food, cook _ meals + $food, recipe, dog, cat, him, her
   openings:
     - Home cooking is safe long term only with a recipe balanced by a veterinary nutritionist.
@@ -51,6 +52,7 @@
 
 - id: vegan-diet
   strong_match:
+    - need meat, need to eat meat, without meat, obligate carnivore
     - vegan, vegetarian, plant based, meat free
   openings:
     - text: Cats are strict carnivores, and a meat-free diet risks serious deficiencies, so vets don’t recommend it.
@@ -69,7 +71,7 @@
 - id: bones-and-chews
   species: dog
   match:
-    - bone, antler, rawhide, raw hide, hooves, bully stick, pig ear, pigs ear, nylabone, yak chew, chews, chew toy, sticks
+    - bone, tennis ball, throw* sticks, antler, rawhide, raw hide, hooves, bully stick, pig ear, pigs ear, nylabone, yak chew, chews, chew toy, sticks
   strong_match:
     - raw bone, marrow bone, antler, rawhide
   openings:
@@ -132,7 +134,7 @@
   steps:
     - do: Feed only the trial diet for at least 8 weeks.
       sources: [olivry-2015-elimination-diet-duration]
-    - do: Use a prescription diet, since store-bought “limited ingredient” foods often contain unlisted ingredients.
+    - do: Ask about a hydrolyzed diet. Foods sold as “limited ingredient” often contain unlisted ingredients.
       sources: [olivry-2018-label-discrepancies]
     - avoid: Give no treats, scraps or flavored chews during the trial.
 
@@ -140,6 +142,7 @@
   match:
     - bland diet, bland food, upset stomach, upset tummy
   strong_match:
+    - pumpkin, rice + loose stool, diarr*, runny, upset
     - bland diet, bland food, chicken and rice, chicken rice, rice and chicken + upset, tummy, stomach, diarr*, how long, how much, sick
   openings:
     - For a mild stomach upset, small meals of plain boiled chicken and white rice, or a vet’s gut diet, are fine for two or three days.
@@ -154,6 +157,8 @@
 
 - id: body-condition
   match:
+    - too big, too small, too light, too much, normal, ok, okay, healthy + kg, kilo, lb, pound, weigh*
+    - too big, too small + $pet
     - overweight, over weight, too fat, fat, obese, chubby, chonky, underweight, too thin, too skinny, skinny, ideal weight, healthy weight, right weight, normal weight, good weight, body condition, should _ weigh, too heavy
   openings:
     - Body shape tells you more than the scale does.
@@ -172,9 +177,11 @@
 
 - id: weight-loss-plan
   match:
-    - lose weight, lose _ weight, losing weight safely, slim down, on a diet, weight loss food, weight loss plan, diet food, weight off, lose _ pounds, lose _ kg, lose _ lbs, shed _ pounds, weight down
+    - lose weight, lose _ weight, lose _ pounds, lose _ kg, lose _ lbs + $pet
+    - losing weight safely, slim down, on a diet, weight loss food, weight loss plan, diet food, weight off, weight down + $pet
   strong_match:
-    - help, get, make, needs to, need to, how, has to + lose weight, lose _ weight, slim down, weight off, weight down
+    - needs to lose, need to lose, has to lose, should lose + kilo, kg, pound, lb, weight, bit + $pet
+    - help, get, make, needs to, need to, how, has to + lose weight, lose _ weight, slim down, weight off, weight down + $pet
   openings:
     - text: Aim for slow loss, of about 1 to 2% of body weight a week.
       when: {species: dog}
@@ -193,6 +200,9 @@
 - id: growth
   match:
     - how big will, full grown, fully grown, stop growing, adult size, adult weight, growth chart, how big _ get
+  strong_match:
+    - $young + should _ weigh, weigh
+    - $young + gain, put on + week, month, how much
   openings:
     - text: Small dogs finish growing at about 9 to 12 months, medium ones by 15 months, and large and giant breeds at 18 to 24 months.
       when: {species: dog}
@@ -204,5 +214,7 @@
     - text: A cat counts as a kitten until 1 year old.
       sources: [quimby-2021-feline-life-stage]
       when: {species: cat}
+    - text: A healthy kitten gains about 100 g a week, or a pound a month, until 5 or 6 months.
+      when: {species: cat, under_age_months: 12}
   steps:
     - do: Weigh {name} monthly. The gain should be steady, with ribs that stay easy to feel.

@@ -5,7 +5,7 @@
   openings:
     - Howling, destruction or accidents when left alone suggest separation anxiety. It is distress, not spite.
   facts:
-    - text: Typical signs are barking, destruction or toileting only while the owner is out, and spoiling a dog doesn’t cause it.
+    - text: Typical signs are barking, destruction or toileting only while the owner is out, and spoiling a dog has not been linked to it.
       sources: [flannigan-2001-separation-anxiety]
       when: {species: dog}
     - text: Meeting a cat’s needs for space and company reduces stress and unwanted behavior.
@@ -54,6 +54,7 @@
 - id: barking
   species: dog
   match:
+    - postman, mailman, doorbell, delivery driver
     - bark, barks, barking
   openings:
     - Find out why {name} barks, whether from alarm, boredom, fear or a wish for attention, and deal with that.
@@ -66,7 +67,9 @@
 - id: training-methods
   species: dog
   match:
-    - train*, obedience, recall, come when called, come back when, jumping up, jumps up, jump up, jumping on, teach*, digging, digs
+    - off lead, off leash, off the lead, off the leash
+    - train, training, trainer + $pet
+    - obedience, recall, come when called, come back when, jumping up, jumps up, jump up, jumping on, teach him, teach her, teach my dog, teach my pup*, digging, digs
   strong_match:
     - shock collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, punish*, smack*, spank*, discipline
   openings:
@@ -84,6 +87,8 @@
   match:
     - pull, pulls, pulling + leash, lead, $walk, stop
     - loose leash, loose lead, harness
+  strong_match:
+    - pulls, pulling + prong, choke chain, leash, lead
   openings:
     - Dogs pull because it gets them where they want to go, so make a loose leash pay better.
   steps:
@@ -97,6 +102,7 @@
   match:
     - $young + accidents, peeing in, pees in, weeing in, pooping in, pooing in
   strong_match:
+    - wee, wees, weeing, pee, pees, peeing, poo, poos, poops, pooping, accident + in the house, indoors, inside, on the floor, on the carpet + $young, month old, still, train*
     - potty train*, house train*, housetrain*, toilet train*, housebreak*, house break*, pee pad, puppy pad, hold _ bladder, hold _ pee, hold it
   openings:
     - Take {name} out after waking, eating and playing, and every hour or two, and reward right on the spot.
@@ -184,7 +190,7 @@
 
 - id: noise-fear
   strong_match:
-    - firework, thunder*, bonfire night, loud noise, fourth of july, 4th of july, new years eve, noise phobia, storms
+    - firework, thunder*, bonfire night, loud noise, fourth of july, 4 th of july, new years eve, noise phobia, storms
   openings:
     - Keep {name} indoors with a cozy hiding place, closed curtains and background sound. It is fine to comfort {them}.
   facts:
@@ -200,7 +206,8 @@
 
 - id: anxiety
   match:
-    - anxious, anxiety, nervous, stress, stressed, scared, fearful, shy, timid, calming, feliway, adaptil, thundershirt, skittish
+    - anxious, anxiety, nervous, stress, stressed, scared, fearful, afraid, terrified, frightened, shy, timid + $pet
+    - calming, feliway, adaptil, thundershirt, skittish
   openings:
     - Give {name} a predictable routine, a safe retreat and the choice to move away from what is frightening.
   facts:

@@ -1,6 +1,6 @@
 - id: emergency-signs
   match:
-    - emergency vet, an emergency, emergencies, rush _ vet, out of hours, go to the er + when, what, $sign, count*
+    - emergency vet, an emergency, pet emergency, emergencies, rush _ vet, out of hours, go to the er + when, what, $sign, count*
   openings:
     - Some signs mean going to a vet right away, at any hour.
   facts:
@@ -27,6 +27,8 @@
 - id: wound-care
   match:
     - clean*, treat, put on, disinfect*, bandage + wound, a cut, small cut, scrape, graze
+  strong_match:
+    - peroxide, alcohol, dettol, iodine + a cut, his cut, her cut, wound, scrape, graze
   openings:
     - Rinse a small, shallow wound with saline or clean water, pat it dry and stop {name} from licking it.
   steps:
@@ -39,7 +41,7 @@
 
 - id: poisoning-signs
   match:
-    - poison* + $sign, what do i do, what should i do, what to do, who do i call, number, hotline, control, line
+    - poison*, something toxic + $sign, what do i do, what should i do, what to do, who do i call, number, hotline, control, line
   openings:
     - If you ever suspect poisoning, call a vet or a poison line at once, without waiting for signs.
   facts:
@@ -68,6 +70,7 @@
 - id: bloat
   species: dog
   strong_match:
+    - $walk, play* + after _ dinner, after _ meal, after _ breakfast, after _ food, after eating, after feeding
     - bloat, gdv, twisted stomach, stomach twist*, stomach flip*, gastric torsion, gastropexy, raised bowl, elevated bowl, raised feeder
     - $walk + after eating, after a meal, after meals, after food, after dinner, before eating, after he eats, after she eats
   openings:
@@ -83,11 +86,11 @@
 
 - id: urinary-health
   strong_match:
-    - blocked bladder, urinary blockage, urinary obstruction, get blocked, gets blocked, urethra*, flutd, cystitis, uti, urinary, bladder stone, crystals, bladder infection
+    - blocked bladder, urinary blockage, urinary obstruction, get blocked, gets blocked, getting blocked, blocked cat, cat is blocked, urethra*, flutd, cystitis, uti, urinary, bladder stone, crystals, bladder infection
   openings:
     - Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two, and mostly affects male cats.
   facts:
-    - text: Stress-related cystitis, stones and infection look alike, so tests are needed to tell them apart.
+    - text: Unexplained cystitis, stones and infection look alike, so tests are needed to tell them apart.
       sources: [taylor-2025-lower-urinary-tract-cats]
       when: {species: cat}
     - text: Bladder infections are a frequent reason for antibiotics, and repeat infections need a different approach.
@@ -159,7 +162,7 @@
 - id: swallowed-objects
   match:
     - blockage, obstruction, foreign body, swallow* + $sign, danger*, what happens, how long, pass, if
-    - string, thread, sock, rubber band + danger*, safe, bad, play*
+    - string, thread, sock, rubber band + risk, danger*, safe, bad, play*
   openings:
     - Swallowed socks, toys, bones and string can block or cut the gut.
   facts:

@@ -30,6 +30,8 @@
 
 - id: meal-frequency
   match:
+    - set times, leave it out, leave it down + feed*, food
+    - what time, best time, late at night, before bed + feed*, dinner
     - $frequency, once a day, twice a day, one meal, two meals, three meals, times a day, how many meals, once daily + feed*, fed, meal, eat, eating
     - free feed*, free fed, graze, grazing, leave food out, leave _ food down, leave _ kibble out, leave _ food out, one meal a day, automatic feeder
   strong_match:
@@ -58,8 +60,8 @@
 
 - id: choosing-food
   match:
-    - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
-    - by product, byproduct, aafco, complete and balanced, royal canin, purina
+    - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, best diet, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
+    - best diet, by product, byproduct, aafco, complete and balanced, royal canin, purina
   openings:
     - Choose a food labeled “complete and balanced” for {name}’s species and life stage. Price and marketing words say little about quality.
   facts:
@@ -96,6 +98,7 @@
 
 - id: adult-food
   strong_match:
+    - still + kitten food, puppy food
     - adult food, adult kibble, adult dog food, adult cat food, off puppy food, off kitten food, stop _ puppy food, stop _ kitten food, stay on puppy food, stay on kitten food
   openings:
     - text: "Move to adult food when growth is finished: about 12 months for small and medium dogs, and 15 to 24 months for large and giant breeds."
@@ -121,6 +124,7 @@
 
 - id: wet-or-dry
   match:
+    - only eats dry, only eat dry, only eats kibble, only eats wet, wont eat wet, wont eat dry
     - wet food, dry food, canned food, tinned food, only kibble, just kibble, only dry, kibble + better, bad, ok, enough, need, worse, good, healthier
   strong_match:
     - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
@@ -133,15 +137,18 @@
     - text: Wet food is a good choice for a cat with urinary or kidney trouble or extra weight.
       when: {species: cat}
     - Dry food is cheaper and has more calories per bite. Ordinary kibble does little to clean teeth.
-  steps:
-    - do: Count the calories from both, so that {name} stays at a healthy weight.
+    - text: A feeding plan should meet the individual pet’s needs and keep a healthy weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
+  steps:
+    - do: Count the calories from both.
 
 - id: treats
   estimate: treats
   match:
-    - $amount, healthy, best, low calorie, good, safe, which, what + treats, snack, dreamies, temptations, churu
-    - table scrap, leftover, human food, people food, training treat, treats
+    - $amount, healthy, best, low calorie, good, which, what + treats, snack, dreamies, temptations, churu
+    - table scrap, leftovers, human food, people food, training treat, treats
+  strong_match:
+    - human food, people food + what, which + can, safe
   openings:
     - Keep treats and extras to about 10% of {name}’s daily calories, with the rest from a complete food.
   facts:
@@ -149,15 +156,19 @@
       sources: [morelli-2017-dog-treats]
       when: {species: dog}
   steps:
-    - do: Use tiny pieces, part of the daily kibble, or plain cooked chicken. Many dogs like carrot or green beans.
+    - do: Use tiny pieces of kibble, or plain cooked chicken, fish or egg. Carrot, green beans, pumpkin and blueberries are safe too.
     - avoid: Never share chocolate, grapes, raisins, onion, garlic or anything with xylitol.
       sources: [cortinovis-2016-toxic-foods]
 
 - id: water
   estimate: water
   match:
+    - drink* + tap, faucet, sink, glass
+    - drink*, water + never, hardly, barely, doesnt, not much, rarely, encourage
     - $amount, normal + water, drink*
-    - drink more, drink enough, water intake, water fountain, hydrat*, tap water, more water
+    - drink more, drink enough, water intake, water fountain, hydrat*, tap water, more water, water bowl, should water
+  strong_match:
+    - water + overnight, at night, take away, limit, restrict*
   openings:
     - Most pets need about 40–60 ml of water per kilogram (about 1 fl oz per pound) each day, and drink less when they eat wet food.
   facts:
@@ -196,6 +207,7 @@
 
 - id: eating-fast
   match:
+    - eat*, food, finishes + seconds, too quick
     - eat* _ fast, eat* _ quickly, slow feeder, slow _ down _ eating, gulp*, inhales, wolfs, scarf*, puzzle feeder
   openings:
     - Slow meals down, since gulping causes regurgitation and swallowed air.
@@ -214,6 +226,8 @@
 
 - id: begging
   match:
+    - starving, always seems hungry, always looks hungry, still hungry + $pet
+    - always want* feeding, always want* food, obsessed with food, never full, hungry all the time
     - beg, begs, begging, always hungry, acts starving, constantly hungry, steal* food, counter surf*, food obsessed
   openings:
     - Begging is usually a habit that has been rewarded, rather than a sign of too little food.

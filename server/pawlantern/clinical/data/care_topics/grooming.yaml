@@ -8,7 +8,7 @@
   openings:
     - Brushing every day is the best way to keep {name}’s teeth and gums healthy.
   facts:
-    - text: Daily cleaning reduced plaque and gum inflammation, whether with a brush or a finger cloth.
+    - text: In a trial in dogs, daily cleaning reduced plaque and gum inflammation, whether with a brush or a finger cloth.
       sources: [olsen-2021-tooth-brushing]
       when: {species: dog}
     - text: Gum disease is the problem that vets record most often in cats.
@@ -21,6 +21,7 @@
 
 - id: dental-cleaning
   strong_match:
+    - a dental + necessary, need, worth, want
     - teeth, dental, tooth + anesthe*, anaesthe*, professional*, scale, scaling, extract*, pulled, removed, awake, cleaned
     - dental cleaning, teeth cleaning, need a dental
   openings:
@@ -29,14 +30,14 @@
     - text: Gum disease is painful, and guidelines call for anesthesia and pain relief to treat it safely.
       sources: [bellows-2019-aaha-dental-care]
     - Cleaning without anesthesia is only cosmetic. Pets eat well after diseased teeth are removed.
-    - text: The risk of dying under anesthesia is about 1 in 1,850 for a healthy dog and 1 in 900 for a healthy cat.
+    - text: The risk of dying from anesthesia is about 1 in 1,850 for a healthy dog and 1 in 900 for a healthy cat.
       sources: [brodbelt-2008-anaesthetic-risk]
   steps:
     - do: Ask at each yearly exam whether one is due, and brush daily in between.
 
 - id: dental-chews
   strong_match:
-    - dental chew, dental stick, dentastix, greenies, dental treat, water additive, plaque off, plaqueoff, dental food
+    - dental kibble, dental chew, dental stick, dentastix, greenies, dental treat, water additive, plaque off, plaqueoff, dental food
   openings:
     - Dental chews and additives can reduce plaque a little, but they don’t replace brushing or professional cleaning.
   facts:
@@ -72,6 +73,9 @@
     - text: Baby teeth that fail to fall out are common in some small breeds, such as Chihuahuas.
       sources: [oneill-2020-chihuahua]
       when: {species: dog}
+    - text: Gum disease is the problem that vets record most often in cats.
+      sources: [oneill-2023-common-disorders-cats]
+      when: {species: cat}
   steps:
     - do: Offer soft rubber toys or a chilled damp cloth, and avoid very hard chews.
     - avoid: Don’t use human teething gels or painkillers.
@@ -79,8 +83,10 @@
 
 - id: bathing
   match:
-    - bath, bathe, bathing, bathed, shampoo, wash him, wash her, wash my dog, wash my cat, shower
-    - $frequency + bath*, wash*
+    - bath, bathe, bathing, bathed, shampoo, wash him, wash my dog, wash my cat
+    - $frequency + bath*, wash him, wash her, wash my dog
+  strong_match:
+    - dish soap, dawn, washing up liquid, baby shampoo, human shampoo, my shampoo + wash, bath*, use
   openings:
     - text: Most dogs need a bath only when dirty or smelly, about every one to three months.
       when: {species: dog}
@@ -149,7 +155,7 @@
     - text: Dogs with hanging ears are more prone to ear inflammation, and allergies add to the risk.
       sources: [oneill-2021-otitis-externa]
       when: {species: dog}
-    - text: A waxy ear in a cat is more often linked with yeast than with mites.
+    - text: In one study of cats’ ears, yeast was far more common than mites.
       sources: [tyler-2019-ear-mites]
       when: {species: cat}
   steps:
@@ -176,6 +182,7 @@
 
 - id: anal-glands
   strong_match:
+    - drag* _ bum, drag* _ butt, drag* _ bottom, drag* _ rear
     - anal gland, anal sac, scoot*, glands expressed, express _ glands
   openings:
     - Anal glands normally empty on their own, so routine expressing isn’t needed unless they cause trouble.

@@ -17,11 +17,13 @@
 
 - id: giving-medicine
   match:
-    - give, giving, get _ to take, hide, crush*, spit*, swallow, wont take, refuses + pill, tablet, capsule, liquid medicine, his medicine, her medicine, his meds, her meds
+    - trick, way to give, trouble giving, get _ to take, hide, crush*, spit*, swallow, wont take, refuses + pill, tablet, capsule, liquid medicine, his medicine, her medicine, his meds, her meds
+  strong_match:
+    - get him to take, get her to take, wont take, spits out, how do i give, how to give + pill, tablet, capsule, medicine, medication, meds
   openings:
     - Hide the pill in a small, soft treat, between two plain ones.
   facts:
-    - text: Nearly half of dog owners don’t give medicine as prescribed, often because the dog resists.
+    - text: In one survey, a third of dog owners found giving medicine hard, mostly because the dog resisted.
       sources: [odom-2024-medication-adherence]
       when: {species: dog}
     - text: Most cat owners have seen a tablet spat out, and liquids are rated easier.
@@ -34,7 +36,7 @@
 - id: antibiotics
   strong_match:
     - antibiotic + leftover, left over, stop, finish, old, human, my own, early, need
-    - leftover, left over, expired, other dogs, other cats + $medicine
+    - leftover, left over, expired, my other dogs, my other cats + $medicine
   openings:
     - Give only medicine prescribed for {name} for this illness, and for as long as your vet directed.
   facts:
@@ -46,7 +48,7 @@
 
 - id: making-a-pet-vomit
   strong_match:
-    - induce vomit*, inducing vomit*, make _ vomit, make _ throw up, make _ sick, make _ puke, activated charcoal
+    - induce vomit*, inducing vomit*, make _ vomit, make _ throw up, make him sick, make her sick, make him be sick, make her be sick, make _ puke, activated charcoal
     - peroxide, salt water + vomit*, throw up, sick
   openings:
     - Don’t try to make a pet vomit at home. Call a vet or a poison line first.
@@ -114,6 +116,9 @@
       sources: [willems-2016-senior-dog-screening]
       when: {species: dog}
     - text: In cats, a rise deserves a closer look, and an overactive thyroid is one common cause.
+      when: {species: cat}
+    - text: The leading liver disorder of cats is fatty liver, which typically follows days of poor appetite.
+      sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}
   steps:
     - call: Tell your vet about all medicines and supplements. A mild rise is often rechecked in a few weeks, and a large or lasting one calls for more tests.

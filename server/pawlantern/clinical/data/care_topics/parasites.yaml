@@ -2,6 +2,10 @@
   match:
     - worming, wormer, deworm*, de worm*, wormed, worm, roundworm, hookworm, whipworm, drontal, milbemax, panacur, fecal test, stool sample
     - $frequency + worm*, deworm*
+  strong_match:
+    - worm him, worm her, worm my, worm a, worm them
+    - get worms, have worms, has worms, catch worms
+    - worming, deworm*, wormer, wormed + $frequency, indoor*, need
   openings:
     - text: Young animals are usually wormed every two weeks until about 12 weeks old, then monthly until six months.
       when: {under_age_months: 12}
@@ -34,7 +38,10 @@
     - text: Experts recommend year-round prevention and regular testing.
       sources: [drake-2018-heartworm-incidence]
       when: {species: dog}
-    - text: Cats get it too, even indoors, and there is no cure for them, so prevention matters.
+    - text: It damages a cat’s lungs even with no signs, and treatment options are limited, so prevention matters.
+      sources: [alberigi-2022-feline-heartworm]
+      when: {species: cat}
+    - text: Mosquitoes get inside, so indoor cats are at risk too.
       when: {species: cat}
   steps:
     - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old. Test dogs yearly.
@@ -47,7 +54,7 @@
   openings:
     - Pets can catch lungworm by eating slugs or snails. It can cause coughing, breathing trouble and bleeding.
   facts:
-    - text: Contact with snails or prey puts a pet in the risk group for which monthly worming is advised.
+    - text: Contact with snails or prey is one of the risk factors that guidelines weigh when advising monthly worming.
       sources: [mcnamara-2018-deworming]
   steps:
     - do: Ask your vet whether it occurs locally. Only some wormers cover it. Bring in toys and water bowls overnight.
@@ -58,17 +65,18 @@
   match:
     - $flea, $parasite_product
     - $flea + $prevent, treatment, $frequency, winter, year round, indoor*, best, collar, recommend*, tablet, $young, $sign
+  strong_match:
+    - $flea + indoor*, never goes out* + need, still
   openings:
     - Use a vet-recommended flea product on every pet in the home, all year, including indoor ones.
   facts:
     - text: Fleas turn up in every season, and are most common in pets under a year old.
       sources: [farrell-2023-fleas]
   steps:
-    - do: Match the product to {name}’s species, age and weight, and repeat it as the label says, often monthly. Many aren’t safe under 8 weeks old.
+    - do: Fleas come indoors on shoes, visitors and other pets. Match the product to {name}’s species, age and weight, and repeat it as the label says, often monthly. Many aren’t safe under 8 weeks old.
     - do: To check, comb over damp white paper. Black specks that turn red are flea dirt.
     - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
       sources: [sutton-2007-permethrin]
-      when: {species: cat}
 
 - id: flea-infestation
   strong_match:
@@ -101,12 +109,13 @@
 
 - id: dog-flea-product-on-cat
   strong_match:
+    - dog, dogs + $parasite_product, advantix + on the cat, on my cat, on a cat, for the cat, for my cat, on the kitten
     - dog flea, dogs flea, dog spot on, dogs spot on, dog frontline, dogs frontline, for dogs on, dog tick, dogs nexgard, dogs advantix + cat, kitten, use, put, split, him, her
     - dog flea, dogs flea, dog spot on, dogs spot on + cat, kitten + use, put, split
   openings:
     - Never use a dog’s flea or tick product on a cat, even a small amount.
   facts:
-    - text: Many contain permethrin. Of cats exposed to it, 97% became ill, most had tremors or seizures, and about one in ten died.
+    - text: Some contain permethrin. In reported cases of exposure, 97% of cats became ill, most had tremors or seizures, and about one in ten died.
       sources: [sutton-2007-permethrin]
   steps:
     - do: Use only a product labeled for cats, and keep cats away from a treated dog until it has dried.
@@ -129,6 +138,7 @@
 
 - id: tick-removal
   strong_match:
+    - get _ tick out, get _ tick off, take _ tick out, take _ tick off
     - tick + remov*, pull*, get _ off, get _ out, take _ off, take _ out, found, attached, head, burn, vaseline, tweezers
   openings:
     - Remove a tick as soon as you find it.
@@ -165,7 +175,6 @@
   steps:
     - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
       sources: [sutton-2007-permethrin]
-      when: {species: cat}
   go_now:
     - "{name} becomes wobbly or weak, or has a changed voice or trouble breathing."
 

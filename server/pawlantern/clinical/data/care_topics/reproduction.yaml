@@ -10,7 +10,7 @@
       sources: [hart-2020-neutering-age-mixed-breeds]
     - text: Spaying prevents pregnancy and womb infection, and lowers the risk of mammary tumors. There is no benefit in having a litter first.
       when: {sex: female}
-    - text: Spayed dogs are somewhat more likely to leak urine.
+    - text: Spayed dogs have about twice the odds of leaking urine.
       sources: [oneill-2017-urinary-incontinence]
       when: {sex: female}
     - text: Neutering prevents testicular cancer and reduces roaming, marking and prostate trouble. It won’t fix fear or training problems.
@@ -23,11 +23,11 @@
   species: cat
   match:
     - $neuter
-    - $neuter + when, age, should, pros, benefit, worth, wait, early, old, before, indoor*
+    - $neuter + when, age, should, pros, benefit, worth, wait, early, old, before, need
   openings:
     - Cats are best spayed or neutered by 4 to 5 months, since they can breed from about 4 months. That goes for indoor cats too, and it is worthwhile at any age.
   facts:
-    - text: Spaying before 6 months cuts the risk of mammary cancer by 91%, and having a litter first adds no protection.
+    - text: Spaying before 6 months was linked to a 91% lower risk of mammary cancer, and having a litter made no difference.
       sources: [overley-2005-spaying-cats]
     - It prevents pregnancy and womb infection in females, and greatly reduces spraying, fighting and roaming in males.
   steps:
@@ -39,7 +39,7 @@
   openings:
     - There is no health or emotional benefit in having a litter before being spayed.
   facts:
-    - text: Having had kittens did not change a cat’s risk of mammary cancer, while early spaying cut it sharply.
+    - text: Having had kittens did not change a cat’s risk of mammary cancer, while early spaying was linked to a far lower one.
       sources: [overley-2005-spaying-cats]
       when: {species: cat}
     - text: Birth carries real risk. Nearly half of dogs taken to an emergency vet with a difficult birth needed a cesarean.
@@ -50,6 +50,7 @@
 
 - id: neutering-effects
   strong_match:
+    - $neuter + hump*, mount*, roam*
     - $neuter + calm*, personality, behavio*, fat, gain weight, weight gain, aggress*, change
   openings:
     - Neutering reduces hormone-driven behavior such as roaming, marking and mounting. It doesn’t change personality, or cure fear or excitability.
@@ -106,7 +107,7 @@
 
 - id: pregnancy
   match:
-    - pregnan*, gestation, whelp*, give birth, giving birth, in labor, in labour, mated, mating
+    - pregnan*, gestation, whelp*, first litter, give birth, giving birth, in labor, in labour, mated, mating
   openings:
     - Pregnancy lasts about nine weeks in both dogs and cats. A vet can confirm it by ultrasound from about four weeks.
   facts:
@@ -148,9 +149,9 @@
 
 - id: newborn-care
   strong_match:
-    - bottle fe*, orphan*, newborn kitten, newborn pupp*, milk replacer, wean*, leave _ mother, leave _ mum, leave _ mom, kitten formula, puppy formula
+    - neonat*, open their eyes, bottle fe*, orphan*, newborn kitten, newborn pupp*, milk replacer, wean*, leave _ mother, leave _ mum, leave _ mom, kitten formula, puppy formula
   openings:
-    - Puppies and kittens start solid food at 3 to 4 weeks, and should stay with their mother until at least 8 weeks.
+    - Puppies and kittens open their eyes at 1 to 2 weeks, start solid food at 3 to 4 weeks, and should stay with their mother until at least 8 weeks.
   facts:
     - text: Newborn puppies store very little sugar, so even a short time without feeding is dangerous.
       sources: [fuchs-2024-puppy-hypoglycaemia]

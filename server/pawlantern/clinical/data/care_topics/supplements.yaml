@@ -1,5 +1,6 @@
 - id: joint-supplements
   strong_match:
+    - supplement + joint, hips, arthrit*, stiff*
     - glucosamine, chondroitin, joint supplement, yumove, cosequin, dasuquin, green lipped mussel, collagen, joint chew
   openings:
     - Joint supplements are generally safe, but the evidence for most is weak.
@@ -75,6 +76,7 @@
   match:
     - home remed*, natural remed*, herbal
   strong_match:
+    - turmeric, coconut oil, apple cider vinegar, golden paste + good, help, work, for
     - coconut oil, apple cider vinegar, acv, turmeric, golden paste, colloidal silver, homeopath*
   openings:
     - Most home remedies have no good evidence behind them in pets, and “natural” doesn’t mean safe.

@@ -1,6 +1,6 @@
 - id: car-travel
   match:
-    - car, road trip, driving, drive, long journey, travel*
+    - car, road trip, driving, drive, long journey, travel* + $pet
   strong_match:
     - car sick*, carsick*, motion sick*, travel sick*
   openings:
@@ -19,7 +19,8 @@
 
 - id: air-travel
   strong_match:
-    - flight, flying, plane, airline, airplane, abroad, pet passport, cargo, overseas, fly with, fly to, health certificate
+    - flight, flying, plane, airline, airplane, abroad, cargo, overseas, fly + $pet
+    - pet passport, health certificate
   openings:
     - Start months ahead, because each airline and country has its own rules.
   facts:
@@ -32,15 +33,16 @@
 
 - id: carrier-and-vet-visits
   strong_match:
+    - into the box, in the box, into the basket, in the basket, into the cage, into the crate + vet
     - carrier, cat basket
-    - scared, hates, afraid, terrified, stress*, nervous, anxious, fear + the vet, vets, vet visit
+    - scared, hates, afraid, terrified, stress*, nervous, anxious, fear + the vet, the vets, vet visit
   openings:
     - Make the carrier and the clinic predict good things, a little at a time.
   facts:
     - text: Six weeks of reward-based carrier training lowered cats’ stress and made exams quicker.
       sources: [pratsch-2018-carrier-training]
       when: {species: cat}
-    - text: Reward-based training works at least as well as force, without the risks.
+    - text: Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
       when: {species: dog}
   steps:
@@ -52,6 +54,7 @@
 
 - id: moving-house
   strong_match:
+    - moving flat, moving apartment, moving next, move next, moving house, moving home
     - moving house, move house, moving home, moving to a new, new house, new apartment, new flat, moved house, were moving, im moving, are moving + settle, stress*, help, tip, how, adjust*, easier, prepare
   openings:
     - Keep routines the same, and start {name} off in one quiet room with familiar bedding, food and water.
@@ -71,6 +74,8 @@
   match:
     - how long, hours, weekend, overnight, all day, days, full time + alone, leave him, leave her, be left, on his own, on her own, by himself, by herself, leave my cat, leave my dog
     - boarding, cattery, pet sitter, cat sitter, dog sitter, daycare
+  strong_match:
+    - going away, go away, on holiday, on vacation, out of town, away for + leave, alone, feeder, extra food, sitter
   openings:
     - text: A puppy can be left for only about an hour per month of age, up to three or four hours.
       when: {species: dog, under_age_months: 12}
@@ -118,13 +123,13 @@
 
 - id: toxic-plants
   match:
-    - plant, houseplant, flower, bouquet + toxic, poison*, safe, danger*, avoid, harm*
+    - plant, houseplant, flower, bouquet + which, toxic, poison*, safe, danger*, avoid, harm*
   strong_match:
     - which plants, what plants, which houseplants, what houseplants, which flowers, what flowers
   openings:
     - Check each plant by name before bringing it home. You can ask me about a specific one.
   facts:
-    - text: Lilies are the greatest danger. Every part, even the pollen, can cause kidney failure in cats.
+    - text: Lilies cause kidney failure in cats. Every part is poisonous, even the pollen.
       sources: [fitzgerald-2010-lily]
       when: {species: cat}
     - text: Sago palm can kill a dog.
@@ -138,7 +143,7 @@
 
 - id: household-hazards
   match:
-    - cleaning product, cleaner, household, chemicals, fumigat*, pest control, exterminator, paint fumes + safe, toxic, danger*, harm*, poison*
+    - cleaning product, cleaner, household, chemicals, fumigat*, pest control, exterminator, termite, paint fumes, paint a, painting, mosquito repellent + safe, toxic, danger*, harm*, poison*
   openings:
     - Store chemicals and medicines behind closed doors, and keep {name} away from treated areas until they are dry and aired.
   facts:
@@ -167,6 +172,7 @@
 
 - id: zoonoses
   strong_match:
+    - sleep* in _ bed, sleep* on _ bed, sleep* with me, sleep* with us + bad, ok, okay, safe, hygien*, should
     - can i catch, can humans, can people, can we catch, can kids catch, can i get _ from, give me worms, contagious to humans, contagious to people, pass _ to humans, spread to humans, zoono*, lick* my face, mouth is cleaner, sleep in my bed, sleep on my bed, sleep in our bed
   openings:
     - A healthy, wormed and flea-free pet is a low risk to most people, though some infections do pass between us.
@@ -180,7 +186,7 @@
 
 - id: human-colds
   strong_match:
-    - catch my, catch _ from me, catch _ from us, give _ my cold, give _ my flu, covid, get colds, catch a cold, catch colds, bird flu
+    - catch my, catch flu, catch _ from people, catch _ from me, catch _ from us, give _ my cold, give _ my flu, covid, get colds, catch a cold, catch colds, bird flu
   openings:
     - Pets don’t catch ordinary human colds, though they have their own. COVID-19 and flu can occasionally pass to them, usually mildly.
   facts:
@@ -208,10 +214,13 @@
 - id: children
   match:
     - $baby + introduc*, prepare, arriv*, due, expecting, safe, around, with the, coming, new, bringing, meet
+  strong_match:
+    - sleep*, crib, cot, alone + newborn, baby, toddler, infant + $pet
+    - introduc*, prepare + baby, newborn, toddler, kids, children + our, my, new, the
   openings:
     - Never leave a pet alone with a baby or young child, however gentle the pet is.
   facts:
-    - text: Most dogs that bit a child had never done so before, and young children were most often bitten over food or toys.
+    - text: In one study, most dogs that bit a child had never done so before, and young children were most often bitten when the dog was guarding something.
       sources: [reisner-2007-bites-to-children]
       when: {species: dog}
     - text: A cat that feels secure in its surroundings shows less stress and unwanted behavior.

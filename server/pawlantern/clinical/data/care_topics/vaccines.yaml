@@ -1,7 +1,7 @@
 - id: vaccine-schedule
   match:
     - $vaccine
-    - $vaccine + when, $frequency, due, need, which, what, every year, yearly, annual*, overdue, late, missed, lapsed, first, second, last, $young
+    - $vaccine + how long, when, $frequency, due, need, which, what, every year, yearly, annual*, overdue, late, missed, lapsed, first, second, last, $young
     - titer, titre
   openings:
     - text: Puppy vaccines start at about 6–8 weeks and repeat every 2–4 weeks until at least 16 weeks. One injection is not full protection.
@@ -35,6 +35,7 @@
   match:
     - go outside, go out, take _ outside, take _ out, first walk, go _ walk, start walk*, on the ground, meet other dogs, dog park, the park, in the garden, in the yard + $young, $vaccine, what age, how old, unvaccinated
   strong_match:
+    - $young + vaccinated dog, unvaccinated dog, other dogs + meet, take, around, play, visit
     - $vaccine + go outside, go out, walk, walks, on the ground, meet other dogs
   openings:
     - Wait for walks in public until your vet says the vaccines have taken effect, usually one to two weeks after the last puppy dose.
@@ -68,7 +69,7 @@
   openings:
     - Being sleepy, sore or off food for a day or two after a vaccine is normal, and serious reactions are rare.
   facts:
-    - text: About 38 in 10,000 dogs had a reaction recorded, most often small dogs given several vaccines at once.
+    - text: About 38 in 10,000 dogs had a reaction recorded. Small dogs given several vaccines at once were most at risk.
       sources: [moore-2005-vaccine-reactions-dogs]
       when: {species: dog}
     - text: About 52 in 10,000 cats had a reaction recorded, most often lethargy.

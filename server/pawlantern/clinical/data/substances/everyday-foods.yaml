@@ -193,6 +193,9 @@
   complaint: harmless-ingestion
   statements:
     - It is not poisonous, but many dogs and cats can’t digest lactose and get diarrhea or gas. Water is the only drink that a weaned pet needs.
+    - text: Dairy is also one of the more common food allergens in dogs.
+      sources: [mueller-2016-food-allergens]
+      when: {species: dog}
     - {text: "Cow’s milk is no substitute for a puppy or kitten milk replacer.", when: {under_age_months: 4}}
   substances: ["milk, cows milk, goat milk, goats milk", "whipped cream, puppuccino, pup cup", "ice cream, icecream"]
 - id: plant-milk
@@ -260,7 +263,7 @@
     - A lick is harmless, but a large amount causes salt poisoning.
     - text: Signs of salt poisoning include weakness, drooling, an abnormal walk, vomiting and diarrhea.
       sources: [gulersoy-2021-salt]
-  substances: ["salt, table salt, salt lamp", soy sauce, "seawater, sea water, salt water, saltwater, ocean water", "baking soda, bicarbonate of soda, baking powder", "play dough, playdough, play doh, playdoh"]
+  substances: ["salt, table salt", "salt lamps, salt lamp", soy sauce, "seawater, sea water, salt water, saltwater, ocean water", "baking soda, bicarbonate of soda, baking powder", "play dough, playdough, play doh, playdoh"]
 - id: unripe-nightshade
   kind: food
   dog: caution

@@ -8,7 +8,7 @@
     - text: In cats, the antidote must be started within about three hours.
       sources: [connally-2010-ethylene-glycol]
       when: {species: cat}
-  substances: ["antifreeze, anti freeze, ethylene glycol, coolant, prestone, radiator fluid", brake fluid, "windshield de-icer, screenwash, screen wash, windshield washer fluid", snow globe]
+  substances: ["antifreeze, anti freeze, ethylene glycol, coolant, prestone, radiator fluid", brake fluid, "windshield de-icer, screenwash, screen wash, windshield washer fluid", "snow globes, snow globe"]
 - id: rodenticide
   kind: chemical
   dog: toxic
@@ -77,7 +77,8 @@
   cat: toxic
   complaint: toxin-chemical
   statements:
-    - text: Concentrated essential oils can poison pets, even through the skin. Undiluted tea tree oil causes drooling, weakness, wobbliness and tremors.
+    - Concentrated essential oils can poison pets.
+    - text: Undiluted tea tree oil causes drooling, weakness, wobbliness and tremors, even through the skin.
       sources: [khan-2014-tea-tree-oil]
   substances: ["tea tree oil, tea tree, melaleuca", "pennyroyal oil, pennyroyal", "wintergreen oil, wintergreen", "eucalyptus oil, peppermint oil, clove oil, cinnamon oil, pine oil, citrus oil"]
 - id: scented-products
@@ -86,7 +87,8 @@
   cat: caution
   complaint: toxin-chemical
   statements:
-    - text: Never put an essential oil on {name}. Undiluted tea tree oil, for one, has poisoned pets through the skin alone.
+    - Never put an essential oil on {name}.
+    - text: Undiluted tea tree oil, for one, has poisoned pets through the skin alone.
       sources: [khan-2014-tea-tree-oil]
     - Scents can also irritate the airways, especially in cats. Use them only in an aired room that {they} can leave, out of reach of spills.
   substances: ["essential oils, essential oil, lavender oil", "diffusers, diffuser, reed diffuser, oil diffuser", "air fresheners, air freshener, febreze, incense, scented candle, wax melt"]

@@ -4,11 +4,11 @@
   cat: toxic
   complaint: toxin-medication
   statements:
-    - text: No dose of acetaminophen (paracetamol) is safe for a cat.
-      sources: [richardson-2000-paracetamol-ibuprofen]
-    - text: In dogs, too much damages the liver and stops the blood carrying oxygen. Give it only if your vet has prescribed it for {name}.
+    - text: Too much acetaminophen (paracetamol) damages a dog’s liver and stops the blood carrying oxygen.
       sources: [richardson-2000-paracetamol-ibuprofen]
       when: {species: dog}
+    - text: No dose of acetaminophen (paracetamol) is safe for a cat.
+      sources: [richardson-2000-paracetamol-ibuprofen]
   substances:
     - acetaminophen, paracetamol, tylenol, panadol, calpol, paracetemol, acetominophen, tylenal
     - combination painkillers, excedrin, co codamol, cocodamol, midol, percocet, vicodin, norco

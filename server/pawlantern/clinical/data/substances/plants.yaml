@@ -84,14 +84,15 @@
   cat: harmless
   statements:
     - This plant is not known to be toxic. Any plant can cause a brief stomach upset, and thorns, fertilizer or pesticide on it can do harm.
-  substances: ["spider plants, spider plant", "Boston ferns, boston fern", "orchids, orchid", "roses, a rose, rose petal, rose bush", "sunflowers, sunflower", "African violets, african violet", "areca palms, areca palm, parlor palm, parlour palm, ponytail palm, kentia palm", "calatheas, calathea, prayer plant", "peperomia", "Christmas cactus", "money trees, money tree, pilea", bamboo, "haworthia, echeveria", "air plants, air plant, bromeliad", "snapdragons, snapdragon", "petunias, petunia", "pansies, pansy", "gerberas, gerbera", "dandelions, dandelion", "basil", "rosemary, thyme", "cilantro, coriander, dill", "camellias, camellia", "hoya"]
+  substances: ["spider plants, spider plant", "Boston ferns, boston fern", "orchids, orchid", "roses, a rose, rose petal, rose bush", "sunflowers, sunflower", "African violets, african violet", "areca palms, areca palm, parlor palm, parlour palm, ponytail palm, kentia palm", "calatheas, calathea, prayer plant", "peperomia", "Christmas cactus", "money trees, money tree, pilea", bamboo, "haworthia, echeveria", "air plants, air plant, bromeliad", "snapdragons, snapdragon", "petunias, petunia", "pansies, pansy", "gerberas, gerbera", "dandelions, dandelion", "basil", "rosemary, thyme", "cilantro, coriander, dill", "camellias, camellia", "freesias, freesia", "hoya"]
 - id: grass
   kind: plant
   dog: harmless
   cat: harmless
   statements:
-    - text: Eating grass is common in healthy pets. Keep {name} off lawns treated with chemicals.
+    - text: Healthy pets often eat grass.
       sources: [sueda-2008-plant-eating-dogs, hart-2021-plant-eating-cats]
+    - Keep {name} off lawns treated with chemicals.
   substances: ["grass, cat grass, wheatgrass"]
 - id: catnip
   kind: plant
@@ -99,6 +100,9 @@
   cat: harmless
   statements:
     - It is safe and not addictive. In cats the effect fades in about 15 minutes, and eating a lot can upset the stomach.
+    - text: About two in three cats respond to catnip, and more respond to silver vine.
+      sources: [bol-2017-catnip]
+      when: {species: cat}
   substances: ["catnip, cat nip, catmint", "silver vine, silvervine"]
 - id: algae
   kind: plant

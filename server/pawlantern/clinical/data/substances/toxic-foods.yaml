@@ -6,8 +6,9 @@
   statements:
     - text: Chocolate is toxic. Its theobromine and caffeine overstimulate the nervous system and speed up the heart.
       sources: [gwaltney-brant-2001-chocolate]
-    - text: The risk rises with the cocoa content, so dark and baking chocolate are the worst. The amount and {name}’s size matter too.
+    - text: The risk rises with the cocoa content, so dark and baking chocolate are the worst.
       sources: [hayes-2024-chocolate-toxicosis]
+    - The amount and {name}’s size matter too.
   substances:
     - chocolate, choc, choccy, chocolat, choclate, chocolote, chocalate, chocolate bar, chocolate chip, easter egg, advent calendar, chocolate coin, chocolate orange
     - dark chocolate, baking chocolate, bakers chocolate, semisweet chocolate, cooking chocolate, bournville, ghirardelli, green and blacks, dove dark, dark truffle
@@ -107,6 +108,17 @@
     - xylitol, birch sugar, zylitol, xilitol, e967
     - chewing gum, gum, bubble gum, sugar free gum, sugarless gum, ice breakers, trident, mentos gum
     - sugar-free sweets, sugar free sweet, sugar free candy, sugar free mint, sugar free gummy, sugar free peanut butter, sugar free cookie, sugar free syrup, sugar free pudding, keto candy
+- id: sugar-free
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: toxin-food
+  statements:
+    - text: Check the label for xylitol (birch sugar), a sweetener that can be life-threatening for dogs.
+      sources: [piscitelli-2010-xylitol]
+    - If it is listed, or you can’t tell, treat any amount eaten as an emergency.
+  substances:
+    - sugar-free foods, sugar free, sugar free yogurt, sugar free yoghurt, sugar free ice cream, sugar free jam, sugar free cake, protein bar, sweetener
 - id: toothpaste
   kind: chemical
   dog: caution

@@ -1,0 +1,122 @@
+- id: vomiting
+  match:
+    - vomit*, throw up, throwing up, throws up, puke, puking, being sick, yellow bile
+  openings:
+    - One vomit in a pet that is otherwise bright is usually harmless, but regular vomiting isn’t normal.
+  facts:
+    - text: Vomiting can pass by itself or signal a serious disease.
+      sources: [holzmann-2023-vomiting-dogs]
+      when: {species: dog}
+    - text: Repeated vomiting shouldn’t be written off as normal for a cat.
+      sources: [norsworthy-2013-chronic-vomiting-cats]
+      when: {species: cat}
+  steps:
+    - do: Offer water and small, bland meals. If it is happening now, tell me what you’re seeing and I’ll check how urgent it is.
+    - call: See your vet if it lasts over a day or happens more than about once a month.
+  go_now:
+    - There is blood, a swollen or painful belly, weakness, repeated vomiting or a chance of poison.
+
+- id: diarrhea
+  match:
+    - diarr*, diarh*, loose stool, soft stool, runny poo*, the runs
+  openings:
+    - Mild diarrhea in a bright adult usually settles in two or three days.
+  facts:
+    - text: Most simple bouts pass with supportive care, and needless antibiotics may do harm.
+      sources: [marks-2011-enteropathogenic-bacteria]
+  steps:
+    - do: Keep water available and feed small, bland meals. Don’t give human diarrhea medicines.
+    - call: See your vet after two days, or the same day for a puppy, kitten or frail pet.
+  go_now:
+    - There is a lot of blood, black stool, repeated vomiting or weakness.
+
+- id: gas
+  match:
+    - fart*, gassy, flatulen*, passing gas
+  openings:
+    - Some gas is normal. A lot usually comes from gulping food, table scraps, dairy or a recent change of diet.
+  steps:
+    - do: Slow meals down and cut out scraps.
+    - do: Spread any change of food over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - call: See your vet if it comes with diarrhea, vomiting or weight loss.
+
+- id: panting
+  match:
+    - pant, pants, panting
+  strong_match:
+    - open mouth breath*, mouth breathing, breath* _ mouth open
+  openings:
+    - text: Cats don’t normally pant. Beyond a minute or so after hard play, open-mouth breathing is an emergency.
+      when: {species: cat}
+    - Dogs pant to cool down, and when excited or anxious. It should settle within minutes of resting somewhere cool.
+  facts:
+    - text: In one study, two thirds of cats that were struggling to breathe had heart disease.
+      sources: [dickson-2018-cat-dyspnoea]
+      when: {species: cat}
+    - text: Struggling to breathe is an emergency, whatever the cause.
+      sources: [rozanski-2005-respiratory-distress]
+      when: {species: dog}
+  steps:
+    - call: Panting at rest or at night can mean pain or illness, so see your vet.
+      when: {species: dog}
+  go_now:
+    - Breathing takes effort, or the gums are blue, gray or pale.
+
+- id: paw-licking
+  match:
+    - lick*, chew*, nibbl* + paws, paw, his feet, her feet
+    - overgroom*, over groom*
+  openings:
+    - A little licking is ordinary grooming. Constant licking usually means an itch or pain, rather than a habit.
+  facts:
+    - text: Three quarters of cats thought to over-groom from stress had a medical cause.
+      sources: [waisglass-2006-overgrooming]
+      when: {species: cat}
+    - text: Vets rule out fleas and other look-alikes before diagnosing an allergy.
+      sources: [hensel-2015-atopic-dermatitis]
+      when: {species: dog}
+  steps:
+    - do: Check for seeds, cuts and redness, wipe the paws after time outside, and keep up flea control.
+    - call: See your vet if it lasts more than a few days or the skin is sore.
+
+- id: pica
+  strong_match:
+    - pica, eat* _ rocks, eat* _ stones, eat* _ dirt, eat* _ soil, eat* _ fabric, chew* _ plastic, eat* _ plastic, wool suck*, suck* _ blanket + why, what, stop, keeps, normal, always
+  openings:
+    - Eating things that aren’t food (pica) can come from boredom, stress or exploring, and sometimes from anemia or gut disease.
+  facts:
+    - text: A swallowed object can be fatal, especially a string-like one.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+  steps:
+    - do: Put the targets out of reach, and offer play, safe chews and food puzzles.
+    - call: Ask your vet to rule out a medical cause.
+  go_now:
+    - "{name} may have swallowed an object, or is vomiting or off food."
+
+- id: blood-clots
+  species: cat
+  strong_match:
+    - saddle thromb*, blood clot, thromboembol*
+  openings:
+    - A saddle thrombus is a blood clot, usually from heart disease, that cuts off the supply to the back legs.
+  facts:
+    - text: It comes on suddenly and is very serious.
+      sources: [borgeat-2014-arterial-thromboembolism]
+  go_now:
+    - A cat suddenly can’t use one or both back legs, or cries in pain with cold paws.
+
+- id: stroke-and-balance
+  strong_match:
+    - a stroke, strokes, vestibular, head tilt
+  openings:
+    - Pets can have strokes, but a sudden head tilt and loss of balance is more often a problem of the inner ear’s balance system.
+  facts:
+    - text: The usual signs are a head tilt, flicking eyes and a wobbly walk, mostly in elderly dogs, and many improve within days.
+      sources: [radulescu-2020-vestibular-disease]
+      when: {species: dog}
+    - text: In cats, ear disease is the most frequent cause.
+      sources: [grapes-2021-vestibular-cats]
+      when: {species: cat}
+  go_now:
+    - "{name} suddenly can’t stand, circles, seems blind or is confused."
