@@ -204,6 +204,10 @@ def test_conditions_are_listed_separately():
     assert draft.conditions == ["diabetes", "heart murmur"]
 
 
+def test_a_current_symptom_is_not_stored_as_an_allergy():
+    assert send_messages(FULL_INTRODUCTION, "he keeps vomiting").draft.allergies == []
+
+
 def test_a_bare_yes_asks_for_the_allergen_again():
     draft = send_messages(FULL_INTRODUCTION, "yes").draft
 

@@ -78,6 +78,8 @@ def format_breed(reader: MessageReader, breeds: list[Breed], species: Species | 
 def read_unlisted_breed(reader: MessageReader) -> str | None:
     """Return a short reply to the breed question that names no breed in the list."""
     match = reader.find(r"^(?:(?:s?he|it)(?:'?s| is) )?(?:an? )?([^\W\d_][\w' -]{2,40})[.! ]*$")
-    if not match or not all(map(is_name_word, match[1].split())):
+    if not match or reader.find(r"\b(?:dog|puppy|cat|kitten)\W*$"):
+        return None
+    if not all(map(is_name_word, match[1].split())):
         return None
     return match[1].strip().title()

@@ -87,7 +87,9 @@ class Extraction:
     def read_health(self) -> None:
         draft = self.draft
         # A typed list may hold words that other steps would misread, as in "cat dander".
-        is_list_reply = not self.reader.find(f"{NONE}|{SKIP}|{CORRECTION}|{NUMBER} ?(?:kg|lb|y|mo)")
+        is_list_reply = not self.reader.find(
+            f"{NONE}|{SKIP}|{CORRECTION}|{health.CURRENT_SYMPTOM}|{NUMBER} ?(?:kg|lb|y|mo)"
+        )
         has_allergen = self.reader.find("allerg(?:ic|y) to")
         if draft.asked_field is IntakeField.CONDITIONS and is_list_reply and not has_allergen:
             items = map(health.format_condition, health.split_items(self.reader.take_text()))

@@ -12,6 +12,11 @@ ITEM_LEAD_IN = (
     r"^(?:(?:yes|yeah|yep|s?he'?s?|it'?s?|they|is|has|have|had|got|just|only|also|an?|some|to|i"
     r"|think|maybe|possibly|allergic|diagnosed|with|suffers|from|been|was|but)\b\W*)*"
 )
+# A report of something that is happening now, which is not an allergy or a diagnosis.
+CURRENT_SYMPTOM = (
+    r"\b(?:keeps|won'?t|can'?t|just ate|today|tonight|yesterday|this morning|last night|right now"
+    r"|(?:is|been|s?he'?s|not) [a-z]+ing)\b"
+)
 CONDITION_NAMES = {
     "diabetic": "diabetes",
     "epileptic": "epilepsy",

@@ -116,7 +116,7 @@ def is_name_word(word: str) -> bool:
 
 def format_name(name: str) -> str:
     """Capitalize a name typed in one case. Mixed case (McFly) and initials (BJ) stay as typed."""
-    if name.islower() or (name.isupper() and len(name) > 2):
+    if name.islower() or (name.isupper() and len(name) > 2 and not re.search(r"\d", name)):
         return " ".join(word.capitalize() for word in name.split())
     return name
 

@@ -203,3 +203,29 @@
   steps:
     - call: A change in behavior can be the only sign of illness, so see your vet if {name} sleeps much more than usual.
       sources: [camps-2019-medical-behaviour]
+
+- id: cat-training
+  species: cat
+  strong_match:
+    - spray bottle, squirt*, scruff*, punish*, discipline
+    - counter, counters, worktop, table + off, jump*, stop
+  openings:
+    - Cats learn from rewards. Spraying water, shouting or scruffing only teaches them to fear you.
+  facts:
+    - text: Meeting a cat’s needs for space and social contact reduces unwanted behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+  steps:
+    - do: Offer a better option, such as a high perch near the counter, reward {name} for using it, and keep food put away.
+
+- id: cat-body-language
+  species: cat
+  match:
+    - happy, content, loves me, like me, body language, tail + $sign, know, mean, tell
+    - pick _ up, picking up, hold a cat + how, best, way, hate
+  openings:
+    - A content cat eats, grooms, plays and rests in the open, and greets you with its tail up. Flattened ears, a lashing tail or hiding mean “give me space”.
+  facts:
+    - text: How comfortable a cat feels at home is closely tied to its health and behavior.
+      sources: [ellis-2013-feline-environmental-needs]
+  steps:
+    - do: Let {name} choose when to be touched. To lift {them}, support the chest and hindquarters, and never use the scruff.

@@ -1,3 +1,21 @@
+- id: going-without-food
+  strong_match:
+    - how long + without food, without eating, not eat*, go off food
+    - fasting, fast him, fast her + danger*, safe, ok, why, good, should
+  openings:
+    - text: A cat should see a vet after 24 hours without food, and a kitten after about 12.
+      when: {species: cat}
+    - A healthy adult dog can miss a meal or two, but should see a vet after 24 to 48 hours. Don’t wait with a puppy, a toy breed or a diabetic dog.
+  facts:
+    - text: A cat that stops eating, especially an overweight one, can develop fatty liver disease, which is very serious without early care.
+      sources: [webb-2018-hepatic-lipidosis]
+      when: {species: cat}
+    - text: A poor appetite can be a sign of illness such as kidney disease.
+      sources: [oneill-2013-chronic-kidney-disease-dogs]
+      when: {species: dog}
+  go_now:
+    - "{name} also won’t drink, or is vomiting, weak or yellow in the gums."
+
 - id: vomiting
   match:
     - vomit*, throw up, throwing up, throws up, puke, puking, being sick, yellow bile
@@ -120,3 +138,27 @@
       when: {species: cat}
   go_now:
     - "{name} suddenly can’t stand, circles, seems blind or is confused."
+
+- id: toilet-breaks
+  species: dog
+  strong_match:
+    - how long + without peeing, without weeing, without a wee, without a pee, without going, hold his, hold her
+    - $frequency + let _ out, take _ out, toilet break, potty break
+  openings:
+    - Adult dogs need a toilet break at least every six to eight hours. A puppy can wait about an hour per month of age.
+  facts:
+    - text: Needing to go more often, with more drinking, can be a sign of kidney disease.
+      sources: [oneill-2013-chronic-kidney-disease-dogs]
+  go_now:
+    - "{name} strains and passes little or no urine."
+
+- id: retained-testicles
+  strong_match:
+    - balls, testicle, testes + drop*, descend*, only one, missing
+    - cryptorchid*, undescended
+  openings:
+    - Both testicles usually descend by about 8 weeks, and almost always by 6 months.
+  facts:
+    - One that stays inside is more likely to twist or become cancerous.
+  steps:
+    - call: If either is missing at 6 months, ask your vet about neutering. The trait is inherited, so don’t breed from him.

@@ -100,24 +100,6 @@
   go_now:
     - "{name} may have eaten any of these. Call a vet or a poison line without waiting for signs."
 
-- id: holiday-hazards
-  match:
-    - christmas, xmas, thanksgiving, halloween, easter, holiday season + danger*, safe*, hazard, watch, toxic, avoid, careful
-  openings:
-    - Holidays bring extra hazards within reach.
-  facts:
-    - text: Chocolate, raisins, onions, alcohol and xylitol are toxic.
-      sources: [cortinovis-2016-toxic-foods]
-    - text: Swallowed string-like things, such as ribbon and tinsel, are especially dangerous.
-      sources: [hayes-2009-gastrointestinal-foreign-bodies]
-    - text: Lilies cause kidney failure in cats.
-      sources: [fitzgerald-2010-lily]
-      when: {species: cat}
-  steps:
-    - do: Keep bones, fatty leftovers, batteries and the trash out of reach, and give {name} a quiet room.
-  go_now:
-    - "{name} may have swallowed any of these."
-
 - id: food-allergy
   match:
     - food allerg*, food intoleran*, elimination diet, diet trial, food trial, hypoallergenic food, hydroly*, novel protein, sensitive stomach, limited ingredient

@@ -221,3 +221,24 @@
     - do: Rinse the eyes with plain water, then wash the coat outdoors with a skunk shampoo, keeping it off the face.
   go_now:
     - "{name} was bitten, since skunks can carry rabies, or is squinting, weak or vomiting."
+
+- id: skin-folds
+  strong_match:
+    - wrinkle, skin fold, face fold, nose fold, tail pocket
+  openings:
+    - Skin folds trap moisture and get infected easily, so wipe them daily with a damp pad or pet wipe, then dry them well.
+  facts:
+    - text: Skin fold inflammation is one of the problems recorded in French Bulldogs.
+      sources: [oneill-2018-french-bulldog]
+      when: {species: dog}
+  steps:
+    - avoid: Don’t use baby wipes, alcohol, powders or human creams.
+    - call: See your vet if a fold is red, smelly or sore.
+
+- id: whiskers
+  strong_match:
+    - whisker + trim*, cut, cutting, fall*, lose, losing, shed*
+  openings:
+    - Don’t trim whiskers. They are touch sensors that help a pet judge space.
+  facts:
+    - Finding a shed one now and then is normal, and cut ones grow back in two to three months.

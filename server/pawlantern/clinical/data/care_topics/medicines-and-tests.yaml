@@ -152,3 +152,47 @@
     - Other illnesses and some medicines also lower T4, so vets confirm it with more tests.
   steps:
     - call: Ask your vet about testing, and about rechecks to set the dose.
+
+- id: urine-sample
+  strong_match:
+    - urine sample, pee sample, wee sample, collect _ urine
+  openings:
+    - text: Use a clean, empty litter box with non-absorbent beads from your vet, then pour the urine into a clean container.
+      when: {species: cat}
+    - Catch the first urine of the morning, midstream, in a clean shallow dish, and pour it into a clean container.
+  facts:
+    - text: Protein in the urine is one of the things that vets use to assess kidney disease.
+      sources: [iris-2019-kidney-disease-staging]
+  steps:
+    - do: Take it to the vet within a couple of hours, or refrigerate it for the same day.
+  go_now:
+    - "{name} strains and passes little or no urine."
+
+- id: dna-tests
+  strong_match:
+    - dna test*, genetic test*, embark, wisdom panel, mdr1
+  openings:
+    - A DNA test can estimate breed and flag some inherited risks, but a risk variant is not a diagnosis.
+  facts:
+    - text: One useful result is the MDR1 fault, common in Collies and related breeds, which makes dogs sensitive to several medicines.
+      sources: [gramer-2011-mdr1-breeds]
+      when: {species: dog}
+    - text: Many Maine Coons with a heart-disease variant have normal hearts, and a few without it have the disease.
+      sources: [mary-2010-maine-coon-cardiomyopathy]
+      when: {species: cat}
+  steps:
+    - call: Go through the results with your vet before changing anything.
+
+- id: sharing-medicines
+  strong_match:
+    - dog wormer, dogs wormer, dog dewormer, dogs dewormer, cat wormer, cats wormer, dogs medicine, dogs medication, dogs tablets, dogs pills, dogs meds, cats medicine, cats medication, cats tablets, dog painkiller, cat flea treatment on + give, use, put, split, share
+  openings:
+    - Don’t share medicines between pets, and especially not between dogs and cats.
+  facts:
+    - Ingredients and strengths differ, and cats can’t break down many drugs that dogs can.
+    - text: Even veterinary anti-inflammatories cause poisonings.
+      sources: [khan-2012-nsaids]
+  steps:
+    - call: Ask your vet for a product made for {name}’s species and weight.
+  go_now:
+    - "{name} has already had another animal’s medicine."

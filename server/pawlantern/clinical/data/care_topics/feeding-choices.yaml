@@ -1,0 +1,150 @@
+- id: choosing-food
+  match:
+    - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, best diet, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
+    - best diet, by product, byproduct, aafco, complete and balanced, royal canin, purina
+  openings:
+    - Choose a food labeled “complete and balanced” for {name}’s species and life stage. Price and marketing words say little about quality.
+  facts:
+    - text: The right food is the one that meets an individual pet’s needs and keeps a healthy weight.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+  steps:
+    - do: Look for an AAFCO or FEDIAF statement, from a maker that employs nutritionists and tests its foods. By-products are nutritious organ meats, not filler.
+    - do: Use a puppy or kitten food until growth is finished.
+      when: {under_age_months: 12}
+    - do: Pick one made for large-breed puppies.
+      when: {species: dog, under_age_months: 12, breed_groups: [large, giant]}
+    - do: Change foods gradually, over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - call: With {name}’s condition, ask your vet whether a prescription diet is needed.
+      when: {conditions: [diabetes, kidney, liver, pancreatitis, urinary, heart]}
+
+- id: changing-food
+  match:
+    - switch*, chang*, transition*, swap*, move, moving + $food, brand
+    - new food
+  openings:
+    - Change foods gradually, over about a week.
+  facts:
+    - text: Spreading the change over 4 to 7 days makes a stomach upset less likely.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - text: A cat that stops eating for days can develop fatty liver disease.
+      sources: [webb-2018-hepatic-lipidosis]
+      when: {species: cat}
+  steps:
+    - do: Start with a quarter new food and three quarters old, and raise the share every two days. Slow down if stools go soft.
+    - avoid: Never starve a cat into accepting a new food.
+      when: {species: cat}
+    - call: Call your vet if vomiting or diarrhea lasts more than a day or two, or {name} won’t eat.
+
+- id: adult-food
+  strong_match:
+    - still + kitten food, puppy food
+    - adult food, adult kibble, adult dog food, adult cat food, off puppy food, off kitten food, stop _ puppy food, stop _ kitten food, stay on puppy food, stay on kitten food
+  openings:
+    - text: "Move to adult food when growth is finished: about 12 months for small and medium dogs, and 15 to 24 months for large and giant breeds."
+      when: {species: dog}
+    - Move to adult food at about 12 months. Until then, a kitten needs a food labeled for growth.
+  facts:
+    - Growth foods are richer in calories and minerals, so they can make an adult overweight.
+  steps:
+    - do: Mix the new food in over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+
+- id: senior-food
+  strong_match:
+    - senior food, senior diet, senior kibble, senior formula, senior dog food, senior cat food
+  openings:
+    - A healthy older pet doesn’t have to change to a “senior” food. The term has no fixed nutritional meaning.
+  facts:
+    - text: Food should be chosen for the individual, checking both body fat and muscle at every life stage.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+  steps:
+    - do: Keep the protein up, adjust calories to hold a lean weight, and change only gradually.
+    - call: Ask at the next checkup, since blood tests may show a need for a kidney or other prescription diet.
+
+- id: wet-or-dry
+  match:
+    - only eats dry, only eat dry, only eats kibble, only eats wet, wont eat wet, wont eat dry
+    - wet food, dry food, canned food, tinned food, only kibble, just kibble, only dry, kibble + better, bad, ok, enough, need, worse, good, healthier
+  strong_match:
+    - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
+  openings:
+    - Wet and dry foods are both fine if they are labeled complete, and you can mix them.
+  facts:
+    - text: Cats take in more water on wet food, which makes their urine more dilute.
+      sources: [buckley-2011-dietary-water-urine]
+      when: {species: cat}
+    - text: Wet food is a good choice for a cat with urinary or kidney trouble or extra weight.
+      when: {species: cat}
+    - Dry food is cheaper and has more calories per bite. Ordinary kibble does little to clean teeth.
+    - text: A feeding plan should meet the individual pet’s needs and keep a healthy weight.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+  steps:
+    - do: Count the calories from both.
+
+- id: safe-fruit-and-vegetables
+  strong_match:
+    - fruit, vegetable, veggies, veg + what, which, any, list, best
+  openings:
+    - "Many plain fruits and vegetables make good treats: carrot, green beans, cucumber, cooked pumpkin, blueberries, banana, melon and cored apple."
+  steps:
+    - avoid: Never give grapes, raisins, onion, garlic, leeks or chives.
+      sources: [cortinovis-2016-toxic-foods]
+    - do: Remove pits, seeds and rinds, cut them small, and keep all treats to 10% of {name}’s calories.
+
+- id: growth-food
+  match:
+    - kitten food, puppy food, special food + need, until, how long, why
+    - $young + what _ feed, what _ eat
+  openings:
+    - "Until they finish growing, puppies and kittens need a complete food labeled for growth: about 12 months, or up to 24 for giant dogs."
+  facts:
+    - text: Too much or too little of a mineral can disturb a puppy’s bone development.
+      sources: [dobenecker-2011-excess-calcium-puppies]
+      when: {species: dog}
+    - text: A cat counts as a kitten until 1 year old.
+      sources: [quimby-2021-feline-life-stage]
+      when: {species: cat}
+  steps:
+    - do: Choose a large-breed puppy food for a dog that will weigh over about 25 kg (55 lb).
+      when: {species: dog}
+    - do: Feed three or four meals a day until 6 months, following the guide on the package.
+
+- id: storing-food
+  strong_match:
+    - wet food, canned food, opened, kibble, tin, pouch + fridge, refrigerat*, store, storing, stay out, sit out, left out, go bad, go off, expire*
+  openings:
+    - Opened wet food keeps for about three days, covered, in the fridge. Throw away any left in the bowl after about two hours.
+  steps:
+    - do: Keep dry food sealed in its own bag, somewhere cool, and use it within about six weeks of opening. Wash bowls daily.
+    - avoid: Don’t feed anything moldy or rancid.
+
+- id: protein
+  strong_match:
+    - high protein, too much protein, low protein, enough protein, more protein
+  openings:
+    - Protein doesn’t damage healthy kidneys, and older pets need plenty of it to keep their muscle.
+  facts:
+    - text: Pets that already have kidney disease do better on a prescription kidney diet.
+      sources: [ross-2006-renal-diet-cats, jacob-2002-renal-diet-dogs]
+  steps:
+    - do: Any complete food for {name}’s life stage has enough. Ask your vet before restricting it.
+
+- id: out-of-food
+  strong_match:
+    - ran out of, run out of, out of dog food, out of cat food + food, kibble, give, feed + tonight, today, what can, what should, until, tomorrow
+  openings:
+    - For a meal or two, plain cooked chicken, white fish or egg is fine, with some plain rice for a dog. It isn’t balanced enough for longer.
+  steps:
+    - avoid: Use no onion, garlic, seasoning or bones. The onion family damages red blood cells.
+      sources: [salgado-2011-onion-garlic]
+    - do: Go back to {name}’s usual complete food as soon as you can.
+
+- id: food-variety
+  strong_match:
+    - same food, same kibble, rotate, rotating, variety + bored, life, every day, everyday, food, forever
+  openings:
+    - A complete food can be fed every day, and pets don’t need variety for their health.
+  steps:
+    - do: Review the food as {name} moves through life stages, and spread any change over 4 to 7 days.
+      sources: [cline-2021-aaha-nutrition-guidelines]

@@ -1,0 +1,124 @@
+- id: holiday-hazards
+  match:
+    - christmas, xmas, thanksgiving, halloween, easter, holiday season + danger*, safe*, hazard, watch, toxic, avoid, careful
+  openings:
+    - Holidays bring extra hazards within reach.
+  facts:
+    - text: Chocolate, raisins, onions, alcohol and xylitol are toxic.
+      sources: [cortinovis-2016-toxic-foods]
+    - text: Swallowed string-like things, such as ribbon and tinsel, are especially dangerous.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+    - text: Lilies cause kidney failure in cats.
+      sources: [fitzgerald-2010-lily]
+      when: {species: cat}
+  steps:
+    - do: Keep bones, fatty leftovers, batteries and the trash out of reach, and give {name} a quiet room.
+  go_now:
+    - "{name} may have swallowed any of these."
+
+- id: toxic-plants
+  match:
+    - plant, houseplant, flower, bouquet + which, toxic, poison*, safe, danger*, avoid, harm*
+  strong_match:
+    - which plants, what plants, which houseplants, what houseplants, which flowers, what flowers
+  openings:
+    - Check each plant by name before bringing it home. You can ask me about a specific one.
+  facts:
+    - text: Lilies cause kidney failure in cats. Every part is poisonous, even the pollen.
+      sources: [fitzgerald-2010-lily]
+      when: {species: cat}
+    - text: Sago palm can kill a dog.
+      sources: [fatourechi-2013-sago-palm]
+      when: {species: dog}
+    - Also avoid oleander, azalea, foxglove, yew, lily of the valley and spring bulbs. Pothos, monstera and peace lily irritate the mouth.
+  steps:
+    - do: Safe choices include spider plants, Boston ferns, orchids, roses and sunflowers.
+  go_now:
+    - "{name} has chewed a toxic or unknown plant. Bring a piece or a photo."
+
+- id: household-hazards
+  match:
+    - cleaning product, cleaner, household, chemicals, fumigat*, pest control, exterminator, termite, paint fumes, paint a, painting, mosquito repellent + safe, toxic, danger*, harm*, poison*
+  openings:
+    - Store chemicals and medicines behind closed doors, and keep {name} away from treated areas until they are dry and aired.
+  facts:
+    - text: Painkillers such as ibuprofen are a frequent cause of poisoning.
+      sources: [khan-2012-nsaids]
+    - The worst household hazards also include antifreeze, rodent and slug bait, drain cleaner and detergent pods.
+  steps:
+    - do: After pest control, follow the company’s waiting time, and wash bowls and bedding.
+  go_now:
+    - "{name} has swallowed or walked through a chemical, or is drooling, coughing or trembling."
+
+- id: falls
+  species: cat
+  strong_match:
+    - balcon*, land on their feet, high rise, open window, survive fall*
+  openings:
+    - Cats don’t always land safely, and they do fall from balconies and windows.
+  facts:
+    - text: Of cats treated after a high fall, 46% had a broken leg and a third had chest injuries.
+      sources: [vnuk-2004-high-rise-falls]
+  steps:
+    - do: Fit secure screens or netting.
+  go_now:
+    - "{name} has fallen from a height, even if {they} seems fine."
+
+- id: smoke
+  strong_match:
+    - second hand, secondhand, smoking, smoker, i smoke, vaping + bad, safe, harm*, around, affect, near
+  openings:
+    - Smoke and vapor irritate pets’ airways, and residue settles on fur that they then lick.
+  facts:
+    - text: Cats living with a smoker had more than twice the risk of lymphoma in one study.
+      sources: [bertone-2002-tobacco-smoke]
+      when: {species: cat}
+  steps:
+    - do: Smoke or vape outdoors, and keep cigarettes, pouches and vape liquid locked away.
+  go_now:
+    - "{name} has swallowed anything containing nicotine or cannabis."
+
+- id: grass-seeds
+  strong_match:
+    - foxtail, grass seed, grass awn
+  openings:
+    - Barbed grass seeds can work into paws, ears, eyes and the nose, and keep moving inward.
+  steps:
+    - do: Avoid long, dry grass in summer, and check between the toes and around the ears afterward.
+    - call: See a vet the same day for sudden head shaking, sneezing fits, squinting or a swelling between the toes.
+
+- id: disaster-plan
+  strong_match:
+    - hurricane, evacuat*, wildfire, earthquake, disaster, go bag
+  openings:
+    - Plan to take {name} with you, and find pet-friendly shelters ahead of time.
+  steps:
+    - do: Pack a week of food, water and medicine, a carrier or leash, vaccine records and a recent photo.
+    - do: Keep the microchip details current. A wrong phone number is the most common reason that owners can’t be found.
+      sources: [lord-2009-microchips]
+
+- id: standing-water
+  species: dog
+  strong_match:
+    - puddle, pond water, stagnant, toilet water, from the toilet, lake water, standing water + drink*, drank, lap*
+  openings:
+    - It’s best not to let {name} drink from puddles, ponds or toilets. They can hold Leptospira, Giardia, antifreeze or cleaners.
+  facts:
+    - text: Some blue-green algae can kill a dog that drinks the water.
+      sources: [backer-2013-blue-green-algae]
+  steps:
+    - do: Carry fresh water on walks.
+    - do: Keep the yearly leptospirosis vaccine current.
+      sources: [sykes-2023-leptospirosis-consensus]
+
+- id: christmas-tree
+  strong_match:
+    - christmas tree, xmas tree
+  openings:
+    - Anchor the tree, cover its water, and close the room when you’re out. The needles and water can upset the stomach.
+  steps:
+    - avoid: Skip tinsel and ribbon. Swallowed string-like things are especially dangerous for cats.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+    - do: Keep glass ornaments, chocolate and cords out of reach, and offer a better place to climb or chew.
+  go_now:
+    - "{name} may have swallowed tinsel, an ornament or chocolate, or has bitten a cord."
