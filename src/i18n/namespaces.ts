@@ -6,7 +6,9 @@ import { emergency } from './en/emergency';
 import { errors } from './en/errors';
 import { media } from './en/media';
 import { pets } from './en/pets';
+import { records } from './en/records';
 import { settings } from './en/settings';
+import { timeline } from './en/timeline';
 
 export const namespaces = {
   auth,
@@ -17,5 +19,7 @@ export const namespaces = {
   errors,
   media,
   pets,
+  records,
   settings,
+  timeline,
 };

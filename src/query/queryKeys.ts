@@ -1,3 +1,5 @@
+import type { DocumentType, TimelineKind } from '@/network/generated';
+
 /**
  * A key starts with the server's name for the resource, followed by the pet id where the data
  * belongs to one pet, so that `[resource]` or `[resource, petId]` invalidates it.
@@ -8,6 +10,13 @@ export const queryKeys = {
   checkIn: (petId: string) => ['checkIn', petId] as const,
   messages: (petId: string) => ['messages', petId] as const,
   timeline: (petId: string) => ['timeline', petId] as const,
+  timelineEntries: (petId: string, kinds: readonly TimelineKind[]) =>
+    ['timeline', petId, 'entries', kinds] as const,
+  weights: (petId: string) => ['timeline', petId, 'weights'] as const,
+  symptom: (symptomId: string) => ['timeline', 'symptom', symptomId] as const,
   records: (petId: string) => ['records', petId] as const,
+  recordList: (petId: string, type: DocumentType | null, search: string) =>
+    ['records', petId, { type, search }] as const,
+  record: (recordId: string) => ['records', 'detail', recordId] as const,
   reminders: () => ['reminders'] as const,
 };

@@ -20,7 +20,7 @@ function splitList(text: string): string[] {
     .filter(Boolean);
 }
 
-const listSchema = z.pipe(z.string(), z.transform(splitList)).check(
+export const listSchema = z.pipe(z.string(), z.transform(splitList)).check(
   z.refine((items) => items.every((item) => item.length <= MAX_NAME_LENGTH), tooLongText),
   z.maxLength(MAX_LIST_LENGTH, i18n.t('pets:form.tooMany', { maximum: MAX_LIST_LENGTH })),
 );
@@ -30,7 +30,7 @@ function createCountSchema(maximum: number) {
   return z.string().check(z.trim(), z.refine(isValid, i18n.t('pets:form.badCount', { maximum })));
 }
 
-function createWeightSchema(unit: WeightUnit) {
+export function createWeightSchema(unit: WeightUnit) {
   const isValid = (text: string) =>
     !text || (parseWeightKg(text, unit) ?? Infinity) <= MAX_WEIGHT_KG;
   const errorText = i18n.t('pets:form.badWeight', { maximum: formatWeight(MAX_WEIGHT_KG, unit) });

@@ -15,6 +15,17 @@ export default function TabLayout() {
         }}
       />
       <Tabs.Screen
+        name="pawfolio"
+        options={{ title: t('tabs.pawfolio'), tabBarIcon: createTabIcon('pulse', 'pulse-outline') }}
+      />
+      <Tabs.Screen
+        name="records"
+        options={{
+          title: t('tabs.records'),
+          tabBarIcon: createTabIcon('document-text', 'document-text-outline'),
+        }}
+      />
+      <Tabs.Screen
         name="settings"
         options={{
           title: t('tabs.settings'),

@@ -17,8 +17,10 @@ interface MediaImageProps extends Pick<ImageProps, 'contentFit' | 'contentPositi
   pageNumber?: number;
   /** Read by screen readers. Without it, the image is decorative. */
   label?: string;
-  /** Shown while the image loads, and if it cannot be loaded. */
+  /** Shown while the image loads. */
   placeholder?: ReactNode;
+  /** Shown if the image cannot be loaded. Defaults to `placeholder`. */
+  fallback?: ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +30,7 @@ export function MediaImage({
   pageNumber,
   label,
   placeholder = <Icon name="image-outline" color="textMuted" />,
+  fallback = placeholder,
   style,
   ...imageProps
 }: MediaImageProps) {
@@ -35,12 +38,16 @@ export function MediaImage({
   const source = useMediaSource(mediaId, pageNumber);
   const isOnline = useIsOnline();
   const [loadedUri, setLoadedUri] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ uri: string; wasOnline: boolean } | null>(null);
+
+  // A change of connectivity mounts the image again, which retries the request.
+  if (failure?.uri === source.uri && failure.wasOnline === isOnline) {
+    return <View style={[styles.frame, style]}>{fallback}</View>;
+  }
   return (
     <View style={[styles.frame, style]}>
       {loadedUri !== source.uri && placeholder}
       <Image
-        // Remounting on reconnection retries a failed request.
-        key={String(isOnline)}
         source={source}
         recyclingKey={source.uri}
         accessible={label !== undefined}
@@ -48,6 +55,7 @@ export function MediaImage({
         // A page keeps its full resolution for zooming.
         allowDownscaling={pageNumber === undefined}
         onLoad={() => setLoadedUri(source.uri)}
+        onError={() => setFailure({ uri: source.uri, wasOnline: isOnline })}
         style={StyleSheet.absoluteFill}
         {...imageProps}
       />

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { useSheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/design/tokens';
+import { formatRange } from '@/domain/labResults';
+import type { RecordItem, RecordResponse } from '@/network/generated';
+
+import { LabResultSheet } from './LabResultSheet';
+import { RangeBar } from './RangeBar';
+
+// The bar's share of the window width.
+const RANGE_BAR_FRACTION = 0.2;
+const MAX_FONT_SCALE_WITH_BAR = 1.3;
+
+export function LabResults({ record }: { record: RecordResponse }) {
+  const sheet = useSheet();
+  const [openedIndex, setOpenedIndex] = useState(0);
+  const { items } = record.extracted;
+  const openedItem = items[openedIndex];
+
+  function openResult(index: number) {
+    setOpenedIndex(index);
+    sheet.open();
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {items.map((item, index) => (
+          <LabResultRow key={index} item={item} onPress={() => openResult(index)} />
+        ))}
+      </ListGroup>
+      {openedItem && <LabResultSheet item={openedItem} recordId={record.id} sheet={sheet} />}
+    </>
+  );
+}
+
+function LabResultRow({ item, onPress }: { item: RecordItem; onPress: () => void }) {
+  const { t } = useTranslation('records');
+  const { width, fontScale } = useWindowDimensions();
+  const range = formatRange(item);
+  const caption = [item.flag && t(`flags.${item.flag}`), item.unit].filter(Boolean).join(' · ');
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.name}>
+        <Text variant="bodyStrong">{item.name}</Text>
+        {range && (
+          <Text variant="caption" color="textMuted">
+            {t('range.normal', { range })}
+          </Text>
+        )}
+        {item.reviewReason && (
+          <Text variant="captionStrong" color="warning">
+            {t('review.marked')}
+          </Text>
+        )}
+      </View>
+      {fontScale <= MAX_FONT_SCALE_WITH_BAR && (
+        <RangeBar item={item} width={width * RANGE_BAR_FRACTION} />
+      )}
+      <View style={styles.value}>
+        <Text variant="bodyStrong" align="right" color={item.flag ? 'warning' : 'text'}>
+          {item.value}
+        </Text>
+        {caption ? (
+          <Text variant="caption" align="right" color="textMuted">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  name: { flex: 4 },
+  value: { flex: 3 },
+});

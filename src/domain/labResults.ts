@@ -1,0 +1,59 @@
+import { i18n } from '@/i18n';
+import type { RecordItem, TrendPoint } from '@/network/generated';
+
+import { formatMonth } from './dates';
+
+/** The part of the range bar, from 0 to 1, that the normal range covers. */
+export const NORMAL_BAND = { start: 0.2, end: 0.75 };
+const MAX_NAMED_RESULT_COUNT = 4;
+
+/** "10–125", "under 14" or "over 2". Returns null when the report prints no range. */
+export function formatRange({ rangeLow: low, rangeHigh: high }: RecordItem): string | null {
+  if (low !== null && high !== null) return i18n.t('records:range.between', { low, high });
+  if (high !== null) return i18n.t('records:range.under', { high });
+  return low === null ? null : i18n.t('records:range.over', { low });
+}
+
+/** Returns the value's position on the range bar, from 0 to 1, or null if it has none. */
+export function getRangePosition({ numericValue, rangeLow, rangeHigh }: RecordItem): number | null {
+  const low = rangeLow ?? 0;
+  if (numericValue === null || rangeHigh === null || rangeHigh <= low) return null;
+  const fraction = (numericValue - low) / (rangeHigh - low);
+  const position = NORMAL_BAND.start + fraction * (NORMAL_BAND.end - NORMAL_BAND.start);
+  return Math.min(Math.max(position, 0), 1);
+}
+
+function findPreviousResult(item: RecordItem, recordId: string): TrendPoint | undefined {
+  return item.trend[item.trend.findIndex((point) => point.recordId === recordId) - 1];
+}
+
+function describeSingleResult(item: RecordItem, flag: 'high' | 'low', recordId: string): string {
+  const sentence = i18n.t(`records:summary.${flag}`, { names: item.name, count: 1 });
+  const previous = findPreviousResult(item, recordId);
+  if (!previous || item.numericValue === null || item.numericValue === previous.value) {
+    return sentence;
+  }
+  const direction = item.numericValue > previous.value ? 'higher' : 'lower';
+  const month = formatMonth(previous.measuredOn);
+  return `${sentence} ${i18n.t(`records:summary.${direction}`, { month })}`;
+}
+
+function joinNames(items: RecordItem[]): string {
+  const names = items.slice(0, MAX_NAMED_RESULT_COUNT).map((item) => item.name);
+  const otherCount = items.length - names.length;
+  const last = otherCount ? i18n.t('records:summary.others', { count: otherCount }) : names.pop();
+  return i18n.t('records:summary.list', { first: names.join(', '), last });
+}
+
+/** Says which results are outside their range. Returns null when none is. */
+export function summarizeFlaggedResults(items: RecordItem[], recordId: string): string | null {
+  const sentences = (['high', 'low'] as const).flatMap((flag) => {
+    const flaggedItems = items.filter((item) => item.flag === flag);
+    const [firstItem] = flaggedItems;
+    if (!firstItem) return [];
+    if (flaggedItems.length === 1) return describeSingleResult(firstItem, flag, recordId);
+    const names = joinNames(flaggedItems);
+    return i18n.t(`records:summary.${flag}`, { names, count: flaggedItems.length });
+  });
+  return sentences.length ? [...sentences, i18n.t('records:summary.advice')].join(' ') : null;
+}
