@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import type { PetDraftOutput, PetDraftResponse, Species } from '@/network/generated';
 import { updatePetDraft } from '@/services/petService';
@@ -13,46 +13,62 @@ export function isSavable(draft: PetDraftOutput | null): draft is SavableDraft {
   return Boolean(draft?.name && draft.species);
 }
 
+const TURN_MUTATION_KEY = ['petIntake'];
+
 function appendOwnerText(text: string): void {
-  usePetIntakeStore.setState(({ entries, question }) => {
+  usePetIntakeStore.setState(({ entries, question, unreadTexts }) => {
     const asked: IntakeEntry[] = question ? [{ type: 'assistant', text: question.text }] : [];
-    return { entries: [...entries, ...asked, { type: 'owner', text }], question: null };
+    return {
+      entries: [...entries, ...asked, { type: 'owner', text }],
+      question: null,
+      unreadTexts: [...unreadTexts, text],
+    };
   });
 }
 
-function applyReply(reply: PetDraftResponse, ownerText: string): void {
+function applyReply(reply: PetDraftResponse, sentTexts: string[]): void {
   const { draft, replyText, followUp, emergencyAnswer, hasSymptom } = reply;
-  usePetIntakeStore.setState(({ entries, symptomTexts }) => ({
+  const { entries, symptomTexts, unreadTexts } = usePetIntakeStore.getState();
+  // A save or a sign-out reset the conversation during the request.
+  if (entries.length === 0) return;
+  usePetIntakeStore.setState({
     draft,
     question: { text: replyText, followUp },
     entries: emergencyAnswer
       ? [...entries, { type: 'emergency', answer: emergencyAnswer }]
       : entries,
-    symptomTexts: hasSymptom ? [...symptomTexts, ownerText] : symptomTexts,
-  }));
+    symptomTexts: hasSymptom ? [...symptomTexts, sentTexts.join('\n')] : symptomTexts,
+    unreadTexts: unreadTexts.slice(sentTexts.length),
+  });
+}
+
+/** Sends every unread text, so that one whose request failed goes out with the next. */
+async function runTurn(): Promise<void> {
+  const { draft, question, unreadTexts } = usePetIntakeStore.getState();
+  // An earlier turn already sent this turn's text.
+  if (question && unreadTexts.length === 0) return;
+  applyReply(await updatePetDraft({ text: unreadTexts.join('\n'), draft }), unreadTexts);
 }
 
 function useIntakeTurn() {
+  // The scope runs one turn at a time, so that each carries the draft of the turn before it.
   return useMutation({
-    // One turn at a time, so that each request carries the draft of the turn before it.
+    mutationKey: TURN_MUTATION_KEY,
     scope: { id: 'petIntake' },
-    mutationFn: (text: string) =>
-      updatePetDraft({ text, draft: usePetIntakeStore.getState().draft }),
-    onSuccess: applyReply,
+    mutationFn: runTurn,
   });
 }
 
 export function useIntakeConversation() {
-  const { mutate, variables, isPending, error } = useIntakeTurn();
+  const { mutate, error } = useIntakeTurn();
   return {
-    isPending,
+    isPending: useIsMutating({ mutationKey: TURN_MUTATION_KEY }) > 0,
     error,
     sendText: (text: string) => {
       appendOwnerText(text);
-      // A text whose request failed is sent again with the next one, so that it is not lost.
-      mutate(error ? `${variables}\n${text}` : text);
+      mutate();
     },
-    retry: () => mutate(variables ?? ''),
+    retry: () => mutate(),
   };
 }
 
@@ -64,7 +80,7 @@ export function useEditDraft(): (changes: Partial<PetDraftOutput>) => void {
       draft: draft && { ...draft, ...changes, askedField: null },
       question: null,
     }));
-    turn.mutate('');
+    turn.mutate();
   };
 }
 
@@ -74,7 +90,8 @@ export function useSaveDraft() {
   return useMutation({
     mutationFn: ({ askedField, skippedFields, ...pet }: SavableDraft) => createPet.mutateAsync(pet),
     onSuccess: (pet, draft) => {
-      for (const text of usePetIntakeStore.getState().symptomTexts) sendMessage(pet.id, { text });
+      const { symptomTexts, unreadTexts } = usePetIntakeStore.getState();
+      for (const text of [...symptomTexts, ...unreadTexts]) sendMessage(pet.id, { text });
       resetPetIntake();
       const hasAnswered = draft.conditions.length > 0 || draft.skippedFields.includes('conditions');
       if (!hasAnswered) usePetIntakeStore.setState({ healthQuestionPetId: pet.id });

@@ -45,7 +45,7 @@ apiClient.interceptors.request.use(
 );
 
 apiClient.interceptors.response.use(undefined, (error: AxiosError<Partial<ErrorResponse>>) => {
-  if (error.code === AxiosError.ERR_CANCELED) throw error;
+  if (!error.isAxiosError || error.code === AxiosError.ERR_CANCELED) throw error;
 
   // A late 401 for an earlier session's token must not end the current session.
   const authorization = getAuthorization();

@@ -15,6 +15,8 @@ interface PetIntakeState {
   /** The assistant's unanswered question. */
   question: { text: string; followUp: FollowUp | null } | null;
   draft: PetDraftOutput | null;
+  /** The owner's messages that the server has not answered yet. */
+  unreadTexts: string[];
   /** Messages that described a symptom, to be answered once the pet is saved. */
   symptomTexts: string[];
   /** The pet that was saved before its allergies and conditions were asked about. */
@@ -26,6 +28,7 @@ export const usePetIntakeStore = create<PetIntakeState>(() => ({
   entries: [],
   question: null,
   draft: null,
+  unreadTexts: [],
   symptomTexts: [],
   healthQuestionPetId: null,
 }));

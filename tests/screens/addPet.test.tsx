@@ -78,6 +78,21 @@ it('keeps the draft when saving fails', async () => {
   expect(screen.getByRole('button', { name: 'Save Milo' })).toBeEnabled();
 });
 
+it('sends a message that failed together with the next one', async () => {
+  const app = await launchWithReplies({ draft: MILO });
+  app.server.failRoute('POST /pet-drafts');
+  await sendChatText('Milo');
+  await screen.findByText(/Couldn’t answer right now/);
+
+  app.server.restoreRoute('POST /pet-drafts');
+  await sendChatText('a cat');
+
+  await screen.findByRole('button', { name: 'Save Milo' });
+  expect(app.server.getRequests('POST /pet-drafts').at(-1)?.body).toMatchObject({
+    text: 'Milo\na cat',
+  });
+});
+
 it('shows the emergency banner before any pet exists', async () => {
   const emergencyAnswer = buildMessage({ petId: '', triage: 'emergency' });
   await launchWithReplies({ triage: 'emergency', emergencyAnswer });
