@@ -1,3 +1,5 @@
+import { isAfter } from 'date-fns/isAfter';
+
 import type { MessageResponse } from '@/network/generated';
 
 import { toCalendarDate } from './dates';
@@ -10,9 +12,21 @@ export type ChatRow =
   | { type: 'pendingStatus'; key: string; pending: PendingMessage };
 
 /** The server stored this message, but its answer failed before the app last started. */
-function toFailedMessage({ id, petId, text, tool, attachments }: MessageResponse): PendingMessage {
-  const attachmentIds = attachments.map((attachment) => attachment.id);
-  return { petId, body: { id, text, tool, attachmentIds }, status: 'failed', error: null };
+function toFailedMessage(message: MessageResponse): PendingMessage {
+  const { id, petId, text, tool, attachments, createdAt } = message;
+  const body = { id, text, tool, attachmentIds: attachments.map((attachment) => attachment.id) };
+  return { petId, body, files: [], status: 'failed', error: null, sortTime: createdAt };
+}
+
+/** A failed message stays where it failed, so that later answers can still be replied to. */
+function findRowIndex(rows: ChatRow[], { body, status, sortTime }: PendingMessage): number {
+  if (status !== 'failed') return rows.length;
+  const storedIndex = rows.findIndex(({ key }) => key === body.id);
+  if (storedIndex >= 0) return storedIndex + 1;
+  const laterIndex = rows.findIndex(
+    (row) => row.type === 'message' && isAfter(row.message.createdAt, sortTime),
+  );
+  return laterIndex >= 0 ? laterIndex : rows.length;
 }
 
 /** Merges stored `messages`, given newest first, with pending ones into rows, oldest first. */
@@ -37,10 +51,11 @@ export function buildChatRows(
   for (const pending of isNewestUnanswered ? [toFailedMessage(newestMessage)] : pendingMessages) {
     const { id } = pending.body;
     if (messages.some((message) => message.replyToId === id)) continue;
+    const pendingRows: ChatRow[] = [{ type: 'pendingStatus', key: `status:${id}`, pending }];
     if (!messages.some((message) => message.id === id)) {
-      rows.push({ type: 'pendingText', key: id, pending });
+      pendingRows.unshift({ type: 'pendingText', key: id, pending });
     }
-    rows.push({ type: 'pendingStatus', key: `status:${id}`, pending });
+    rows.splice(findRowIndex(rows, pending), 0, ...pendingRows);
   }
   return rows;
 }

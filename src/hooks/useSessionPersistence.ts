@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { usePlatformServices } from '@/platform/PlatformServices';
+import { usePlatformServices, type PlatformServices } from '@/platform/PlatformServices';
 import type { SecureStorage } from '@/platform/secureStorage';
 import { getAccountKey, removeKeys, removeOtherAccounts } from '@/query/accountStorage';
+import { deleteOutboxFiles } from '@/query/outboxStorage';
 import { removePersistedQueries } from '@/query/queryPersistence';
 import { useSessionStore, type Session } from '@/stores/sessionStore';
 
@@ -13,16 +14,22 @@ async function restoreSession(storage: SecureStorage): Promise<void> {
   if (storedSession) useSessionStore.setState({ session: JSON.parse(storedSession) as Session });
 }
 
-async function saveSession(storage: SecureStorage, session: Session): Promise<void> {
-  await storage.setItem(SESSION_KEY, JSON.stringify(session));
+async function saveSession({ secureStorage, fileStorage }: PlatformServices, session: Session) {
+  await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
+  await deleteOutboxFiles(fileStorage, session.userId).catch(logStorageError);
   await removeOtherAccounts(session.userId);
 }
 
-async function removeSession(storage: SecureStorage, userId: string, hasExpired: boolean) {
+async function removeAccountData({ fileStorage }: PlatformServices, userId: string) {
+  await deleteOutboxFiles(fileStorage).catch(logStorageError);
+  await removeKeys(getAccountKey(userId, ''));
+}
+
+async function removeSession(services: PlatformServices, userId: string, hasExpired: boolean) {
   await Promise.all([
-    storage.removeItem(SESSION_KEY),
+    services.secureStorage.removeItem(SESSION_KEY),
     // After an expiry, unsent work is kept for the same account's next sign-in.
-    hasExpired ? removePersistedQueries(userId) : removeKeys(getAccountKey(userId, '')),
+    hasExpired ? removePersistedQueries(userId) : removeAccountData(services, userId),
   ]);
 }
 
@@ -32,22 +39,22 @@ function logStorageError(error: unknown): void {
 
 /** Restores the stored session and stores each change. Returns true once it is restored. */
 export function useSessionPersistence(): boolean {
-  const { secureStorage } = usePlatformServices();
+  const services = usePlatformServices();
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    void restoreSession(secureStorage)
+    void restoreSession(services.secureStorage)
       .catch(logStorageError)
       .then(() => setIsRestored(true));
 
     return useSessionStore.subscribe(({ session, hasExpired }, { session: previousSession }) => {
       if (session) {
-        saveSession(secureStorage, session).catch(logStorageError);
+        saveSession(services, session).catch(logStorageError);
       } else if (previousSession) {
-        removeSession(secureStorage, previousSession.userId, hasExpired).catch(logStorageError);
+        removeSession(services, previousSession.userId, hasExpired).catch(logStorageError);
       }
     });
-  }, [secureStorage]);
+  }, [services]);
 
   return isRestored;
 }

@@ -5,6 +5,7 @@ import { disclaimer } from './en/disclaimer';
 import { emergency } from './en/emergency';
 import { errors } from './en/errors';
 import { media } from './en/media';
+import { outbox } from './en/outbox';
 import { pets } from './en/pets';
 import { records } from './en/records';
 import { settings } from './en/settings';
@@ -18,6 +19,7 @@ export const namespaces = {
   emergency,
   errors,
   media,
+  outbox,
   pets,
   records,
   settings,

@@ -14,6 +14,7 @@ import { useTheme } from '@/design/theme';
 import { useSessionPersistence } from '@/hooks/useSessionPersistence';
 import { i18n } from '@/i18n';
 import { AccountQueryProvider } from '@/query/AccountQueryProvider';
+import { OutboxProvider } from '@/query/OutboxProvider';
 
 import { CrashScreen } from './CrashScreen';
 
@@ -39,7 +40,9 @@ export function AppProviders({ children }: { children: ReactNode }) {
           <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             <AccountQueryProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+              <OutboxProvider>
+                <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+              </OutboxProvider>
             </AccountQueryProvider>
             <ToastHost />
           </ThemeProvider>

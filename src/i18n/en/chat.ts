@@ -17,10 +17,6 @@ export const chat = {
   },
   archived: '{{name}} is archived. You can read this history, but not add to it.',
   typing: 'Pawlantern is answering',
-  pending: {
-    queued: 'Pending',
-    notRead: 'This hasn’t been read yet. It will send when you’re back online.',
-  },
   triage: {
     emergency: { title: 'Emergency', badge: 'Emergency' },
     soon: { title: 'See a vet soon', badge: 'Vet soon' },
