@@ -5,7 +5,7 @@ from fastapi import APIRouter, Path
 
 from pawlantern.accounts.caller import CallerDependency, CredentialsDependency
 from pawlantern.chat import messages, pet_drafts, symptoms, turns
-from pawlantern.chat.models import Message, SymptomEntry
+from pawlantern.chat.models import SymptomEntry
 from pawlantern.chat.schemas import (
     CheckIn,
     MessageCreation,
@@ -65,6 +65,4 @@ async def get_symptom(
     symptom_id: Annotated[UUID, Path(alias="symptomId")], caller: CallerDependency
 ) -> SymptomResponse:
     entry, _ = await get_history_row(caller, SymptomEntry, symptom_id)
-    message = await caller.session.get_one(Message, entry.message_id)
-    [message_response] = await messages.build_message_responses(caller, [message])
-    return SymptomResponse.model_validate({**vars(entry), "message": message_response})
+    return await symptoms.build_symptom_response(caller, entry)

@@ -135,6 +135,7 @@ class SymptomResponse(Schema):
     description: str
     triage: TriageLevel
     replies: list[QuestionAndReply]
+    attachments: list[MediaRef] = Field(description="The photos that the owner sent or showed.")
     message: MessageResponse
     created_at: datetime
 

@@ -8,8 +8,9 @@ from sqlalchemy import select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.chat.context import build_pet_context
-from pawlantern.chat.messages import add_assistant_message
-from pawlantern.chat.models import Message, SymptomEntry, Tool
+from pawlantern.chat.messages import add_assistant_message, build_message_responses
+from pawlantern.chat.models import Message, Role, SymptomEntry, Tool
+from pawlantern.chat.schemas import SymptomResponse
 from pawlantern.clinical.assistant import start_check_in
 from pawlantern.clinical.context import HistoryEntry
 from pawlantern.clinical.terms import TriageLevel
@@ -53,6 +54,24 @@ async def add_symptom_entry(
         triage=report.level,
         complaint=report.complaint,
         media_id=media_id,
+    )
+
+
+async def build_symptom_response(caller: Caller, entry: SymptomEntry) -> SymptomResponse:
+    answer = await caller.session.get_one(Message, entry.message_id)
+    # A chat report takes one message to describe the symptom, and one for each reply.
+    report_length = len(entry.replies) + 1 if answer.reply_to_id else 0
+    report_messages = await caller.session.scalars(
+        select(Message)
+        .where(Message.pet_id == entry.pet_id, Message.role == Role.USER)
+        .where(Message.sequence < answer.sequence)
+        .order_by(Message.sequence.desc())
+        .limit(report_length)
+    )
+    responses = await build_message_responses(caller, [answer, *report_messages])
+    attachments = [media for response in reversed(responses) for media in response.attachments]
+    return SymptomResponse.model_validate(
+        {**vars(entry), "attachments": attachments, "message": responses[0]}
     )
 
 

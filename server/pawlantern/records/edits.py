@@ -44,8 +44,9 @@ async def update_record(caller: Caller, pet: Pet, record: Record, update: Record
 
 def _revise_item(edited: ItemInput, read: Item | None) -> Item:
     """Keep the printed flag of an unchanged row, and derive the flag of a changed one."""
-    if read is not None and read.model_dump(include=set(ItemInput.model_fields)) == dict(edited):
-        return read.model_copy(update={"review_reason": None})
+    fields = edited.model_dump(exclude={"review_reason"})
+    if read is not None and read.model_dump(include=set(fields)) == fields:
+        return read.model_copy(update={"review_reason": edited.review_reason})
     number = parse_number(edited.value)
     flag = None
     if number is not None and edited.range_high is not None and number > edited.range_high:
@@ -54,7 +55,7 @@ def _revise_item(edited: ItemInput, read: Item | None) -> Item:
         flag = ResultFlag.LOW
     analyte = find_analyte(edited.name)
     analyte_id = read.analyte_id if read else analyte.id if analyte else None
-    return Item(**edited.model_dump(), flag=flag, analyte_id=analyte_id)
+    return Item(**fields, flag=flag, analyte_id=analyte_id)
 
 
 async def build_profile_offer(caller: Caller, pet: Pet, record: Record) -> ProfileOffer | None:

@@ -12,6 +12,9 @@ from pawlantern.pets.schemas import NameList
 from pawlantern.records.models import ParseFailure, ParseStatus
 
 ItemName = Annotated[ShortText, Field(min_length=1)]
+KeptReviewReason = Annotated[
+    ReviewReason | None, Field(description="Sent back for a row that the owner has not checked.")
+]
 
 
 class RecordCreation(Schema):
@@ -24,12 +27,14 @@ class ItemInput(Schema):
     unit: ShortText | None = None
     range_low: float | None = None
     range_high: float | None = None
+    review_reason: KeptReviewReason = None
 
 
 class VaccineInput(Schema):
     name: ItemName
     given_on: CalendarDate
     due_on: CalendarDate | None = None
+    review_reason: KeptReviewReason = None
 
 
 class RecordUpdate(Schema):

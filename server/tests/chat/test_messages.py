@@ -4,6 +4,8 @@ from uuid import uuid4
 import pytest
 from limits import RateLimitItemPerHour
 
+from tests.support.files import build_jpeg
+
 SEIZURE = "my dog is having a seizure"
 
 
@@ -38,6 +40,14 @@ async def test_result_is_saved_as_a_symptom_entry(owner, pet):
     [entry] = await owner.list_timeline(pet)
     symptom = await owner.get_json(f"/symptoms/{entry['id']}")
     assert (symptom["description"], symptom["message"]) == (SEIZURE, answer)
+
+
+async def test_symptom_entry_has_only_the_photo_sent_with_its_report(owner, pet):
+    earlier_photo, photo = [await owner.upload_file(build_jpeg()) for _ in range(2)]
+    await owner.send_message(pet, "thank you", attachmentIds=[earlier_photo["id"]])
+    await owner.send_message(pet, SEIZURE, attachmentIds=[photo["id"]])
+    [entry] = await owner.list_timeline(pet)
+    assert (await owner.get_json(f"/symptoms/{entry['id']}"))["attachments"] == [photo]
 
 
 async def test_correction_removes_the_symptom_entry(owner, pet):

@@ -35,6 +35,14 @@ async def test_lab_value_has_a_trend_across_reports(add_record):
     assert [point["value"] for point in record["extracted"]["items"][0]["trend"]] == [1.2, 2.4]
 
 
+@pytest.mark.parametrize(("value", "expected_reason"), [("2.4", "unclear_text"), ("1.4", None)])
+async def test_row_stays_marked_until_it_is_changed(owner, add_record, value, expected_reason):
+    record = await add_record(build_lab_report("December 12, 2026", "2.4"))
+    item = record["extracted"]["items"][0] | {"value": value, "reviewReason": "unclear_text"}
+    response = await owner.client.patch(f"/records/{record['id']}", json={"items": [item]})
+    assert response.json()["extracted"]["items"][0]["reviewReason"] == expected_reason
+
+
 async def test_corrected_value_gets_a_new_flag(owner, add_record):
     record = await add_record(build_lab_report("December 12, 2026", "2.4"))
     items = [record["extracted"]["items"][0] | {"value": "1,4"}]
