@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateToFirstScreen } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
-import { useSessionStore } from '@/stores/sessionStore';
 
 export default function NotFoundScreen() {
   const { t } = useTranslation();
-  const isSignedIn = useSessionStore((state) => state.session !== null);
   return (
     <Screen header={null} isOfflinePillHidden>
       <EmptyState
@@ -16,7 +14,7 @@ export default function NotFoundScreen() {
         message={t('states.notFoundMessage')}
         action={{
           label: t('states.notFoundAction'),
-          onPress: () => router.replace(isSignedIn ? '/' : '/welcome'),
+          onPress: navigateToFirstScreen,
         }}
       />
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/design/tokens';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -15,10 +16,14 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
+export function navigateToFirstScreen(): void {
+  router.replace(useSessionStore.getState().session ? '/' : '/welcome');
+}
+
 /** Goes back, or to the first screen when a deep link left no history. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else navigateToFirstScreen();
 }
 
 /** The spacing shared by all headers. */
