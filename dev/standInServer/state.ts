@@ -1,6 +1,7 @@
 import type {
   MediaRef,
   MessageResponse,
+  NutritionScanResponse,
   PetDraftResponse,
   PetResponse,
   UserResponse,
@@ -14,6 +15,8 @@ export function createState() {
     media: [] as MediaRef[],
     /** Oldest first. */
     messages: [] as MessageResponse[],
+    /** Newest first. */
+    nutritionScans: [] as NutritionScanResponse[],
     /** The next answers to messages, consumed in order. */
     scriptedAnswers: [] as Partial<MessageResponse>[],
     scriptedCheckIns: [] as Partial<MessageResponse>[],

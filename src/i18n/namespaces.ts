@@ -6,6 +6,7 @@ import { emergency } from './en/emergency';
 import { errors } from './en/errors';
 import { media } from './en/media';
 import { outbox } from './en/outbox';
+import { nutrition } from './en/nutrition';
 import { pets } from './en/pets';
 import { records } from './en/records';
 import { settings } from './en/settings';
@@ -20,6 +21,7 @@ export const namespaces = {
   errors,
   media,
   outbox,
+  nutrition,
   pets,
   records,
   settings,

@@ -14,6 +14,8 @@ export const queryKeys = {
     ['timeline', petId, 'entries', kinds] as const,
   weights: (petId: string) => ['timeline', petId, 'weights'] as const,
   symptom: (symptomId: string) => ['timeline', 'symptom', symptomId] as const,
+  nutritionScans: (petId: string) => ['timeline', petId, 'nutritionScans'] as const,
+  nutritionScan: (scanId: string | undefined) => ['timeline', 'nutritionScan', scanId] as const,
   records: (petId: string) => ['records', petId] as const,
   recordList: (petId: string, type: DocumentType | null, search: string) =>
     ['records', petId, { type, search }] as const,

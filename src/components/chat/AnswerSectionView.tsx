@@ -19,7 +19,7 @@ function toSuperscript(index: number): string {
   return String(index).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
 }
 
-function CitedText({ statement }: { statement: AnswerStatement }) {
+export function CitedText({ statement }: { statement: AnswerStatement }) {
   return (
     <>
       {statement.text}

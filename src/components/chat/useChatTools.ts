@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenAddPet } from '@/components/pets/useOpenAddPet';
@@ -20,7 +21,7 @@ export interface ChatTool {
 
 /** The entries of the "+" menu, in display order. */
 export function useChatTools(pet: PetResponse): ChatTool[] {
-  const { t } = useTranslation(['chat', 'pets']);
+  const { t } = useTranslation(['chat', 'nutrition', 'pets']);
   const sendMessage = useSendMessage();
   const openAddPet = useOpenAddPet();
   return [
@@ -30,6 +31,13 @@ export function useChatTools(pet: PetResponse): ChatTool[] {
       title: t('tools.symptomCheck'),
       subtitle: t('tools.symptomCheckHint'),
       onSelect: () => sendMessage(pet.id, { text: '', tool: 'symptom' }),
+    },
+    {
+      placement: 'row',
+      icon: 'nutrition',
+      title: t('nutrition:title'),
+      subtitle: t('nutrition:toolHint'),
+      onSelect: () => router.push('/nutrition'),
     },
     {
       placement: 'tile',
