@@ -4,6 +4,9 @@ import type {
   NutritionScanResponse,
   PetDraftResponse,
   PetResponse,
+  RecordResponse,
+  SymptomResponse,
+  TimelineEntryResponse,
   UserResponse,
 } from '@/network/generated';
 
@@ -13,6 +16,12 @@ export function createState() {
     userIdsByToken: {} as Record<string, string | undefined>,
     pets: [] as PetResponse[],
     media: [] as MediaRef[],
+    /** Newest first. */
+    records: [] as RecordResponse[],
+    timelineEntries: [] as TimelineEntryResponse[],
+    symptoms: [] as SymptomResponse[],
+    /** Reported as the number of records, and of timeline entries, that the plan hides. */
+    hiddenRowCount: 0,
     /** Oldest first. */
     messages: [] as MessageResponse[],
     /** Newest first. */

@@ -1,11 +1,13 @@
 import {
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
   type QueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type {
   DocumentType,
@@ -32,6 +34,7 @@ const DISCONNECTED_POLL_INTERVAL_MS = 3000;
 // An event that arrives during a query's first fetch does not restart it.
 const CONNECTED_POLL_INTERVAL_MS = 15_000;
 const SEARCH_CACHE_TIME_MS = 60_000;
+const PREFETCHED_RECORD_COUNT = 10;
 
 function usePollInterval(): number {
   const isConnected = useLiveUpdateStore((state) => state.isConnected);
@@ -62,11 +65,31 @@ export function useRecords(petId: string, type: DocumentType | null, search: str
   });
 }
 
+function getRecordOptions(recordId: string) {
+  return queryOptions({
+    queryKey: queryKeys.record(recordId),
+    queryFn: () => fetchRecord(recordId),
+  });
+}
+
+/** Stores the details of the first `records`, so that they open offline without an earlier visit. */
+export function usePrefetchRecords(records: RecordSummary[] | undefined): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    for (const record of records?.slice(0, PREFETCHED_RECORD_COUNT) ?? []) {
+      const options = getRecordOptions(record.id);
+      const storedRecord = queryClient.getQueryData(options.queryKey);
+      if (!isPending(record) && storedRecord?.parseStatus !== record.parseStatus) {
+        void queryClient.prefetchQuery({ ...options, staleTime: 0 });
+      }
+    }
+  }, [queryClient, records]);
+}
+
 export function useRecord(recordId: string) {
   const pollInterval = usePollInterval();
   return useQuery({
-    queryKey: queryKeys.record(recordId),
-    queryFn: () => fetchRecord(recordId),
+    ...getRecordOptions(recordId),
     refetchInterval: ({ state }) => (isPending(state.data) && !state.error ? pollInterval : false),
   });
 }

@@ -4,6 +4,8 @@ import { mediaHandlers } from './media';
 import { messageHandlers } from './messages';
 import { nutritionHandlers } from './nutrition';
 import { petHandlers } from './pets';
+import { recordHandlers } from './records';
+import { timelineHandlers } from './timeline';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -11,4 +13,6 @@ export const handlers: Handlers = {
   ...messageHandlers,
   ...nutritionHandlers,
   ...petHandlers,
+  ...recordHandlers,
+  ...timelineHandlers,
 };

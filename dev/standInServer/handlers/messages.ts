@@ -62,7 +62,8 @@ export const messageHandlers: Handlers = {
     let userMessage = state.messages.find(({ id }) => id === body.id);
     if (!userMessage) {
       const { id, text, tool = null } = body;
-      userMessage = buildMessage({ id, petId, role: 'user', text, tool });
+      const attachments = state.media.filter((media) => body.attachmentIds?.includes(media.id));
+      userMessage = buildMessage({ id, petId, role: 'user', text, tool, attachments });
       state.messages.push(userMessage);
     }
     let assistantMessage = state.messages.find(({ replyToId }) => replyToId === body.id);

@@ -39,8 +39,8 @@ async def test_lab_value_has_a_trend_across_reports(add_record):
 async def test_row_stays_marked_until_it_is_changed(owner, add_record, value, expected_reason):
     record = await add_record(build_lab_report("December 12, 2026", "2.4"))
     item = record["extracted"]["items"][0] | {"value": value, "reviewReason": "unclear_text"}
-    response = await owner.client.patch(f"/records/{record['id']}", json={"items": [item]})
-    assert response.json()["extracted"]["items"][0]["reviewReason"] == expected_reason
+    updated = await owner.request_json("PATCH", f"/records/{record['id']}", {"items": [item]})
+    assert updated["extracted"]["items"][0]["reviewReason"] == expected_reason
 
 
 async def test_corrected_value_gets_a_new_flag(owner, add_record):

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +19,10 @@ export function CitationChips({ citations }: { citations: Citation[] }) {
   const [openedCitation, setOpenedCitation] = useState<Citation>();
 
   function openCitation(citation: Citation) {
+    if (citation.kind === 'record' && citation.status === 'available') {
+      router.push(`/records/${citation.sourceRef}`);
+      return;
+    }
     setOpenedCitation(citation);
     sheet.open();
   }

@@ -8,7 +8,7 @@ import type { CardKind, MessageCard as MessageCardData } from '@/network/generat
 const CARD_TYPES: Record<CardKind, { icon: IconName; getHref?: (id: string) => Href }> = {
   healthCheck: { icon: 'scan' },
   nutritionScan: { icon: 'nutrition', getHref: (id) => `/nutrition/${id}` },
-  record: { icon: 'document-text' },
+  record: { icon: 'document-text', getHref: (id) => `/records/${id}` },
   reminder: { icon: 'alarm' },
 };
 

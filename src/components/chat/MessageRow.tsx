@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LocalAttachments } from '@/components/media/Attachments';
 import { EaseIn } from '@/components/ui/EaseIn';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/design/tokens';
 import type { ChatRow } from '@/domain/chatRows';
@@ -31,7 +33,12 @@ function RowContent({ pet, row, isLast }: Omit<MessageRowProps, 'isNew'>) {
     case 'message':
       return <StoredMessage pet={pet} message={row.message} isLast={isLast} />;
     case 'pendingText':
-      return <OwnerBubble text={row.pending.body.text} tool={row.pending.body.tool} />;
+      return (
+        <Column gap="sm">
+          <LocalAttachments files={row.pending.files} />
+          <OwnerBubble text={row.pending.body.text} tool={row.pending.body.tool} />
+        </Column>
+      );
     case 'pendingStatus':
       return <PendingStatus pending={row.pending} isLast={isLast} />;
   }

@@ -1,3 +1,4 @@
+import { StoredAttachments } from '@/components/media/Attachments';
 import { Chip } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Stack';
 import { useSendMessage } from '@/hooks/useSendMessage';
@@ -32,6 +33,10 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
 
   return (
     <Column gap="sm">
+      <StoredAttachments
+        attachments={message.attachments}
+        justify={message.role === 'user' ? 'flex-end' : 'flex-start'}
+      />
       {message.role === 'user' ? (
         <OwnerBubble text={message.text} tool={message.tool} />
       ) : (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AddRecordSheet } from '@/components/records/AddRecordSheet';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
+import { useSendMessage } from '@/hooks/useSendMessage';
 import type { PetResponse } from '@/network/generated';
 
 import { useChatTools, type ChatTool } from './useChatTools';
@@ -22,7 +24,9 @@ export function ToolMenu({ pet }: { pet: PetResponse }) {
   const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles();
   const sheet = useSheet();
-  const tools = useChatTools(pet);
+  const recordSheet = useSheet();
+  const sendMessage = useSendMessage();
+  const tools = useChatTools(pet, recordSheet.open);
   const getTools = (placement: ChatTool['placement']) =>
     tools.filter((tool) => tool.placement === placement);
   const selectTool = (tool: ChatTool) => sheet.closeAndRun(tool.onSelect);
@@ -77,6 +81,11 @@ export function ToolMenu({ pet }: { pet: PetResponse }) {
           ))}
         </Row>
       </Sheet>
+      <AddRecordSheet
+        sheet={recordSheet}
+        petName={pet.name}
+        onPick={(files) => sendMessage(pet.id, { text: '', tool: 'record', files })}
+      />
     </>
   );
 }

@@ -20,8 +20,8 @@ export interface ChatTool {
 }
 
 /** The entries of the "+" menu, in display order. */
-export function useChatTools(pet: PetResponse): ChatTool[] {
-  const { t } = useTranslation(['chat', 'nutrition', 'pets']);
+export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatTool[] {
+  const { t } = useTranslation(['chat', 'nutrition', 'pets', 'records']);
   const sendMessage = useSendMessage();
   const openAddPet = useOpenAddPet();
   return [
@@ -38,6 +38,12 @@ export function useChatTools(pet: PetResponse): ChatTool[] {
       title: t('nutrition:title'),
       subtitle: t('nutrition:toolHint'),
       onSelect: () => router.push('/nutrition'),
+    },
+    {
+      placement: 'tile',
+      icon: 'document-attach-outline',
+      title: t('records:add'),
+      onSelect: openAddRecord,
     },
     {
       placement: 'tile',

@@ -14,7 +14,7 @@ import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { spacing } from '@/design/tokens';
 import { RECORD_TYPES } from '@/domain/records';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useRecords } from '@/hooks/useRecords';
+import { usePrefetchRecords, useRecords } from '@/hooks/useRecords';
 import { useRecordUploads } from '@/hooks/useRecordUploads';
 import type { DocumentType, PetResponse } from '@/network/generated';
 
@@ -30,6 +30,7 @@ export function RecordList({ pet, onAdd }: { pet: PetResponse; onAdd: () => void
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const query = useRecords(pet.id, type, search);
+  usePrefetchRecords(query.data?.records);
   const uploads = useRecordUploads(pet.id);
   const padding = useScreenPadding();
   const refreshControl = useRefreshControl(query.refetch);
