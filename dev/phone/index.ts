@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { nativeServices } from '@/platform/native/nativeServices';
 import { registerApp } from '@/registerApp';
 
+import { fakeBilling } from '../billing/fakeBilling';
+import { FakeStoreControls } from '../billing/FakeStoreControls';
 import { TestLogins } from '../TestLogins';
 
 // A phone cannot reach localhost, so the API is addressed on the host that serves the bundle.
@@ -11,5 +13,7 @@ const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 registerApp({
   ...nativeServices,
   apiUrl: `http://${bundlerHost}:8000`,
+  billing: fakeBilling,
+  BillingControls: FakeStoreControls,
   ExtraSignInMethods: TestLogins,
 });

@@ -3,6 +3,8 @@ import '@expo/metro-runtime';
 import { createFilePicker } from '@/platform/native/createFilePicker';
 import { registerApp } from '@/registerApp';
 
+import { fakeBilling } from '../billing/fakeBilling';
+import { FakeStoreControls } from '../billing/FakeStoreControls';
 import { TestLogins } from '../TestLogins';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
@@ -12,6 +14,8 @@ import { browserSecureStorage } from './browserSecureStorage';
 registerApp({
   // The end-to-end tests store the address of their own API under this key.
   apiUrl: localStorage.getItem('previewApiUrl') ?? `http://${location.hostname}:8000`,
+  billing: fakeBilling,
+  BillingControls: FakeStoreControls,
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
   ExtraSignInMethods: TestLogins,

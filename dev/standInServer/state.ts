@@ -7,6 +7,7 @@ import type {
   RecordResponse,
   SymptomResponse,
   TimelineEntryResponse,
+  Subscription,
   UserResponse,
 } from '@/network/generated';
 
@@ -14,6 +15,8 @@ export function createState() {
   return {
     users: [] as UserResponse[],
     userIdsByToken: {} as Record<string, string | undefined>,
+    /** Overrides what the user's plan implies. */
+    subscription: {} as Partial<Subscription>,
     pets: [] as PetResponse[],
     media: [] as MediaRef[],
     /** Newest first. */

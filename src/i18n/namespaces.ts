@@ -1,4 +1,5 @@
 import { auth } from './en/auth';
+import { billing } from './en/billing';
 import { chat } from './en/chat';
 import { common } from './en/common';
 import { disclaimer } from './en/disclaimer';
@@ -14,6 +15,7 @@ import { timeline } from './en/timeline';
 
 export const namespaces = {
   auth,
+  billing,
   chat,
   common,
   disclaimer,

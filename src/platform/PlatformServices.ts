@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FilePicker, FileStorage } from './files';
@@ -9,6 +10,9 @@ import type { SecureStorage } from './secureStorage';
 /** What an entry point passes to the app: everything that differs between builds and devices. */
 export interface PlatformServices {
   apiUrl: string;
+  billing: Billing;
+  /** Further controls of the store, shown on the subscription screen. */
+  BillingControls?: ComponentType;
   connectivity: Connectivity;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Further ways to sign in, shown on Welcome. */

@@ -6,6 +6,9 @@ import type { DocumentType, TimelineKind } from '@/network/generated';
  */
 export const queryKeys = {
   account: () => ['account'] as const,
+  subscription: () => ['account', 'subscription'] as const,
+  planOffers: () => ['store', 'offers'] as const,
+  entitlement: () => ['store', 'entitlement'] as const,
   pets: () => ['pets'] as const,
   checkIn: (petId: string) => ['checkIn', petId] as const,
   messages: (petId: string) => ['messages', petId] as const,

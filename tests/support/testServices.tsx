@@ -5,6 +5,7 @@ import type { PlatformServices } from '@/platform/PlatformServices';
 import type { SecureStorage } from '@/platform/secureStorage';
 
 import { createTestFilePicker, testFileStorage } from './testFiles';
+import { fakeBilling } from '../../dev/billing/fakeBilling';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -31,6 +32,7 @@ function TestDateTimePicker({ label, onChange, onClose }: DateTimePickerProps) {
 export function createTestServices(): PlatformServices {
   return {
     apiUrl: 'http://localhost',
+    billing: fakeBilling,
     connectivity: { subscribe: () => () => undefined },
     DateTimePicker: TestDateTimePicker,
     filePicker: createTestFilePicker(),

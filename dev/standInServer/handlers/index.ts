@@ -6,6 +6,7 @@ import { nutritionHandlers } from './nutrition';
 import { petHandlers } from './pets';
 import { recordHandlers } from './records';
 import { timelineHandlers } from './timeline';
+import { subscriptionHandlers } from './subscriptions';
 
 export const handlers: Handlers = {
   ...accountHandlers,
@@ -15,4 +16,5 @@ export const handlers: Handlers = {
   ...petHandlers,
   ...recordHandlers,
   ...timelineHandlers,
+  ...subscriptionHandlers,
 };

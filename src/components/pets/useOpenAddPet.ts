@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 
+import { usePremiumGate } from '@/components/billing/usePremiumGate';
+
 /** Returns the action behind every "Add Pet" control. */
 export function useOpenAddPet(): () => void {
-  return () => router.push('/add-pet');
+  const runWithPlan = usePremiumGate();
+  return () => runWithPlan('petLimit', () => router.push('/add-pet'));
 }

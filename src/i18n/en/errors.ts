@@ -1,6 +1,7 @@
 import type { ApiErrorCode } from '@/network/ApiError';
 
 export const errors = {
+  active_pet_choice_required: 'Your plan now covers one pet. Choose who stays active first.',
   assistant_unavailable: 'Couldn’t answer right now. If this may be an emergency, contact a vet.',
   date_in_future: 'That date is in the future. Choose today or an earlier day.',
   email_not_sent: 'We couldn’t send the email. Check the address and try again.',
@@ -20,13 +21,16 @@ export const errors = {
   pet_archived: 'This pet is archived, so their history can be read but not changed.',
   pet_limit_reached: 'Your plan covers one pet. The Family plan covers all of them.',
   premium_required: 'This is part of Premium.',
+  purchases_unavailable: 'Paid plans can’t be bought in this version of Pawlantern yet.',
   rate_limited: 'That was a lot of tries. Wait a few minutes, then try again.',
+  receipt_invalid: 'The store couldn’t confirm that purchase.',
   reminder_already_done: 'That reminder is already marked done.',
   reminder_limit_reached: 'You’ve reached the limit on reminders. Delete one to add another.',
   service_unavailable: 'Pawlantern can’t be reached right now. Try again in a moment.',
   sign_in_code_expired: 'That code no longer works. Send a new one.',
   sign_in_code_incorrect: 'That code isn’t right. Check the latest email and try again.',
   timeout: 'That took too long. Check your connection and try again.',
+  trial_unavailable: 'This account has already had its free trial.',
   unauthenticated: 'You’ve been signed out. Sign in again to continue.',
   weight_implausible: 'That weight seems unlikely for this pet. Check the number and the unit.',
 } as const satisfies Record<ApiErrorCode, string>;

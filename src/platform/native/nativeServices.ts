@@ -4,9 +4,11 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeGoogleSignIn } from './nativeGoogleSignIn';
 import { nativeSecureStorage } from './nativeSecureStorage';
+import { storelessBilling } from './storelessBilling';
 
 /** The implementations that run in both a release build and Expo Go. */
 export const nativeServices = {
+  billing: storelessBilling,
   connectivity: nativeConnectivity,
   DateTimePicker: NativeDateTimePicker,
   filePicker: createFilePicker(nativeFileStorage),
