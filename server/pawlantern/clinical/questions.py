@@ -114,7 +114,15 @@ def replace_pet_name(text: str, patient: Patient) -> str:
 
 def is_about_other_species(text: str) -> bool:
     """Return whether `text` is about a pet such as a rabbit, and not about one as food or prey."""
-    animals = [*get_words("other-species"), "bunny", "bunnies", "bird", "turtle", "pony"]
+    animals = [
+        *get_words("other-species"),
+        "bunny",
+        "bunnies",
+        "bird",
+        "baby bird",
+        "turtle",
+        "pony",
+    ]
     subjects = [f"{lead_in} {animal}" for lead_in in OTHER_SPECIES_LEAD_INS for animal in animals]
     return (
         has_term(text, ", ".join(subjects))

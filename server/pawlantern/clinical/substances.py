@@ -1,6 +1,7 @@
 """Foods, plants, medicines, chemicals and objects that pets swallow, and how dangerous each is."""
 
 import re
+from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
@@ -137,23 +138,40 @@ def index_name_lengths() -> dict[str, int]:
     return {words[0]: len(words) for words in sorted(index_substances(), key=len)}
 
 
-def find_substances(text: str, species: Species | None) -> list[SubstanceMatch]:
-    """Return the substances that `text` mentions, in order. The longest name at a position wins."""
+def find_names(text: str) -> Iterator[tuple[int, int, Substance | None]]:
+    """Yield the span and the substance of the longest name that starts at each word of `text`."""
     index, name_lengths = index_substances(), index_name_lengths()
     tokens = list(WORD.finditer(text))
     words = [normalize_word(token[0]) for token in tokens]
-    matches = []
-    next_position = 0
     for position, word in enumerate(words):
-        if position < next_position:
-            continue
         for stop in range(min(position + name_lengths.get(word, 0), len(words)), position, -1):
             key = tuple(words[position:stop])
             start, end = tokens[position].start(), tokens[stop - 1].end()
             if key in index and not WORD.sub("", text[start:end]).strip(NAME_SEPARATORS):
-                if substance := index[key]:
-                    verdict = substance.group.get_verdict(species)
-                    matches.append(SubstanceMatch(substance, start, end, verdict))
-                next_position = stop
+                yield start, end, index[key]
                 break
+
+
+def find_substances(text: str, species: Species | None) -> list[SubstanceMatch]:
+    """Return the substances that `text` mentions, in order. The longest name at a position wins.
+
+    A harmless name gives way to one that overlaps its end, as in "cooked chicken bones".
+    """
+    matches: list[SubstanceMatch] = []
+    consumed_end = 0
+    for start, end, substance in find_names(text):
+        if start < consumed_end:
+            follows_harmless = (
+                matches
+                and matches[-1].end == consumed_end
+                and matches[-1].verdict is Verdict.HARMLESS
+            )
+            if end <= consumed_end or not follows_harmless:
+                continue
+            matches.pop()
+        consumed_end = end
+        if substance:
+            matches.append(
+                SubstanceMatch(substance, start, end, substance.group.get_verdict(species))
+            )
     return matches

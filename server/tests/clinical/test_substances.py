@@ -53,6 +53,10 @@ def test_a_look_alike_is_not_a_substance(text):
     assert find_names(text) == []
 
 
+def test_a_harmless_name_gives_way_to_an_overlapping_one():
+    assert find_names("cooked chicken bones") == ["cooked bones"]
+
+
 def test_a_name_does_not_span_a_comma():
     assert find_names("he ate chocolate, lab results are pending") == ["chocolate"]
 

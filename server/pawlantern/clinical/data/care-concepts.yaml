@@ -27,7 +27,8 @@
 - id: pet
   alternatives: >-
     dog, puppy, puppies, pup, cat, kitten, kitty, pet, vet, he, hes, she, shes, him, his, her, paw,
-    fur, tail, breed*, litter, leash, kibble, bark*, meow*
+    fur, tail, breed*, litter, leash, kibble, bark*, meow*, lab, labrador, bulldog, frenchie, pug,
+    collie, spaniel, terrier, shepherd, retriever, husky, poodle, dachshund, chihuahua, beagle
 - id: prevent
   alternatives: prevent*, avoid*, protect*, stop, risk, reduce
 - id: sign

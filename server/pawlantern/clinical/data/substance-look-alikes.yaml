@@ -7,7 +7,7 @@
     sausage dog, salt and pepper, coffee colored, coffee coloured, cream colored, cream coloured
 - phrases: >-
     gums, gum disease, gum line, gum infection, gum color, gum colour, gum tissue, his gum, her gum,
-    gum is, gum looks, gum above, gum bled, upper gum, lower gum, swollen gum, cherry eye, cherry red, liver disease,
+    gum is, gum looks, gum pressing, gum check, gum test, gum above, gum bled, upper gum, lower gum, swollen gum, cherry eye, cherry red, liver disease,
     liver failure, liver enzyme, liver value, liver problem, liver damage, liver shunt, liver test,
     liver level, his liver, her liver, the liver, blood sugar, low sugar, broken bone, bone cancer,
     hip bone, leg bone, skin and bone, coffee ground vomit, like coffee, toe bean, fatty lump,

@@ -1,6 +1,7 @@
 - id: exercise-dogs
   species: dog
   match:
+    - $walk + a day, per day, daily, every day, skip*, miss*, enough, too much, minutes, miles, km, hour
     - $amount, how long, how far, $frequency, need + $walk
     - exercis*, mental stimulation, tire _ out, is bored, seems bored, boredom, enrichment, hyper
   openings:
@@ -24,6 +25,7 @@
 - id: running-with-dogs
   species: dog
   strong_match:
+    - stairs, steps, jump* off, jump* on, agility, fetch, frisbee + breeder, till, until, joints, hips, growth plate, months
     - jog*, run with, running with, canicross, agility, stairs, long hike + $young, when, age, old, start, can
   openings:
     - Wait until growth is finished, at about 12 months for small dogs and 18 months for large ones, before running, long hikes or repeated jumping.
@@ -37,6 +39,7 @@
 - id: cat-enrichment
   species: cat
   match:
+    - cat tree, window perch, small flat, small apartment, studio, catnip toy
     - bored, boredom, enrich*, exercis*, play, playtime, toy, entertain*, stimulat*, lonely, keep _ happy
   strong_match:
     - laser
@@ -58,6 +61,7 @@
     - outside, outdoors, indoors, go out, catio, harness, leash, cat flap + let, keep, cruel, should, when, safe, better, ok, walk, can
     - indoor, inside + cruel, versus, vs, outdoor
   strong_match:
+    - lead, leash, harness + walk*, train*, outside, take
     - let* him out, let* her out, let* them out, let* _ kitten out, let* _ cat out
   openings:
     - Cats can live happily indoors if they have enough to do, and are safer there.
@@ -70,6 +74,8 @@
 
 - id: hot-weather
   match:
+    - hot, warm, humid, sunny + out, outside, today, day, weather, flat, apartment, room + $pet
+    - cooling mat, cooling vest, air con*, paddling pool, fan on
     - summer, pavement, the heat + $pet
     - too hot, hot weather, heatwave, heat wave, hot day, keep _ cool, cool _ down, hot pavement, hot asphalt, hot outside
     - too hot, how hot, degrees, heat, hot + $walk
@@ -118,6 +124,8 @@
 
 - id: cold-weather
   match:
+    - cold + night, sleep*, outside, walk*, weather + $pet
+    - heating on, heated bed, heat pad
     - feel the cold, get cold, gets cold, in the cold, is he cold, is she cold, keep _ warm
     - winter, snow, freezing, sweater, jumper, jacket + $pet
     - too cold, how cold, cold weather, frostbite, hypothermia, need a coat, wear a coat

@@ -15,6 +15,7 @@
 - id: furniture-scratching
   species: cat
   match:
+    - scratcher, nail caps, soft paws, claw caps
     - scratch*, claw*, shred*, wreck*, ruin*, destroy* + sofa, couch, furniture, carpet, chair, curtain, door, wallpaper, rug
   strong_match:
     - scratching post, scratch post
@@ -31,6 +32,7 @@
 - id: litter-box
   species: cat
   match:
+    - litter + clump*, scented, crystal, wood, pellet, deep, covered, hooded, scoop*, flush*, kick*
     - tray, trays, one box + share, cats, how many, enough
     - litter box*, litter tray, litterbox*, litter
     - how many, $frequency, best, which, what, where, train*, clean*, chang* + litter box*, litter tray, litterbox*, litter, tray
@@ -49,6 +51,7 @@
 - id: house-soiling
   species: cat
   strong_match:
+    - pee*, wee*, urinat*, poo*, toilet* + on the bed, on my bed, on the sofa, on the couch, on the carpet, in the bath, on my clothes, on the rug, on the floor, in the house
     - outside _ litter*, outside _ box, outside _ tray, not using _ litter*, wont use _ litter*, stopped using _ litter*, peeing on, pees on, peed on, weeing on, wees on, pooping on, pooing on
   openings:
     - Have a vet check first, because bladder problems, kidney disease and arthritis often cause this.
@@ -82,6 +85,8 @@
 
 - id: introducing-pets
   strong_match:
+    - get, getting, adopt* + friend, companion, playmate, sibling + him, her, puppy, kitten
+    - new cat, new kitten, new dog, new puppy, new pup + older, resident, existing, other cat, other dog, hiss*, get along, get on, meet, accept*, hates, jealous
     - two kittens, two puppies, two cats + get, adopt, better
     - get _ a friend, need a friend, needs a friend, get _ a buddy
     - introduc* + cat, kitten, dog, puppy, pup, them, pets, resident
@@ -134,6 +139,7 @@
 - id: night-activity
   species: cat
   match:
+    - all night, at night, middle of the night, early, dawn + wake*, awake, noisy, running, crazy, scratch* _ door
     - meow*, miaow*, yowl*, wake* me, waking me, wakes us, vocal, cry, cries, crying + night, morning, am, much, constantly, all the time, stop
   openings:
     - Cats are naturally active at dawn and dusk, and meowing grows if it earns food or attention.
@@ -162,10 +168,12 @@
     - call: Cats also purr when in pain, so see your vet if it comes with hiding or not eating.
 
 - id: zoomies
+  match:
+    - calm down, settle down, hyper, crazy + kitten
   strong_match:
     - zoomies, mad half hour, runs around like crazy
   openings:
-    - Zoomies are a normal burst of pent-up energy, most common in young pets.
+    - Zoomies are a normal burst of pent-up energy, most common in young pets. Most settle by about 2 years old.
   steps:
     - do: Keep {name} away from stairs, slippery floors and roads, and add regular play.
     - call: A sudden change in behavior can be a sign of illness, so mention it to your vet if it is new in an older pet.
@@ -207,6 +215,7 @@
 - id: cat-training
   species: cat
   strong_match:
+    - lemon, citrus, vinegar, foil, deterrent, spray + keep _ off, keep _ away, deter*
     - spray bottle, squirt*, scruff*, punish*, discipline
     - counter, counters, worktop, table + off, jump*, stop
   openings:
@@ -215,6 +224,7 @@
     - text: Meeting a cat’s needs for space and social contact reduces unwanted behavior.
       sources: [ellis-2013-feline-environmental-needs]
   steps:
+    - avoid: Don’t use essential oils or citrus sprays as deterrents, since they can harm a cat.
     - do: Offer a better option, such as a high perch near the counter, reward {name} for using it, and keep food put away.
 
 - id: cat-body-language

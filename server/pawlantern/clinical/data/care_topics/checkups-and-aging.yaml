@@ -1,5 +1,6 @@
 - id: checkups
   match:
+    - see the vet, see a vet, vet visit, to the vet + every year, yearly, annual*, need, healthy, never, routine
     - $frequency + vet, checkup, check up, exam
     - checkup, check up, wellness exam, wellness visit, annual exam, first vet visit, health check
   openings:
@@ -20,6 +21,7 @@
 
 - id: senior-care
   match:
+    - considered old, count as old, counts as old, is he old, is she old, getting on a bit, golden years, grey muzzle, gray muzzle
     - senior, elderly, geriatric, getting old*, old age, aging, ageing, older dog, older cat, old dog, old cat, slowing down
   openings:
     - "Cats count as senior after 10 years, and dogs in the last quarter of their expected life: about 7 for giant breeds and 10 or 11 for small ones."
@@ -82,6 +84,7 @@
 
 - id: quality-of-life
   strong_match:
+    - kinder, kindest, selfish, keeping _ alive, keep _ going + old, suffer*, end, let, time, cancer
     - put to sleep, put him to sleep, put her to sleep, put him down, put her down, put my dog down, put my cat down, be put down, say goodbye, let him go, let her go, when its time + suffer*, know, time, decide, kinder, pain, cancer, right
     - euthan*, quality of life, hospice, end of life, palliative
   openings:
@@ -98,6 +101,7 @@
 
 - id: signs-of-pain
   match:
+    - in pain, uncomfortable + is he, is she, is my, whether
     - pain, hurting, suffering + $sign, hide, know, tell, show
   openings:
     - Pets hide pain, so look for changes in habits rather than crying.

@@ -142,6 +142,7 @@
 - id: toilet-breaks
   species: dog
   strong_match:
+    - how long + hold _ bladder, hold _ pee, hold _ wee + adult, overnight, dogs
     - how long + without peeing, without weeing, without a wee, without a pee, without going, hold his, hold her
     - $frequency + let _ out, take _ out, toilet break, potty break
   openings:

@@ -19,6 +19,7 @@
 
 - id: kidney-disease
   strong_match:
+    - kidneys + failing, bad, support, protect*, early
     - kidney disease, kidney failure, ckd, renal, kidney diet, kidney food, kidney problem
   openings:
     - Chronic kidney disease is common in older pets. It can’t be cured, but it can often be slowed.
@@ -36,6 +37,7 @@
 
 - id: arthritis
   match:
+    - old, older, senior + stairs, jump*, getting up, slow on, slipping, comfortable
     - stiff*, joints, joint pain
   strong_match:
     - arthrit*, osteoarthritis, librela, solensia
@@ -120,6 +122,7 @@
 
 - id: skin-allergies
   match:
+    - itch*, scratch* + always, constantly, spring, summer, season*, no fleas + $pet
     - allerg*, hay fever, hayfever, atop*, itchy skin, pollen, cytopoint, hot spot, dry skin, dandruff
   strong_match:
     - itch*, dry skin + oatmeal, best thing, what can i, relief, help
@@ -138,6 +141,7 @@
 
 - id: lumps
   match:
+    - growth, mass, cyst, skin tag + skin, found, remov*, worry, check*, under
     - lump, bump, tumor, tumour, cancer, lipoma, mast cell, lymphoma, wart
   openings:
     - No one can tell what a lump is by look or feel. Many are harmless, but each new one should be checked.

@@ -1,5 +1,6 @@
 - id: grain-free
   strong_match:
+    - grain free, grainfree + heart, dcm, better, need, allerg*
     - grain free, grainfree, gluten, legume, are grains, is grain
   openings:
     - Most pets don’t need a grain-free food. Grains are digestible, and allergy to them is uncommon.
@@ -88,6 +89,7 @@
 
 - id: toxic-foods
   match:
+    - keep away from, off limits, no go + food, foods, eat
     - toxic, poison*, dangerous, bad for, avoid, not eat, cant eat, cannot eat, never, unsafe, harmful + foods, human food, what food, which food, people food
   strong_match:
     - what cant _ eat, what shouldnt _ eat, foods _ avoid, foods _ toxic, foods _ poisonous
@@ -139,6 +141,8 @@
 
 - id: body-condition
   match:
+    - weigh, weighs, weight + should, ideal, normal, right, average, ok, okay, healthy
+    - feel _ ribs, see _ ribs, waist, belly pouch, saggy belly
     - too big, too small, too light, too much, normal, ok, okay, healthy + kg, kilo, lb, pound, weigh*
     - too big, too small + $pet
     - overweight, over weight, too fat, fat, obese, chubby, chonky, underweight, too thin, too skinny, skinny, ideal weight, healthy weight, right weight, normal weight, good weight, body condition, should _ weigh, too heavy
@@ -162,6 +166,7 @@
     - lose weight, lose _ weight, lose _ pounds, lose _ kg, lose _ lbs + $pet
     - losing weight safely, slim down, on a diet, weight loss food, weight loss plan, diet food, weight off, weight down + $pet
   strong_match:
+    - diet, slim*, slimm*, shed, shift + fat, chubby, overweight, obese, chonk*, tubby, podgy, pounds, kilos + $pet
     - needs to lose, need to lose, has to lose, should lose + kilo, kg, pound, lb, weight, bit + $pet
     - help, get, make, needs to, need to, how, has to + lose weight, lose _ weight, slim down, weight off, weight down + $pet
   openings:

@@ -1,5 +1,7 @@
 - id: separation-anxiety
   strong_match:
+    - alone, on his own, on her own, by himself, by herself + hates, cant be, cant cope, wont be, used to being, teach*, train*, upset, anxious, distress*
+    - velcro dog, clingy + leave, alone
     - separation anxiety, seperation anxiety, separation
     - howl*, bark*, cries, cry, crying, whin*, destroy*, shred*, chew*, panic*, destruct*, wreck*, scream* + alone, we go, i go, we leave, i leave, im out, were out, im gone, were gone, im at work, left, go to work, the office
   openings:
@@ -22,6 +24,8 @@
   species: dog
   match:
     - bite, bites, biting, nip, nips, nipping, mouthing, mouthy + $young, hand, ankle, feet, play*, finger, stop, clothes
+  strong_match:
+    - land shark, landshark, needle teeth, sharp teeth, bite inhibition, bitey
   openings:
     - text: Mouthing and nipping are normal in puppies, and fade with consistent, gentle training.
       when: {under_age_months: 12}
@@ -37,6 +41,7 @@
 - id: dog-aggression
   species: dog
   match:
+    - other dogs, strangers, visitors, men + hates, barks at, goes for, lunges, doesnt like, snaps
     - aggress*, growl*, snap*, reactive, reactivity, lunge*, lunging, snarl*, bit someone, muzzle
   strong_match:
     - resource guard*, guards, guarding, food aggress*, possessive
@@ -54,6 +59,7 @@
 - id: barking
   species: dog
   match:
+    - yap*, howl*, whin*, woof* + stop, why, always, constantly, neighbo*
     - postman, mailman, doorbell, delivery driver
     - bark, barks, barking
   openings:
@@ -109,6 +115,7 @@
 
 - id: noise-fear
   strong_match:
+    - vacuum, hoover, bangs, gunshot*, sirens + scared, afraid, terrified, fear, hates
     - firework, thunder*, bonfire night, loud noise, fourth of july, 4 th of july, new years eve, noise phobia, storms
   openings:
     - Keep {name} indoors with a cozy hiding place, closed curtains and background sound. It is fine to comfort {them}.
@@ -125,6 +132,7 @@
 
 - id: anxiety
   match:
+    - hides, hiding, under the bed + visitors, guests, people, strangers, new
     - anxious, anxiety, nervous, stress, stressed, scared, fearful, afraid, terrified, frightened, shy, timid + $pet
     - calming, feliway, adaptil, thundershirt, skittish
   openings:

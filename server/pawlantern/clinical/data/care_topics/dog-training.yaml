@@ -1,6 +1,9 @@
 - id: training-methods
   species: dog
   match:
+    - jump* + visitors, guests, people, strangers, me, everyone
+    - sit, stay, come, lie down, drop it, leave it, heel, tricks + teach*, train*, learn*
+    - wont listen, doesnt listen, ignores me, clicker, jump* at, jump* up
     - off lead, off leash, off the lead, off the leash
     - train, training, trainer + $pet
     - obedience, recall, come when called, come back when, jumping up, jumps up, jump up, jumping on, teach him, teach her, teach my dog, teach my pup*, digging, digs
@@ -22,6 +25,7 @@
     - pull, pulls, pulling + leash, lead, $walk, stop
     - loose leash, loose lead, harness
   strong_match:
+    - walk nicely, walk properly, walk to heel, walk on a lead, walk on a leash, drags me
     - pulls, pulling + prong, choke chain, leash, lead
   openings:
     - Dogs pull because it gets them where they want to go, so make a loose leash pay better.
@@ -36,6 +40,9 @@
   match:
     - $young + accidents, peeing in, pees in, weeing in, pooping in, pooing in
   strong_match:
+    - pee, wee, poo, poop, toilet + in the house, indoors, inside + stop, how
+    - rub* _ nose in
+    - pees inside, wees inside, poos inside, pees indoors, poops inside, toilets inside, ask to go out, go potty
     - wee, wees, weeing, pee, pees, peeing, poo, poos, poops, pooping, accident + in the house, indoors, inside, on the floor, on the carpet + $young, month old, still, train*
     - potty train*, house train*, housetrain*, toilet train*, housebreak*, house break*, pee pad, puppy pad, hold _ bladder, hold _ pee, hold it
   openings:
@@ -50,6 +57,9 @@
 
 - id: crate-training
   species: dog
+  match:
+    - where + should _ sleep
+    - playpen, puppy pen
   strong_match:
     - crate*
     - $young + cries at night, crying at night, cry at night, through the night, whining at night, all night

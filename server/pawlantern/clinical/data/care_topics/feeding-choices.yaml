@@ -1,5 +1,7 @@
 - id: choosing-food
   match:
+    - what + should i feed, do i feed, to feed, should he eat, should she eat
+    - supermarket, store brand, own brand, cheap, budget, fresh + $food
     - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, best diet, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
     - best diet, by product, byproduct, aafco, complete and balanced, royal canin, purina
   openings:
@@ -22,6 +24,8 @@
   match:
     - switch*, chang*, transition*, swap*, move, moving + $food, brand
     - new food
+  strong_match:
+    - transition*, switch*, swap*, chang*, get him onto, get her onto + dry to wet, wet to dry, to wet, to dry, onto wet
   openings:
     - Change foods gradually, over about a week.
   facts:
@@ -64,6 +68,7 @@
 
 - id: wet-or-dry
   match:
+    - wet, canned, tinned + dry, kibble, biscuits
     - only eats dry, only eat dry, only eats kibble, only eats wet, wont eat wet, wont eat dry
     - wet food, dry food, canned food, tinned food, only kibble, just kibble, only dry, kibble + better, bad, ok, enough, need, worse, good, healthier
   strong_match:
@@ -83,6 +88,8 @@
     - do: Count the calories from both.
 
 - id: safe-fruit-and-vegetables
+  match:
+    - fruit, vegetable, veggies, veg + need, can, good, ok, safe
   strong_match:
     - fruit, vegetable, veggies, veg + what, which, any, list, best
   openings:
@@ -142,6 +149,7 @@
 
 - id: food-variety
   strong_match:
+    - same _ food, same _ kibble + forever, every day, whole life, always
     - same food, same kibble, rotate, rotating, variety + bored, life, every day, everyday, food, forever
   openings:
     - A complete food can be fed every day, and pets don’t need variety for their health.

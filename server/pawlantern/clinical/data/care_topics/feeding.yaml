@@ -1,8 +1,13 @@
 - id: feeding-amount
   estimate: calories
   match:
+    - cup, cups, scoop, gram, tin, pouch, pouches, sachet, can + a day, per day, daily, enough, too much
+    - feed*, food + enough, too little, right amount
+    - how much + he eat, she eat, they eat, dogs eat, cats eat, need to eat
     - $amount + feed*, food, kibble, fed, wet, pouch*, tin, cans, meal, dry, should _ eat, should _ be eating
     - calories, kcal, overfeed*, underfeed*, feeding guide, feeding chart, portion size
+  strong_match:
+    - bag says, packet says, label says, pack says, on the bag + g, gram, cup, lot, much, day
   openings:
     - text: Feed a complete puppy food, starting from the feeding guide on the bag for {their} age and weight.
       when: {species: dog, under_age_months: 12}
@@ -30,11 +35,14 @@
 
 - id: meal-frequency
   match:
+    - feed*, fed + pm, am, late, morning, evening, night, once, twice
+    - breakfast, lunch, dinner + skip*, drop*, need, cut out
     - set times, leave it out, leave it down + feed*, food
     - what time, best time, late at night, before bed + feed*, dinner
     - $frequency, once a day, twice a day, one meal, two meals, three meals, times a day, how many meals, once daily + feed*, fed, meal, eat, eating
     - free feed*, free fed, graze, grazing, leave food out, leave _ food down, leave _ kibble out, leave _ food out, one meal a day, automatic feeder
   strong_match:
+    - meals + to 2, to two, to 3, to three, down to, drop, cut down
     - how many meals, meals a day, meals per day
     - how many times + feed*, fed, eat
   openings:
@@ -61,6 +69,8 @@
 - id: treats
   estimate: treats
   match:
+    - treat, treats + a day, per day, daily, too many, every day
+    - scraps, from my plate, off my plate, our dinner
     - $amount, healthy, best, low calorie, good, which, what + treats, snack, dreamies, temptations, churu
     - table scrap, leftovers, human food, people food, training treat, treats
   strong_match:
@@ -79,6 +89,8 @@
 - id: water
   estimate: water
   match:
+    - fountain
+    - drink* + after _ run, after _ walk, after exercise, loads, lots, a lot, bottled, filtered, rain
     - drink* + tap, faucet, sink, glass
     - drink*, water + never, hardly, barely, doesnt, not much, rarely, encourage
     - $amount, normal + water, drink*
@@ -96,6 +108,8 @@
       when: {species: dog}
   steps:
     - do: Keep fresh water available at all times, and never restrict it.
+    - do: After hard exercise, offer small drinks a few minutes apart rather than one huge one.
+      when: {species: dog}
     - do: Offer wet food, a fountain, or wide bowls in several places away from food and litter.
       when: {species: cat}
     - call: See your vet if {name} is drinking clearly more than before. Diabetes and kidney disease are common causes.
@@ -142,6 +156,7 @@
 
 - id: begging
   match:
+    - nick*, steal*, snatch*, stole, pinch* + food, counter, table, plate, bin, trash
     - starving, always seems hungry, always looks hungry, still hungry + $pet
     - always want* feeding, always want* food, obsessed with food, never full, hungry all the time
     - beg, begs, begging, always hungry, acts starving, constantly hungry, steal* food, counter surf*, food obsessed

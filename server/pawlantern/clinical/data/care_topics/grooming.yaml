@@ -1,5 +1,6 @@
 - id: tooth-brushing
   match:
+    - brown teeth, yellow teeth, teeth clean, mouth healthy, oral hygiene, oral care, finger brush
     - teeth, tooth, dental, toothbrush, plaque, tartar, gum disease, gingivitis
     - brush*, clean* + teeth, tooth
   strong_match:
@@ -21,6 +22,7 @@
 
 - id: dental-cleaning
   strong_match:
+    - his dental, her dental, a dental, the dental, teeth out, tooth out, descale
     - a dental + necessary, need, worth, want
     - teeth, dental, tooth + anesthe*, anaesthe*, professional*, scale, scaling, extract*, pulled, removed, awake, cleaned
     - dental cleaning, teeth cleaning, need a dental
@@ -83,6 +85,8 @@
 
 - id: bathing
   match:
+    - smell*, stink*, muddy, dirty, rolled in + wash*, clean*, get rid, get _ out, what can
+    - baby wipes, wet wipes, dry shampoo, conditioner
     - bath, bathe, bathing, bathed, shampoo, wash him, wash my dog, wash my cat
     - $frequency + bath*, wash him, wash her, wash my dog
   strong_match:
@@ -101,8 +105,11 @@
 
 - id: coat-care
   match:
+    - fur, hair, coat + everywhere, falling out, losing, shiny, dull, trim*, clip*, comb*
+    - groomer
     - brush*, groom*, shed, shedding, moult*, molt*, haircut, deshed*, furminator, fur everywhere, hair everywhere
   strong_match:
+    - matt, mat, knot + fur, coat, hair
     - matted, matting, mats, knots, tangle
   openings:
     - Brush a short coat weekly, and a long or curly one daily. Shedding is normal, and heavier in spring and fall.
@@ -130,6 +137,7 @@
 
 - id: nail-trimming
   match:
+    - the quick, cut the quick, nails
     - nail, claw, dewclaw, toenail
     - trim*, cut, cutting, clip*, grind*, dremel + nail, claw, dewclaw, toenail
   openings:
@@ -148,6 +156,7 @@
 
 - id: ear-care
   match:
+    - ears, ear + smell*, dirty, gunk, brown, drops, cleaner, q tip, cotton bud
     - ear, ears + clean*, wash*, wax, pluck*, infection, wipe
   openings:
     - Healthy ears need little cleaning. Check them weekly, and clean only if they are waxy or your vet advises it.

@@ -2,6 +2,7 @@
   match:
     - painkiller, pain killer, pain relief, pain med*, for pain, for the pain, anti inflammator*, human med*, over the counter, otc, my own med*
   strong_match:
+    - give, take + pain, sore, ache, aching, limp* + anything, something, what
     - what can i give + pain, limp*, sore, arthritis
   openings:
     - No human painkiller is safe to give {name} without a vet’s instruction, and I can’t give doses.
@@ -32,6 +33,22 @@
   steps:
     - do: If that fails, tip the head up, place it far back on the tongue, close the mouth and stroke the throat. Follow with a little water or food.
     - call: Ask your vet before crushing anything, and whether it comes as a liquid or flavored form.
+
+- id: prescription-changes
+  strong_match:
+    - stop, stopping, skip, reduce, lower, increase, halve, come off, wean off + $medicine, meds, insulin, steroid + normal, better, fine, early, now, can i, should i
+  openings:
+    - Don’t stop or change a prescribed medicine without asking your vet, even if {name} seems better.
+  facts:
+    - Good results usually mean that the medicine is working. Thyroid, heart, seizure and diabetes medicines are often for life, and stopping some of them or a steroid suddenly is dangerous.
+    - text: In one survey, nearly half of dog owners didn’t give medicine as prescribed.
+      sources: [odom-2024-medication-adherence]
+      when: {species: dog}
+    - text: In one survey, a third of cat owners had failed to finish a course of medicine.
+      sources: [taylor-2022-medicating-cats]
+      when: {species: cat}
+  steps:
+    - call: Tell your vet about side effects, cost or trouble giving it. There is often an alternative.
 
 - id: antibiotics
   strong_match:
@@ -65,6 +82,7 @@
 
 - id: anesthesia
   strong_match:
+    - bloods, blood test, bloodwork, blood work + before + dental, surgery, operation, op, $neuter
     - anesthe*, anaesthe*, put under, go under, going under, sedation
     - fast*, eat, food + before surgery, before _ operation, before _ spay*, before _ neuter*
   openings:

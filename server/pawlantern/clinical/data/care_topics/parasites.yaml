@@ -1,5 +1,6 @@
 - id: worming
   match:
+    - parasite + $prevent, treatment, $frequency, need
     - worming, wormer, deworm*, de worm*, wormed, worm, roundworm, hookworm, whipworm, drontal, milbemax, panacur, fecal test, stool sample
     - $frequency + worm*, deworm*
   strong_match:
@@ -31,6 +32,7 @@
 
 - id: heartworm
   strong_match:
+    - heartworm + skip, stop, missed, late + winter, pill, tablet, med, dose
     - heartworm, heart worm, heartgard
   openings:
     - Heartworm is spread by mosquitoes and can be fatal. It is far easier to prevent than to treat.
@@ -63,9 +65,11 @@
 
 - id: flea-prevention
   match:
+    - flea and tick, flea and worm, spot on, pipette
     - $flea, $parasite_product
     - $flea + $prevent, treatment, $frequency, winter, year round, indoor*, best, collar, recommend*, tablet, $young, $sign
   strong_match:
+    - $flea + skip, stop + winter, tablet, treatment
     - $flea + indoor*, never goes out* + need, still
   openings:
     - Use a vet-recommended flea product on every pet in the home, all year, including indoor ones.
@@ -124,6 +128,7 @@
 
 - id: flea-product-safety
   strong_match:
+    - $flea + get wet, getting wet, rain, swim*, bath after, bathe after
     - $parasite_product, flea treatment, flea medicine, flea med, flea collar, flea tablet + safe, side effect, seizure, dangerous, bath*, swim*
   openings:
     - Licensed flea and tick products are safe for most pets when used as labeled.
@@ -161,6 +166,7 @@
     - tick
     - tick + $prevent, collar, tablet, winter, season, treatment
   strong_match:
+    - tick + skip, stop + winter, tablet, treatment
     - lyme, paralysis tick
   openings:
     - Use a vet-recommended tick preventive, and check {name}’s coat after time in grass or woods.

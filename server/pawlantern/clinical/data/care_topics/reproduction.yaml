@@ -1,8 +1,11 @@
 - id: neutering-dogs
   species: dog
   match:
+    - his balls, the chop, intact, entire, unneutered, unspayed + keep*, leav*, should, need, risk*, better
     - $neuter
     - $neuter + when, age, should, pros, benefit, worth, wait, early, old, before, after, first heat, first season
+  strong_match:
+    - be done, get done, getting done, have him done, have her done + he, she, him, her + what age, how old, when can, when should
   openings:
     - "The best time depends on size: around 6 months for small dogs, and after growth ends, at 12 to 18 months or so, for large ones. Decide with your vet."
   facts:
@@ -22,8 +25,11 @@
 - id: neutering-cats
   species: cat
   match:
+    - his balls, the chop, intact, unneutered, unspayed, not done + keep*, leav*, should, need, risk*, better
     - $neuter
     - $neuter + when, age, should, pros, benefit, worth, wait, early, old, before, need
+  strong_match:
+    - be done, get done, getting done, have him done, have her done + age, when, old, should
   openings:
     - Cats are best spayed or neutered by 4 to 5 months, since they can breed from about 4 months. That goes for indoor cats too, and it is worthwhile at any age.
   facts:
@@ -67,6 +73,7 @@
 
 - id: surgery-aftercare
   strong_match:
+    - after _ spay*, after _ neuter*, after _ castrat*, after _ op, after _ operation, after _ surgery, post spay, post neuter, just been spayed, just been neutered, spayed yesterday, neutered yesterday + keep, can, rest, how long, when, calm, quiet, normal, should
     - $neuter, surgery, operation, op + recover*, aftercare, after care, heal*, stitch*, incision, how long after, jump*, look after, care for, post op, how long until, how long before
     - cone, e collar, buster collar, elizabethan, recovery suit, stitches
     - after + $neuter, surgery, operation + $walk, bath*, play*, expect
@@ -85,6 +92,8 @@
     - The wound opens or keeps bleeding, or {name} is weak or has pale gums.
 
 - id: heat-cycle
+  match:
+    - season, heat + how long, $frequency, $sign, first, last, due, bleed*, nappy, nappies, diaper, pants + her, she, shes, female, bitch, girl
   strong_match:
     - in heat, on heat, in season, first heat, first season, heat cycle, into heat, into season, her heat, her season, her period, estrus, oestrus, have periods, get periods, menopause
   openings:
@@ -107,6 +116,7 @@
 
 - id: pregnancy
   match:
+    - expecting puppies, expecting kittens, due date, nesting, morning after, got out _ male, tied with
     - pregnan*, gestation, whelp*, first litter, give birth, giving birth, in labor, in labour, mated, mating
   openings:
     - Pregnancy lasts about nine weeks in both dogs and cats. A vet can confirm it by ultrasound from about four weeks.
@@ -149,6 +159,7 @@
 
 - id: newborn-care
   strong_match:
+    - too young, too early, how young, youngest, what age, how old + left mum, left mom, left _ mother, leave mum, leave mom, leave _ mother, from _ mum, from _ mom, from _ mother, take home, bring _ home, rehome*
     - neonat*, open their eyes, bottle fe*, orphan*, newborn kitten, newborn pupp*, milk replacer, wean*, leave _ mother, leave _ mum, leave _ mom, kitten formula, puppy formula
   openings:
     - Puppies and kittens open their eyes at 1 to 2 weeks, start solid food at 3 to 4 weeks, and should stay with their mother until at least 8 weeks.

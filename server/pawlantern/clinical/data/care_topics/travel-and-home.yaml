@@ -1,7 +1,9 @@
 - id: car-travel
   match:
+    - seat belt, seatbelt, car seat, head out _ window, in the boot, long drive, long trip
     - car, road trip, driving, drive, long journey, travel* + $pet
   strong_match:
+    - the car + scared, terrified, afraid, hates, drool*, anxious, nervous
     - car sick*, carsick*, motion sick*, travel sick*
   openings:
     - Build up with short, pleasant trips, and always use a secured crate, carrier or harness.
@@ -19,6 +21,7 @@
 
 - id: air-travel
   strong_match:
+    - $vaccine, paperwork, need + france, spain, europe, the eu, canada, mexico, another country, ferry
     - flight, flying, plane, airline, airplane, abroad, cargo, overseas, fly + $pet
     - pet passport, health certificate
   openings:
@@ -72,9 +75,12 @@
 
 - id: time-alone
   match:
+    - radio, tv, music, light + leave _ on, when im out, while im out
+    - kennels, board him, board her, sitter + holiday, vacation, away, best, better
     - how long, hours, weekend, overnight, all day, days, full time + alone, leave him, leave her, be left, on his own, on her own, by himself, by herself, leave my cat, leave my dog
     - boarding, cattery, pet sitter, cat sitter, dog sitter, daycare
   strong_match:
+    - work full time, full time job, at work all day, work all day, long hours, 9 to 5, 9 5 + dog, cat, puppy, kitten, cruel, fair, him, her
     - going away, go away, on holiday, on vacation, out of town, away for + leave, alone, feeder, extra food, sitter
   openings:
     - text: A puppy can be left for only about an hour per month of age, up to three or four hours.
@@ -94,6 +100,8 @@
     - do: Give any sitter or boarding facility your vet’s number, and check vaccines well ahead.
 
 - id: microchips
+  match:
+    - chip + need, scan*, law, legal, hurt, track*, details, gps
   strong_match:
     - microchip*, micro chip*, chipped, chipping
   openings:
@@ -108,6 +116,7 @@
 
 - id: new-pet
   match:
+    - getting a puppy, getting a kitten, picking up _ puppy, picking up _ kitten, adopted, rescue, shelter + need, buy, prepare, tips, advice, settle, hiding, hides, checklist
     - new puppy, new kitten, first puppy, first kitten, first dog, first cat, just adopted, new rescue, settle in, settling in, puppy proof*, kitten proof*, bringing home, first night, first week
   openings:
     - Give a new pet a quiet room, a steady routine and time. Settling in can take weeks, and hiding at first is normal.
@@ -123,6 +132,7 @@
 
 - id: cost-and-insurance
   match:
+    - wellness plan, health plan, pet plan, vet fees, vet costs
     - cost, costs, afford, price, how expensive, vet bill + vet, $neuter, $vaccine, dental, surgery, dog, cat, pet
   strong_match:
     - insurance, insure, insured
@@ -181,6 +191,7 @@
   match:
     - $baby + introduc*, prepare, arriv*, due, expecting, safe, around, with the, coming, new, bringing, meet
   strong_match:
+    - kid, child, children, toddler, son, daughter + hug*, pull*, climb*, grab*, ride*, bother*, pester*, chas*
     - sleep*, crib, cot, alone + newborn, baby, toddler, infant + $pet
     - introduc*, prepare + baby, newborn, toddler, kids, children + our, my, new, the
   openings:
@@ -194,4 +205,4 @@
       when: {species: cat}
   steps:
     - do: Change routines well before a baby arrives, give {name} a child-free retreat, and reward calm behavior. Keep pets out of the crib.
-    - do: Teach children to leave a pet alone when it is eating, sleeping or walking away.
+    - do: Teach children not to hug or climb on a pet, and to leave it alone when it is eating, sleeping or walking away. Lip licking and turning away mean “stop”.

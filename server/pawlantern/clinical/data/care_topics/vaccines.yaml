@@ -1,5 +1,6 @@
 - id: vaccine-schedule
   match:
+    - first injection, second injection, first course, primary course, fully covered, fully protected, over vaccinat*
     - $vaccine
     - $vaccine + how long, when, $frequency, due, need, which, what, every year, yearly, annual*, overdue, late, missed, lapsed, first, second, last, $young
     - titer, titre
@@ -97,6 +98,7 @@
 - id: leptospirosis
   species: dog
   strong_match:
+    - lepto* + $vaccine + dangerous, safe, scary, need, worth
     - lepto*
     - lepto* + $vaccine
   openings:

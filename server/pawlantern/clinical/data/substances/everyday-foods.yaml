@@ -152,7 +152,7 @@
     - text: Raw animal foods can carry Salmonella and other germs that infect pets and the people they live with.
       sources: [davies-2019-raw-diets]
     - One stolen bite rarely causes more than an upset stomach, but cook it before you offer it.
-  substances: ["raw chicken, raw meat, raw beef, raw mince, raw pork", raw egg, "raw fish, raw salmon, sushi"]
+  substances: ["raw chicken, raw meat, raw beef, raw mince, raw pork, raw turkey, raw lamb, raw liver, raw steak", raw egg, "raw fish, raw salmon, raw tuna, raw shrimp, raw prawn, sushi"]
 - id: grains
   kind: food
   dog: harmless
@@ -197,7 +197,7 @@
       sources: [mueller-2016-food-allergens]
       when: {species: dog}
     - {text: "Cow’s milk is no substitute for a puppy or kitten milk replacer.", when: {under_age_months: 4}}
-  substances: ["milk, cows milk, goat milk, goats milk", "whipped cream, puppuccino, pup cup", "ice cream, icecream"]
+  substances: ["milk, cows milk, goat milk, goats milk", whipped cream, "puppuccinos, puppuccino, pup cup", "ice cream, icecream"]
 - id: plant-milk
   kind: food
   dog: caution
@@ -287,7 +287,7 @@
   cat: harmless
   statements:
     - Ice and ice water are safe, and do not cause bloat. Crush large cubes, which can crack a tooth.
-  substances: ["ice cubes, ice cube, ice water, ice chip"]
+  substances: ["ice cubes, ice cube, ice water, ice chip, crushed ice"]
 - id: carob
   kind: food
   dog: harmless

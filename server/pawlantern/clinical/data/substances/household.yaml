@@ -177,7 +177,7 @@
     - text: Bone was the object in 81% of dogs treated for something stuck in the esophagus.
       sources: [burton-2017-oesophageal-foreign-body]
       when: {species: dog}
-  substances: ["cooked bones, cooked bone, chicken bone, turkey bone, rib bone, pork bone, lamb bone, ham bone, steak bone, chop bone, fish bone, chicken wing, chicken carcass, turkey carcass"]
+  substances: ["cooked bones, cooked bone, chicken bone, turkey bone, rib bone, pork bone, lamb bone, ham bone, steak bone, chop bone, beef bone, salmon bone, roast bone, fish bone, chicken wing, chicken carcass, turkey carcass"]
 - id: low-risk-objects
   kind: object
   dog: harmless
