@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.files import ALLERGY_NOTE, build_lab_report, build_pdf, build_vaccine_card
+from dev.sample_documents import build_lab_report, build_pdf, build_vaccine_card
+from tests.support.files import ALLERGY_NOTE
 
 EAR_PROBLEM = "her ear smells and she keeps shaking her head"
 SINGLE_VOMIT = "she threw up once this morning but is playing and eating normally"

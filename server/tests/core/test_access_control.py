@@ -39,6 +39,7 @@ def build_body(ids):
         "petId": ids["petId"],
         "mediaId": ids["mediaId"],
         "text": "hello",
+        "ingredientsText": "Lamb",
         "kg": 10,
         "measuredOn": "2027-01-01",
         "category": "checkup",
@@ -86,6 +87,7 @@ async def test_no_route_accepts_another_users_id_in_its_path(owner, sign_in, ser
     ("method", "path", "field_name", "id_name"),
     [
         ("POST", "/reminders", "petId", "petId"),
+        ("POST", "/label-readings", "mediaId", "mediaId"),
         ("GET", "/reminders?petId={foreign_id}", "petId", "petId"),
         ("POST", "/subscription/active-pet", "petId", "petId"),
         ("POST", "/pets/{own_id}/records", "mediaId", "mediaId"),

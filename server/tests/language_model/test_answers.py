@@ -2,8 +2,9 @@ from uuid import uuid4
 
 import pytest
 
+from dev.sample_documents import build_pdf
 from pawlantern.language_model.client import LanguageModel
-from tests.support.files import ALLERGY_NOTE, build_jpeg, build_pdf
+from tests.support.files import ALLERGY_NOTE, build_jpeg
 from tests.support.servers import find_free_port
 
 EAR_PROBLEM = "her ear smells and she keeps shaking her head"
@@ -137,3 +138,10 @@ async def test_request_fits_the_ollama_api(owner, pet, scripted_model):
     image_url = request["messages"][1]["content"][1]["image_url"]["url"]
     assert request.keys() <= OLLAMA_FIELDS
     assert image_url.startswith("data:image/jpeg;base64,")
+
+
+async def test_model_cannot_call_an_allergen_safe(owner, script_answer):
+    script_answer(None, "Chicken is a safe choice.")
+    pet = await owner.create_pet(allergies=["chicken"])
+    answer = await owner.send_message(pet, "Can she eat chicken?")
+    assert "safe choice" not in answer["text"]

@@ -1,4 +1,4 @@
-from tests.support.files import build_pdf
+from dev.sample_documents import build_pdf
 
 LETTER = ("Dear owner,", "we saw your dog at Bramble & Finch just before the holidays.")
 EMPTY_OUTPUT = {"record_date": None, "clinic": None, "items": [], "vaccines": []}

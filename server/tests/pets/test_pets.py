@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.support.files import ALLERGY_NOTE, build_jpeg, build_pdf
+from dev.sample_documents import build_pdf
+from tests.support.files import ALLERGY_NOTE, build_jpeg
 
 MILO = {"name": "Milo", "species": "cat"}
 

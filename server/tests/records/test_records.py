@@ -1,7 +1,8 @@
 import pytest
 
+from dev.sample_documents import build_lab_report, build_pdf
 from pawlantern.records.findings import parse_number
-from tests.support.files import ALLERGY_NOTE, build_lab_report, build_pdf
+from tests.support.files import ALLERGY_NOTE
 
 
 @pytest.fixture

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.files import build_vaccine_card
+from dev.sample_documents import build_vaccine_card
 
 RABIES_DOSE = ("Rabies", "Mar 3, 2026", "Mar 3, 2027")
 

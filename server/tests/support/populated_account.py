@@ -1,7 +1,8 @@
 from uuid import UUID
 
+from dev.sample_documents import build_vaccine_card
 from pawlantern.records.jobs import parse_record
-from tests.support.files import build_jpeg, build_vaccine_card
+from tests.support.files import build_jpeg
 
 
 async def populate_account(owner, services):
@@ -18,12 +19,14 @@ async def populate_account(owner, services):
     await owner.send_message(pet, "she is having a seizure")
     [symptom] = await owner.list_timeline(pet, kind="symptom")
     [weight] = await owner.list_timeline(pet, kind="weight")
+    scan = await owner.post_json(f"{pet_path}/nutrition-scans", {"ingredientsText": "Lamb"})
     return {
         "petId": pet["id"],
         "mediaId": media["id"],
         "pageNumber": 1,
         "recordId": record["id"],
         "reminderId": booster["reminder"]["id"],
+        "scanId": scan["id"],
         "symptomId": symptom["id"],
         "weightId": weight["id"],
     }

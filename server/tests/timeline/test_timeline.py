@@ -1,4 +1,5 @@
-from tests.support.files import ALLERGY_NOTE, build_pdf
+from dev.sample_documents import build_pdf
+from tests.support.files import ALLERGY_NOTE
 
 
 async def add_weights(owner, pet, dates):
