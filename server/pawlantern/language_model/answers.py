@@ -15,6 +15,7 @@ from pawlantern.clinical.conversation import (
     is_urgent,
 )
 from pawlantern.clinical.literature import load_publications
+from pawlantern.clinical.nutrition.chat_advice import answer_food_question
 from pawlantern.clinical.protocols import (
     UNRECOGNIZED_COMPLAINT,
     UNSPECIFIED_EMERGENCY,
@@ -66,6 +67,10 @@ async def refine_turn(
 ) -> Turn:
     """Return `turn` with the model's contribution. An urgent turn never waits for the model."""
     if is_urgent(turn):
+        return turn
+    # The model could otherwise call a food safe beside the warning about it.
+    is_triage = turn.state is not None or turn.answer.triage is not None
+    if not is_triage and answer_food_question(message.text, context) is not None:
         return turn
     sources = retrieve_sources(message.text, turn.answer, context)
     data = {

@@ -1,7 +1,7 @@
 """Finding the table's phrases in text, and combining them into what an ingredient is made of."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache, lru_cache
 
 from rapidfuzz import process
@@ -24,6 +24,7 @@ from pawlantern.clinical.triage.spelling import load_vocabulary
 MAX_PHRASE_WORD_COUNT = 5
 MIN_CORRECTED_LENGTH = 4
 MIN_LENGTH_FOR_TWO_EDITS = 8
+NEGATION_RANGE = 60
 PHRASE_BOUNDARY = re.compile(r"[,;.?!]")
 # A lone letter or a number, as in "L-lysine" or "omega 3", and EU additive codes such as "3b103".
 CODE = re.compile(r"[a-z]|\d+|\d[a-z]\d+[a-z]*")
@@ -114,25 +115,37 @@ def match_longest_phrase(text: str, words: list[Word]) -> tuple[Meaning | None, 
     return (WordRole.DESCRIPTOR if CODE.fullmatch(keys[0]) else None), 1
 
 
-def is_negated(text: str, start: int, end: int) -> bool:
-    """Whether the span is said to be absent, as in "grain-free" or "without chicken"."""
-    before = text[max(0, start - 60) : start].lower()
-    return bool(NEGATED_BEFORE.search(before) or NEGATED_AFTER.match(text[end : end + 40].lower()))
+def is_negated(text: str, phrase: Phrase) -> bool:
+    """Whether a food is said to be absent, as in "grain-free" or "without chicken"."""
+    if not isinstance(phrase.meaning, Ingredient | Part):
+        return False
+    before = text[max(0, phrase.start - NEGATION_RANGE) : phrase.start].lower()
+    after = text[phrase.end : phrase.end + NEGATION_RANGE].lower()
+    return bool(NEGATED_BEFORE.search(before) or NEGATED_AFTER.match(after))
+
+
+def is_redundant(text: str, previous: Phrase, phrase: Phrase) -> bool:
+    """Whether `phrase` only names the family of `previous`, as "fish" in "menhaden fish oil"."""
+    return (
+        isinstance(previous.meaning, Ingredient)
+        and isinstance(phrase.meaning, Ingredient)
+        and text[previous.end : phrase.start] == " "
+        and previous.meaning.is_kind_of(phrase.meaning)
+    )
 
 
 def find_phrases(text: str) -> list[Phrase]:
     """Cover `text` with phrases, longest first, so that "milk thistle" is never "milk"."""
     words = split_words(text)
-    phrases = []
+    phrases: list[Phrase] = []
     index = 0
     while index < len(words):
         window = words[index : index + MAX_PHRASE_WORD_COUNT]
         meaning, word_count = match_longest_phrase(text, window)
-        start, end = window[0].start, window[word_count - 1].end
-        is_absent = isinstance(meaning, Ingredient | Part) and is_negated(text, start, end)
-        if is_absent or (meaning is None and window[0].key in ("free", "without")):
-            meaning = WordRole.DESCRIPTOR
-        phrases.append(Phrase(meaning, start, end))
+        phrase = Phrase(meaning, window[0].start, window[word_count - 1].end)
+        if is_negated(text, phrase) or (phrases and is_redundant(text, phrases[-1], phrase)):
+            phrase = replace(phrase, meaning=WordRole.DESCRIPTOR)
+        phrases.append(phrase)
         index += word_count
     return phrases
 
@@ -148,18 +161,7 @@ def identify_ingredient(name: str) -> Identity:
             part_groups += [load_groups()[group_id] for group_id in group_ids[:1] if group_id]
         else:
             ingredients.append(get_ingredient(part.alone))
-    return Identity(
-        drop_redundant_sources(ingredients), tuple(part_groups), has_unknown_word(name, phrases)
-    )
-
-
-def drop_redundant_sources(ingredients: list[Ingredient]) -> tuple[Ingredient, ...]:
-    """Drop a family word that follows its member, as "fish" does in "menhaden fish meal"."""
-    return tuple(
-        ingredient
-        for index, ingredient in enumerate(ingredients)
-        if index == 0 or not ingredients[index - 1].is_kind_of(ingredient)
-    )
+    return Identity(tuple(ingredients), tuple(part_groups), has_unknown_word(name, phrases))
 
 
 def has_unknown_word(name: str, phrases: list[Phrase]) -> bool:

@@ -41,7 +41,7 @@
     monocalcium, dicalcium, tricalcium, monodicalcium, monosodium, disodium, trisodium, tetrasodium,
     pentasodium, dipotassium, monopotassium, tetrapotassium, ammonium, defluorinated, hydroxy, analogue,
     alpha, beta, dl, all rac, ii, iii, fd, lake, activity, acidity regulator, sp, spp, ncimb, dsm, cfu,
-    a, an, the, and, or, of, in, as, with, for, from, to, by, on, plus, source, used, preserved, preserve,
+    free, without, a, an, the, and, or, of, in, as, with, for, from, to, by, on, plus, source, used, preserved, preserve,
     freshness, maintain, contain, containing, including, include, incl, which, equivalent, equal, min,
     minimum, max, approx, at least, less, than, may, made, following, each, per, no, number, processing
 # Phrases that contain an ingredient's name, but are not food.
