@@ -1,17 +1,26 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
+import { SelectedPetState } from '@/components/pets/SelectedPetState';
+import { BackHeader } from '@/components/ui/Headers';
+import { Screen } from '@/components/ui/Screen';
 import { WeightForm } from '@/components/weights/WeightForm';
 import { useSelectedPet } from '@/hooks/usePets';
 
 /** Edits the entry that the parameters describe, or adds one when there are none. */
 export default function WeightScreen() {
+  const { t } = useTranslation('timeline');
   const pet = useSelectedPet();
   const { id, kg, measuredOn } = useLocalSearchParams<{
     id?: string;
     kg?: string;
     measuredOn?: string;
   }>();
-  if (!pet) return <Redirect href="/pawfolio" />;
   const entry = id && kg && measuredOn ? { id, kg: Number(kg), measuredOn } : undefined;
-  return <WeightForm pet={pet} entry={entry} />;
+  if (pet) return <WeightForm pet={pet} entry={entry} />;
+  return (
+    <Screen header={<BackHeader title={t('weight.label')} />}>
+      <SelectedPetState>{() => null}</SelectedPetState>
+    </Screen>
+  );
 }

@@ -21,8 +21,10 @@ export function getValueTicks(values: number[]): number[] {
   const padding = (span - (highest - lowest)) / 2;
   const magnitude = 10 ** Math.floor(Math.log10(span / 2));
   const step = magnitude * (STEP_FACTORS.find((factor) => factor * magnitude >= span / 2) ?? 10);
-  const firstIndex = Math.floor((lowest - padding) / step);
-  const lastIndex = Math.ceil((highest + padding) / step);
+  // Padding alone never takes the axis below zero.
+  const start = Math.max(lowest - padding, Math.min(lowest, 0));
+  const firstIndex = Math.floor(start / step);
+  const lastIndex = Math.ceil((start + span) / step);
   return Array.from({ length: lastIndex - firstIndex + 1 }, (_, index) =>
     Number(((firstIndex + index) * step).toPrecision(6)),
   );

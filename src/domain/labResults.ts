@@ -41,7 +41,8 @@ function describeSingleResult(item: RecordItem, flag: 'high' | 'low', recordId: 
 function joinNames(items: RecordItem[]): string {
   const names = items.slice(0, MAX_NAMED_RESULT_COUNT).map((item) => item.name);
   const otherCount = items.length - names.length;
-  const last = otherCount ? i18n.t('records:summary.others', { count: otherCount }) : names.pop();
+  if (otherCount > 0) names.push(i18n.t('records:summary.others', { count: otherCount }));
+  const last = names.pop() ?? '';
   return i18n.t('records:summary.list', { first: names.join(', '), last });
 }
 

@@ -13,6 +13,5 @@ export const ENTRY_ROUTES: Partial<Record<TimelineKind, GetHref>> = {
   symptom: ({ id }) => `/symptoms/${id}`,
   liveCheck: ({ id }) => `/symptoms/${id}`,
   nutritionScan: ({ id }) => `/nutrition/${id}`,
-  nutritionScan: ({ id }) => `/nutrition/${id}`,
   record: ({ id }) => `/records/${id}`,
 };

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+
+import { format } from 'date-fns/format';
+import { subDays } from 'date-fns/subDays';
+
+import { expect, sendChatText, test } from '../support/fixtures';
+import { addRecord, chooseFile, createDamagedPdf, readDocument } from '../support/records';
+import { inspectScreen } from '../support/screenshots';
+
+test.use({ locale: 'en-CA' });
+test.slow();
+
+test('record list screens', async ({ page, owner }) => {
+  await owner.signIn();
+  const pet = await owner.addPet();
+  await page.goto('/records');
+  await expect(page.getByText('No records yet')).toBeVisible();
+  await inspectScreen(page, 'records-empty');
+
+  await page.getByRole('button', { name: 'Add Record' }).click();
+  await inspectScreen(page, 'records-add');
+  await chooseFile(page, 'Choose a file', createDamagedPdf(25 * 2 ** 20));
+  await inspectScreen(page, 'records-too-large');
+  await page.getByRole('button', { name: 'OK' }).click();
+
+  for (const name of ['chemistry.pdf', 'invoice.pdf', 'vaccination-history.pdf']) {
+    await addRecord(owner, pet.id, await readDocument(name));
+  }
+  await addRecord(owner, pet.id, createDamagedPdf(1000));
+  // The request is never answered, so the upload stays in progress.
+  await page.route('**/media', () => undefined);
+  await page.getByRole('button', { name: 'Add Record' }).click();
+  await chooseFile(page, 'Choose a file', await readDocument('invoice.pdf'));
+  await inspectScreen(page, 'records');
+
+  await page.getByRole('button', { name: /Couldn’t be read/ }).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await inspectScreen(page, 'record-failed');
+});
+
+test('lab record screens', async ({ page, owner }) => {
+  await owner.signIn();
+  const pet = await owner.addPet({ name: 'Milo', species: 'cat' });
+  const report = await readDocument('chemistry.pdf');
+  const earlierRecord = await addRecord(owner, pet.id, report);
+  const items = earlierRecord.extracted.items.map((item) => ({ ...item, value: '1.9' }));
+  await owner.callApi('PATCH', `/records/${earlierRecord.id}`, {
+    data: { recordDate: '2025-11-03', items },
+  });
+  const record = await addRecord(owner, pet.id, report);
+  await page.goto(`/records/${record.id}`);
+  await expect(page.getByText('View original')).toBeVisible();
+  await inspectScreen(page, 'record-lab-offer');
+
+  await page.getByRole('button', { name: 'No thanks' }).click();
+  await inspectScreen(page, 'record-lab');
+
+  await page.getByRole('button', { name: /^CREA/ }).click();
+  await inspectScreen(page, 'lab-result');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByText('View original').click();
+  await expect(page.getByRole('img', { name: /^Page 1/ })).toBeVisible();
+  await inspectScreen(page, 'original');
+});
+
+test('invoice and vaccine record screens', async ({ page, owner }) => {
+  await owner.signIn();
+  const pet = await owner.addPet();
+  for (const name of ['invoice', 'vaccination-history']) {
+    const record = await addRecord(owner, pet.id, await readDocument(`${name}.pdf`));
+    await page.goto(`/records/${record.id}`);
+    await expect(page.getByText('View original')).toBeVisible();
+    await inspectScreen(page, `record-${name}`);
+  }
+});
+
+test('record form screens', async ({ page, owner }) => {
+  await owner.signIn();
+  const pet = await owner.addPet({ name: 'Milo', species: 'cat' });
+  const record = await addRecord(owner, pet.id, await readDocument('chemistry.pdf'));
+  const [firstItem, ...otherItems] = record.extracted.items.slice(0, 3);
+  await owner.callApi('PATCH', `/records/${record.id}`, {
+    data: { items: [{ ...firstItem, reviewReason: 'decimal_point_restored' }, ...otherItems] },
+  });
+  await page.goto(`/records/${record.id}`);
+  await expect(page.getByRole('button', { name: 'Check now' })).toBeVisible();
+  await inspectScreen(page, 'record-review');
+
+  await page.getByRole('button', { name: 'Check now' }).click();
+  await inspectScreen(page, 'record-form');
+  await page.getByRole('textbox', { name: 'Normal to' }).fill('1');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await inspectScreen(page, 'record-form-rows');
+});
+
+test('chat attachment screens', async ({ page, owner }) => {
+  await owner.signIn();
+  await owner.addPet();
+  await page.goto('/');
+  await chooseFile(page, 'Attach a document', await readDocument('invoice.pdf'));
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  await chooseFile(page, 'Choose from photos', await readDocument('allergy-panel.png'));
+  await expect(page.getByRole('button', { name: 'Remove photo.jpg' })).toBeVisible();
+  await inspectScreen(page, 'composer-attachments');
+
+  await sendChatText(page, 'From today’s visit');
+  await expect(page.getByRole('button', { name: 'Open attachment: Photo' })).toBeAttached();
+  await inspectScreen(page, 'message-attachments');
+});
+
+test('Pawfolio screens', async ({ page, owner }) => {
+  await owner.signIn();
+  const pet = await owner.addPet();
+  await page.goto('/pawfolio');
+  await expect(page.getByText('Luna’s story starts here')).toBeVisible();
+  await inspectScreen(page, 'pawfolio-empty');
+
+  for (const [index, kg] of [11.5, 11.4, 11.15, 11.2, 10.85, 10.6].entries()) {
+    const measuredOn = format(subDays(new Date(), 2 + index * 30), 'yyyy-MM-dd');
+    await owner.callApi('POST', `/pets/${pet.id}/weights`, { data: { kg, measuredOn } });
+  }
+  const message = { id: randomUUID(), text: 'she is having a seizure' };
+  await owner.callApi('POST', `/pets/${pet.id}/messages`, { data: message });
+  await expect(page.getByText('Emergency', { exact: true })).toBeVisible();
+  await inspectScreen(page, 'pawfolio');
+
+  await page.getByRole('button', { name: /11\.5 kg/ }).click();
+  await inspectScreen(page, 'weight-form');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByText('Emergency', { exact: true }).click();
+  await expect(page.getByText('What you reported')).toBeVisible();
+  await inspectScreen(page, 'symptom');
+});
