@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { ReminderServices } from '@/components/reminders/ReminderServices';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useEntitlementSync } from '@/hooks/useSubscription';
 
@@ -9,9 +10,12 @@ export default function SignedInLayout() {
   useEntitlementSync();
   useLiveUpdates();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <ReminderServices />
+    </>
   );
 }

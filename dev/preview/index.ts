@@ -9,6 +9,7 @@ import { TestLogins } from '../TestLogins';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileStorage } from './browserFileStorage';
+import { browserPush } from './browserPush';
 import { browserSecureStorage } from './browserSecureStorage';
 
 registerApp({
@@ -24,5 +25,6 @@ registerApp({
   googleSignIn: {
     requestIdToken: () => Promise.reject(new Error('The preview has no Google client id')),
   },
+  push: browserPush,
   secureStorage: browserSecureStorage,
 });

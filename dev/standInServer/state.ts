@@ -1,10 +1,12 @@
 import type {
+  BoosterProposal,
   MediaRef,
   MessageResponse,
   NutritionScanResponse,
   PetDraftResponse,
   PetResponse,
   RecordResponse,
+  ReminderResponse,
   SymptomResponse,
   TimelineEntryResponse,
   Subscription,
@@ -29,6 +31,8 @@ export function createState() {
     messages: [] as MessageResponse[],
     /** Newest first. */
     nutritionScans: [] as NutritionScanResponse[],
+    reminders: [] as ReminderResponse[],
+    boosterProposals: [] as BoosterProposal[],
     /** The next answers to messages, consumed in order. */
     scriptedAnswers: [] as Partial<MessageResponse>[],
     scriptedCheckIns: [] as Partial<MessageResponse>[],

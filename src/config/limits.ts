@@ -1,7 +1,10 @@
 export const MAX_ATTACHMENT_COUNT = 5;
+export const MAX_DOSE_LENGTH = 200;
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_LABEL_LENGTH = 4000;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_NAME_LENGTH = 80;
 export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_REPEAT_INTERVAL = 365;
+export const MAX_TIMES_OF_DAY = 12;
 export const SIGN_IN_CODE_LENGTH = 6;

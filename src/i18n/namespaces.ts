@@ -10,6 +10,7 @@ import { outbox } from './en/outbox';
 import { nutrition } from './en/nutrition';
 import { pets } from './en/pets';
 import { records } from './en/records';
+import { reminders } from './en/reminders';
 import { settings } from './en/settings';
 import { timeline } from './en/timeline';
 
@@ -26,6 +27,7 @@ export const namespaces = {
   nutrition,
   pets,
   records,
+  reminders,
   settings,
   timeline,
 };

@@ -5,6 +5,7 @@ import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FilePicker, FileStorage } from './files';
 import type { GoogleSignIn } from './googleSignIn';
+import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
 
 /** What an entry point passes to the app: everything that differs between builds and devices. */
@@ -20,6 +21,7 @@ export interface PlatformServices {
   filePicker: FilePicker;
   fileStorage: FileStorage;
   googleSignIn: GoogleSignIn;
+  push: Push;
   secureStorage: SecureStorage;
 }
 

@@ -24,4 +24,9 @@ export const queryKeys = {
     ['records', petId, { type, search }] as const,
   record: (recordId: string) => ['records', 'detail', recordId] as const,
   reminders: () => ['reminders'] as const,
+  reminderList: (petId?: string) => ['reminders', 'list', petId ?? 'all'] as const,
+  reminder: (reminderId: string) => ['reminders', 'detail', reminderId] as const,
+  boosterProposals: () => ['reminders', 'boosterProposals'] as const,
+  notificationPermission: () => ['notificationPermission'] as const,
+  timeZone: () => ['timeZone'] as const,
 };

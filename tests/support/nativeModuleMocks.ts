@@ -17,6 +17,11 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn(() => [{ regionCode: 'US' }]);
   const getCalendars = jest.fn(() => [{ timeZone: 'America/Chicago' }]);

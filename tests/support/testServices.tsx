@@ -5,6 +5,7 @@ import type { PlatformServices } from '@/platform/PlatformServices';
 import type { SecureStorage } from '@/platform/secureStorage';
 
 import { createTestFilePicker, testFileStorage } from './testFiles';
+import { FakePush } from '../../dev/FakePush';
 import { fakeBilling } from '../../dev/billing/fakeBilling';
 
 function createMemoryStorage(): SecureStorage {
@@ -38,6 +39,7 @@ export function createTestServices(): PlatformServices {
     filePicker: createTestFilePicker(),
     fileStorage: testFileStorage,
     googleSignIn: { requestIdToken: async () => 'google-id-token' },
+    push: new FakePush(),
     secureStorage: createMemoryStorage(),
   };
 }

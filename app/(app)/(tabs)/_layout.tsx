@@ -2,9 +2,11 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { createTabIcon, TabBar } from '@/components/app/TabBar';
+import { useDueReminderCount } from '@/hooks/useReminders';
 
 export default function TabLayout() {
   const { t } = useTranslation();
+  const dueReminderCount = useDueReminderCount();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -23,6 +25,14 @@ export default function TabLayout() {
         options={{
           title: t('tabs.records'),
           tabBarIcon: createTabIcon('document-text', 'document-text-outline'),
+        }}
+      />
+      <Tabs.Screen
+        name="reminders"
+        options={{
+          title: t('tabs.reminders'),
+          tabBarIcon: createTabIcon('alarm', 'alarm-outline'),
+          tabBarBadge: dueReminderCount,
         }}
       />
       <Tabs.Screen

@@ -5,6 +5,7 @@ import { messageHandlers } from './messages';
 import { nutritionHandlers } from './nutrition';
 import { petHandlers } from './pets';
 import { recordHandlers } from './records';
+import { reminderHandlers } from './reminders';
 import { timelineHandlers } from './timeline';
 import { subscriptionHandlers } from './subscriptions';
 
@@ -15,6 +16,7 @@ export const handlers: Handlers = {
   ...nutritionHandlers,
   ...petHandlers,
   ...recordHandlers,
+  ...reminderHandlers,
   ...timelineHandlers,
   ...subscriptionHandlers,
 };

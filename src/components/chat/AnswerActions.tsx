@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOpenAddPet } from '@/components/pets/useOpenAddPet';
+import { RemindMeChip } from '@/components/reminders/RemindMeChip';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { showErrorToast, showToast } from '@/components/ui/Toast';
@@ -34,6 +35,9 @@ export function AnswerActions({ pet, message }: { pet: PetResponse; message: Mes
 
   return (
     <ChipRow>
+      {(message.triage === 'soon' || message.triage === 'wait') && !message.otherSpecies && (
+        <RemindMeChip pet={pet} triage={message.triage} />
+      )}
       {message.otherSpecies && otherPets.length === 0 && (
         <Chip
           label={t('addOtherPet', { species: message.otherSpecies })}

@@ -9,7 +9,7 @@ const CARD_TYPES: Record<CardKind, { icon: IconName; getHref?: (id: string) => H
   healthCheck: { icon: 'scan' },
   nutritionScan: { icon: 'nutrition', getHref: (id) => `/nutrition/${id}` },
   record: { icon: 'document-text', getHref: (id) => `/records/${id}` },
-  reminder: { icon: 'alarm' },
+  reminder: { icon: 'alarm', getHref: (id) => `/reminders/${id}` },
 };
 
 /** A link from the chat to something that a tool saved. */

@@ -21,7 +21,7 @@ export interface ChatTool {
 
 /** The entries of the "+" menu, in display order. */
 export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatTool[] {
-  const { t } = useTranslation(['chat', 'nutrition', 'pets', 'records']);
+  const { t } = useTranslation(['chat', 'nutrition', 'pets', 'records', 'reminders']);
   const sendMessage = useSendMessage();
   const openAddPet = useOpenAddPet();
   return [
@@ -50,6 +50,13 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
       icon: 'paw-outline',
       title: t('pets:addPet'),
       onSelect: openAddPet,
+    },
+    {
+      placement: 'tile',
+      icon: 'alarm-outline',
+      title: t('reminders:add'),
+      onSelect: () =>
+        router.push({ pathname: '/reminders/new', params: { petId: pet.id, origin: 'chat' } }),
     },
   ];
 }

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { signOut } from '@/hooks/useAuth';
+import { useUnsentWarning } from '@/hooks/useUnsentWarning';
 
 export function SignOutButton() {
   const { t } = useTranslation('settings');
   const [isConfirming, setIsConfirming] = useState(false);
+  const unsentWarning = useUnsentWarning();
   return (
     <>
       <Button
@@ -19,7 +21,8 @@ export function SignOutButton() {
       <ConfirmDialog
         isOpen={isConfirming}
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={unsentWarning ?? t('signOut.message')}
+        isDestructive={unsentWarning !== null}
         confirmLabel={t('signOut.confirm')}
         onConfirm={() => {
           setIsConfirming(false);

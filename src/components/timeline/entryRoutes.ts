@@ -14,4 +14,5 @@ export const ENTRY_ROUTES: Partial<Record<TimelineKind, GetHref>> = {
   liveCheck: ({ id }) => `/symptoms/${id}`,
   nutritionScan: ({ id }) => `/nutrition/${id}`,
   record: ({ id }) => `/records/${id}`,
+  reminder: ({ id }) => `/reminders/${id}`,
 };

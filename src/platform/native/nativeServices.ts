@@ -3,6 +3,7 @@ import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeGoogleSignIn } from './nativeGoogleSignIn';
+import { nativePush } from './nativePush';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { storelessBilling } from './storelessBilling';
 
@@ -14,5 +15,6 @@ export const nativeServices = {
   filePicker: createFilePicker(nativeFileStorage),
   fileStorage: nativeFileStorage,
   googleSignIn: nativeGoogleSignIn,
+  push: nativePush,
   secureStorage: nativeSecureStorage,
 };
