@@ -17,6 +17,7 @@ from pawlantern.core.errors import ErrorResponse
 from pawlantern.core.health_router import router as health_router
 from pawlantern.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from pawlantern.events.router import router as events_router
+from pawlantern.health_checks.router import router as health_checks_router
 from pawlantern.media.router import router as media_router
 from pawlantern.media.service import MAX_FILE_BYTES
 from pawlantern.nutrition.router import router as nutrition_router
@@ -41,6 +42,7 @@ ROUTERS = (
     weights_router,
     reminders_router,
     nutrition_router,
+    health_checks_router,
     events_router,
 )
 

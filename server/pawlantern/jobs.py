@@ -5,6 +5,8 @@ from functools import partial
 from pawlantern.account_data.deletion import purge_due_accounts, send_deletion_emails
 from pawlantern.accounts.jobs import delete_expired_credentials
 from pawlantern.core.job_queue import PeriodicJob, run_worker
+from pawlantern.health_checks.jobs import add_photo_notes
+from pawlantern.health_checks.service import PHOTO_NOTES_JOB
 from pawlantern.media.file_deletion import delete_scheduled_files
 from pawlantern.media.jobs import delete_unattached_uploads
 from pawlantern.records.chat_attachments import FILE_PHOTO_JOB
@@ -15,6 +17,7 @@ from pawlantern.services import Services
 JOBS = {
     PARSE_RECORD_JOB: parse_record,
     FILE_PHOTO_JOB: file_photo_if_document,
+    PHOTO_NOTES_JOB: add_photo_notes,
 }
 
 # Each job with its interval in minutes, which must divide an hour.

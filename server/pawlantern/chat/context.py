@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.clinical.context import HistoryEntry, HistorySummary, Patient, PetContext, Weighing
+from pawlantern.health_checks.history import load_check_findings
 from pawlantern.pets.access import match_visible_history
 from pawlantern.pets.models import Pet
 from pawlantern.records.history import load_record_facts
@@ -43,6 +44,7 @@ async def build_pet_context(caller: Caller, pet: Pet) -> PetContext:
         vaccinations=record_facts.vaccinations,
         medications=await load_medications(caller, pet),
         weighings=await _load_weighings(caller, pet),
+        check_findings=await load_check_findings(caller, pet),
     )
 
 

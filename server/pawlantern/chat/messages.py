@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pawlantern.accounts.caller import Caller
@@ -16,7 +16,7 @@ from pawlantern.core.pagination import PageRequest, fetch_page
 from pawlantern.events.schemas import Resource
 from pawlantern.media.service import load_media_refs
 from pawlantern.pets.access import match_visible_history
-from pawlantern.pets.models import Pet
+from pawlantern.pets.models import Pet, PetOwned
 from pawlantern.records.citations import update_record_citations
 
 
@@ -52,6 +52,13 @@ async def add_assistant_message(
     )
     caller.publish_change(Resource.MESSAGES, pet_id=pet.id)
     return message
+
+
+async def delete_card_messages(caller: Caller, source: PetOwned) -> None:
+    """Delete the messages whose card links to `source`."""
+    is_linked = Message.card["id"].astext == str(source.id)
+    await caller.session.execute(delete(Message).where(Message.pet_id == source.pet_id, is_linked))
+    caller.publish_change(Resource.MESSAGES, pet_id=source.pet_id)
 
 
 async def list_messages(caller: Caller, pet: Pet, page: PageRequest) -> MessagePage:

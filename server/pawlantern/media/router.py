@@ -14,7 +14,7 @@ from pawlantern.core.dependencies import ServicesDependency
 from pawlantern.documents.files import PAGE_IMAGE_SIDE, THUMBNAIL_SIDE
 from pawlantern.media import service
 from pawlantern.media.models import Media
-from pawlantern.media.schemas import MediaRef
+from pawlantern.media.schemas import MediaRef, PhotoQuality
 
 UPLOAD_LIMIT = RateLimitItemPerHour(300)
 FILE_HEADERS = {"Cache-Control": "private, no-cache", "X-Content-Type-Options": "nosniff"}
@@ -51,6 +51,11 @@ async def download_original(media: MediaDependency, services: ServicesDependency
 async def download_thumbnail(media: MediaDependency, services: ServicesDependency) -> FileResponse:
     path = await service.render_page_image(services.media_storage, media, 1, THUMBNAIL_SIDE)
     return FileResponse(path, headers=FILE_HEADERS)
+
+
+@router.get("/{mediaId}/quality")
+async def get_photo_quality(media: MediaDependency, services: ServicesDependency) -> PhotoQuality:
+    return PhotoQuality(problem=await service.find_photo_problem(services.media_storage, media))
 
 
 @router.get("/{mediaId}/pages/{pageNumber}", response_class=FileResponse)

@@ -3,6 +3,11 @@ from uuid import UUID
 from pydantic import Field
 
 from pawlantern.core.schema import Schema
+from pawlantern.media.image_quality import PhotoProblem
+
+
+class PhotoQuality(Schema):
+    problem: PhotoProblem | None = Field(description="Why the photo is worth retaking.")
 
 
 class MediaRef(Schema):

@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
+from PIL import Image
 from sqlalchemy import ColumnElement, delete, exists, select
 
 from pawlantern.accounts.caller import Caller
@@ -14,11 +15,13 @@ from pawlantern.core.transactions import Transaction
 from pawlantern.documents.errors import DocumentError
 from pawlantern.documents.files import (
     SIGNATURE_LENGTH,
+    THUMBNAIL_SIDE,
     count_pages,
     detect_file_type,
     render_page_jpeg,
 )
 from pawlantern.media.file_deletion import schedule_file_deletions
+from pawlantern.media.image_quality import PhotoProblem, measure_image_quality
 from pawlantern.media.models import Media
 from pawlantern.media.schemas import MediaRef
 from pawlantern.media.storage import MediaStorage
@@ -97,9 +100,19 @@ async def attach_photo(caller: Caller, pet: Pet, media_id: UUID) -> Media:
     media = await get_media(caller, media_id)
     if media.pet_id is not None:
         raise ApiError(ErrorCode.INVALID_REQUEST, f"media {media_id} is already attached")
-    if not media.is_image or media.page_count == 0:
-        raise ApiError(ErrorCode.FILE_UNREADABLE, f"media {media_id} is not a readable image")
+    _require_readable_image(media)
     return await attach_media(caller, pet, media_id)
+
+
+def _require_readable_image(media: Media) -> None:
+    if not media.is_image or media.page_count == 0:
+        raise ApiError(ErrorCode.FILE_UNREADABLE, f"media {media.id} is not a readable image")
+
+
+async def find_photo_problem(storage: MediaStorage, media: Media) -> PhotoProblem | None:
+    _require_readable_image(media)
+    with Image.open(await render_page_image(storage, media, 1, THUMBNAIL_SIDE)) as thumbnail:
+        return (await asyncio.to_thread(measure_image_quality, thumbnail)).problem
 
 
 async def render_page_image(

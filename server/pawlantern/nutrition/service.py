@@ -3,20 +3,19 @@
 from collections import Counter
 from collections.abc import Sequence
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.chat.answer_content import CitationList
 from pawlantern.chat.context import build_pet_context
-from pawlantern.chat.messages import add_assistant_message
-from pawlantern.chat.models import Message, Tool
+from pawlantern.chat.messages import add_assistant_message, delete_card_messages
+from pawlantern.chat.models import Tool
 from pawlantern.chat.schemas import CardKind, MessageCard
 from pawlantern.clinical.nutrition.chat_advice import summarize_assessment
 from pawlantern.clinical.nutrition.scan import FoodAssessment, assess_food
 from pawlantern.clinical.nutrition.table import IngredientRating
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.core.pagination import PageRequest, fetch_page
-from pawlantern.events.schemas import Resource
 from pawlantern.nutrition.models import NutritionScan
 from pawlantern.nutrition.schemas import (
     NutritionScanPage,
@@ -115,10 +114,5 @@ async def list_scans(caller: Caller, pet: Pet, page: PageRequest) -> NutritionSc
 
 async def delete_scan(caller: Caller, scan: NutritionScan) -> None:
     await delete_timeline_entry(caller, scan)
-    await caller.session.execute(
-        delete(Message).where(
-            Message.pet_id == scan.pet_id, Message.card["id"].astext == str(scan.id)
-        )
-    )
+    await delete_card_messages(caller, scan)
     await caller.session.delete(scan)
-    caller.publish_change(Resource.MESSAGES, pet_id=scan.pet_id)

@@ -54,7 +54,7 @@ def build_body(ids):
 
 
 def fill_path(path):
-    return re.sub(r"\{\w+Id\}", str(uuid4()), path).format(pageNumber=1)
+    return re.sub(r"\{\w+Id\}", str(uuid4()), path).format(pageNumber=1, area="ears")
 
 
 @pytest.mark.parametrize(("method", "path"), OPERATIONS)

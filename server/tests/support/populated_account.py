@@ -3,6 +3,7 @@ from uuid import UUID
 from dev.sample_documents import build_vaccine_card
 from pawlantern.records.jobs import parse_record
 from tests.support.files import build_jpeg
+from tests.support.health_checks import finish_check
 
 
 async def populate_account(owner, services):
@@ -20,7 +21,11 @@ async def populate_account(owner, services):
     [symptom] = await owner.list_timeline(pet, kind="symptom")
     [weight] = await owner.list_timeline(pet, kind="weight")
     scan = await owner.post_json(f"{pet_path}/nutrition-scans", {"ingredientsText": "Lamb"})
+    check = await finish_check(owner, pet)
+    await owner.request_json("PUT", f"{pet_path}/health-check-draft/ears", {})
     return {
+        "area": "ears",
+        "checkId": check["id"],
         "petId": pet["id"],
         "mediaId": media["id"],
         "pageNumber": 1,

@@ -9,6 +9,7 @@ from string import Template as StringTemplate
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.data_files import DataModel, load_entries
+from pawlantern.clinical.health_check import MAX_AREA_SCORE
 from pawlantern.clinical.history import facts
 from pawlantern.clinical.phrases import format_date, format_ordinal, join_words
 from pawlantern.clinical.protocols import build_triage_answer
@@ -19,6 +20,7 @@ RECURRENCE_PERIOD = timedelta(days=365)
 RAISING_PERIOD = timedelta(days=30)
 RAISING_DAY_COUNT = 3
 WEIGHT_TREND_PERIOD = timedelta(days=365)
+CHECK_RELEVANCE_PERIOD = timedelta(days=90)
 NOTABLE_WEIGHT_LOSS_RATIO = -0.05
 # More would push the advice off the screen. The most telling links come first.
 MAX_LINK_COUNT = 4
@@ -46,18 +48,23 @@ def link_history(answer: Answer, complaint: str, context: PetContext) -> Answer:
     """Add a history section to a triage result, and raise "wait" if the complaint keeps coming."""
     group = load_complaint_groups().get(complaint)
     if group is None:
-        return answer
+        return _add_history(answer, [_link_health_check((complaint,), context)])
     is_raised = answer.triage is TriageLevel.WAIT and _is_frequent(group, context)
     if is_raised:
         answer = build_triage_answer(complaint, [], context, TriageLevel.SOON)
     links = [
         _link_recurrence(group, context, is_raised),
         _link_allergies(group, context),
+        _link_health_check(group.complaints, context),
         _link_lab_results(group, context),
         _link_weight_loss(context) if group.mentions_weight else None,
         _link_conditions(group, context),
         _link_medications(context) if group.mentions_medication else None,
     ]
+    return _add_history(answer, links)
+
+
+def _add_history(answer: Answer, links: list[Statement | None]) -> Answer:
     statements = tuple(link for link in links if link is not None)[:MAX_LINK_COUNT]
     if not statements:
         return answer
@@ -134,6 +141,18 @@ def _link_allergies(group: ComplaintGroup, context: PetContext) -> Statement | N
         )
     sources = tuple(dict.fromkeys(item.source for item in recorded))
     return Statement(" ".join(sentences), sources[:2])
+
+
+def _link_health_check(complaints: tuple[str, ...], context: PetContext) -> Statement | None:
+    for finding in context.check_findings:
+        is_recent = context.today - finding.checked_on <= CHECK_RELEVANCE_PERIOD
+        if is_recent and finding.complaint in complaints:
+            return Statement(
+                f"In the 360° Check on {format_date(finding.checked_on)}, "
+                f"{finding.area_title.lower()} scored {finding.area_score} of {MAX_AREA_SCORE}, "
+                f"and you noted {finding.text}."
+            )
+    return None
 
 
 def _link_lab_results(group: ComplaintGroup, context: PetContext) -> Statement | None:
