@@ -110,6 +110,32 @@ describe('form', () => {
   });
 });
 
+describe('free plan', () => {
+  function createFreeApp() {
+    const app = new TestApp();
+    app.signIn({ plan: 'free' });
+    app.addPet();
+    return app;
+  }
+
+  it('opens the paywall from the menu', async () => {
+    await createFreeApp().launch();
+
+    await pressControl('Tools');
+    await pressControl(/^Nutrition.*Premium/);
+
+    expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
+
+  it('shows no form after a deep link', async () => {
+    await createFreeApp().launch('/nutrition');
+
+    await screen.findByRole('button', { name: 'See plans' });
+
+    expect(screen.queryByLabelText('Ingredients')).not.toBeOnTheScreen();
+  });
+});
+
 describe('result', () => {
   it('lists allergy conflicts first, with their record', async () => {
     const conflict = { rating: 'avoid', hasAllergyConflict: true } as const;

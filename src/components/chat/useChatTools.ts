@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { usePremiumGate } from '@/components/billing/usePremiumGate';
 import { useOpenAddPet } from '@/components/pets/useOpenAddPet';
 import type { IconName } from '@/components/ui/Icon';
 import { useSendMessage } from '@/hooks/useSendMessage';
+import { useIsPremiumLocked } from '@/hooks/useSubscription';
 import type { PetResponse } from '@/network/generated';
 
 export interface ChatTool {
@@ -24,6 +26,8 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
   const { t } = useTranslation(['chat', 'nutrition', 'pets', 'records', 'reminders']);
   const sendMessage = useSendMessage();
   const openAddPet = useOpenAddPet();
+  const runWithPlan = usePremiumGate();
+  const isLocked = useIsPremiumLocked();
   return [
     {
       placement: 'hero',
@@ -37,7 +41,8 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
       icon: 'nutrition',
       title: t('nutrition:title'),
       subtitle: t('nutrition:toolHint'),
-      onSelect: () => router.push('/nutrition'),
+      isLocked,
+      onSelect: () => runWithPlan('nutrition', () => router.push('/nutrition')),
     },
     {
       placement: 'tile',
