@@ -14,11 +14,20 @@ from pawlantern.clinical.vaccines import find_vaccine_families, select_latest_do
 from pawlantern.clinical.wording import fill_placeholders
 
 MAX_STATEMENT_COUNT = 6
+# A request for advice or for a definition can name a part of the history without asking for it.
+ADVICE_REQUEST = re.compile(
+    r"\b(can|could|should|shall) (i|we|s?he|dogs|cats) (give|feed|use|have|eat|take|get|be|weigh)\b"
+    r"|\bhow (do|can|should|to)\b|\bhow often (do|should)\b|\bis it (ok|okay|safe|normal|bad)\b"
+    r"|\bwhat does .* mean|^what('s| is| are) (an? )?(?!(his|her|my|the)\b)[\w-]+\W*$"
+    r"|\b(do|does) (dogs|cats|puppies|kittens)\b"
+)
 
 
 def answer_history_question(text: str, context: PetContext) -> Answer | None:
     """Answer from the stored history, or return None when `text` names no part of it."""
     text = text.casefold().replace("’", "'")
+    if ADVICE_REQUEST.search(text):
+        return None
     for answer_topic in TOPIC_FUNCTIONS:
         if (answer := answer_topic(text, context)) is not None:
             return answer
