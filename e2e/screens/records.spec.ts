@@ -55,7 +55,7 @@ test('lab record screens', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'No thanks' }).click();
   await inspectScreen(page, 'record-lab');
 
-  await page.getByRole('button', { name: /^CREA/ }).click();
+  await page.getByRole('button', { name: /^Creatinine/ }).click();
   await inspectScreen(page, 'lab-result');
   await page.getByRole('button', { name: 'Close' }).click();
 

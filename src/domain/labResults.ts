@@ -7,9 +7,21 @@ import { formatMonth } from './dates';
 export const NORMAL_BAND = { start: 0.2, end: 0.75 };
 const MAX_NAMED_RESULT_COUNT = 4;
 
+/** The test's full name where the server knows it, otherwise the printed one. */
+export function getTestName(item: RecordItem): string {
+  return item.testName ?? item.name;
+}
+
+function countDecimals(value: number): number {
+  return String(value).split('.')[1]?.length ?? 0;
+}
+
 /** "10–125", "under 14" or "over 2". Returns null when the report prints no range. */
 export function formatRange({ rangeLow: low, rangeHigh: high }: RecordItem): string | null {
-  if (low !== null && high !== null) return i18n.t('records:range.between', { low, high });
+  if (low !== null && high !== null) {
+    const decimalCount = Math.max(countDecimals(low), countDecimals(high));
+    return `${low.toFixed(decimalCount)}–${high.toFixed(decimalCount)}`;
+  }
   if (high !== null) return i18n.t('records:range.under', { high });
   return low === null ? null : i18n.t('records:range.over', { low });
 }
@@ -27,34 +39,32 @@ function findPreviousResult(item: RecordItem, recordId: string): TrendPoint | un
   return item.trend[item.trend.findIndex((point) => point.recordId === recordId) - 1];
 }
 
-function describeSingleResult(item: RecordItem, flag: 'high' | 'low', recordId: string): string {
-  const sentence = i18n.t(`records:summary.${flag}`, { names: item.name, count: 1 });
+function describeChange(item: RecordItem, recordId: string): string | null {
   const previous = findPreviousResult(item, recordId);
-  if (!previous || item.numericValue === null || item.numericValue === previous.value) {
-    return sentence;
-  }
+  if (!previous || item.numericValue === null || item.numericValue === previous.value) return null;
   const direction = item.numericValue > previous.value ? 'higher' : 'lower';
-  const month = formatMonth(previous.measuredOn);
-  return `${sentence} ${i18n.t(`records:summary.${direction}`, { month })}`;
+  return i18n.t(`records:summary.${direction}`, { month: formatMonth(previous.measuredOn) });
 }
 
 function joinNames(items: RecordItem[]): string {
-  const names = items.slice(0, MAX_NAMED_RESULT_COUNT).map((item) => item.name);
+  const names = items.slice(0, MAX_NAMED_RESULT_COUNT).map(getTestName);
   const otherCount = items.length - names.length;
   if (otherCount > 0) names.push(i18n.t('records:summary.others', { count: otherCount }));
   const last = names.pop() ?? '';
-  return i18n.t('records:summary.list', { first: names.join(', '), last });
+  return names.length ? i18n.t('records:summary.list', { first: names.join(', '), last }) : last;
 }
 
 /** Says which results are outside their range. Returns null when none is. */
 export function summarizeFlaggedResults(items: RecordItem[], recordId: string): string | null {
-  const sentences = (['high', 'low'] as const).flatMap((flag) => {
-    const flaggedItems = items.filter((item) => item.flag === flag);
-    const [firstItem] = flaggedItems;
-    if (!firstItem) return [];
-    if (flaggedItems.length === 1) return describeSingleResult(firstItem, flag, recordId);
-    const names = joinNames(flaggedItems);
-    return i18n.t(`records:summary.${flag}`, { names, count: flaggedItems.length });
+  const flaggedItems = items.filter(({ flag }) => flag === 'high' || flag === 'low');
+  const [firstItem] = flaggedItems;
+  if (!firstItem) return null;
+
+  const sentences = (['high', 'low'] as const).map((flag) => {
+    const group = flaggedItems.filter((item) => item.flag === flag);
+    const count = group.length;
+    return count > 0 && i18n.t(`records:summary.${flag}`, { names: joinNames(group), count });
   });
-  return sentences.length ? [...sentences, i18n.t('records:summary.advice')].join(' ') : null;
+  const change = flaggedItems.length === 1 && describeChange(firstItem, recordId);
+  return [...sentences, change, i18n.t('records:summary.advice')].filter(Boolean).join(' ');
 }

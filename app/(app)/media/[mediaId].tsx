@@ -1,8 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { MediaViewer } from '@/components/media/MediaViewer';
 
 export default function MediaScreen() {
   const { mediaId, pageCount } = useLocalSearchParams<{ mediaId: string; pageCount?: string }>();
-  return <MediaViewer mediaId={mediaId} pageCount={Number(pageCount) || 1} />;
+  return (
+    <>
+      {/* On iOS, the swipe that goes back would compete with panning a zoomed page. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <MediaViewer mediaId={mediaId} pageCount={Number(pageCount) || 1} />
+    </>
+  );
 }

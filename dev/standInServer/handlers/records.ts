@@ -27,6 +27,7 @@ export function buildRecordItem(fields: Partial<RecordItem> = {}): RecordItem {
     flag: null,
     reviewReason: null,
     numericValue: Number(fields.value ?? 60),
+    testName: null,
     explanation: null,
     flagExplanation: null,
     trend: [],

@@ -2,7 +2,7 @@
 
 import asyncio
 
-from fastapi import WebSocket, WebSocketException
+from fastapi import WebSocket, WebSocketException, status
 from pydantic import ValidationError
 
 from pawlantern.accounts.caller import Credentials, open_caller_transaction, read_credentials
@@ -23,7 +23,10 @@ async def accept_socket(socket: WebSocket) -> Credentials:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             message = await socket.receive()
         authentication = SocketAuthentication.model_validate_json(message.get("text") or "")
-    except (TimeoutError, ValidationError) as error:
+    except TimeoutError as error:
+        # A slow network must not sign the owner out, which the unauthenticated code does.
+        raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "no token arrived") from error
+    except ValidationError as error:
         reason = "the first message must hold a token"
         raise WebSocketException(UNAUTHENTICATED_CLOSE_CODE, reason) from error
     return read_credentials(authentication.token, socket.headers)

@@ -95,6 +95,7 @@ def _build_item(item: Item, trends: Trends) -> RecordItem:
     response.numeric_value = findings.parse_number(item.value)
     analyte = get_analyte(item.analyte_id) if item.analyte_id else None
     if analyte is not None:
+        response.test_name = analyte.name
         response.explanation = analyte.description
         if item.flag in (ResultFlag.HIGH, ResultFlag.LOW):
             is_high = item.flag is ResultFlag.HIGH

@@ -65,6 +65,7 @@ class RecordItem(Schema):
     flag: ResultFlag | None
     review_reason: ReviewReason | None
     numeric_value: float | None = None
+    test_name: str | None = Field(default=None, description='"Creatinine" for the name "CREA".')
     explanation: str | None = Field(default=None, description="What the test measures.")
     flag_explanation: str | None = Field(default=None, description="What this flag can mean.")
     trend: list[TrendPoint] = Field(

@@ -44,6 +44,12 @@ async def test_row_stays_marked_until_it_is_changed(owner, add_record, value, ex
     assert updated["extracted"]["items"][0]["reviewReason"] == expected_reason
 
 
+async def test_abbreviated_test_gets_its_full_name(owner, allergy_record):
+    body = {"items": [{"name": "CREA", "value": "1.4"}]}
+    updated = await owner.request_json("PATCH", f"/records/{allergy_record['id']}", body)
+    assert updated["extracted"]["items"][0]["testName"] == "Creatinine"
+
+
 async def test_corrected_value_gets_a_new_flag(owner, add_record):
     record = await add_record(build_lab_report("December 12, 2026", "2.4"))
     items = [record["extracted"]["items"][0] | {"value": "1,4"}]

@@ -12,7 +12,7 @@ import { Sheet, type SheetState } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatFullDate, parseDate } from '@/domain/dates';
-import { formatRange } from '@/domain/labResults';
+import { formatRange, getTestName } from '@/domain/labResults';
 import { formatItemValue } from '@/domain/records';
 import type { RecordItem } from '@/network/generated';
 
@@ -29,8 +29,9 @@ export function LabResultSheet({ item, recordId, sheet }: LabResultSheetProps) {
   const { t } = useTranslation(['records', 'common']);
   const { flag, explanation, flagExplanation, reviewReason } = item;
   const range = formatRange(item);
+  const testName = getTestName(item);
   return (
-    <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={item.name}>
+    <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={testName}>
       <Row wrap gap="sm">
         <Text variant="title" color={flag ? 'warning' : 'text'}>
           {formatItemValue(item)}
@@ -40,6 +41,7 @@ export function LabResultSheet({ item, recordId, sheet }: LabResultSheetProps) {
       <RangeBar item={item} />
       <Text variant="caption" color="textMuted">
         {range ? t('range.normalAtLab', { range }) : t('range.missing')}
+        {testName !== item.name && `\n${t('result.printedName', { name: item.name })}`}
       </Text>
       {reviewReason && (
         <Notice tone="warning" icon="help-circle">

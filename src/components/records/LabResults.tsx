@@ -7,14 +7,13 @@ import { useSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/design/tokens';
-import { formatRange } from '@/domain/labResults';
+import { formatRange, getTestName } from '@/domain/labResults';
 import type { RecordItem, RecordResponse } from '@/network/generated';
 
 import { LabResultSheet } from './LabResultSheet';
 import { RangeBar } from './RangeBar';
 
-// The bar's share of the window width.
-const RANGE_BAR_FRACTION = 0.2;
+const NARROW_WINDOW_WIDTH = 360;
 const MAX_FONT_SCALE_WITH_BAR = 1.3;
 
 export function LabResults({ record }: { record: RecordResponse }) {
@@ -48,7 +47,7 @@ function LabResultRow({ item, onPress }: { item: RecordItem; onPress: () => void
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.name}>
-        <Text variant="bodyStrong">{item.name}</Text>
+        <Text variant="bodyStrong">{getTestName(item)}</Text>
         {range && (
           <Text variant="caption" color="textMuted">
             {t('range.normal', { range })}
@@ -61,7 +60,7 @@ function LabResultRow({ item, onPress }: { item: RecordItem; onPress: () => void
         )}
       </View>
       {fontScale <= MAX_FONT_SCALE_WITH_BAR && (
-        <RangeBar item={item} width={width * RANGE_BAR_FRACTION} />
+        <RangeBar item={item} width={width < NARROW_WINDOW_WIDTH ? 44 : 76} />
       )}
       <View style={styles.value}>
         <Text variant="bodyStrong" align="right" color={item.flag ? 'warning' : 'text'}>
@@ -79,6 +78,6 @@ function LabResultRow({ item, onPress }: { item: RecordItem; onPress: () => void
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-  name: { flex: 4 },
-  value: { flex: 3 },
+  name: { flex: 5 },
+  value: { flex: 4 },
 });

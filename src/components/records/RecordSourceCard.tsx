@@ -39,8 +39,10 @@ export function RecordSourceCard({ record }: { record: RecordResponse }) {
         <View style={styles.thumbnail}>{documentIcon}</View>
       )}
       <Column gap="xs" fill>
-        {(parseStatus === 'parsed' || record.type !== 'other') && (
+        {parseStatus === 'parsed' || record.type !== 'other' ? (
           <Badge label={t(`types.${record.type}`)} />
+        ) : (
+          <Badge tone="neutral" label={t('notRead')} />
         )}
         {clinic ? <Text variant="bodyStrong">{clinic}</Text> : null}
         <Text variant="caption" color="textMuted">{`${date} · ${describeFile(fileRef)}`}</Text>

@@ -1,8 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { openPaywall } from '@/components/billing/usePremiumGate';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
@@ -47,7 +47,7 @@ export function HistoryFooter({ query, hiddenText }: HistoryFooterProps) {
       {hiddenText && !query.hasNextPage && (
         <Notice
           icon="lock-closed"
-          actions={<Chip label={t('seePremium')} onPress={() => router.push('/paywall')} />}
+          actions={<Chip label={t('seePremium')} onPress={() => openPaywall('history')} />}
         >
           {hiddenText}
         </Notice>

@@ -1,4 +1,6 @@
+import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -24,8 +26,10 @@ const ENTRY_ICONS: Record<TimelineKind, IconName> = {
 };
 
 function formatEntryDate({ triage, occurredOn, createdAt }: TimelineEntryResponse): string {
-  const isSymptomFromToday = triage !== null && isToday(parseDate(occurredOn));
-  return isSymptomFromToday ? formatDayAndTime(createdAt) : formatRelativeDay(occurredOn);
+  const date = parseDate(occurredOn);
+  // The month's heading has the year.
+  if (!isToday(date) && !isYesterday(date)) return format(date, 'MMM d');
+  return triage ? formatDayAndTime(createdAt) : formatRelativeDay(date);
 }
 
 interface TimelineEntryRowProps {

@@ -59,6 +59,7 @@ export const records = {
   title: 'Record',
   edit: 'Edit record',
   viewOriginal: 'View original',
+  notRead: 'Not read yet',
   addedOn: 'Added {{date}}',
   nothingFound: 'No results, vaccines or allergies were found in this record.',
   sections: {
@@ -80,7 +81,6 @@ export const records = {
     normal: 'Normal {{range}}',
     normalAtLab: 'Normal at this lab: {{range}}',
     missing: 'No normal range was found on this report.',
-    between: '{{low}}–{{high}}',
     under: 'under {{high}}',
     over: 'over {{low}}',
   },
@@ -97,6 +97,7 @@ export const records = {
     advice: 'Tap a result to learn more, and go over it with your vet.',
   },
   result: {
+    printedName: 'Listed as “{{name}}” on the report.',
     about: 'What it measures',
     high: 'What a high value can mean',
     low: 'What a low value can mean',
