@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { OfflinePreloader } from '@/components/app/OfflinePreloader';
 import { ReminderServices } from '@/components/reminders/ReminderServices';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useEntitlementSync } from '@/hooks/useSubscription';
@@ -15,6 +16,7 @@ export default function SignedInLayout() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
+      <OfflinePreloader />
       <ReminderServices />
     </>
   );
