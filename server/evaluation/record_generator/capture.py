@@ -36,7 +36,7 @@ def save_photo(pdf: bytes, stem: Path, random: Generator) -> None:
         return
     photo = _place_on_table(page, random) * _build_shadow(random)[..., None]
     photo = cv2.GaussianBlur(photo, (0, 0), random.uniform(0.6, 1.2))
-    photo += 3 * random.standard_normal(photo.shape, np.float32)
+    photo = photo + 3 * random.standard_normal(photo.shape, np.float32)
     rotated = np.rot90(photo.clip(0, 255).astype(np.uint8), int(random.integers(4)))
     Image.fromarray(rotated).save(stem.with_suffix(".jpg"), quality=75)
 

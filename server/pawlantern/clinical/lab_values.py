@@ -42,7 +42,7 @@ def find_analyte(printed_name: str, *, is_urine: bool = False) -> Analyte | None
     """
     analytes = _index_analytes(is_urine)
     # In "ALT (SGPT)" either part names the analyte.
-    keys = [_normalize_name(part) for part in (printed_name, *re.split(r"[()]", printed_name))]
+    keys = [_normalize_name(part) for part in (printed_name, *re.split(r"[(),]", printed_name))]
     for key in keys:
         if key in analytes:
             return analytes[key]
@@ -54,7 +54,7 @@ def find_analyte(printed_name: str, *, is_urine: bool = False) -> Analyte | None
 
 @cache
 def _index_analytes(is_urine: bool) -> dict[str, Analyte]:
-    index = {}
+    index: dict[str, Analyte] = {}
     for analyte in load_analytes().values():
         if analyte.is_urine == is_urine:
             index |= {_normalize_name(name): analyte for name in (analyte.name, *analyte.aliases)}

@@ -1,6 +1,7 @@
 """File types, limits and page images. Light enough for the API process to import."""
 
 import io
+import math
 import threading
 import warnings
 from collections.abc import Iterator
@@ -12,6 +13,7 @@ from typing import Literal
 import pillow_heif
 import pypdfium2
 from PIL import Image, ImageOps
+from PIL.ExifTags import Base
 
 from pawlantern.documents.errors import DocumentError, FailureCause
 
@@ -22,6 +24,7 @@ THUMBNAIL_SIDE = 480
 PAGE_IMAGE_SIDE = 2200
 
 _JPEG_QUALITY = 85
+_STRIP_HEIGHT = 256
 _HEIC_BRANDS = (b"heic", b"heix", b"heim", b"heis", b"hevc", b"hevx")
 # PDFium is not thread-safe, even across different documents.
 _PDFIUM_LOCK = threading.RLock()
@@ -97,18 +100,18 @@ def open_pdf_page(path: Path, page_index: int) -> Iterator[pypdfium2.PdfPage]:
 
 def _decode_image(source: Image.Image, max_side: int, mode: str) -> Image.Image:
     source.draft(mode, (max_side // 2, max_side // 2))
-    image = source
-    if image.mode == "I;16":
-        image = image.point(lambda level: level / 256).convert("L")
-    if image.has_transparency_data:
-        image = image.convert("LA" if mode == "L" else "RGBA") if image.mode != "RGBA" else image
-        background = Image.new(mode, image.size, "white")
-        background.paste(image, mask=image)
-        background.info = source.info
-        image = background
-    elif image.mode != mode:
-        image = image.convert(mode)
-    image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS, reducing_gap=1.5)
+    factor = max(1, max(source.size) // max_side)
+    image = Image.new(mode, [math.ceil(side / factor) for side in source.size], "white")
+    # Converting in strips avoids a second full-size copy, which is 240 MB at the pixel limit.
+    for top in range(0, image.height, _STRIP_HEIGHT):
+        bottom = min((top + _STRIP_HEIGHT) * factor, source.height)
+        strip = source.crop((0, top * factor, source.width, bottom))
+        if strip.mode == "I;16":
+            strip = strip.point(lambda level: level / 256)
+        strip = strip.convert("RGBA" if source.has_transparency_data else mode).reduce(factor)
+        image.paste(strip, (0, top), strip if strip.mode == "RGBA" else None)
+    image.thumbnail((max_side, max_side), Image.Resampling.LANCZOS)
+    image.getexif()[Base.Orientation] = source.getexif().get(Base.Orientation, 1)
     return ImageOps.exif_transpose(image)
 
 

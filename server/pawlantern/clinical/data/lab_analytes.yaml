@@ -460,3 +460,10 @@
   aliases: [Bacteria]
   description: Bacteria seen in the urine.
   high: Can mean an infection, or a sample that picked up germs.
+
+- id: phenobarbital
+  name: Phenobarbital level
+  aliases: [Phenobarbital, Phenobarbitone, PHBR]
+  description: How much of this seizure medicine is in the blood.
+  high: Can make side effects more likely. Only a vet should change the dose.
+  low: Can mean less seizure control. Only a vet should change the dose.

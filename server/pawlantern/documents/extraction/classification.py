@@ -10,9 +10,13 @@ from pawlantern.documents.reading import DocumentType, Item
 _HEADING_ROW_COUNT = 12
 _MAX_HEADING_WORD_COUNT = 7
 _VETERINARY_WORDS = compile_words(
-    r"veterinar\w+|vets?|animal|canine|feline|patient|species|breed|dvm|mrcvs|vaccin\w+|rabies"
-    r"|neuter\w*|spay\w*|heartworm|consult\w*|exam\w*|dieren\w+|\w*tier\w+|v[ée]t[ée]rinaire|clinic"
-    r"|pets?|hospital|flea|allerg\w+|microchip|\d mg"
+    r"veterinar\w+|vets?|canine|feline|species|breed|dvm|mrcvs|vaccin\w+|rabies|neuter\w*|spay\w*"
+    r"|heartworm|dieren\w+|\w*tier(?:arzt|klinik|praxis)\w*|v[ée]t[ée]rinaire|microchip|patient"
+)
+# A grocery receipt can have words of one of these groups, but seldom of both.
+_ANIMAL_WORDS = compile_words(r"animals?|pets?|dogs?|cats?|pupp(?:y|ies)|kittens?|paws?")
+_CARE_WORDS = compile_words(
+    r"clinic|hospital|surgery|consult\w*|exam\w*|allergic|allergies:|mg|rx|dose|treatment|visit"
 )
 _BILLING_WORDS = compile_words(
     r"invoice|receipt|(?:sub)?total|balance|amount|payment|paid|vat|gst|factuur|rechnung|facture"
@@ -20,11 +24,12 @@ _BILLING_WORDS = compile_words(
 )
 _LAB_HEADING = compile_words(
     r"lab(?:oratory)?|results?|\w*chemistry|h\w{1,2}matology|urinalysis|panel|profile|analy[sz]er"
+    r"|allergens?"
 )
 _VACCINE_HEADING = compile_words(r"certificate|record|proof|history|card|passport|report|\w*pass")
 _NOTE_TITLES = {
     "Estimate": compile_words(r"^(?:\w+ )?(?:estimate|quot(?:e|ation))"),
-    "Discharge notes": compile_words(r"discharge|go-? home|after care|post-? op\w*"),
+    "Discharge notes": compile_words(r"discharge|go(?:ing)?-? home|after care|post-? op\w*"),
     "Prescription": compile_words(r"^(?:\w+ )?prescription(?! (?:diet|fee))|^rx"),
     "Referral letter": compile_words(r"referral (?:letter|summary|report)"),
     "Imaging report": compile_words(r"(?:radiolog|radiograph|ultrasound|imaging|x-ray)\w* report"),
@@ -42,7 +47,8 @@ _THYROID_IDS = frozenset({"total_t4", "free_t4", "tsh"})
 
 
 def is_veterinary(text: str) -> bool:
-    return bool(_VETERINARY_WORDS.search(text))
+    is_animal_care = _ANIMAL_WORDS.search(text) and _CARE_WORDS.search(text)
+    return bool(is_animal_care or _VETERINARY_WORDS.search(text))
 
 
 def find_note_title(rows: Sequence[Row]) -> str | None:

@@ -27,6 +27,7 @@ _PREMISES_WORDS = compile_words(
     r"hospital|clinic|cent(?:er|re)|surgery|surgeons|practice|care|group|associates|services"
     r"|specialists|referrals|partners|society|vets|veterinary$|vet$|doctors|\w*klini\w+|\w*praxis"
     r"|\w*praktijk|clinique|cl[íi]nica|cabinet|dierenarts\w*|vetcare|petcare|health|wellness|er|emergency"
+    r"|dentistry|dermatology|cardiology|oncology|medicine"
 )
 _LABORATORY_WORDS = compile_words(r"labs?|labor\w*|diagnostics?|pathology|idexx|antech|insurance")
 _NOT_A_NAME = compile_words(
@@ -34,15 +35,17 @@ _NOT_A_NAME = compile_words(
     r"|statement|estimate|passport|panel|profile|exam\w*|fee|consult\w*|signature|stamp|please"
     r"|your|our|is|are|was|vaccin\w+|page|name|notes?|plan|owner|patient|client|species|home care"
     r"|veterinary surgeon|urinalysis|chemistry|h\w+matology|prescription|rechnung|factuur|discharge"
+    r"|after|before"
 )
 _PERSON = compile_words(r"dr|dvm|vmd|mrcvs|bvsc|mr|mrs|ms")
 _OTHER_PRACTICE = compile_words(r"referring|referred by|regular vet\w*|primary care|previous|rdvm")
 _PREFIX = re.compile(
-    r"(?:.*:|.*\b(?i:choosing|visiting|trusting|call|contact)\b"
-    r"|(?:.*\b[a-z]+ |\w+ )?(?:[Ff]rom|at|by|to)\b)\s*"
+    r"^(?:.*:(?=.*\w)|.*\b(?i:choosing|visiting|trusting|call|contact)\b"
+    r"|(?:.*\b[a-z]+ |\w+ |^)(?:[Ff]rom|at|by|to)\b)\s*"
 )
 _SEPARATOR = re.compile(
-    r"\s*(?:[,|•·!(]|\s[-–—*+]\s|\s(?:at |on )?(?=[\d(])|\s(?=to |today|for (?:your|an?) )|\b(?:Tel|Phone|Ph)\b|\.\s*$)\s*"
+    r"\s*(?:[,|•·!(]|\s[-–—*+]\s|\s(?:at |on )?(?=[\d(])|\s(?=to |today|for (?:your|an?) )"
+    r"|\b(?:Tel|Phone|Ph)\b|\.\s*$)\s*"
 )
 _MAX_NAME_WORD_COUNT = 8
 _LETTERHEAD_ROW_COUNT = 4

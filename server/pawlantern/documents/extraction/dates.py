@@ -46,7 +46,8 @@ _ROLE_LABELS = {
     ),
     DateRole.DUE: compile_words(
         r"(?:over)?due(?: date)?|next|valid (?:until|to|through|thru)|until|good through"
-        r"|re-?vaccinat\w*|renew\w*|re-?check|follow-?up|return|reminders?|repeat|booster(?: date)?$"
+        r"|re-?vaccinat\w*|renew\w*|re-?check|follow-?up|return|reminders?|repeat"
+        r"|booster(?: date)?$|prochain\w*|rappel|n[äa]chste\w*|volgende|pr[óo]xim\w+"
         r"|upcoming|scheduled|by$|before$|geldig tot|g[üu]ltig bis|vervaldatum|f[äa]llig"
     ),
     DateRole.EXPIRY: compile_words(r"expir\w+"),

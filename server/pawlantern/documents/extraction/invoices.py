@@ -20,12 +20,13 @@ _TOTAL_LABEL = compile_words(
 )
 _PRICE_LABEL = compile_words(r"price|cost|fees?|net|prijs|preis|prix|qty|quantity")
 _SUMMARY = compile_words(
-    r"^(?:\w+ ){0,2}(?:sub-? )?tota+l(?! (?:t4|protein|thyrox|hip|ear|bili))\w*"
+    r"^(?:\w+\s+){0,2}(?:sub-? )?tota+l(?! (?:t4|protein|thyrox|hip|ear|bili))\w*"
     r"|^(?:sales |state |incl\w*\.? |plus )?(?:tax|vat|gst|hst|pst|btw|mwst|ust|tva|iva)"
-    r"|^net(?: amount)?$|^netto\w*|balance|amount (?:due|paid|to pay|payable|owing|tendered)|to pay"
+    r"|^net(?: amount)?$|^netto\w*|balance|amount (?:due|paid|payable|owing|tendered)|to pay"
     r"|payments?|paid|^(?:visa|master card|amex|discover|debit|credit|cash|card|eftpos|change"
-    r"|che(?:ck|que)(?: #| no|$)|rounding|deposit|due|tender\w*|care credit|outstanding)"
-    r"|(?:brought|carried) forward|^received|discount|savings|you saved|\w*summe|gesamt\w*|te betalen|rechnungsbetrag"
+    r"|che(?:ck|que)(?: #| no|$)|rounding|deposit|due|tender\w*|care credit|outstanding|received)"
+    r"|(?:brought|carried) forward|discount|savings|you saved|\w*summe|gesamt\w*|te betalen"
+    r"|rechnungsbetrag|base imponible"
 )
 _CREDIT = compile_words(
     r"credit|refund\w*|coupon|voucher|rebate|return\w*|adjust\w*|off|plan|promo\w*|less|insurance"
@@ -126,7 +127,8 @@ def _find_description(rows: Sequence[Row], row_index: int, header: _Header | Non
     if cell is None:
         # A till receipt prints "2 @ 4.50   9.00" under the name.
         previous = rows[row_index - 1]
-        is_name_row = row_index > 0 and not any(map(split_amount, previous.cells))
+        is_name_row = row_index > 0 and len(previous.cells) == 1
+        is_name_row = is_name_row and not split_amount(previous.cells[0])
         is_near = previous.measure_line_distance(row) < _MAX_WRAP_DISTANCE
         cell = _choose_description_cell(previous, label) if is_name_row and is_near else None
     if cell is None:

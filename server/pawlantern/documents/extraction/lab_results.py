@@ -27,7 +27,8 @@ _MAX_NAME_WORD_COUNT = 6
 _MAX_TABLE_GAP = 9
 _NOT_A_TEST = compile_words(
     r"^(?:(?:body )?weight|wt|age|page|patient|pet|owner|client|species|breed|sex|gender|tel|phone"
-    r"|fax|accession|account|lab (?:ref|id|no)|date|dob|born|key|legend|class|scale|comments?|notes?"
+    r"|fax|accession|account|lab (?:ref|id|no)|date|dob|born|key|legend|class|scale"
+    r"|comments?|notes?|method|allergies"
     r"|interpretation|reference|printed|doctor|microchip|id|order|sample|specimen|results?|scores?"
     r"|negative|positive|borderline|equivocal|total$|subtotal|vat|tax|gst|discount|animal|name)"
 )
@@ -69,7 +70,7 @@ def _is_urine_section(row: Row, was_urine: bool) -> bool:
 
 
 def _parse_row(row: Row, header: Header | None, is_urine: bool) -> Iterator[LabResult]:
-    for cells in _split_side_by_side(row.cells, header):
+    for cells in _split_side_by_side(row.cells, header, is_urine):
         printed_name, value_cells = split_name(cells)
         name = clean_name(printed_name)
         if cells[0].is_from_ocr:
@@ -83,12 +84,14 @@ def _parse_row(row: Row, header: Header | None, is_urine: bool) -> Iterator[LabR
                 yield result
 
 
-def _split_side_by_side(cells: Sequence[Cell], header: Header | None) -> list[list[Cell]]:
+def _split_side_by_side(
+    cells: Sequence[Cell], header: Header | None, is_urine: bool
+) -> list[list[Cell]]:
     """Split a row that crosses two tables, and drop marks or a category before the name."""
     groups: list[list[Cell]] = []
     for cell in cells:
         kinds = [token.kind for token in tokenize_cells([cell])]
-        is_known = find_analyte(cell.text) is not None or cell.text.lower() in _OCR_NAMES
+        is_known = find_analyte(cell.text, is_urine=is_urine) or cell.text.lower() in _OCR_NAMES
         is_name = kinds[:1] == [TokenKind.OTHER] and count_letters(cell.text) > 1
         is_in_name_column = header and header.get_column(cell) is Column.NAME
         if not groups:
@@ -119,7 +122,9 @@ def _build_result(
         and (token.kind is TokenKind.FLAG or columns[token] is not Column.RANGE)
     )
     analyte = find_analyte(name, is_urine=is_urine or unit in ("/HPF", "/LPF"))
-    is_in_table = columns[value] in (Column.RESULT, Column.CLASS)
+    is_in_table = columns[value] in (Column.RESULT, Column.CLASS) or (
+        is_urine and value.kind in (TokenKind.WORD, TokenKind.GRADE)
+    )
     if not (analyte or is_in_table or (unit and printed_range) or _is_verdict(interpretation)):
         return None
 

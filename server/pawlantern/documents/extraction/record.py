@@ -52,7 +52,7 @@ class _Content:
 def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
     text = join_text(rows)
     content = _extract_content(rows, text, today)
-    if content.type is not DocumentType.LAB and not is_veterinary(text):
+    if content.type in (DocumentType.INVOICE, DocumentType.OTHER) and not is_veterinary(text):
         return DocumentReading(type=DocumentType.OTHER, title=_DEFAULT_TITLE, text=text)
     clinic = find_clinic(rows)
     weight = find_weight(rows)

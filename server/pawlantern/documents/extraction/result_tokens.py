@@ -50,6 +50,10 @@ _NAME_END = re.compile(
     rf"(?<=[\w)%+-])(?:[\s.:=]*[\s:=]|\.{{2,}})(?=[<>]?\d|(?:{_QUALITATIVE_WORDS})\W*$)|:\s+",
     re.IGNORECASE,
 )
+_MISREAD_NUMBER = re.compile(
+    r"(?<![^\s(<>-])(?=\S*\d)(?!\d\d?:\d\d [AP]M|1:)"
+    r"[\dOoIlSB§][\dOoIlSB§.,:]*[\dOoSB](?![^\s)-])"
+)
 _FILLER = re.compile(r"[\s()\[\]{}|*!_:;,'‘’\"“”=~-]+|\.+(?!\d)|\.{2,}")
 
 
@@ -124,8 +128,4 @@ def _match_token(text: str, position: int, is_from_ocr: bool) -> tuple[TokenKind
 
 def _repair_digits(text: str) -> str:
     """Replace letters that OCR put inside numbers, keeping the length of `text`."""
-    return re.sub(
-        r"(?<![^\s(<>-])(?=\S*\d)(?!\d\d?:\d\d [AP]M|1:)[\dOoIlSB§][\dOoIlSB§.,:]*[\dOoSB](?![^\s)-])",
-        lambda match: match[0].translate(DIGIT_LOOKALIKES),
-        text,
-    )
+    return _MISREAD_NUMBER.sub(lambda match: match[0].translate(DIGIT_LOOKALIKES), text)

@@ -8,7 +8,8 @@ from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import Allergy
 
 _FIELD_LABEL = re.compile(
-    r"(?<!no )(?<!no known )(?:^|(?<=[.:|] )|(?=[\w /]{0,32}:)\b)(?:(?:known|drug|food|medication)[ /]*)*"
+    r"(?<!no )(?<!no known )(?:^|(?<=[.:|] )|(?=[\w /]{0,32}:)\b)"
+    r"(?:(?:known|drug|food|medication)[ /]*)*"
     r"(?:allerg(?:ies|y|ie[ëe]?n)|adverse (?:drug )?reactions?|sensitivities)"
     r"(?: ?(?:/|&|and) ?(?:alerts?|sensitivities|(?:adverse )?reactions?|warnings?)| alerts?)?"
     r"\s*(?::|$|\s[-–]\s)",
@@ -28,15 +29,18 @@ _ALLERGEN = (
     r"|profen|oxicam|azole|caine|ectin|laner)s?|clavamox|convenia|rimadyl|metacam|morphine)"
 )
 _NAMED_ALLERGY = re.compile(
-    rf"\b(?P<names>(?:{_ALLERGEN}(?:,? and |, | ?[/&] ?))*{_ALLERGEN})(?: protein)? ?allerg(?:y|ies)\b"
+    rf"\b(?P<names>(?:{_ALLERGEN}(?:,? and |, | ?[/&] ?))*{_ALLERGEN})"
+    r"(?: protein)? ?allerg(?:y|ies)\b"
     r"(?! (?:panel|test|screen|diet|to\b))",
     re.IGNORECASE,
 )
 _LIST_ENTRY = re.compile(rf"[-•*·+«»e] |(?={_ALLERGEN}\b)", re.IGNORECASE)
 _NOT_A_FINDING = compile_words(
     r"no|not|none|nil|never|denies|without|negative|nk[df]?a|n/a|unknown|if|whether|unless|may"
-    r"|might|can|could|possibl[ey]|suspect\w*|rul(?:ed?|ing) out|r/o|watch|monitor|signs of|risk"
-    r"|common\w*|some|many|pets|dogs|cats|animals|owner is|unlikely|differentials?|keine|geen"
+    r"|might|can|could|possibl[ey]|suspect\w*"
+    r"|rul(?:ed?|ing) out|r/o|watch|monitor|signs of|risk"
+    r"|common\w*|some|many|pets|dogs|cats|animals|\w+n['’]t|owner(?:['’]s \w+)? is|son|daughter|child"
+    r"|husband|wife|unlikely|differentials?|keine|geen"
 )
 _NOT_AN_ALLERGEN = compile_words(
     r"^(?:an?|the|this|these|any|his|her|its|of|for|and|or|with|has|known|food|foods|drugs?|skin"
@@ -63,13 +67,13 @@ def find_stated_allergies(rows: Sequence[Row]) -> list[Allergy]:
 def _iterate_field_values(rows: Sequence[Row]) -> Iterator[str]:
     for row_index, row in enumerate(rows):
         for cell_index, cell in enumerate(row.cells):
-            label = _FIELD_LABEL.search(cell.text)
-            if not label or re.search(r"(?i)\bno\b", cell.text[: label.end()]):
-                continue
-            if remainder := cell.text[label.end() :].strip():
-                yield re.sub(r"\s\w+:.*", "", remainder)
-            else:
-                yield from _find_field_value(rows, row_index, cell_index)
+            for label in _FIELD_LABEL.finditer(cell.text):
+                if re.search(r"(?i)\bno\b[^.]*$", cell.text[: label.end()]):
+                    continue
+                if remainder := cell.text[label.end() :].strip():
+                    yield re.sub(r"\s\w+:.*", "", remainder)
+                else:
+                    yield from _find_field_value(rows, row_index, cell_index)
 
 
 def _find_field_value(rows: Sequence[Row], row_index: int, cell_index: int) -> Iterator[str]:

@@ -50,6 +50,7 @@ def match_unit(text: str, *, is_from_ocr: bool) -> str | None:
         return text if is_unit else None
     with_micro = re.sub(r"(?:^|(?<=/))[pyjh]{1,2}u?(?=g|mol|l$)", "u", key)
     with_micro = re.sub(r"^([km])/.?l$", r"\1/ul", with_micro)
+    with_micro = re.sub(r"^(l?)u?v(?=u?[/l]l$)u?", r"\1u", with_micro)
     if unit := _UNITS_BY_KEY.get(with_micro) or _UNITS_WITHOUT_SLASH.get(with_micro):
         return unit
     if re.match(r"x1[0o]", key):
@@ -70,6 +71,10 @@ def correct_unit_prefix(unit: str, analyte_id: str | None, value: float) -> str:
         return "µmol/L"
     if unit.endswith("g/dL") and analyte_id in _MICROGRAM_ANALYTES:
         return "µg/dL"
+    if unit.endswith("g/mL") and analyte_id == "phenobarbital":
+        return "µg/mL"
+    if analyte_id == "hematocrit" and unit.endswith("L"):
+        return "L/L"
     if unit == "x10^9/L" and analyte_id == "rbc":
         return "x10^12/L"
     return unit

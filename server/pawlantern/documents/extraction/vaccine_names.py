@@ -5,11 +5,13 @@ from pawlantern.documents.extraction.patterns import compile_words
 _DISEASES = {
     "rabies": compile_words(r"rabi[eë]s\w*|imrab|rabvac|defensor|rabisin|tollwut|rage|rabia"),
     "canine_core": compile_words(
-        r"da2?l?p+v?[il]?|dhl?[a]?p+[il]?v?|da[2z]\w+|distemper|parvo\w*|hepatitis|adenovirus|c[357](?!\d)"
+        r"da2?l?p+v?[il]?|dhl?[a]?p+[il]?v?|da[2z]\w+|distemper|parvo\w*|hepatitis"
+        r"|adenovirus|c[357](?!\d)"
         r"|shppi?|cpv"
     ),
     "feline_core": compile_words(
-        r"fvrcp\w*|rcp(?:ch)?|hcp|tricat|ducat|panleu\w+|calici\w*|cat flu|enteritis|f[345](?!\d)|crp"
+        r"fvrcp\w*|rcp(?:ch)?|hcp|tricat|ducat|panleu\w+|calici\w*"
+        r"|cat flu|enteritis|f[345](?!\d)|crp"
         r"|rhinotracheitis|feligen|felocell"
     ),
     "leptospirosis": compile_words(r"lepto\w*|l[24](?!\d)|dhlp+|lmulti"),

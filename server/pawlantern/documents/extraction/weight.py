@@ -22,8 +22,10 @@ _WEIGHT = re.compile(
 _LABEL_SUFFIX = re.compile(
     rf"\s*(?:(?:\(|in ){_UNIT}\)?)?(?:\W|today|was|is|of|at|visit)*", re.IGNORECASE
 )
-_SIGNALMENT = compile_words(r"canine|feline|dog|cat|neutered|spayed|male|female|patient")
-_PRODUCT = re.compile(r"\d\s*-\s*\d[\d.]*\s*(?:kg|lb)|\d\.\d\d$|up to|over|under", re.IGNORECASE)
+_SIGNALMENT = compile_words(r"canine|feline|dog|cat|neutered|spayed|male|female|patient|pet|animal")
+_PRODUCT = re.compile(
+    r"\d\s*-\s*\d[\d.]*\s*(?:kg|lb)|\d\.\d\d$|\b(?:up to|over|under)", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -64,7 +66,7 @@ def _iterate_candidates(rows: Sequence[Row]) -> Iterator[tuple[Cell, int, str | 
         if _SIGNALMENT.search(f"{above.text} {row.text}") and not _PRODUCT.search(row.text):
             for cell in row.cells:
                 for match in re.finditer(
-                    r"(?:^|[,(|•·/] ?|\ban? )(\d[\d.,]* ?(?:kg|[lI]b))", cell.text
+                    r"(?:^|[,(|•·/] ?|\ban? )(\d[\d.,]* ?(?:kg|[l1I]b))", cell.text
                 ):
                     yield cell, match.start(1), None
 

@@ -45,7 +45,7 @@ def find_paper_corners(image: Pixels) -> Points | None:
         for contour in sorted(contours, key=cv2.contourArea, reverse=True)[:3]:
             corners = _fit_quadrilateral(contour)
             if corners is not None and _is_paper(corners, without_text):
-                return corners / scale
+                return np.asarray(corners / scale)
     return None
 
 

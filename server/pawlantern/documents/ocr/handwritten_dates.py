@@ -12,6 +12,7 @@ from itertools import pairwise
 
 import cv2
 import numpy as np
+from rapidfuzz.distance import Levenshtein
 
 from pawlantern.documents.ocr.digit_shapes import CHARACTERS, measure_distances
 from pawlantern.documents.ocr.ink import WHITE, Pixels
@@ -29,7 +30,9 @@ _MIN_SLASH_HEIGHT = 0.8
 # Costs are in the unit of `measure_distances`.
 _CUT_COST = 0.05
 _JOIN_COST = 0.04
+_DISAGREEMENT_COST = 0.025
 _MAX_MEAN_COST = 0.125
+_MAX_MEAN_COST_WITH_SLASHES = 0.16
 _MAX_SINGLE_CHARACTER_DISTANCE = 0.07
 
 
@@ -39,8 +42,11 @@ class _Slice:
     component: int
 
 
-def read_handwritten_date(pixels: Pixels) -> str | None:
-    """Return the date written in `pixels`, or None if the ink does not resemble one."""
+def read_handwritten_date(pixels: Pixels, ocr_text: str) -> str | None:
+    """Return the date written in `pixels`, or None if the ink does not resemble one.
+
+    `ocr_text`, Tesseract's reading, decides between dates that match almost equally well.
+    """
     mask = cv2.threshold(pixels, 0, WHITE, cv2.THRESH_BINARY_INV | cv2.THRESH_OTSU)[1]
     _, labels, boxes, centers = cv2.connectedComponentsWithStats(mask)
     heights = boxes[1:, 3]
@@ -55,8 +61,13 @@ def read_handwritten_date(pixels: Pixels) -> str | None:
         for label in components
         for part in _slice_component((labels == label).astype(np.uint8) * WHITE, digit_height)
     ]
-    cost, text = min(_search_dates(slices, digit_height), default=(0, ""))
-    return text if text and cost / len(text) <= _MAX_MEAN_COST else None
+    cost, text = min(
+        _search_dates(slices, digit_height),
+        key=lambda date: date[0] + _DISAGREEMENT_COST * Levenshtein.distance(date[1], ocr_text),
+        default=(0, ""),
+    )
+    max_mean_cost = _MAX_MEAN_COST_WITH_SLASHES if ocr_text.count("/") == 2 else _MAX_MEAN_COST
+    return text if text and cost / len(text) <= max_mean_cost else None
 
 
 def _slice_component(mask: Pixels, digit_height: float) -> Iterator[Pixels]:
@@ -90,7 +101,7 @@ def _iterate_characters(
     """Yield (end, character, cost) for the likely readings of each `slices[start:end]`."""
     mask = np.zeros_like(slices[start].mask)
     for end in range(start + 1, len(slices) + 1):
-        mask = mask | slices[end - 1].mask
+        mask = np.maximum(mask, slices[end - 1].mask)
         _, _, width, height = cv2.boundingRect(mask)
         if width > _MAX_CHARACTER_WIDTH * digit_height:
             return

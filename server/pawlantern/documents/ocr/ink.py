@@ -45,6 +45,14 @@ def find_glyphs(flattened: Pixels) -> Boxes:
     return glyphs
 
 
+def is_light_on_dark(image: Pixels) -> bool:
+    """Detect a food bag or a dark-mode screenshot, where most marks are lighter than the ground."""
+    scale = 800 / max(image.shape)
+    reduced = cv2.resize(image, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    contrast = reduced.astype(np.int16) - cv2.medianBlur(reduced, 31)
+    return bool((contrast > 40).sum() > 3 * (contrast < -40).sum() + 100)
+
+
 def invert_dark_bands(image: Pixels, glyph_height: float) -> Pixels:
     """Redraw light text on a dark band, as in letterheads and table headers, as dark on light."""
     reach = image.shape[0] // 5
@@ -88,10 +96,9 @@ def erase_table_lines(flattened: Pixels, glyph_height: float) -> Pixels:
     vertical = cv2.morphologyEx(marks, cv2.MORPH_OPEN, make_kernel(1, 2 * glyph_height))
     # A blurred word's serifs and a handwritten 1 are straight runs too, but short and isolated.
     runs = cv2.bitwise_or(horizontal, vertical)
-    _, labels, boxes, _ = cv2.connectedComponentsWithStats(runs)
-    is_short = (boxes[:, 2] < 9 * glyph_height) & (boxes[:, 3] < 4.5 * glyph_height)
-    for label in np.flatnonzero(is_short):
-        left, top, width, height, _ = boxes[label]
-        region = np.s_[top : top + height, left : left + width]
-        runs[region][labels[region] == label] = 0
+    for contour in cv2.findContours(runs, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)[0]:
+        _, _, width, height = cv2.boundingRect(contour)
+        is_hole = cv2.contourArea(contour, oriented=True) > 0
+        if width < 9 * glyph_height and height < 4.5 * glyph_height and not is_hole:
+            cv2.drawContours(runs, [contour], 0, 0, cv2.FILLED)
     return cv2.max(flattened, cv2.dilate(runs, make_kernel(3, 3)))

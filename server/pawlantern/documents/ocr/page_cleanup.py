@@ -14,6 +14,10 @@ _MAX_OUTPUT_PIXEL_COUNT = 12_000_000
 
 def clean_page(image: Pixels) -> Pixels | None:
     """Return the text area of `image`, possibly upside down, or None if it has no glyphs."""
+    if min(image.shape) < GLYPH_HEIGHT:
+        return None
+    if ink.is_light_on_dark(image):
+        image = cv2.bitwise_not(image)
     glyphs = ink.find_glyphs(ink.flatten_illumination(image, max(image.shape) / 100))
     rectification = np.eye(3)
     corners = geometry.find_paper_corners(image)

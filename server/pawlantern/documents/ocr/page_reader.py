@@ -83,7 +83,7 @@ def _reread_unclear_segments(words: dict[Segment, list[Word]]) -> None:
 def _correct_handwritten_date(segment: Segment, run: Sequence[Word]) -> list[Word] | None:
     text = "".join(word.text for word in run)
     confidence = _measure_confidence(run)
-    has_date_characters = "/" in text or sum(map(str.isdigit, text)) >= 3
+    has_date_characters = "/" in text or (segment.is_irregular and any(map(str.isdigit, text)))
     is_illegible = bool(run) and confidence < _HANDWRITING_CONFIDENCE
     has_date_length = 4 <= len(segment.glyphs) <= _MAX_DATE_GLYPH_COUNT
     if not (has_date_length and (has_date_characters or is_illegible)):
@@ -92,10 +92,10 @@ def _correct_handwritten_date(segment: Segment, run: Sequence[Word]) -> list[Wor
         confidence >= _MIN_PRINT_CONFIDENCE or len(segment.glyphs) == len(text)
     )
     has_letters = confidence >= _MIN_SETTLED_CONFIDENCE and sum(map(str.isalpha, text)) > 2
-    is_unit = text.startswith(("10", "x10")) and text.endswith("L")
+    is_unit = "/" in text and text.endswith("L")
     if is_print or has_letters or is_unit:
         return None
-    written = handwritten_dates.read_handwritten_date(segment.pixels)
+    written = handwritten_dates.read_handwritten_date(segment.pixels, text)
     if written is None:
         return None
     # Unless both readers agree, the confidence is low enough to have the owner check the date.

@@ -17,7 +17,7 @@ from pawlantern.documents.ocr.segments import Segment
 _TIMEOUT_SECONDS = 120
 _MARGIN = 16
 # With a gap near a space's width, Tesseract mistakes real spaces for letter spacing.
-_SEGMENT_GAP = 80
+_SEGMENT_GAP = 70
 # Tesseract refuses an image with a side over 32,767 pixels.
 _MAX_SHEET_SIDE = 30_000
 

@@ -15,7 +15,9 @@ from pawlantern.documents.ocr.page_cleanup import GLYPH_HEIGHT
 
 _MIN_HEIGHT = 0.45 * GLYPH_HEIGHT
 _MAX_HEIGHT = 5 * GLYPH_HEIGHT
-_PADDING = 8
+_LEADING_PADDING = np.array((8, 4))
+# Room for a final period or comma.
+_TRAILING_PADDING = np.array((16, 8))
 _MAX_PITCH_SAMPLE = 800
 
 
@@ -113,11 +115,8 @@ def _measure_fixed_pitch(glyphs: Boxes) -> float:
 def _crop_segment(
     page: Pixels, labels: Boxes, members: Boxes, glyphs: Boxes, is_foreign: Boxes
 ) -> Segment:
-    left, top = np.maximum(members[:, :2].min(axis=0) - (_PADDING, _PADDING // 2), 0)
-    right, bottom = (members[:, :2] + members[:, 2:4]).max(axis=0) + (
-        2 * _PADDING,
-        _PADDING,
-    )
+    left, top = np.maximum(members[:, :2].min(axis=0) - _LEADING_PADDING, 0)
+    right, bottom = (members[:, :2] + members[:, 2:4]).max(axis=0) + _TRAILING_PADDING
     region = np.s_[top:bottom, left:right]
     foreign = cv2.dilate(is_foreign[labels[region]].astype(np.uint8) * WHITE, make_kernel(3, 3))
     baseline = float(np.percentile(glyphs[:, 1] + glyphs[:, 3], 40))
@@ -129,7 +128,9 @@ def _has_ink_contrast(segment: Segment) -> bool:
     """Tell print from the faint texture of a table top, a crease or the remains of a line."""
     is_sliver = segment.glyphs[:, 2].max() < 0.2 * segment.glyphs[:, 3].max()
     width, height, area = segment.glyphs[0, 2:]
-    is_blot = len(segment.glyphs) == 1 and area > 0.7 * width * height and width > 0.6 * height
+    # A bullet, or the marker on a lab report's range bar.
+    min_fill = 0.7 if width > 0.6 * height else 0.88
+    is_blot = len(segment.glyphs) == 1 and area > min_fill * width * height
     return bool(segment.pixels.min() < 140 and not is_sliver and not is_blot)
 
 

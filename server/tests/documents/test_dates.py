@@ -1,0 +1,59 @@
+from datetime import date
+
+import pytest
+
+from pawlantern.documents.reading import ReviewReason
+
+
+@pytest.mark.parametrize(
+    "printed",
+    [
+        "2026-03-14",
+        "14/03/2026",
+        "3/14/26",
+        "14.03.2026",
+        "14-Mar-26",
+        "March 14th, 2026",
+        "14 mrt 2026",
+    ],
+)
+def test_date_format_is_read(read_page, printed):
+    assert read_page(f"Oak Vets\nDate: {printed}").record_date == date(2026, 3, 14)
+
+
+@pytest.mark.parametrize(
+    ("clue", "expected"),
+    [
+        ("Eastvale, OH 44099", date(2026, 3, 4)),
+        ("Ashcombe GL99 2RB", date(2026, 4, 3)),
+        ("Yarrow VIC 3999", date(2026, 4, 3)),
+        ("Born: 25/12/2020", date(2026, 4, 3)),
+        ("Dates are DD/MM/YYYY", date(2026, 4, 3)),
+    ],
+)
+def test_rest_of_the_document_settles_day_and_month(read_page, clue, expected):
+    reading = read_page(f"Oak Vets\n{clue}\nDate: 03/04/2026")
+    assert (reading.record_date, reading.record_date_review_reason) == (expected, None)
+
+
+def test_ambiguous_date_is_marked_for_review(read_page):
+    reading = read_page("Oak Vets\nDate: 03/04/2026")
+    assert reading.record_date_review_reason is ReviewReason.AMBIGUOUS_DATE
+
+
+@pytest.mark.parametrize("label", ["Date of birth", "Printed", "Payment due", "Next visit"])
+def test_other_date_is_not_the_record_date(read_page, label):
+    assert read_page(f"Oak Vets\n{label}: 14 March 2026").record_date is None
+
+
+def test_collection_date_is_preferred_to_the_report_date(read_page):
+    reading = read_page("""
+        Oak Vets
+        Reported         Collected
+        18 Feb 2026      16 Feb 2026
+    """)
+    assert reading.record_date == date(2026, 2, 16)
+
+
+def test_future_date_is_not_the_record_date(read_page):
+    assert read_page("Oak Vets\nDate: 14 March 2031").record_date is None

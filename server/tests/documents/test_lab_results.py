@@ -1,0 +1,89 @@
+import pytest
+
+from pawlantern.documents.reading import Item, ResultFlag, ReviewReason
+
+
+@pytest.fixture
+def read_result(read_page):
+    def read_first_item(row, confidence=None):
+        return read_page(f"Lab results\n{row}", confidence).items[0]
+
+    return read_first_item
+
+
+def test_result_has_its_unit_range_flag_and_analyte(read_result):
+    assert read_result("CREA    3.2 mg/dL    0.8 - 2.3    HIGH") == Item(
+        name="CREA",
+        value="3.2",
+        unit="mg/dL",
+        range_low=0.8,
+        range_high=2.3,
+        flag=ResultFlag.HIGH,
+        analyte_id="creatinine",
+    )
+
+
+@pytest.mark.parametrize(
+    ("printed", "expected"), [("2,45", "2.45"), ("1,140", "1140"), ("<0.1", "<0.1")]
+)
+def test_value_is_written_with_a_decimal_point(read_result, printed, expected):
+    assert read_result(f"Amylase    {printed}    U/L").value == expected
+
+
+def test_flag_comes_from_the_range_when_none_is_printed(read_result):
+    assert read_result("Albumin    21    g/L    (24 - 40)").flag is ResultFlag.LOW
+
+
+@pytest.mark.parametrize(
+    "header", ["Test      Previous       Result", "Test      2 Apr 2026     8 Oct 2026"]
+)
+def test_previous_result_is_not_the_value(read_result, header):
+    assert read_result(f"{header}\nUrea      7.1            12.4").value == "12.4"
+
+
+def test_test_with_only_a_previous_result_is_left_out(read_page):
+    reading = read_page("""
+        Test      Result      Previous
+        Urea      7.1         6.0
+        Lipase                410
+    """)
+    assert [item.name for item in reading.items] == ["Urea"]
+
+
+def test_lost_decimal_point_is_restored_and_marked(read_result):
+    item = read_result("Potassium    49    mmol/L    3.6 - 5.7", confidence=95)
+    assert (item.value, item.review_reason) == ("4.9", ReviewReason.DECIMAL_POINT_RESTORED)
+
+
+def test_high_value_with_a_printed_flag_is_kept(read_result):
+    assert read_result("Urea    49 H    mmol/L    2.5 - 9.6", confidence=95).value == "49"
+
+
+def test_value_from_a_text_layer_is_never_changed(read_result):
+    assert read_result("Potassium    49    mmol/L    3.6 - 5.7").value == "49"
+
+
+def test_value_that_contradicts_its_flag_is_marked(read_result):
+    item = read_result("ALT    79 H    U/L    12 - 120", confidence=95)
+    assert item.review_reason is ReviewReason.DISAGREES_WITH_RANGE
+
+
+def test_low_confidence_value_is_marked(read_result):
+    assert read_result("ALT    79    U/L", confidence=40).review_reason is ReviewReason.UNCLEAR_TEXT
+
+
+@pytest.mark.parametrize(
+    ("row", "expected"),
+    [
+        ("Creatinine    103    pmol/L", "µmol/L"),
+        ("Free T4    20    pmol/L", "pmol/L"),
+        ("WBC    9.1    x10A9/L", "x10^9/L"),
+        ("WBC    9.1    K/pL", "K/µL"),
+    ],
+)
+def test_unit_from_ocr_gets_its_standard_spelling(read_result, row, expected):
+    assert read_result(row, confidence=95).unit == expected
+
+
+def test_glucose_in_a_urinalysis_is_urine_glucose(read_result):
+    assert read_result("Urinalysis\nGlucose    Negative").analyte_id == "urine_glucose"

@@ -1,0 +1,50 @@
+"""The clinic, the weight and the medications."""
+
+import pytest
+
+from pawlantern.documents.reading import ReviewReason
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Oak Ridge Animal Hospital, 4 Elm St",
+        "OAK RIDGE ANIMAL HOSPITAL",
+        "Oak Ridge\nAnimal Hospital",
+        "Northmoor Veterinary Laboratory\nSubmitted by: Oak Ridge Animal Hospital",
+        "Patient: Bo\nThank you for choosing Oak Ridge Animal Hospital!",
+        "Referring clinic: Elm Vet Clinic\nOak Ridge Animal Hospital",
+    ],
+)
+def test_clinic_is_the_practice_name_alone(read_page, text):
+    assert read_page(text).clinic == "Oak Ridge Animal Hospital"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Weight: 64.2 lbs", 29.12),
+        ("Weight: 18,6 kg", 18.6),
+        ("Weight: 11.8 kg (26.0 lb)", 11.8),
+        ("Wt (lb): 10", 4.54),
+        ("Weight: 13 lb 11 oz", 6.21),
+        ("Weight: 850 g", 0.85),
+        ("Ideal weight: 11 lb", None),
+        ("Simparica Trio 44.1-88 lbs", None),
+    ],
+)
+def test_weight_is_in_kilograms(read_page, text, expected):
+    assert read_page(f"Patient: Bo\n{text}").weight_kg == expected
+
+
+def test_weight_without_a_unit_is_marked(read_page):
+    assert read_page("Patient: Bo\nWeight: 12.5").weight_review_reason is ReviewReason.UNIT_MISSING
+
+
+def test_medication_has_its_strength_and_not_its_directions(read_page):
+    reading = read_page("""
+        Discharge instructions for the patient
+        1. Metronidazole 250 mg tablets
+           Give 1/2 tablet (125 mg) by mouth every 12 hours.
+    """)
+    assert [(i.name, i.value, i.unit) for i in reading.items] == [("Metronidazole", "250", "mg")]
