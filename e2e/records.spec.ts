@@ -74,3 +74,15 @@ test('a weight added on another device appears without a refresh', async ({ page
 
   await expect(page.getByText('Weight · 22 lb')).toBeVisible();
 });
+
+test('a double tap enlarges the original', async ({ page, owner }) => {
+  await owner.signIn();
+  const pet = await owner.addPet();
+  const record = await addRecord(owner, pet.id, await readDocument('invoice.pdf'));
+  await page.goto(`/records/${record.id}`);
+  await page.getByText('View original').click();
+  const image = page.getByRole('img', { name: /^Page 1/ });
+  await image.dblclick({ delay: 50 });
+
+  await expect.poll(async () => (await image.boundingBox())?.width).toBeGreaterThan(900);
+});

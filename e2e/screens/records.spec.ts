@@ -105,7 +105,9 @@ test('chat attachment screens', async ({ page, owner }) => {
   await inspectScreen(page, 'composer-attachments');
 
   await sendChatText(page, 'From today’s visit');
-  await expect(page.getByRole('button', { name: 'Open attachment: Photo' })).toBeAttached();
+  await expect(page.getByText(/tested positive/)).toBeAttached({ timeout: 90_000 });
+  await inspectScreen(page, 'record-replies');
+  await page.getByRole('button', { name: 'Open attachment: Photo' }).scrollIntoViewIfNeeded();
   await inspectScreen(page, 'message-attachments');
 });
 
@@ -132,4 +134,28 @@ test('Pawfolio screens', async ({ page, owner }) => {
   await page.getByText('Emergency', { exact: true }).click();
   await expect(page.getByText('What you reported')).toBeVisible();
   await inspectScreen(page, 'symptom');
+});
+
+test('Pawfolio states', async ({ page, context, owner }) => {
+  await owner.signIn();
+  await owner.addPet({ weightKg: 11.5 });
+  const timelineUrl = /\/timeline/;
+  await page.route(timelineUrl, (route) => route.abort());
+  await page.goto('/pawfolio');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await inspectScreen(page, 'pawfolio-error');
+
+  // The request is never answered, so the skeleton stays.
+  await page.route(timelineUrl, () => undefined);
+  await page.getByRole('radio', { name: 'Records' }).click();
+  await inspectScreen(page, 'pawfolio-loading');
+
+  await page.route(timelineUrl, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), hiddenEntryCount: 12 } });
+  });
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(page.getByText(/12 older entries/)).toBeVisible();
+  await context.setOffline(true);
+  await inspectScreen(page, 'pawfolio-offline');
 });

@@ -4,7 +4,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const radii = { input: 12, button: 14, card: 18, sheet: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52 } as const;
+export const sizes = { touchTarget: 44, button: 52, narrowWindow: 360 } as const;
 
 export const fontFamilies = {
   heading: 'Montserrat_700Bold',

@@ -4,7 +4,7 @@ import type { CitationStatus } from '@/network/generated';
 
 import { buildMessage } from '../../dev/standInServer/handlers/messages';
 import { buildRecord } from '../../dev/standInServer/handlers/records';
-import { advanceTime, pressControl, TestApp } from '../support/TestApp';
+import { advanceTime, enterText, pressControl, TestApp } from '../support/TestApp';
 import { buildFile, createTestFilePicker } from '../support/testFiles';
 
 async function openChat(files = [buildFile()]) {
@@ -39,6 +39,19 @@ test('a photo is not sent as a record', async () => {
   await attachPhoto();
   await pressControl('Send');
   expect(await getSentBody(app)).not.toHaveProperty('tool');
+});
+
+test('a photo can be added after the text is typed', async () => {
+  const app = await openChat();
+  await enterText('Message', 'Is this a tick?');
+  await pressControl('Add a photo or document');
+  await pressControl('Choose from photos');
+  await advanceTime(1000);
+  await pressControl('Send');
+  expect(await getSentBody(app)).toMatchObject({
+    text: 'Is this a tick?',
+    attachmentIds: [expect.any(String)],
+  });
 });
 
 test('a sent photo opens in the viewer', async () => {

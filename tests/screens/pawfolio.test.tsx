@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PetResponse, TimelineEntryResponse } from '@/network/generated';
 import { usePreferenceStore } from '@/stores/preferenceStore';
@@ -36,6 +36,14 @@ describe('the timeline', () => {
     await pressControl('Symptoms', 'radio');
     await screen.findByText('Smelly ear');
     expect(screen.queryByText('Weight · 11.5 kg')).toBeNull();
+  });
+
+  test('fetches the next page at the end of the list', async () => {
+    const app = createApp(Array.from({ length: 31 }, (_, index) => ({ weightKg: 10 + index })));
+    await app.launch('/pawfolio');
+    fireEvent(await screen.findByText('Weight · 10 kg'), 'endReached');
+    await advanceTime(100);
+    expect(app.server.getRequests('GET /pets/:petId/timeline')).toHaveLength(2);
   });
 
   test('shows a server error, not an empty timeline', async () => {

@@ -41,6 +41,12 @@ async def test_sign_out_closes_the_socket(owner, socket_url):
         assert await read_close_code(socket) == 4401
 
 
+async def test_late_token_does_not_sign_the_owner_out(socket_url, monkeypatch):
+    monkeypatch.setattr("pawlantern.events.sockets.AUTHENTICATION_TIMEOUT_SECONDS", 0)
+    async with connect(f"{socket_url}/events", proxy=None) as socket:
+        assert await read_close_code(socket) == 1008
+
+
 @pytest.mark.usefixtures("redis_outage")
 async def test_redis_outage_asks_the_client_to_reconnect_later(owner, socket_url):
     async with open_events(socket_url, owner.token) as socket:

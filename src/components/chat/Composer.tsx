@@ -16,7 +16,7 @@ interface ComposerProps {
   /** The button before the text box. */
   leading?: ReactNode;
   /** Buttons inside the text box, after the text. */
-  accessories?: ReactNode;
+  renderAccessories?: (hasText: boolean) => ReactNode;
   /** Allows sending without text. */
   hasAttachments?: boolean;
 }
@@ -26,7 +26,7 @@ export function Composer({
   placeholder,
   onSend,
   leading,
-  accessories,
+  renderAccessories,
   hasAttachments = false,
 }: ComposerProps) {
   const { t } = useTranslation('chat');
@@ -67,7 +67,7 @@ export function Composer({
             onSubmitEditing={sendText}
             style={styles.input}
           />
-          {accessories}
+          {renderAccessories?.(text !== '')}
         </View>
         {hasContent && (
           <IconButton

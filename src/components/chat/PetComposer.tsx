@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
+import { sizes } from '@/design/tokens';
 import { useSendMessage } from '@/hooks/useSendMessage';
 import type { PetResponse } from '@/network/generated';
 
@@ -7,14 +9,21 @@ import { Composer } from './Composer';
 import { ToolMenu } from './ToolMenu';
 import { useComposerAttachments } from './useComposerAttachments';
 
-// A longer name would wrap the placeholder on a narrow phone.
-const MAX_PLACEHOLDER_NAME_LENGTH = 10;
+// A longer name would wrap the placeholder.
+const MAX_PLACEHOLDER_NAME_LENGTH = { narrow: 5, regular: 10 };
 
 export function PetComposer({ pet }: { pet: PetResponse }) {
   const { t } = useTranslation('chat');
   const sendMessage = useSendMessage();
-  const { name } = pet;
-  const { files, hasOnlyDocuments, clearFiles, buttons, previews } = useComposerAttachments();
+  const windowSize = useWindowDimensions().width < sizes.narrowWindow ? 'narrow' : 'regular';
+  const { files, hasOnlyDocuments, clearFiles, renderButtons, previews } = useComposerAttachments();
+
+  function getPlaceholder(): string {
+    if (files.length > 0) return t('composer.notePlaceholder');
+    return pet.name.length > MAX_PLACEHOLDER_NAME_LENGTH[windowSize]
+      ? t('composer.shortPlaceholder')
+      : t('composer.placeholder', { name: pet.name });
+  }
 
   function sendDraft(text: string) {
     // The tool files every attachment as a record, which a photo of the pet is not.
@@ -26,13 +35,9 @@ export function PetComposer({ pet }: { pet: PetResponse }) {
     <>
       {previews}
       <Composer
-        placeholder={
-          name.length > MAX_PLACEHOLDER_NAME_LENGTH
-            ? t('composer.shortPlaceholder')
-            : t('composer.placeholder', { name })
-        }
+        placeholder={getPlaceholder()}
         leading={<ToolMenu pet={pet} />}
-        accessories={buttons}
+        renderAccessories={renderButtons}
         hasAttachments={files.length > 0}
         onSend={sendDraft}
       />

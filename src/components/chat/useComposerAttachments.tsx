@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { LocalFileTile } from '@/components/media/Attachments';
 import { FileSourceSheet } from '@/components/media/FileSourceSheet';
 import { useFilePicker } from '@/components/media/useFilePicker';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
@@ -13,51 +13,54 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MAX_ATTACHMENT_COUNT } from '@/config/limits';
 import { useTheme } from '@/design/theme';
 import { radii, sizes, spacing } from '@/design/tokens';
-import type { LocalFile } from '@/platform/files';
+import type { FileSource, LocalFile } from '@/platform/files';
 
 const PREVIEW_SIZE = 76;
 
 interface Attachment {
   file: LocalFile;
-  /** True when it was picked with the document button. */
-  isDocument: boolean;
+  source: FileSource;
 }
 
-/** The files of the message being written, with the `buttons` that add and `previews` that list them. */
+/** The files of the message being written, with the buttons that add them and their previews. */
 export function useComposerAttachments() {
   const { t } = useTranslation('media');
   const photoSheet = useSheet();
+  const allSourcesSheet = useSheet();
   const { pickFiles, dialogs } = useFilePicker();
   const [attachments, setAttachments] = useState<Attachment[]>([]);
   const freeCount = MAX_ATTACHMENT_COUNT - attachments.length;
 
-  function addFiles(files: LocalFile[], isDocument: boolean) {
-    const added = files.map((file) => ({ file, isDocument }));
+  function addFiles(files: LocalFile[], source: FileSource) {
+    const added = files.map((file) => ({ file, source }));
     setAttachments((current) => [...current, ...added].slice(0, MAX_ATTACHMENT_COUNT));
   }
 
   async function pickDocuments() {
-    addFiles(await pickFiles('document', freeCount), true);
+    addFiles(await pickFiles('document', freeCount), 'document');
   }
 
   const showLimit = () => showToast(t('attach.limit', { count: MAX_ATTACHMENT_COUNT }), 'info');
 
-  const buttons = (
-    <>
-      <IconButton
-        icon="camera-outline"
-        tone="plain"
-        label={t('attach.photo')}
-        onPress={freeCount > 0 ? photoSheet.open : showLimit}
-      />
-      <IconButton
-        icon="attach"
-        tone="plain"
-        label={t('attach.document')}
-        onPress={freeCount > 0 ? pickDocuments : showLimit}
-      />
-    </>
+  const renderButton = (icon: IconName, label: string, onPress: () => void) => (
+    <IconButton
+      icon={icon}
+      tone="plain"
+      label={label}
+      onPress={freeCount > 0 ? onPress : showLimit}
+    />
   );
+
+  /** One button replaces the two while there is text, which needs the width. */
+  function renderButtons(hasText: boolean) {
+    if (hasText) return renderButton('attach', t('attach.any'), allSourcesSheet.open);
+    return (
+      <>
+        {renderButton('camera-outline', t('attach.photo'), photoSheet.open)}
+        {renderButton('attach', t('attach.document'), pickDocuments)}
+      </>
+    );
+  }
 
   const previews = (
     <>
@@ -81,7 +84,14 @@ export function useComposerAttachments() {
         sheet={photoSheet}
         title={t('attach.photo')}
         maxCount={freeCount}
-        onPick={(files) => addFiles(files, false)}
+        onPick={addFiles}
+      />
+      <FileSourceSheet
+        sheet={allSourcesSheet}
+        title={t('attach.any')}
+        sources={['camera', 'library', 'document']}
+        maxCount={freeCount}
+        onPick={addFiles}
       />
       {dialogs}
     </>
@@ -89,9 +99,10 @@ export function useComposerAttachments() {
 
   return {
     files: attachments.map(({ file }) => file),
-    hasOnlyDocuments: attachments.length > 0 && attachments.every(({ isDocument }) => isDocument),
+    hasOnlyDocuments:
+      attachments.length > 0 && attachments.every(({ source }) => source === 'document'),
     clearFiles: () => setAttachments([]),
-    buttons,
+    renderButtons,
     previews,
   };
 }

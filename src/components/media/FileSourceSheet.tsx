@@ -20,7 +20,7 @@ interface FileSourceSheetProps {
   sources?: FileSource[];
   maxCount?: number;
   /** Called with at least one file, each within the size limit. */
-  onPick: (files: [LocalFile, ...LocalFile[]]) => void;
+  onPick: (files: [LocalFile, ...LocalFile[]], source: FileSource) => void;
   /** Shown under the sources. */
   children?: ReactNode;
 }
@@ -39,7 +39,7 @@ export function FileSourceSheet({
 
   async function openPicker(source: FileSource) {
     const [firstFile, ...otherFiles] = await pickFiles(source, maxCount);
-    if (firstFile) onPick([firstFile, ...otherFiles]);
+    if (firstFile) onPick([firstFile, ...otherFiles], source);
   }
 
   return (

@@ -6,14 +6,13 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { useSheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/design/tokens';
+import { sizes, spacing } from '@/design/tokens';
 import { formatRange, getTestName } from '@/domain/labResults';
 import type { RecordItem, RecordResponse } from '@/network/generated';
 
 import { LabResultSheet } from './LabResultSheet';
 import { RangeBar } from './RangeBar';
 
-const NARROW_WINDOW_WIDTH = 360;
 const MAX_FONT_SCALE_WITH_BAR = 1.3;
 
 export function LabResults({ record }: { record: RecordResponse }) {
@@ -60,7 +59,7 @@ function LabResultRow({ item, onPress }: { item: RecordItem; onPress: () => void
         )}
       </View>
       {fontScale <= MAX_FONT_SCALE_WITH_BAR && (
-        <RangeBar item={item} width={width < NARROW_WINDOW_WIDTH ? 44 : 76} />
+        <RangeBar item={item} width={width < sizes.narrowWindow ? 44 : 76} />
       )}
       <View style={styles.value}>
         <Text variant="bodyStrong" align="right" color={item.flag ? 'warning' : 'text'}>

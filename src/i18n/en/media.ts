@@ -20,6 +20,7 @@ export const media = {
   pdf_other: 'PDF, {{count}} pages',
   open: 'Open attachment: {{name}}',
   attach: {
+    any: 'Add a photo or document',
     photo: 'Add a photo',
     document: 'Attach a document',
     remove: 'Remove {{name}}',
