@@ -93,7 +93,9 @@ test.describe('with a pet', () => {
 
     await page.getByRole('radio', { name: /Bartholomew/ }).click();
     await page.route('**/messages', (route) =>
-      route.request().method() === 'POST' ? route.abort() : route.continue(),
+      route.request().method() === 'POST'
+        ? route.fulfill({ status: 503, json: { code: 'assistant_unavailable' } })
+        : route.continue(),
     );
     await sendChatText(page, 'He keeps sneezing');
     await expect(page.getByText('Couldn’t answer right now')).toBeVisible();
