@@ -11,8 +11,9 @@ from typing import Any
 
 from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.context import Patient, PetContext
-from pawlantern.clinical.questions import answer_question, answer_unknown_question
+from pawlantern.clinical.conversation import compose_turn
 from pawlantern.clinical.terms import Sex, Species
+from pawlantern.clinical.turns import OwnerMessage
 
 DEFAULT_CASE_PATHS = sorted((Path(__file__).parent / "cases").glob("questions-*.jsonl"))
 CASE_DATE = date(2027, 1, 10)
@@ -49,7 +50,7 @@ def report_file(case_path: Path) -> None:
     for line in case_path.read_text().splitlines():
         case = json.loads(line)
         text, context = case["message"], build_context(case["pet"])
-        answers.append(answer_question(text, context) or answer_unknown_question(text, context))
+        answers.append(compose_turn(OwnerMessage(text), context, None).answer)
         print_case(case, answers[-1])
     health_answers = [answer for answer in answers if answer.is_health_advice]
     print(
