@@ -1,15 +1,19 @@
 import type {
+  BodyArea,
   BoosterProposal,
+  HealthCheckResponse,
   MediaRef,
   MessageResponse,
   NutritionScanResponse,
   PetDraftResponse,
   PetResponse,
+  PhotoProblem,
   RecordResponse,
   ReminderResponse,
+  StepAnswers,
+  Subscription,
   SymptomResponse,
   TimelineEntryResponse,
-  Subscription,
   UserResponse,
 } from '@/network/generated';
 
@@ -20,6 +24,10 @@ export function createState() {
     /** Overrides what the user's plan implies. */
     subscription: {} as Partial<Subscription>,
     pets: [] as PetResponse[],
+    healthChecks: [] as HealthCheckResponse[],
+    draftSteps: {} as Partial<Record<BodyArea, StepAnswers>>,
+    /** The next results of the photo quality check, consumed in order. */
+    scriptedPhotoProblems: [] as PhotoProblem[],
     media: [] as MediaRef[],
     /** Newest first. */
     records: [] as RecordResponse[],

@@ -28,6 +28,6 @@ class FakeReceiptVerifier:
             plan=purchase.plan,
             source=purchase.period,
             origin=PlanOrigin.STORE,
-            expires_at=now if purchase.state == "lapsed" else period_end,
+            expires_at=min(period_end or now, now) if purchase.state == "lapsed" else period_end,
             will_renew=purchase.state == "active" and period_end is not None,
         )

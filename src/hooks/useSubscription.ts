@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
 import type { PlanSelection } from '@/domain/subscription';
-import type { Subscription } from '@/network/generated';
+import type { PetResponse, Subscription } from '@/network/generated';
 import type { Billing, Entitlement } from '@/platform/billing';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { queryKeys } from '@/query/queryKeys';
@@ -13,6 +13,8 @@ import {
 } from '@/services/subscriptionService';
 import { selectPet } from '@/stores/selectedPetStore';
 
+import { usePets } from './usePets';
+
 export function useSubscription() {
   return useQuery({ queryKey: queryKeys.subscription(), queryFn: fetchSubscription });
 }
@@ -20,6 +22,11 @@ export function useSubscription() {
 /** True once the plan is known to be free. Until then, the server alone enforces the plan. */
 export function useIsPremiumLocked(): boolean {
   return useSubscription().data?.isPremium === false;
+}
+
+/** The pets that count toward the plan's limit. */
+export function useActivePets(): PetResponse[] {
+  return usePets().data?.filter((pet) => pet.status === 'active') ?? [];
 }
 
 export function usePlanOffers() {

@@ -5,6 +5,7 @@ import { common } from './en/common';
 import { disclaimer } from './en/disclaimer';
 import { emergency } from './en/emergency';
 import { errors } from './en/errors';
+import { healthCheck } from './en/healthCheck';
 import { media } from './en/media';
 import { outbox } from './en/outbox';
 import { nutrition } from './en/nutrition';
@@ -22,6 +23,7 @@ export const namespaces = {
   disclaimer,
   emergency,
   errors,
+  healthCheck,
   media,
   outbox,
   nutrition,

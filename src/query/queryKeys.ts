@@ -16,6 +16,8 @@ export const queryKeys = {
   timelineEntries: (petId: string, kinds: readonly TimelineKind[]) =>
     ['timeline', petId, 'entries', kinds] as const,
   weights: (petId: string) => ['timeline', petId, 'weights'] as const,
+  healthCheck: (checkId: string) => ['timeline', 'healthCheck', checkId] as const,
+  healthCheckDraft: (petId: string) => ['healthCheckDraft', petId] as const,
   symptom: (symptomId: string) => ['timeline', 'symptom', symptomId] as const,
   nutritionScans: (petId: string) => ['timeline', petId, 'nutritionScans'] as const,
   nutritionScan: (scanId: string | undefined) => ['timeline', 'nutritionScan', scanId] as const,

@@ -1,5 +1,6 @@
 import type { Handlers } from '../routing';
 import { accountHandlers } from './accounts';
+import { healthCheckHandlers } from './healthChecks';
 import { mediaHandlers } from './media';
 import { messageHandlers } from './messages';
 import { nutritionHandlers } from './nutrition';
@@ -11,6 +12,7 @@ import { subscriptionHandlers } from './subscriptions';
 
 export const handlers: Handlers = {
   ...accountHandlers,
+  ...healthCheckHandlers,
   ...mediaHandlers,
   ...messageHandlers,
   ...nutritionHandlers,

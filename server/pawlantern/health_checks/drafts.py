@@ -41,7 +41,7 @@ Draft = dict[BodyArea, DraftStep]
 
 
 async def load_draft(caller: Caller, pet: Pet) -> Draft:
-    """Return the steps that have not expired. Other requests for `pet`'s draft wait until commit."""
+    """Return the unexpired steps. Other requests for `pet`'s draft wait until the commit."""
     await caller.session.execute(
         select(Pet.id).where(Pet.id == pet.id).with_for_update(key_share=True)
     )

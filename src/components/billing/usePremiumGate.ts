@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 
 import type { PaywallReason } from '@/domain/subscription';
-import { usePets } from '@/hooks/usePets';
-import { useIsPremiumLocked, useSubscription } from '@/hooks/useSubscription';
+import { useActivePets, useIsPremiumLocked, useSubscription } from '@/hooks/useSubscription';
 import { setPendingAction } from '@/stores/paywallStore';
 
 /** `onGranted` runs after the paywall has closed, if the new plan covers `reason`. */
@@ -18,8 +17,7 @@ export function openPaywall(reason: PaywallReason, onGranted?: () => void): void
 export function usePremiumGate(): (reason: PaywallReason, action: () => void) => void {
   const isPremiumLocked = useIsPremiumLocked();
   const petLimit = useSubscription().data?.activePetLimit ?? Infinity;
-  const { data: pets = [] } = usePets();
-  const isAtPetLimit = pets.filter((pet) => pet.status === 'active').length >= petLimit;
+  const isAtPetLimit = useActivePets().length >= petLimit;
   return (reason, action) => {
     if (reason === 'petLimit' ? isAtPetLimit : isPremiumLocked) openPaywall(reason, action);
     else action();

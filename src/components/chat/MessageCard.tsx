@@ -5,8 +5,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { CardKind, MessageCard as MessageCardData } from '@/network/generated';
 
-const CARD_TYPES: Record<CardKind, { icon: IconName; getHref?: (id: string) => Href }> = {
-  healthCheck: { icon: 'scan' },
+const CARD_TYPES: Record<CardKind, { icon: IconName; getHref: (id: string) => Href }> = {
+  healthCheck: { icon: 'scan', getHref: (id) => `/health-check/${id}` },
   nutritionScan: { icon: 'nutrition', getHref: (id) => `/nutrition/${id}` },
   record: { icon: 'document-text', getHref: (id) => `/records/${id}` },
   reminder: { icon: 'alarm', getHref: (id) => `/reminders/${id}` },
@@ -21,7 +21,7 @@ export function MessageCard({ card }: { card: MessageCardData }) {
         icon={icon}
         title={card.title}
         subtitle={card.detail ?? undefined}
-        onPress={getHref && (() => router.push(getHref(card.id)))}
+        onPress={() => router.push(getHref(card.id))}
       />
     </ListGroup>
   );

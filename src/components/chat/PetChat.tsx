@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlanNotice } from '@/components/billing/PlanNotice';
+import { WritablePetOnly } from '@/components/billing/WritablePetOnly';
 import { EmergencyButton } from '@/components/emergency/EmergencyButton';
 import { PetSwitcher } from '@/components/pets/PetSwitcher';
 import { HeaderBar } from '@/components/ui/Headers';
-import { Notice } from '@/components/ui/Notice';
-import { spacing } from '@/design/tokens';
 import type { PetResponse } from '@/network/generated';
 
 import { ChatFrame } from './ChatFrame';
@@ -13,7 +12,6 @@ import { Conversation } from './Conversation';
 import { PetComposer } from './PetComposer';
 
 export function PetChat({ pet }: { pet: PetResponse }) {
-  const { t } = useTranslation('chat');
   const header = (
     <HeaderBar>
       <PetSwitcher variant="header" />
@@ -22,23 +20,17 @@ export function PetChat({ pet }: { pet: PetResponse }) {
   );
   return (
     <ChatFrame header={header} hasTabBar>
+      <PlanNotice />
       <View style={styles.conversation}>
         <Conversation key={pet.id} pet={pet} />
       </View>
-      {pet.status === 'active' ? (
+      <WritablePetOnly pet={pet}>
         <PetComposer pet={pet} />
-      ) : (
-        <View style={styles.archivedNotice}>
-          <Notice tone="neutral" icon="archive">
-            {t('archived', { name: pet.name })}
-          </Notice>
-        </View>
-      )}
+      </WritablePetOnly>
     </ChatFrame>
   );
 }
 
 const styles = StyleSheet.create({
   conversation: { flex: 1, overflow: 'hidden' },
-  archivedNotice: { padding: spacing.md },
 });

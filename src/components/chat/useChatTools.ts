@@ -23,7 +23,14 @@ export interface ChatTool {
 
 /** The entries of the "+" menu, in display order. */
 export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatTool[] {
-  const { t } = useTranslation(['chat', 'nutrition', 'pets', 'records', 'reminders']);
+  const { t } = useTranslation([
+    'chat',
+    'healthCheck',
+    'nutrition',
+    'pets',
+    'records',
+    'reminders',
+  ]);
   const sendMessage = useSendMessage();
   const openAddPet = useOpenAddPet();
   const runWithPlan = usePremiumGate();
@@ -35,6 +42,14 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
       title: t('tools.symptomCheck'),
       subtitle: t('tools.symptomCheckHint'),
       onSelect: () => sendMessage(pet.id, { text: '', tool: 'symptom' }),
+    },
+    {
+      placement: 'row',
+      icon: 'scan',
+      title: t('healthCheck:title'),
+      subtitle: t('healthCheck:toolHint'),
+      isLocked,
+      onSelect: () => runWithPlan('healthCheck', () => router.push('/health-check')),
     },
     {
       placement: 'row',

@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
+import { openPaywall } from '@/components/billing/usePremiumGate';
 import { Answer } from '@/components/chat/Answer';
 import { AnswerFailure } from '@/components/chat/AnswerFailure';
 import { ChatFrame } from '@/components/chat/ChatFrame';
@@ -13,7 +14,13 @@ import { EaseIn } from '@/components/ui/EaseIn';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/design/tokens';
-import { isSavable, useIntakeConversation, useSaveDraft } from '@/hooks/usePetIntake';
+import {
+  isSavable,
+  useIntakeConversation,
+  useSaveDraft,
+  type SavableDraft,
+} from '@/hooks/usePetIntake';
+import { hasErrorCode } from '@/network/ApiError';
 import { usePetIntakeStore } from '@/stores/petIntakeStore';
 
 import { AddPetHeader } from './AddPetHeader';
@@ -39,6 +46,16 @@ export function AddPetChat({ onSaved }: AddPetChatProps) {
   // An emergency answer scrolls its own banner into view instead.
   function revealQuestion() {
     if (!isEmergency) scrollView.current?.scrollToEnd();
+  }
+
+  function savePet(savableDraft: SavableDraft) {
+    saveDraft.mutate(savableDraft, {
+      onSuccess: onSaved,
+      onError: (saveError) => {
+        if (!hasErrorCode(saveError, 'pet_limit_reached')) return;
+        openPaywall('petLimit', () => savePet(savableDraft));
+      },
+    });
   }
 
   return (
@@ -74,7 +91,7 @@ export function AddPetChat({ onSaved }: AddPetChatProps) {
               isSaving={saveDraft.isPending}
               isDisabled={isPending}
               error={saveDraft.error}
-              onSave={() => saveDraft.mutate(draft, { onSuccess: onSaved })}
+              onSave={() => savePet(draft)}
             />
           </EaseIn>
         )}

@@ -12,6 +12,7 @@ export const ENTRY_ROUTES: Partial<Record<TimelineKind, GetHref>> = {
   }),
   symptom: ({ id }) => `/symptoms/${id}`,
   liveCheck: ({ id }) => `/symptoms/${id}`,
+  healthCheck: ({ id }) => `/health-check/${id}`,
   nutritionScan: ({ id }) => `/nutrition/${id}`,
   record: ({ id }) => `/records/${id}`,
   reminder: ({ id }) => `/reminders/${id}`,

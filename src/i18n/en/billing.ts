@@ -14,7 +14,6 @@ export const billing = {
     plans: 'Symptom checks and emergency help are always free.',
   },
   benefits: {
-    pets: 'Every pet in your home',
     healthCheck: 'Monthly 360° health checks',
     liveCheck: 'Live Check on camera',
     nutrition: 'Food scored for {{name}}',
@@ -63,8 +62,8 @@ export const billing = {
     ended: 'Your plan ended on {{date}}',
   },
   notice: {
-    trialEnding: 'Your free trial ends on {{date}}.',
-    planEnding: 'Your {{plan}} plan ends on {{date}}.',
+    trialEnding: 'Your free trial ends on {{date}}. {{consequence}}',
+    planEnding: 'Your {{plan}} plan ends on {{date}}. {{consequence}}',
     afterEnding: 'Nothing will be deleted.',
     afterEndingWithPets: 'You’ll then choose one active pet. Nothing will be deleted.',
     lapsed: '{{status}}. Nothing was deleted, and symptom checks stay free.',
@@ -84,7 +83,8 @@ export const billing = {
   activePet: {
     title: 'Choose a pet',
     heading: 'Who stays active?',
-    prompt: 'Your plan now covers one pet. Choose who stays active to keep chatting.',
+    prompt:
+      'Your plan now covers one pet. Choose who stays active to continue. Nothing is deleted.',
     explanation:
       'Your plan now covers one pet. The others are archived: you can still read their history, and their medication reminders keep coming. Nothing is deleted.',
     confirm: 'Keep {{name}} active',
@@ -92,9 +92,9 @@ export const billing = {
     chosen: '{{name}} is your active pet',
     notNeededTitle: 'You’re all set',
     notNeededMessage: 'Your plan covers all your active pets.',
+    notNeededAction: 'Done',
   },
   archived: {
-    notice: '{{name}} is archived, so this chat is read-only.',
     restore: 'Make {{name}} active',
     switchPet: 'Switch pet',
   },

@@ -1,0 +1,128 @@
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import { toAreaAnswers } from '@/domain/healthCheck';
+import type { HealthCheckResponse, HealthCheckStep, StepQuestion } from '@/network/generated';
+import type { LocalFile } from '@/platform/files';
+import { invalidateHistory } from '@/query/history';
+import { queryKeys } from '@/query/queryKeys';
+import {
+  deleteHealthCheck,
+  discardDraft,
+  fetchDraftSteps,
+  fetchHealthCheck,
+  fetchPhotoQuality,
+  finishHealthCheck,
+  saveDraftStep,
+} from '@/services/healthCheckService';
+
+import { useUploadMedia } from './useMedia';
+
+// Writes to a draft run one at a time, so that a late answer cannot undo a newer one.
+const DRAFT_SCOPE = { id: 'healthCheckDraft' };
+const SAVE_STEP_KEY = ['saveHealthCheckStep'];
+
+/**
+ * The draft that a check starts from. Online, it waits for the server's copy, because the cached
+ * one may have expired or been finished on another phone. With saves pending, the cache is newer.
+ */
+export function useHealthCheckDraft(petId: string) {
+  const hasPendingSaves = useIsMutating({ mutationKey: SAVE_STEP_KEY }) > 0;
+  const query = useQuery({
+    queryKey: queryKeys.healthCheckDraft(petId),
+    queryFn: () => fetchDraftSteps(petId),
+    refetchOnMount: hasPendingSaves ? false : 'always',
+    staleTime: Infinity,
+  });
+  const [isSettled, setIsSettled] = useState(false);
+  if (!isSettled && query.fetchStatus !== 'fetching') setIsSettled(true);
+  return { ...query, data: isSettled ? query.data : undefined };
+}
+
+/** Holds the steps being answered, and saves each change in the background. */
+export function useDraftEditor(petId: string, initialSteps: HealthCheckStep[]) {
+  const queryClient = useQueryClient();
+  const queryKey = queryKeys.healthCheckDraft(petId);
+  const [steps, setSteps] = useState(initialSteps);
+  const [checkId] = useState(randomUUID);
+  const emptySteps = initialSteps.map((step) => ({ ...step, answers: {}, photoId: null }));
+
+  function storeSteps(newSteps: HealthCheckStep[]) {
+    setSteps(newSteps);
+    queryClient.setQueryData(queryKey, newSteps);
+  }
+
+  const saveStep = useMutation({
+    mutationKey: SAVE_STEP_KEY,
+    mutationFn: (step: HealthCheckStep) => saveDraftStep(petId, toAreaAnswers(step)),
+    scope: DRAFT_SCOPE,
+    // An answer given offline is sent when the connection returns.
+    networkMode: 'online',
+  });
+
+  const restart = useMutation({
+    mutationFn: () => discardDraft(petId),
+    scope: DRAFT_SCOPE,
+    onSuccess: () => storeSteps(emptySteps),
+  });
+
+  // It carries every step, so that a failed save loses nothing.
+  const finish = useMutation({
+    mutationFn: () => finishHealthCheck(petId, { id: checkId, areas: steps.map(toAreaAnswers) }),
+    scope: DRAFT_SCOPE,
+    onSuccess: (check) => {
+      queryClient.setQueryData(queryKey, emptySteps);
+      queryClient.setQueryData(queryKeys.healthCheck(check.id), check);
+      invalidateHistory(queryClient, petId);
+    },
+  });
+
+  function changeStep(newStep: HealthCheckStep) {
+    storeSteps(steps.map((step) => (step.area === newStep.area ? newStep : step)));
+    saveStep.mutate(newStep);
+  }
+
+  /** `questions` must belong to one step. */
+  function answerQuestions(questions: StepQuestion[], isYes: boolean) {
+    const step = steps.find((item) => item.questions.some(({ id }) => id === questions[0]?.id));
+    const newAnswers = Object.fromEntries(questions.map(({ id }) => [id, isYes]));
+    if (step) changeStep({ ...step, answers: { ...step.answers, ...newAnswers } });
+  }
+
+  return { steps, changeStep, answerQuestions, hasSaveFailed: saveStep.isError, restart, finish };
+}
+
+export type DraftEditor = ReturnType<typeof useDraftEditor>;
+
+/** Uploads a photo. `data.problem` says why it is worth retaking. */
+export function usePhotoReview(onUploaded: (photoId: string) => void) {
+  const upload = useUploadMedia();
+  return useMutation({
+    mutationFn: async (photo: LocalFile) => {
+      const { id } = await upload.mutateAsync(photo);
+      return { photoId: id, ...(await fetchPhotoQuality(id)) };
+    },
+    onSuccess: ({ photoId }) => onUploaded(photoId),
+  });
+}
+
+export type PhotoReview = ReturnType<typeof usePhotoReview>;
+
+export function useHealthCheck(checkId: string) {
+  return useQuery({
+    queryKey: queryKeys.healthCheck(checkId),
+    queryFn: () => fetchHealthCheck(checkId),
+  });
+}
+
+export function useDeleteHealthCheck({ id, petId }: HealthCheckResponse) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteHealthCheck(id),
+    onSuccess: () => {
+      queryClient.removeQueries({ queryKey: queryKeys.healthCheck(id) });
+      invalidateHistory(queryClient, petId);
+    },
+  });
+}
