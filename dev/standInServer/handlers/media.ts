@@ -1,7 +1,7 @@
 import type { MediaRef } from '@/network/generated';
 import type { LocalFile } from '@/platform/files';
 
-import { createId, type Handlers, type StandInRequest } from '../routing';
+import { createId, requireUser, type Handlers, type StandInRequest } from '../routing';
 
 export function buildMedia(fields: Partial<MediaRef> = {}): MediaRef {
   const id = createId();
@@ -9,7 +9,9 @@ export function buildMedia(fields: Partial<MediaRef> = {}): MediaRef {
 }
 
 export const mediaHandlers: Handlers = {
-  'POST /media': ({ state, body }: StandInRequest<LocalFile>): MediaRef => {
+  'POST /media': (request: StandInRequest<LocalFile>): MediaRef => {
+    requireUser(request);
+    const { state, body } = request;
     const media = buildMedia({ mime: body.mimeType, sizeBytes: body.sizeBytes });
     state.media.push(media);
     return media;

@@ -14,9 +14,9 @@ export function ChoiceField<Value>({
   return (
     <Field {...fieldProps}>
       <Row role="radiogroup" aria-label={fieldProps.label} gap="sm" wrap>
-        {choices.map((choice) => (
+        {choices.map((choice, index) => (
           <Chip
-            key={choice.label}
+            key={index}
             role="radio"
             size="large"
             label={choice.label}

@@ -17,9 +17,9 @@ export function FilterChips<Value>({ label, choices, value, onChange }: SingleCh
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {choices.map((choice) => (
+      {choices.map((choice, index) => (
         <Chip
-          key={choice.label}
+          key={index}
           role="radio"
           label={choice.label}
           isSelected={choice.value === value}
