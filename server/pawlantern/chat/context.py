@@ -1,6 +1,6 @@
 """The one function that gathers what the assistant knows about a pet."""
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, tuple_
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.clinical.context import HistoryEntry, HistorySummary, Patient, PetContext, Weighing
@@ -38,7 +38,9 @@ async def build_pet_context(caller: Caller, pet: Pet) -> PetContext:
         today=caller.today,
         weight_unit=caller.weight_unit,
         recent_entries=tuple(map(build_history_entry, entries)),
-        older_summaries=await _summarize_rest(caller, pet, entries) if has_older_entries else (),
+        older_summaries=await _summarize_older_entries(caller, pet, entries[-1])
+        if has_older_entries
+        else (),
         recorded_allergies=record_facts.allergies,
         lab_results=record_facts.lab_results,
         vaccinations=record_facts.vaccinations,
@@ -70,8 +72,8 @@ async def _load_recent_entries(caller: Caller, pet: Pet) -> list[TimelineEntry]:
     return list(entries)
 
 
-async def _summarize_rest(
-    caller: Caller, pet: Pet, recent_entries: list[TimelineEntry]
+async def _summarize_older_entries(
+    caller: Caller, pet: Pet, oldest_recent: TimelineEntry
 ) -> tuple[HistorySummary, ...]:
     last_on = func.max(TimelineEntry.occurred_on)
     rows = await caller.session.execute(
@@ -84,7 +86,8 @@ async def _summarize_rest(
         )
         .where(
             match_visible_history(caller, TimelineEntry, pet),
-            TimelineEntry.id.not_in([entry.id for entry in recent_entries]),
+            tuple_(*timeline.SORT_COLUMNS)
+            < (oldest_recent.occurred_on, oldest_recent.created_at, oldest_recent.id),
         )
         .group_by(TimelineEntry.kind, TimelineEntry.complaint)
         .order_by(last_on.desc())
