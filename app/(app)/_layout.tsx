@@ -2,7 +2,10 @@ import { Stack } from 'expo-router';
 
 import { OfflinePreloader } from '@/components/app/OfflinePreloader';
 import { ReminderServices } from '@/components/reminders/ReminderServices';
+import { PendingDeletionDialog } from '@/components/settings/PendingDeletion';
+import { useDeletedPetCleanup } from '@/hooks/useDeletedPetCleanup';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useSharedFileCleanup } from '@/hooks/useSharing';
 import { useEntitlementSync } from '@/hooks/useSubscription';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -10,6 +13,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout() {
   useEntitlementSync();
   useLiveUpdates();
+  useDeletedPetCleanup();
+  useSharedFileCleanup();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>
@@ -18,6 +23,7 @@ export default function SignedInLayout() {
       </Stack>
       <OfflinePreloader />
       <ReminderServices />
+      <PendingDeletionDialog />
     </>
   );
 }

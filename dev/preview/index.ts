@@ -8,6 +8,7 @@ import { FakeStoreControls } from '../billing/FakeStoreControls';
 import { TestLogins } from '../TestLogins';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFileSharing } from './browserFileSharing';
 import { browserFileStorage } from './browserFileStorage';
 import { browserPush } from './browserPush';
 import { browserSecureStorage } from './browserSecureStorage';
@@ -21,6 +22,7 @@ registerApp({
   DateTimePicker: BrowserDateTimePicker,
   ExtraSignInMethods: TestLogins,
   filePicker: createFilePicker(browserFileStorage),
+  fileSharing: browserFileSharing,
   fileStorage: browserFileStorage,
   googleSignIn: {
     requestIdToken: () => Promise.reject(new Error('The preview has no Google client id')),

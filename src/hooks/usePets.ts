@@ -20,7 +20,7 @@ export function useSelectedPet(): PetResponse | undefined {
   );
 }
 
-function storePet(queryClient: QueryClient, savedPet: PetResponse): void {
+export function storePet(queryClient: QueryClient, savedPet: PetResponse): void {
   queryClient.setQueryData<PetResponse[]>(queryKeys.pets(), (pets = []) =>
     pets.some((pet) => pet.id === savedPet.id)
       ? pets.map((pet) => (pet.id === savedPet.id ? savedPet : pet))

@@ -9,6 +9,7 @@ import { healthCheck } from './en/healthCheck';
 import { media } from './en/media';
 import { outbox } from './en/outbox';
 import { nutrition } from './en/nutrition';
+import { petProfile } from './en/petProfile';
 import { pets } from './en/pets';
 import { records } from './en/records';
 import { reminders } from './en/reminders';
@@ -27,6 +28,7 @@ export const namespaces = {
   media,
   outbox,
   nutrition,
+  petProfile,
   pets,
   records,
   reminders,

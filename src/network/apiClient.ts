@@ -21,6 +21,16 @@ function getAuthorization(): string | undefined {
   return session ? `Bearer ${session.token}` : undefined;
 }
 
+/** The headers of every API request, including the downloads that bypass axios. */
+export function getRequestHeaders(): Record<string, string> {
+  const authorization = getAuthorization();
+  return {
+    ...(authorization && { Authorization: authorization }),
+    'X-Time-Zone': getCalendars()[0].timeZone ?? 'UTC',
+    'X-Weight-Unit': usePreferenceStore.getState().weightUnit,
+  };
+}
+
 function toApiError({ response, code, message }: AxiosError<Partial<ErrorResponse>>): ApiError {
   if (!response) {
     const hasTimedOut = code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT;
@@ -35,9 +45,7 @@ function toApiError({ response, code, message }: AxiosError<Partial<ErrorRespons
 // Synchronous, so that a request carries the token of the account that made the call.
 apiClient.interceptors.request.use(
   (config) => {
-    config.headers.set('Authorization', getAuthorization());
-    config.headers.set('X-Time-Zone', getCalendars()[0].timeZone ?? 'UTC');
-    config.headers.set('X-Weight-Unit', usePreferenceStore.getState().weightUnit);
+    config.headers.set(getRequestHeaders());
     return config;
   },
   null,

@@ -4,6 +4,7 @@ import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FilePicker, FileStorage } from './files';
+import type { FileSharing } from './fileSharing';
 import type { GoogleSignIn } from './googleSignIn';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
@@ -19,6 +20,7 @@ export interface PlatformServices {
   /** Further ways to sign in, shown on Welcome. */
   ExtraSignInMethods?: ComponentType;
   filePicker: FilePicker;
+  fileSharing: FileSharing;
   fileStorage: FileStorage;
   googleSignIn: GoogleSignIn;
   push: Push;

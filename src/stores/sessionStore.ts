@@ -24,8 +24,25 @@ export function endSession(): void {
   useSessionStore.setState({ session: null, hasExpired: false });
 }
 
+let isRevocationExpected = false;
+
 export function expireSession(): void {
-  useSessionStore.setState({ session: null, hasExpired: true });
+  if (!isRevocationExpected) useSessionStore.setState({ session: null, hasExpired: true });
+}
+
+/**
+ * Signs out after `sendRequest`, which makes the server revoke the session. The socket can report
+ * that before the response arrives, and an expiry would leave the account's data on the device.
+ */
+export async function endSessionAfter<Result>(sendRequest: () => Promise<Result>): Promise<Result> {
+  isRevocationExpected = true;
+  try {
+    const result = await sendRequest();
+    endSession();
+    return result;
+  } finally {
+    isRevocationExpected = false;
+  }
 }
 
 /** Calls `listener` after each sign-out or expiry, so that a store can drop the account's data. */

@@ -4,6 +4,7 @@ import type { DateTimePickerProps } from '@/platform/dateTimePicker';
 import type { PlatformServices } from '@/platform/PlatformServices';
 import type { SecureStorage } from '@/platform/secureStorage';
 
+import { FakeFileSharing } from './FakeFileSharing';
 import { createTestFilePicker, testFileStorage } from './testFiles';
 import { FakePush } from '../../dev/FakePush';
 import { fakeBilling } from '../../dev/billing/fakeBilling';
@@ -37,6 +38,7 @@ export function createTestServices(): PlatformServices {
     connectivity: { subscribe: () => () => undefined },
     DateTimePicker: TestDateTimePicker,
     filePicker: createTestFilePicker(),
+    fileSharing: new FakeFileSharing(),
     fileStorage: testFileStorage,
     googleSignIn: { requestIdToken: async () => 'google-id-token' },
     push: new FakePush(),

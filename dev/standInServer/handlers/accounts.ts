@@ -1,4 +1,11 @@
-import type { EmailSignInVerification, SignInResponse, UserResponse } from '@/network/generated';
+import { addDays } from 'date-fns/addDays';
+
+import type {
+  EmailSignInVerification,
+  SignInResponse,
+  UserResponse,
+  UserUpdate,
+} from '@/network/generated';
 
 import {
   createId,
@@ -10,6 +17,7 @@ import {
 import type { StandInState } from '../state';
 
 export const SIGN_IN_CODE = '246810';
+const DELETION_GRACE_DAYS = 14;
 
 /** Starts a session for the user with `fields.email`, who is created if there is none. */
 export function signInUser(
@@ -26,6 +34,7 @@ export function signInUser(
       planSource: 'none',
       trialUsed: false,
       deletionRequestedAt: null,
+      purgeAt: null,
       vetName: null,
       vetPhone: null,
       ...fields,
@@ -52,4 +61,19 @@ export const accountHandlers: Handlers = {
   },
 
   'GET /me': requireUser,
+
+  'PATCH /me': (request: StandInRequest<UserUpdate>) =>
+    Object.assign(requireUser(request), request.body),
+
+  'POST /account/deletion': (request) => {
+    const user = requireUser(request);
+    request.state.userIdsByToken = {};
+    return Object.assign(user, {
+      deletionRequestedAt: new Date().toISOString(),
+      purgeAt: addDays(new Date(), DELETION_GRACE_DAYS).toISOString(),
+    });
+  },
+
+  'DELETE /account/deletion': (request) =>
+    Object.assign(requireUser(request), { deletionRequestedAt: null, purgeAt: null }),
 };

@@ -72,6 +72,19 @@ export const petHandlers: Handlers = {
   'PATCH /pets/:petId': (request: StandInRequest<PetUpdate>) =>
     Object.assign(requirePet(request), request.body),
 
+  'POST /pets/:petId/archive': (request) =>
+    Object.assign(requirePet(request), { status: 'archived', archiveReason: 'owner' }),
+
+  'POST /pets/:petId/restore': (request) =>
+    Object.assign(requirePet(request), { status: 'active', archiveReason: null }),
+
+  'DELETE /pets/:petId': (request) => {
+    const { state } = request;
+    const { id } = requirePet(request);
+    state.pets = state.pets.filter((pet) => pet.id !== id);
+    state.reminders = state.reminders.filter(({ petId }) => petId !== id);
+  },
+
   'POST /pet-drafts': ({ state, body }: StandInRequest<PetDraftRequest>): PetDraftResponse => ({
     draft: buildPetDraft(body.draft ?? {}),
     replyText: 'Got it.',

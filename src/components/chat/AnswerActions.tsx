@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenAddPet } from '@/components/pets/useOpenAddPet';
 import { RemindMeChip } from '@/components/reminders/RemindMeChip';
+import { CallVetChip } from '@/components/settings/CallVetChip';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { showErrorToast, showToast } from '@/components/ui/Toast';
+import { VetSummaryChip } from '@/components/vetSummary/VetSummaryControls';
 import { usePets, useUpdatePet } from '@/hooks/usePets';
 import type { MessageResponse, PetResponse, ProfileSuggestion } from '@/network/generated';
 import { selectPet } from '@/stores/selectedPetStore';
@@ -35,6 +37,10 @@ export function AnswerActions({ pet, message }: { pet: PetResponse; message: Mes
 
   return (
     <ChipRow>
+      {message.triage === 'soon' && <CallVetChip />}
+      {message.triage && !message.otherSpecies && (
+        <VetSummaryChip pet={pet} messageId={message.id} />
+      )}
       {(message.triage === 'soon' || message.triage === 'wait') && !message.otherSpecies && (
         <RemindMeChip pet={pet} triage={message.triage} />
       )}

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Answer } from '@/components/chat/Answer';
 import { StoredAttachments } from '@/components/media/Attachments';
 import { Card } from '@/components/ui/Card';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { VetSummaryChip } from '@/components/vetSummary/VetSummaryControls';
 import { spacing } from '@/design/tokens';
 import { formatDayAndTime } from '@/domain/dates';
 import { usePets } from '@/hooks/usePets';
@@ -44,6 +46,7 @@ export function SymptomDetail({ symptom }: { symptom: SymptomResponse }) {
       )}
       <SectionLabel>{t('symptom.answer')}</SectionLabel>
       <Answer content={symptom.message} petName={pet?.name} />
+      <ChipRow>{pet && <VetSummaryChip pet={pet} messageId={symptom.messageId} />}</ChipRow>
     </>
   );
 }

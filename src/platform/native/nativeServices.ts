@@ -1,6 +1,7 @@
 import { createFilePicker } from './createFilePicker';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFileSharing } from './nativeFileSharing';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeGoogleSignIn } from './nativeGoogleSignIn';
 import { nativePush } from './nativePush';
@@ -13,6 +14,7 @@ export const nativeServices = {
   connectivity: nativeConnectivity,
   DateTimePicker: NativeDateTimePicker,
   filePicker: createFilePicker(nativeFileStorage),
+  fileSharing: nativeFileSharing,
   fileStorage: nativeFileStorage,
   googleSignIn: nativeGoogleSignIn,
   push: nativePush,
