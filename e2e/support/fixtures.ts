@@ -55,7 +55,7 @@ export class Owner {
 }
 
 /** Writes an item once, from a static page of the preview's origin. */
-export async function writeLocalStorage(page: Page, key: string, value: string): Promise<void> {
+async function writeLocalStorage(page: Page, key: string, value: string): Promise<void> {
   await page.goto('/blank.html');
   await page.evaluate((item) => localStorage.setItem(item.key, item.value), { key, value });
 }

@@ -6,8 +6,8 @@ import type { SecureStorage } from '@/platform/secureStorage';
 
 import { FakeFileSharing } from './FakeFileSharing';
 import { createTestFilePicker, testFileStorage } from './testFiles';
-import { FakePush } from '../../dev/FakePush';
 import { fakeBilling } from '../../dev/billing/fakeBilling';
+import { FakePush } from '../../dev/FakePush';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();

@@ -7,8 +7,8 @@ import { nutritionHandlers } from './nutrition';
 import { petHandlers } from './pets';
 import { recordHandlers } from './records';
 import { reminderHandlers } from './reminders';
-import { timelineHandlers } from './timeline';
 import { subscriptionHandlers } from './subscriptions';
+import { timelineHandlers } from './timeline';
 
 export const handlers: Handlers = {
   ...accountHandlers,
