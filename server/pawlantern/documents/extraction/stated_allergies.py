@@ -37,10 +37,9 @@ _NAMED_ALLERGY = re.compile(
 _LIST_ENTRY = re.compile(rf"[-•*·+«»e] |(?={_ALLERGEN}\b)", re.IGNORECASE)
 _NOT_A_FINDING = compile_words(
     r"no|not|none|nil|never|denies|without|negative|nk[df]?a|n/a|unknown|if|whether|unless|may"
-    r"|might|can|could|possibl[ey]|suspect\w*"
-    r"|rul(?:ed?|ing) out|r/o|watch|monitor|signs of|risk"
-    r"|common\w*|some|many|pets|dogs|cats|animals|\w+n['’]t|owner(?:['’]s \w+)? is|son|daughter|child"
-    r"|husband|wife|unlikely|differentials?|keine|geen"
+    r"|might|can|could|possibl[ey]|suspect\w*|rul(?:ed?|ing) out|r/o|watch|monitor|signs of|risk"
+    r"|common\w*|some|many|pets|dogs|cats|animals|\w+n['’]t|owner(?:['’]s \w+)? is|son|daughter"
+    r"|child|husband|wife|unlikely|differentials?|keine|geen"
 )
 _NOT_AN_ALLERGEN = compile_words(
     r"^(?:an?|the|this|these|any|his|her|its|of|for|and|or|with|has|known|food|foods|drugs?|skin"

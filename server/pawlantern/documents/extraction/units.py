@@ -18,6 +18,13 @@ _POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]{0,2})[l1i
 _PICOMOLAR_ANALYTES = frozenset({"free_t4", "probnp", "cobalamin"})
 _MICROGRAM_ANALYTES = frozenset({"sdma", "total_t4", "cortisol"})
 _MIN_FUZZY_LENGTH = 4
+# Applied in order to a folded unit: a misread µ, a dropped µ, V for U, and a dropped "/L".
+_OCR_REPAIRS = (
+    (r"(?:^|(?<=/))[pyjh]{1,2}u?(?=g|mol|l$)", "u"),
+    (r"^([km])/.?l$", r"\1/ul"),
+    (r"^(l?)u?v(?=u?[/l]l$)u?", r"\1u"),
+    (r"mol$", "mol/l"),
+)
 
 
 def _fold_unit(text: str) -> str:
@@ -48,17 +55,17 @@ def match_unit(text: str, *, is_from_ocr: bool) -> str | None:
     if not is_from_ocr:
         is_unit = re.fullmatch(r"[^\W\d]{1,6}/[^\W\d]{1,4}", text) and key != "n/a"
         return text if is_unit else None
-    with_micro = re.sub(r"(?:^|(?<=/))[pyjh]{1,2}u?(?=g|mol|l$)", "u", key)
-    with_micro = re.sub(r"^([km])/.?l$", r"\1/ul", with_micro)
-    with_micro = re.sub(r"^(l?)u?v(?=u?[/l]l$)u?", r"\1u", with_micro)
-    if unit := _UNITS_BY_KEY.get(with_micro) or _UNITS_WITHOUT_SLASH.get(with_micro):
+    repaired = key
+    for mistake, replacement in _OCR_REPAIRS:
+        repaired = re.sub(mistake, replacement, repaired)
+    if unit := _UNITS_BY_KEY.get(repaired) or _UNITS_WITHOUT_SLASH.get(repaired):
         return unit
     if re.match(r"x1[0o]", key):
         return "x10^12/L" if "2" in key else "x10^9/L"
     if len(key) < _MIN_FUZZY_LENGTH or key[0].isdigit() or not re.search(r"/|mol|dl$", key):
         return None
     match = process.extractOne(
-        with_micro, list(_UNITS_BY_KEY), scorer=Levenshtein.distance, score_cutoff=len(key) // 3 + 1
+        repaired, list(_UNITS_BY_KEY), scorer=Levenshtein.distance, score_cutoff=len(key) // 3 + 1
     )
     return _UNITS_BY_KEY[match[0]] if match else None
 
