@@ -43,6 +43,7 @@ export function buildHealthCheck(
       score: 10,
       change: fields.comparison ? 0 : null,
       notes: '',
+      symptomText: '',
       findings: [],
       background: [],
       timeWindow: null,

@@ -97,28 +97,46 @@ class AreaAssessment:
         return max(0, MAX_AREA_SCORE - sum(finding.points for finding in self.findings))
 
     @property
+    def main_finding(self) -> CheckQuestion | None:
+        """The red flag, else the finding with the soonest visit, else with the most points."""
+        return self.red_flag or max(
+            self.findings,
+            key=lambda finding: (_get_urgency(self._get_window(finding)), finding.points),
+            default=None,
+        )
+
+    @property
     def window(self) -> TimeWindow | None:
-        """How soon a vet should see the most urgent finding, unless it is an emergency."""
-        windows = [finding.window for finding in self.findings] + [
-            assess_complaint(finding.complaint, [], self.patient).window
-            for finding in self.findings
-        ]
-        most_urgent = max(filter(None, windows), key=lambda item: item.urgency, default=None)
-        return None if self.red_flag else most_urgent
+        """How soon a vet should see the main finding, unless it is an emergency."""
+        return self._get_window(self.main_finding) if self.main_finding else None
 
     @property
     def notes(self) -> str:
         """The findings in a sentence, or an empty string."""
-        if not self.findings:
-            return ""
-        # Findings contain "or", so semicolons keep them apart.
-        findings = "; ".join(finding.finding for finding in self.findings)
-        return f"{fill_placeholders('{name}', self.patient)} has {findings}."
+        return self._describe_findings(self.findings)
+
+    @property
+    def symptom_text(self) -> str:
+        """The main finding as a message, because Symptom Check follows one complaint."""
+        return self._describe_findings([self.main_finding] if self.main_finding else [])
 
     @property
     def background(self) -> tuple[Statement, ...]:
         notes = [finding.note for finding in self.findings if finding.note]
         return render_statements(notes, self.patient)
+
+    def _get_window(self, finding: CheckQuestion) -> TimeWindow | None:
+        protocol_window = assess_complaint(finding.complaint, [], self.patient).window
+        return max(protocol_window, finding.window, key=_get_urgency)
+
+    def _describe_findings(self, findings: Sequence[CheckQuestion]) -> str:
+        # Findings contain "or", so a comma keeps them apart.
+        text = ", and ".join(finding.finding for finding in findings)
+        return f"{fill_placeholders('{name}', self.patient)} has {text}." if text else ""
+
+
+def _get_urgency(window: TimeWindow | None) -> int:
+    return window.urgency if window else -1
 
 
 def assess_area(area: BodyArea, answers: Mapping[str, bool], patient: Patient) -> AreaAssessment:
@@ -131,7 +149,7 @@ def find_weakest_area(assessments: Sequence[AreaAssessment]) -> AreaAssessment |
     """Return the area with a red flag, else the soonest visit, else the lowest score."""
 
     def get_priority(item: AreaAssessment) -> tuple[bool, int, int]:
-        return item.red_flag is not None, item.window.urgency if item.window else -1, -item.score
+        return item.red_flag is not None, _get_urgency(item.window), -item.score
 
     return max((item for item in assessments if item.findings), key=get_priority, default=None)
 

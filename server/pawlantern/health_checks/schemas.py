@@ -65,6 +65,7 @@ class AreaResult(Schema):
     topic: str = Field(description="The area as a modifier, as in “ear symptoms”.")
     score: int
     notes: str = Field(description="The findings in a sentence. Empty when there are none.")
+    symptom_text: str = Field(description="A message that starts a Symptom Check on this area.")
     findings: list[Finding]
     background: list[AnswerStatement]
     time_window: str | None = Field(description="How soon a vet should see the findings.")

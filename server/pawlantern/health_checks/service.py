@@ -88,6 +88,7 @@ def _build_result(
             topic=item.rubric.topic,
             score=item.score,
             notes=item.notes,
+            symptom_text=item.symptom_text,
             findings=[
                 Finding(question_id=finding.id, text=finding.finding, complaint=finding.complaint)
                 for finding in item.findings

@@ -48,6 +48,11 @@ def test_weakest_area_is_the_most_urgent_before_the_lowest():
     assert find_weakest_area([mouth, eyes]) is eyes
 
 
+def test_symptom_text_names_only_the_most_urgent_finding():
+    assessment = assess_yes_answers(BodyArea.SKIN_COAT, "lump", "skinSores", "fleas")
+    assert assessment.symptom_text == "Luna has sores or red patches on the skin."
+
+
 def test_source_about_dogs_is_not_cited_for_a_cat():
     [note] = assess_yes_answers(BodyArea.EARS, "soreEar", patient=CAT).background
     assert note.sources == ()

@@ -9,7 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useSheet } from '@/components/ui/Sheet';
 import { showErrorToast } from '@/components/ui/Toast';
 import { spacing } from '@/design/tokens';
-import { usePets, useUpdatePet } from '@/hooks/usePets';
+import { useRestorePet } from '@/hooks/usePetProfile';
+import { usePets } from '@/hooks/usePets';
 import { useSubscription } from '@/hooks/useSubscription';
 import type { PetResponse } from '@/network/generated';
 
@@ -41,8 +42,8 @@ function ArchivedNotice({ pet: { id, name } }: { pet: PetResponse }) {
   const { data: pets = [] } = usePets();
   const sheet = useSheet();
   const runWithPlan = usePremiumGate();
-  const updatePet = useUpdatePet(id);
-  const restorePet = () => updatePet.mutate({ status: 'active' }, { onError: showErrorToast });
+  const restoration = useRestorePet(id);
+  const restorePet = () => restoration.mutate(undefined, { onError: showErrorToast });
   return (
     <>
       <Notice
@@ -53,7 +54,7 @@ function ArchivedNotice({ pet: { id, name } }: { pet: PetResponse }) {
             <Chip
               label={t('archived.restore', { name })}
               isSelected
-              isDisabled={updatePet.isPending}
+              isDisabled={restoration.isPending}
               onPress={() => runWithPlan('petLimit', restorePet)}
             />
             {pets.length > 1 && <Chip label={t('archived.switchPet')} onPress={sheet.open} />}

@@ -9,7 +9,7 @@ type Spot = [centerX: number, centerY: number, radiusX: number, radiusY: number]
 
 const SPOTS: Record<Species, Record<BodyArea, Spot>> = {
   dog: {
-    noseMouth: [58, 64, 25, 22],
+    noseMouth: [56, 68, 23, 20],
     eyes: [81, 46, 15, 15],
     ears: [108, 52, 21, 30],
     skinCoat: [177, 92, 56, 33],
@@ -17,8 +17,8 @@ const SPOTS: Record<Species, Record<BodyArea, Spot>> = {
     tailRear: [252, 68, 30, 38],
   },
   cat: {
-    noseMouth: [89, 77, 19, 15],
-    eyes: [90, 62, 28, 13],
+    noseMouth: [89, 81, 17, 12],
+    eyes: [103, 61, 11, 11],
     ears: [91, 34, 41, 19],
     skinCoat: [174, 98, 52, 30],
     limbsPaws: [127, 143, 28, 22],

@@ -40,7 +40,7 @@ export function CheckActions({ check, pet }: { check: HealthCheckResponse; pet: 
       {weakestArea && !check.emergencyAnswer && (
         <Button
           label={t('checkSymptoms', { name: pet.name, topic: weakestArea.topic })}
-          onPress={() => startSymptomCheck(weakestArea.notes)}
+          onPress={() => startSymptomCheck(weakestArea.symptomText)}
         />
       )}
       <Button label={t('remind')} variant="secondary" onPress={openReminderForm} />

@@ -218,7 +218,7 @@
         text: Arthritis is common in cats aged 6 or older, and shows as moving and grooming less.
         sources: [slingerland-2011-osteoarthritis-cats]
     - id: sorePaw
-      text: Is a paw cut, swollen or red between the toes?
+      text: Is a paw cut or swollen?
       finding: a cut or swollen paw
       points: 3
       complaint: abscess-minor-wound
