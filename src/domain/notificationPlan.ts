@@ -25,7 +25,7 @@ function buildNotification(
   isLastScheduled: boolean,
 ): ScheduledReminder {
   const { seriesId, category, title, dose } = reminder;
-  const body = dose ? t('notifications.dose', { dose }) : t(`notifications.body.${category}`);
+  const body = dose ? t('dose', { dose }) : t(`notifications.body.${category}`);
   return {
     id: `${seriesId}:${dueAt.toISOString()}`,
     seriesId,

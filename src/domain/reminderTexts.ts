@@ -60,9 +60,9 @@ export function formatOutcome(reminder: Reminder): string {
 
 /** "Overdue · today, 8:00 AM · daily" or "Given today, 8:02 AM · next tomorrow" */
 export function formatRowStatus({ reminder, series }: ReminderListRow, now: Date): string {
-  const { dueAt, doneAt, upcomingOccurrences } = reminder;
+  const { dueAt, doneAt } = reminder;
   if (doneAt) {
-    const nextTime = series.pending?.dueAt ?? upcomingOccurrences[0];
+    const nextTime = series.pending?.dueAt;
     const next = nextTime && t('status.next', { day: formatDayInSentence(nextTime) });
     return joinDetails(formatOutcome(reminder), next);
   }

@@ -3,6 +3,7 @@ import { compareAsc } from 'date-fns/compareAsc';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { endOfDay } from 'date-fns/endOfDay';
 import { isAfter } from 'date-fns/isAfter';
+import { isEqual } from 'date-fns/isEqual';
 import { max } from 'date-fns/max';
 
 import type { ReminderCategory, ReminderResponse } from '@/network/generated';
@@ -15,15 +16,20 @@ const CLEAR_DELAY_HOURS = 24;
 const EARLY_DOSE_WINDOW_HOURS = 2;
 
 /** A "done" or "skipped" mark that the server has not confirmed. */
-export interface Completion {
+export interface Completion extends Pick<
+  Reminder,
+  'seriesId' | 'title' | 'dueAt' | 'isSkipped' | 'isProvisional'
+> {
   reminderId: string;
-  title: string;
   doneAt: string;
-  isSkipped: boolean;
 }
 
-/** One occurrence. `isUnsynced` is set while its completion is queued. */
-export type Reminder = ReminderResponse & { isUnsynced?: boolean };
+/** One occurrence. */
+export interface Reminder extends ReminderResponse {
+  queuedCompletion?: Completion;
+  /** Follows a queued completion. The server has not created it, so `id` is only local. */
+  isProvisional?: boolean;
+}
 
 /** A reminder as the owner thinks of it: its open occurrence, and the latest completed one. */
 export interface ReminderSeries {
@@ -52,24 +58,37 @@ function listRemainingTimes({ dueAt, upcomingOccurrences }: ReminderResponse, do
   return isNextDoseGivenEarly ? laterTimes.slice(1) : laterTimes;
 }
 
-/** Shows each queued completion as if the server had confirmed it. */
-export function applyCompletions(
-  reminders: ReminderResponse[],
-  completions: Completion[],
-): Reminder[] {
-  return reminders.map((reminder) => {
-    const completion = completions.find(({ reminderId }) => reminderId === reminder.id);
-    if (!completion || reminder.doneAt) return reminder;
-    const { doneAt, isSkipped } = completion;
+export function isCompletionOf(completion: Completion, { id, seriesId, dueAt }: Reminder): boolean {
+  return completion.isProvisional
+    ? completion.seriesId === seriesId && isEqual(completion.dueAt, dueAt)
+    : completion.reminderId === id;
+}
+
+/**
+ * Shows each queued completion as if the server had confirmed it, followed by a provisional
+ * successor, so that dose after dose can be marked offline.
+ */
+export function applyCompletions(reminders: Reminder[], completions: Completion[]): Reminder[] {
+  return reminders.flatMap((reminder) => {
+    const queuedCompletion = completions.find((item) => isCompletionOf(item, reminder));
+    if (!queuedCompletion || reminder.doneAt) return [reminder];
+
+    const { doneAt, isSkipped } = queuedCompletion;
+    const outcome = { status: 'done' as const, doneAt, isSkipped, upcomingOccurrences: [] };
+    const completed: Reminder = { ...reminder, ...outcome, queuedCompletion };
     const upcomingOccurrences = listRemainingTimes(reminder, doneAt);
-    return {
+    const [dueAt] = upcomingOccurrences;
+    if (!dueAt) return [completed];
+
+    const successor: Reminder = {
       ...reminder,
-      status: 'done',
-      doneAt,
-      isSkipped,
+      id: `${reminder.seriesId}:${dueAt}`,
+      dueAt,
+      lastGivenAt: isSkipped ? reminder.lastGivenAt : doneAt,
       upcomingOccurrences,
-      isUnsynced: true,
+      isProvisional: true,
     };
+    return [completed, ...applyCompletions([successor], completions)];
   });
 }
 
@@ -92,8 +111,8 @@ export function isMarkedEarly({ pending, completed }: ReminderSeries, now: Date)
   return !!pending && !!completed && isAfter(pending.dueAt, addHours(now, EARLY_DOSE_WINDOW_HOURS));
 }
 
-function isCleared({ doneAt, isUnsynced }: Reminder, now: Date): boolean {
-  return !!doneAt && !isUnsynced && !isAfter(addHours(doneAt, CLEAR_DELAY_HOURS), now);
+function isCleared({ doneAt, queuedCompletion }: Reminder, now: Date): boolean {
+  return !!doneAt && !queuedCompletion && !isAfter(addHours(doneAt, CLEAR_DELAY_HOURS), now);
 }
 
 /**

@@ -1,21 +1,20 @@
 import { focusManager } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
-const TICK_INTERVAL_MS = 30_000;
-
-/** The current time, renewed twice a minute and when the app returns to the foreground. */
+/** The current time, renewed as each minute starts and when the app returns to the foreground. */
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
     const updateTime = () => setNow(new Date());
-    const timer = setInterval(updateTime, TICK_INTERVAL_MS);
+    const timer = setTimeout(updateTime, millisecondsInMinute - (+now % millisecondsInMinute));
     const unsubscribe = focusManager.subscribe(updateTime);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       unsubscribe();
     };
-  }, []);
+  }, [now]);
 
   return now;
 }

@@ -33,31 +33,32 @@ export function useQueuedCompletions(): Completion[] {
 /** Returns the function that marks a reminder done or skipped, offline too. */
 export function useCompleteReminder(): (reminder: Reminder, isSkipped: boolean) => void {
   const queryClient = useQueryClient();
-  return ({ id, title }, isSkipped) => {
+  return ({ id: reminderId, seriesId, title, dueAt, isProvisional }, isSkipped) => {
     const doneAt = new Date().toISOString();
-    queueCompletion(queryClient, { reminderId: id, title, doneAt, isSkipped });
+    const occurrence = { reminderId, seriesId, title, dueAt, isProvisional };
+    queueCompletion(queryClient, { ...occurrence, doneAt, isSkipped });
   };
 }
 
 /** A completion that is still queued is undone on the device. Any other needs a connection. */
-export function useUndoCompletion({ id, isUnsynced }: Reminder) {
+export function useUndoCompletion({ id, queuedCompletion }: Reminder) {
   const queryClient = useQueryClient();
   const [isInFlight = false] = useMutationState({
     filters: {
       ...queuedCompletionFilters,
-      predicate: (mutation) => getCompletion(mutation).reminderId === id,
+      predicate: (mutation) => getCompletion(mutation).reminderId === queuedCompletion?.reminderId,
     },
     select: ({ state }) => !state.isPaused && state.failureCount === 0,
   });
   const mutation = useMutation({
     mutationFn: async () => {
-      if (isUnsynced) cancelCompletion(queryClient, id);
+      if (queuedCompletion) cancelCompletion(queryClient, queuedCompletion.reminderId);
       else storeReminder(queryClient, await undoCompletion(id));
     },
   });
   return {
     undo: mutation.mutate,
     isBusy: isInFlight || mutation.isPending,
-    isWaitingForConnection: !!isUnsynced && !isInFlight,
+    isWaitingForConnection: !!queuedCompletion && !isInFlight,
   };
 }

@@ -6,10 +6,10 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
-import type { Completion } from '@/domain/reminders';
-import { hasErrorCode } from '@/network/ApiError';
+import { isCompletionOf, type Completion } from '@/domain/reminders';
+import { ApiError, hasErrorCode } from '@/network/ApiError';
 import type { CompletionResult } from '@/network/generated';
-import { completeReminder } from '@/services/reminderService';
+import { completeReminder, fetchReminders } from '@/services/reminderService';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { getAccountKey } from './accountStorage';
@@ -28,6 +28,15 @@ const listQueued = (queryClient: QueryClient) =>
 
 const findQueued = (queryClient: QueryClient, reminderId: string) =>
   listQueued(queryClient).find((mutation) => getCompletion(mutation).reminderId === reminderId);
+
+/** A provisional occurrence exists by now, because a series' completions are sent in order. */
+async function resolveReminderId(completion: Completion): Promise<string> {
+  if (!completion.isProvisional) return completion.reminderId;
+  const reminder = (await fetchReminders()).find((item) => isCompletionOf(completion, item));
+  if (reminder) return reminder.id;
+  const message = `Series ${completion.seriesId} has no occurrence at ${completion.dueAt}`;
+  throw new ApiError('not_found', 404, message);
+}
 
 export interface CompletionListener {
   onConfirmed: (result: CompletionResult) => void;
@@ -53,8 +62,8 @@ export function startCompletionQueue(
       // Removing a mutation from the cache does not stop its retries.
       const isQueued = listQueued(queryClient).map(getCompletion).includes(completion);
       if (!isQueued || !isActive()) return null;
-      const { reminderId, doneAt, isSkipped } = completion;
-      return completeReminder(reminderId, { doneAt, isSkipped });
+      const { doneAt, isSkipped } = completion;
+      return completeReminder(await resolveReminderId(completion), { doneAt, isSkipped });
     },
     onSuccess: (result) => {
       if (!result || !isActive()) return;
@@ -104,6 +113,7 @@ export function queueCompletion(queryClient: QueryClient, completion: Completion
   if (findQueued(queryClient, completion.reminderId)) return;
   const observer = new MutationObserver<unknown, Error, Completion>(queryClient, {
     mutationKey: MUTATION_KEY,
+    scope: { id: completion.seriesId },
   });
   // `onError` reports a failure.
   observer.mutate(completion).catch(() => undefined);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PetSwitcher } from '@/components/pets/PetSwitcher';
 import { SelectedPetState } from '@/components/pets/SelectedPetState';
@@ -14,10 +14,14 @@ import { spacing } from '@/design/tokens';
 import { usePets, useSelectedPet } from '@/hooks/usePets';
 import { selectPet } from '@/stores/selectedPetStore';
 
+// A narrower header leaves no room for the pet's name.
+const MIN_PILL_SCREEN_WIDTH = 360;
+
 export default function RemindersScreen() {
   const { t } = useTranslation(['reminders', 'common']);
   const { data: pets = [] } = usePets();
   const selectedPet = useSelectedPet();
+  const { width } = useWindowDimensions();
   // The tab's badge counts every pet, so the list starts with every pet too.
   const [isFiltered, setIsFiltered] = useState(false);
   const hasSeveralPets = pets.length > 1;
@@ -33,7 +37,7 @@ export default function RemindersScreen() {
 
   const actions = (
     <>
-      {!hasSeveralPets && <PetSwitcher variant="pill" />}
+      {!hasSeveralPets && width >= MIN_PILL_SCREEN_WIDTH && <PetSwitcher variant="pill" />}
       {openForm && <IconButton icon="add" tone="solid" label={t('add')} onPress={openForm} />}
     </>
   );

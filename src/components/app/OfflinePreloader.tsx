@@ -1,3 +1,4 @@
+import { useAccount } from '@/hooks/useAccount';
 import { useMessages } from '@/hooks/useMessages';
 import { usePets } from '@/hooks/usePets';
 import { usePrefetchRecords, useRecords } from '@/hooks/useRecords';
@@ -8,6 +9,7 @@ const MAX_PRELOADED_PET_COUNT = 5;
 
 /** Keeps each active pet's history cached, so that a tab that was never opened works offline. */
 export function OfflinePreloader() {
+  useAccount();
   const { data: pets = [] } = usePets();
   return pets
     .filter(({ status }) => status === 'active')

@@ -13,8 +13,13 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { showErrorToast } from '@/components/ui/Toast';
 import { formatDayAndTime, formatFullDate, parseDate } from '@/domain/dates';
-import { isDue, type Reminder, type ReminderSeries } from '@/domain/reminders';
-import { formatOutcome, formatSchedule, joinDetails } from '@/domain/reminderTexts';
+import { isDue, isMarkedEarly, type Reminder, type ReminderSeries } from '@/domain/reminders';
+import {
+  formatOutcome,
+  formatSchedule,
+  formatTimeInSentence,
+  joinDetails,
+} from '@/domain/reminderTexts';
 import { useNow } from '@/hooks/useNow';
 import { useUndoCompletion } from '@/hooks/useReminderCompletion';
 import type { PetResponse, ReminderCategory } from '@/network/generated';
@@ -53,18 +58,24 @@ export function ReminderDetail({ series, pet }: { series: ReminderSeries; pet?: 
             </Text>
           </Column>
         </Row>
+        {completed && <CompletionNotice reminder={completed} isWritable={isWritable} />}
         {pending && (
           <Row gap="sm" wrap>
-            <Text variant="subheading">{formatDayAndTime(pending.dueAt)}</Text>
+            <Text variant="subheading">
+              {t(completed ? 'detail.nextDue' : 'detail.due', {
+                time: formatTimeInSentence(pending.dueAt),
+              })}
+            </Text>
             {isOverdue && <Badge tone="danger" icon="alert-circle" label={t('status.overdue')} />}
           </Row>
         )}
-        {completed && <CompletionNotice reminder={completed} isWritable={isWritable} />}
+        {current.dose && <Text>{t('dose', { dose: current.dose })}</Text>}
         {pending && isWritable && (
           <Column gap="xs">
             <Button
               label={t(isMedication ? 'actions.markGiven' : 'actions.markDone')}
               icon="checkmark"
+              variant={isMarkedEarly(series, now) ? 'secondary' : 'primary'}
               onPress={markDone}
             />
             <Button
@@ -78,7 +89,7 @@ export function ReminderDetail({ series, pet }: { series: ReminderSeries; pet?: 
       {pet?.status === 'archived' && <ArchivedPetNotice pet={pet} />}
       {isOverdue && isMedication && <Notice tone="neutral">{t('detail.missedDose')}</Notice>}
       <ReminderFacts reminder={current} />
-      {isWritable && !current.isUnsynced && <DeleteReminderButton reminder={current} />}
+      {isWritable && !completed?.queuedCompletion && <DeleteReminderButton reminder={current} />}
       {dialog}
     </>
   );
@@ -103,12 +114,11 @@ function CompletionNotice({ reminder, isWritable }: { reminder: Reminder; isWrit
 
 function ReminderFacts({ reminder }: { reminder: Reminder }) {
   const { t } = useTranslation('reminders');
-  const { category, dose, dueAt, endsOn, lastGivenAt, upcomingOccurrences } = reminder;
+  const { category, dueAt, endsOn, lastGivenAt, upcomingOccurrences } = reminder;
   const upcoming = upcomingOccurrences
     .filter((time) => parseDate(time) > parseDate(dueAt))
     .slice(0, UPCOMING_COUNT);
   const facts: [IconName, string, string | null][] = [
-    ['eyedrop-outline', t('detail.dose'), dose],
     ['repeat', t('detail.repeats'), formatSchedule(reminder)],
     [
       'checkmark-done',

@@ -27,10 +27,11 @@ interface ReminderRowProps {
 export function ReminderRow({ row, now, petName, isReadOnly }: ReminderRowProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const { reminder, series } = row;
-  const { id, title, category, dose, doneAt, lastGivenAt } = reminder;
+  const { title, category, dose, doneAt, lastGivenAt } = reminder;
   const { markDone, dialog } = useMarkReminder(series);
   const { undo, isBusy, isWaitingForConnection } = useUndoCompletion(reminder);
   const isOverdue = isDue(reminder, now) && !isReadOnly;
+  const linkedId = reminder.isProvisional ? reminder.seriesId : reminder.id;
   const canMark = !doneAt && !isReadOnly;
 
   const showsLastGiven = category === 'medication' && !doneAt && !series.completed && lastGivenAt;
@@ -55,7 +56,7 @@ export function ReminderRow({ row, now, petName, isReadOnly }: ReminderRowProps)
           <StatusIcon reminder={reminder} />
         </View>
       )}
-      <Touchable onPress={() => router.push(`/reminders/${id}`)} style={styles.link}>
+      <Touchable onPress={() => router.push(`/reminders/${linkedId}`)} style={styles.link}>
         <Column gap="none" fill>
           <Text
             variant="bodyStrong"

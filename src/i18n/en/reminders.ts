@@ -1,12 +1,13 @@
 export const reminders = {
   add: 'Add Reminder',
   allPets: 'All pets',
+  dose: 'Dose: {{dose}}',
   petFilter: 'Show reminders for',
   sections: { medication: 'Medication', booster: 'Vaccines and boosters', checkup: 'Check-ups' },
   categories: { medication: 'Medication', booster: 'Vaccine', checkup: 'Check-up' },
   empty: {
     title: 'No reminders yet',
-    message: 'Keep track of {{name}}’s medication, boosters and check-ups.',
+    message: 'Keep track of {{name}}’s medication, check-ups and boosters.',
     allPetsMessage: 'Keep track of medication, boosters and check-ups for all your pets.',
     archivedMessage: '{{name}} is archived, so reminders can’t be added.',
     action: 'Add a reminder',
@@ -60,7 +61,8 @@ export const reminders = {
   completionFailed: '{{title}} wasn’t marked. {{reason}}',
   detail: {
     title: 'Reminder',
-    dose: 'Dose, as prescribed',
+    due: 'Due {{time}}',
+    nextDue: 'Next due {{time}}',
     repeats: 'Repeats',
     repeatsAt: '{{repeat}} at {{times}}',
     endsOn: 'Last day',
@@ -125,7 +127,7 @@ export const reminders = {
     endsTooEarly: 'Choose a day on or after the first reminder.',
   },
   booster: {
-    title: 'Add a reminder for {{vaccine}}?',
+    title: 'Add a booster reminder for {{vaccine}}?',
     due: '{{name}}’s vaccine record says it’s due {{date}}',
     overdue: '{{name}}’s vaccine record says it was due {{date}}',
     accept: 'Add reminder',
@@ -139,7 +141,6 @@ export const reminders = {
       booster: 'This vaccine is due.',
       checkup: 'This is due now.',
     },
-    dose: 'Dose: {{dose}}',
     last: 'Open Pawlantern to keep these reminders coming.',
     off: 'Notifications are off, so due reminders only show here in the app.',
     turnOn: 'Turn on notifications',

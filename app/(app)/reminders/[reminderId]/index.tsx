@@ -18,7 +18,7 @@ export default function ReminderScreen() {
   const pending = query.data?.pending;
 
   const editButton =
-    pending && pet?.status === 'active' ? (
+    pending && !pending.isProvisional && pet?.status === 'active' ? (
       <IconButton
         icon="pencil"
         label={t('actions.edit')}

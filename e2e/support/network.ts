@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+import { apiUrl } from './environment';
+
+/** Runs in the page. The stored flag makes `navigator.onLine` outlast a reload. */
+function overrideOnlineState(): void {
+  Object.defineProperty(navigator, 'onLine', {
+    configurable: true,
+    get: () => sessionStorage.getItem('isOnline') !== 'false',
+  });
+}
+
+/**
+ * Cuts or restores the API and the device's reported connection. Unlike `context.setOffline`, it
+ * still lets the app reload, as an installed app would.
+ */
+export async function setOnline(page: Page, isOnline: boolean): Promise<void> {
+  const apiPattern = `${apiUrl}/**`;
+  if (isOnline) await page.unroute(apiPattern);
+  else await page.route(apiPattern, (route) => route.abort('internetdisconnected'));
+
+  await page.addInitScript(overrideOnlineState);
+  await page.evaluate(overrideOnlineState);
+  await page.evaluate((value) => {
+    sessionStorage.setItem('isOnline', String(value));
+    dispatchEvent(new Event(value ? 'online' : 'offline'));
+  }, isOnline);
+}
