@@ -15,6 +15,7 @@ interface TestAccount {
 }
 
 const TEST_ACCOUNTS: TestAccount[] = [
+  { label: 'Demo', email: 'demo@example.com', plan: 'family' },
   { label: 'Free', email: 'free@example.com', plan: 'free' },
   { label: 'Solo', email: 'solo@example.com', plan: 'solo' },
   { label: 'Family', email: 'family@example.com', plan: 'family' },

@@ -1,15 +1,18 @@
-"""Check the services, create and migrate the database, and train the classifier if needed."""
+"""Check the services, then set up the database, the classifier and the test accounts."""
 
 import asyncio
+import logging
 import shutil
 import sys
 
+import structlog
 from asyncpg import PostgresError
 from pydantic import ValidationError
 from redis import Redis, RedisError
 from sqlalchemy.exc import DBAPIError
 
 from dev.databases import prepare_database
+from dev.demo import create_demo_account
 from dev.operators import create_test_operator
 from dev.settings import DevSettings
 from pawlantern.clinical.assistant import warm_up
@@ -35,6 +38,9 @@ def prepare_environment() -> None:
         print("Tesseract is not on PATH, so photos and scans of records cannot be read.")
     print("Loading the classifier. The first run trains it, which takes about a minute.")
     warm_up()
+    # Keeps the demo account's requests out of the output.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+    asyncio.run(create_demo_account(settings))
 
 
 if __name__ == "__main__":
