@@ -3,14 +3,18 @@ import type { APIRequestContext, Page } from '@playwright/test';
 import { apiUrl } from './environment';
 import { createEmailAddress, expect } from './fixtures';
 
-/** Signs in to a new account from Welcome, with the code that the dev inbox receives. */
-export async function signInByEmail(page: Page, request: APIRequestContext): Promise<void> {
-  const email = createEmailAddress();
+/** Signs in from Welcome, by default to a new account, with the code that the dev inbox receives. */
+export async function signInByEmail(
+  page: Page,
+  request: APIRequestContext,
+  email = createEmailAddress(),
+): Promise<void> {
   await page.getByRole('button', { name: 'Continue with email' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByText('Check your email')).toBeVisible();
   const inbox = await request.get(`${apiUrl}/dev/emails`, { params: { recipient: email } });
-  const [{ subject }] = await inbox.json();
+  const emails: { subject: string }[] = await inbox.json();
+  const { subject } = emails.find((item) => /\d{6}/.test(item.subject))!;
   await page.getByRole('textbox', { name: '6-digit code' }).fill(/\d{6}/.exec(subject)![0]);
 }
