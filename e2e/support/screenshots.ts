@@ -12,11 +12,15 @@ const ANIMATION_DURATION_MS = 400;
  * Checks the current screen with axe in both themes. With SCREENSHOT_DIRECTORY set, it also saves
  * `<name>-<theme>-<width>.png` there for each theme and width.
  */
-export async function inspectScreen(page: Page, name: string): Promise<void> {
+export async function inspectScreen(
+  page: Page,
+  name: string,
+  viewports = VIEWPORTS,
+): Promise<void> {
   const directory = process.env.SCREENSHOT_DIRECTORY;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    for (const viewport of directory ? VIEWPORTS : []) {
+    for (const viewport of directory ? viewports : []) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `${directory}/${name}-${colorScheme}-${viewport.width}.png` });
