@@ -43,6 +43,6 @@ test('nutrition screens', async ({ page, owner }) => {
   await inspectScreen(page, 'nutrition-chat');
 
   await page.goto('/nutrition/history');
-  await expect(page.getByText('Lamb and rice dry food')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Lamb and rice dry food/ })).toBeVisible();
   await inspectScreen(page, 'nutrition-history');
 });

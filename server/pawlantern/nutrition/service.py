@@ -11,8 +11,8 @@ from pawlantern.chat.context import build_pet_context
 from pawlantern.chat.messages import add_assistant_message, delete_card_messages
 from pawlantern.chat.models import Tool
 from pawlantern.chat.schemas import CardKind, MessageCard
-from pawlantern.clinical.nutrition.chat_advice import summarize_assessment
 from pawlantern.clinical.nutrition.scan import FoodAssessment, assess_food
+from pawlantern.clinical.nutrition.summary import summarize_assessment
 from pawlantern.clinical.nutrition.table import IngredientRating
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.core.pagination import PageRequest, fetch_page
@@ -35,7 +35,8 @@ DEFAULT_TITLE = "Food check"
 async def create_scan(
     caller: Caller, pet: Pet, ingredients_text: str, product_name: str | None
 ) -> NutritionScan:
-    assessment = assess_food(ingredients_text, await build_pet_context(caller, pet))
+    context = await build_pet_context(caller, pet)
+    assessment = assess_food(ingredients_text, context)
     if assessment is None:
         raise ApiError(ErrorCode.INGREDIENTS_NOT_RECOGNIZED, "the text names no known ingredient")
     scan = NutritionScan(
@@ -58,7 +59,7 @@ async def create_scan(
     card = MessageCard(
         kind=CardKind.NUTRITION_SCAN, id=scan.id, title=title, detail=_format_counts(assessment)
     )
-    answer = summarize_assessment(assessment)
+    answer = summarize_assessment(assessment, context.patient)
     await add_assistant_message(caller, pet, answer, tool=Tool.NUTRITION, card=card)
     return scan
 

@@ -16,7 +16,7 @@ from pawlantern.clinical.nutrition.table import (
 from pawlantern.clinical.nutrition.words import get_phrase_key
 from pawlantern.clinical.wording import DataStatement, fill_placeholders, render_statements
 
-LIST_SEPARATOR = re.compile(r"[,;/&+\n()]|\b(?:and|or)\b")
+LIST_SEPARATOR = re.compile(r"[,;/&+\n()]|\b(?:and|or|but)\b|(?=\bnot\b)")
 # Allergy panels list "rye grass", "duck feathers" and "lamb's quarters" beside the foods.
 NOT_FOOD = re.compile(
     r"pollen|grass\b(?![ -]fed)|dander|feather|wool|epitheli|mites?\b|\bweed|tree\b(?! nut)|quarter"
@@ -128,8 +128,10 @@ def match_allergies(
 def is_unlisted_allergen_in(name: str, allergen: str) -> bool:
     allergen_words = set(get_phrase_key(allergen))
     is_named = bool(allergen_words) and allergen_words <= set(get_phrase_key(name))
-    identity = identify_ingredient(allergen) if is_named else None
-    return identity is not None and identity.has_unknown_word and not identity.ingredients
+    if not is_named:
+        return False
+    identity = identify_ingredient(allergen)
+    return bool(identity.unknown_words) and not identity.ingredients
 
 
 def explain_match(match: AllergyMatch, name: str, patient: Patient) -> Statement:

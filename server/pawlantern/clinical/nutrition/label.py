@@ -13,7 +13,7 @@ from pawlantern.clinical.nutrition.table import Ingredient, Part
 
 LIST_HEADING = r"(?:ingredients?|lngredients|composition)(?: list)?"
 MAIN_HEADING = re.compile(
-    rf"(?<!other )(?<!active )\b{LIST_HEADING}\s*[:;]|^\W*{LIST_HEADING}\b", re.I | re.M
+    rf"(?<!other )(?<!active )\b{LIST_HEADING}\s*[:;]|^[^\w\n]*{LIST_HEADING}\b", re.I | re.M
 )
 SECTION_HEADING = re.compile(
     rf"\b(?P<included>(?:(?:other|inactive|active) )?{LIST_HEADING}\s*:"
@@ -22,18 +22,20 @@ SECTION_HEADING = re.compile(
     r"|\b(?:guaranteed analysis|(?:typical|nutritional) analysis|analytical (?:constituent|compo)"
     r"|crude (?:protein|fat)|calorie content|metaboli[sz]able energy|nutrition facts|aafco"
     r"|feeding (?:guide|instruction|direction|recommendation)|directions\b|best (?:before|by)"
-    r"|manufactured (?:by|for|in)|distributed by|store in|storage\b|keep (?:refrig|in a)|net w)",
+    r"|manufactured (?:by|for|in)|distributed by|store in|storage(?::| instr)"
+    r"|keep (?:refrig|in a)|net w)",
     re.I | re.M,
 )
 FREE_FROM_CLAIM = re.compile(
-    r"(?:^|(?<=[.!]))\s*(?:contains no|no|free (?:from|of)|made without) [^.\n]*", re.I | re.M
+    r"(?:^|(?<=[.!])) ?(?:contains no|no|free (?:from|of)|made without) [^.\n]*", re.I | re.M
 )
 AMOUNT = re.compile(
     r"(?<![a-z\d])[<>≥]?\d[\d.,]{0,12}(?: \d{3})?\s*(?:x\s*10\S*\s*)?"
     r"(?:%|(?:mg|mcg|[µμu]g|g|kg|i\.?u|u\.?i|cfu|kcal|ppm)\b(?:\s*(?:/|per )\s*(?:kg|lb|g)\b)?)",
     re.I,
 )
-ABBREVIATION_PERIOD = re.compile(r"\b(vit|no|min|max|approx|incl|spp?|st|[a-z])\.(?= ?\w)", re.I)
+ABBREVIATION_PERIOD = re.compile(r"\b(vit|min|max|approx|incl|spp?|st|[a-z])\.(?= ?\w)", re.I)
+NUMBER_SIGN = re.compile(r"\bno\.? ?(?=\d)", re.I)
 DELIMITER = re.compile(r"([()\[\]{}]|[,;:•·|\n]|\.(?!\d))")
 LEAD_IN = re.compile(
     r"^(?:(?:and|or less|less than|of which|of|with|including|includes?|incl|min|minimum|from|as"
@@ -45,6 +47,8 @@ PURPOSE = re.compile(
     r"|(?:an? )?(?:natural )?(?:preservative|colou?r|antioxidant|emulsifier|thickener)s?$",
     re.I,
 )
+# Under three Latin letters is OCR noise, while one letter of another script can be a word.
+WORD_OR_ADDITIVE_CODE = re.compile(r"[a-z]{3}|[^\W\d_a-z]|^E\d{3}", re.I)
 MAX_BRACKET_DEPTH = 10
 
 
@@ -138,8 +142,8 @@ def names_ingredient(entry: Entry, item: LabelItem) -> bool:
     if item.identity.ingredients:
         return True
     is_footnote = entry.text.lstrip().startswith(("*", "†")) and len(item.name.split()) > 2
-    has_word = re.search(r"[^\W\d]{3}|^E\d{3}", item.name) is not None
-    return item.identity.has_unknown_word and has_word and not is_footnote
+    has_word = WORD_OR_ADDITIVE_CODE.search(item.name) is not None
+    return bool(item.identity.unknown_words) and has_word and not is_footnote
 
 
 def build_item(name: str, parent: LabelItem | None) -> LabelItem:
@@ -187,7 +191,8 @@ def insert_missing_commas(text: str) -> str:
 
 def parse_label(label_text: str) -> list[LabelItem]:
     """Return each ingredient once, in label order, with bracketed ones after their parent."""
-    text = ABBREVIATION_PERIOD.sub(r"\1 ", extract_ingredient_text(label_text))
+    text = NUMBER_SIGN.sub("", extract_ingredient_text(label_text))
+    text = ABBREVIATION_PERIOD.sub(r"\1 ", text)
     text = AMOUNT.sub(" ", FREE_FROM_CLAIM.sub("", text))
     if not DELIMITER.search(text):
         text = insert_missing_commas(text)

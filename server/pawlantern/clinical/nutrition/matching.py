@@ -54,11 +54,8 @@ class Identity:
     ingredients: tuple[Ingredient, ...]
     # The groups that its parts select, such as "organ" for "chicken liver".
     part_groups: tuple[IngredientGroup, ...]
-    has_unknown_word: bool
-
-    @property
-    def is_recognized(self) -> bool:
-        return bool(self.ingredients) and not self.has_unknown_word
+    unknown_words: tuple[Phrase, ...]
+    is_recognized: bool
 
 
 @cache
@@ -161,15 +158,29 @@ def identify_ingredient(name: str) -> Identity:
             part_groups += [load_groups()[group_id] for group_id in group_ids[:1] if group_id]
         else:
             ingredients.append(get_ingredient(part.alone))
-    return Identity(tuple(ingredients), tuple(part_groups), has_unknown_word(name, phrases))
+    return Identity(
+        ingredients=tuple(ingredients),
+        part_groups=tuple(part_groups),
+        unknown_words=tuple(phrase for phrase in phrases if phrase.meaning is None),
+        is_recognized=bool(ingredients) and is_fully_explained(name, phrases),
+    )
 
 
-def has_unknown_word(name: str, phrases: list[Phrase]) -> bool:
-    """Ignore a place of origin, and a variety before an animal's name, as in "coho salmon".
-
-    A word before a plant's name does count, because "rosary pea" is not a pea.
-    """
+def is_fully_explained(name: str, phrases: list[Phrase]) -> bool:
+    """Whether each unknown word is only a variety, as in "naked oats", or a place of origin."""
     place = PLACE_OF_ORIGIN.search(name)
-    end = place.start() if place and place.start() > 0 else len(name)
-    start = min((phrase.start for phrase in phrases if is_animal(phrase.meaning)), default=0)
-    return any(phrase.meaning is None and start <= phrase.start < end for phrase in phrases)
+    place_start = place.start() if place and place.start() > 0 else len(name)
+    foods = [phrase for phrase in phrases if isinstance(phrase.meaning, Ingredient)]
+
+    def is_variety(word: Phrase) -> bool:
+        is_english = name[word.start : word.end].lower() in load_vocabulary().known_words
+        # Before a plant, a word that is not English may be a misread ingredient of its own.
+        return any(
+            word.end <= food.start and (is_english or is_animal(food.meaning)) for food in foods
+        )
+
+    return all(
+        phrase.start >= place_start or is_variety(phrase)
+        for phrase in phrases
+        if phrase.meaning is None
+    )

@@ -13,7 +13,7 @@ from pawlantern.clinical.nutrition.allergies import (
 from pawlantern.clinical.nutrition.concerns import ActiveConcern
 from pawlantern.clinical.nutrition.label import LabelItem
 from pawlantern.clinical.nutrition.table import IngredientGroup, IngredientRating, Judgment
-from pawlantern.clinical.substances import Verdict, find_substances
+from pawlantern.clinical.substances import SubstanceKind, Verdict, find_substances
 from pawlantern.clinical.wording import DataStatement, render_statements
 
 NOT_RECOGNIZED = Statement("Not recognized. Check the spelling, or ask your vet about it.")
@@ -52,12 +52,13 @@ def rate_without_allergies(
     """Take the worst rating among the groups that the name touches. A part wins a tie."""
     identity = item.identity
     source_groups = [ingredient.group for ingredient in identity.ingredients]
-    # The "oil" of "rosemary oil" or "corn oil" replaces a harmless source's rules.
+    # A part replaces a harmless source, so "corn oil" is rated as a fat and not as a starch.
     doubtful_groups = [group for group in source_groups if group.rating.severity > 0]
     groups = [*identity.part_groups, *doubtful_groups] if identity.part_groups else source_groups
     candidates = [rate_group(item, group, patient, concerns) for group in groups]
+    candidates += rate_other_hazards(item, patient)
     if not identity.is_recognized:
-        candidates.append(rate_unknown_name(item, patient))
+        candidates.append(RatedIngredient(item, IngredientRating.CAUTION, NOT_RECOGNIZED))
     return max(candidates, key=lambda rated: (rated.rating.severity, rated.is_toxic))
 
 
@@ -81,13 +82,36 @@ def rate_group(
     return RatedIngredient(item, judgment.rating, reason, group.is_toxic, group.is_supplement)
 
 
-def rate_unknown_name(item: LabelItem, patient: Patient) -> RatedIngredient:
-    """Caution, unless the whole name is a poison that is no food, such as a medicine or a plant."""
-    for match in find_substances(item.name, patient.species):
-        if match.verdict is Verdict.TOXIC and match.end - match.start == len(item.name):
-            reason = match.render_statements(patient)[0]
-            return RatedIngredient(item, IngredientRating.AVOID, reason, is_toxic=True)
-    return RatedIngredient(item, IngredientRating.CAUTION, NOT_RECOGNIZED)
+def rate_other_hazards(item: LabelItem, patient: Patient) -> list[RatedIngredient]:
+    """Rate the poisonous plants and medicines among the words that the table does not know."""
+    return [
+        RatedIngredient(
+            item,
+            IngredientRating.AVOID if match.verdict is Verdict.TOXIC else IngredientRating.CAUTION,
+            match.render_statements(patient)[0],
+            is_toxic=match.verdict is Verdict.TOXIC,
+        )
+        for match in find_substances(item.name, patient.species)
+        if match.verdict is not Verdict.HARMLESS
+        and match.substance.group.kind is not SubstanceKind.OBJECT
+        and any(match.start <= word.start < match.end for word in item.identity.unknown_words)
+    ]
+
+
+def mark_containers(ingredients: list[RatedIngredient]) -> list[RatedIngredient]:
+    """Rate "peanut butter (peanuts, xylitol)" as "avoid" too, and not only its xylitol."""
+    avoided_names = {
+        rated.item.parent_name: rated.item.name.lower()
+        for rated in ingredients
+        if rated.rating is IngredientRating.AVOID
+    }
+    return [
+        replace(rated, rating=IngredientRating.AVOID, reason=Statement(f"Contains {name}."))
+        if rated.rating is not IngredientRating.AVOID
+        and (name := avoided_names.get(rated.item.name))
+        else rated
+        for rated in ingredients
+    ]
 
 
 def join_statements(first: Statement, second: Statement) -> Statement:

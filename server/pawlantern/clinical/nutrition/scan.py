@@ -4,15 +4,15 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from pawlantern.clinical.answers import Statement
+from pawlantern.clinical.care_topics.estimates import Estimate, build_estimate
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.nutrition.allergies import collect_allergies, render_diet_trial_note
 from pawlantern.clinical.nutrition.concerns import ActiveConcern, find_concerns
 from pawlantern.clinical.nutrition.label import parse_label
-from pawlantern.clinical.nutrition.rating import RatedIngredient, rate_ingredient
+from pawlantern.clinical.nutrition.rating import RatedIngredient, mark_containers, rate_ingredient
 from pawlantern.clinical.nutrition.table import IngredientRating
 from pawlantern.clinical.wording import DataStatement, fill_placeholders, render_statements
 
-ENERGY_SOURCE = "cline-2021-aaha-nutrition-guidelines"
 TOXIC_NOTE = DataStatement(
     text="If {name} has already eaten this, call your vet or a pet poison line now."
 )
@@ -22,7 +22,7 @@ UNDECLARED_NOTE = DataStatement(
 )
 TRANSITION_NOTE = DataStatement(
     text="If this food is new, spread the change over 4 to 7 days to make an upset less likely.",
-    sources=(ENERGY_SOURCE,),
+    sources=("cline-2021-aaha-nutrition-guidelines",),
 )
 
 
@@ -61,6 +61,7 @@ def assess_food(label_text: str, context: PetContext) -> FoodAssessment | None:
         rate_ingredient(item, context.patient, allergies, concerns)
         for item in parse_label(label_text)
     ]
+    ingredients = mark_containers(ingredients)
     verdict = decide_verdict(ingredients)
     has_known_ingredient = any(rated.item.identity.is_recognized for rated in ingredients)
     if not (verdict.is_rejected or has_known_ingredient):
@@ -100,11 +101,6 @@ def build_feeding_notes(
     notes = [active.concern.note for active in concerns.values() if active.concern.note]
     if has_allergies:
         notes.append(UNDECLARED_NOTE)
-    if weight_kg := context.patient.weight_kg:
-        resting_kcal = int(round(70 * weight_kg**0.75, -1))
-        text = (
-            f"At {context.format_weight(weight_kg)}, {{name}} uses about {resting_kcal:,} kcal a "
-            "day at rest. The full daily need depends on life stage, so ask your vet for a target."
-        )
-        notes.append(DataStatement(text=text, sources=(ENERGY_SOURCE,)))
-    return render_statements([*notes, TRANSITION_NOTE], context.patient)
+    # The formula needs an ideal weight, which an overweight pet's profile does not hold.
+    calories = () if "overweight" in concerns else build_estimate(Estimate.CALORIES, context)
+    return (*calories, *render_statements([*notes, TRANSITION_NOTE], context.patient))

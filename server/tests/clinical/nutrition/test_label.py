@@ -64,6 +64,10 @@ def test_second_list_does_not_replace_the_first():
     assert parse_names("Chicken, rice. Other ingredients: salt") == ["Chicken", "Rice", "Salt"]
 
 
+def test_numbered_dye_is_one_ingredient():
+    assert parse_names("Rice, FD&C Red No. 40") == ["Rice", "FD&C Red 40"]
+
+
 def test_deeply_nested_brackets_are_parsed():
     assert parse_names("(" * 3000 + "rice") == ["Rice"]
 

@@ -25,7 +25,7 @@
     atlantic, pacific, arctic, antarctic, nordic, alaskan, norwegian, scottish, british, english, irish,
     welsh, french, italian, spanish, iberian, german, greek, swiss, icelandic, scandinavian, canadian,
     american, australian, new zealand, himalayan, mediterranean, usa, uk, eu, usda, msc, approved, permitted,
-    pellet, direct, part, thereof, sedimentary, distilled, coating, filling, topping, pack, joint, care,
+    gel, unmolassed, molassed, blackstrap, pellet, direct, part, thereof, sedimentary, distilled, coating, filling, topping, pack, joint, care,
     for color, juice color, cream of, bartlett, delicious, granny smith, gala, russet, basmati, jasmine,
     arborio, valencia, ceylon, manuka, kabocha, savoy, garden, forest, meadow, mountain, country, local,
     regional, ranch, heritage, tender, finest, prime, choice, fine, large, small, soft, hard, winter, spring,

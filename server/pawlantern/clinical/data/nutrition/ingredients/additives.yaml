@@ -13,7 +13,7 @@
   is_supplement: true
   reason: An essential vitamin.
   ingredients:
-    - vitamin a, vit a, retinol, retinyl
+    - vitamin a, vit a, retinol, retinyl, e672
     - thiamine, thiamin, b1
     - riboflavin, b2
     - niacin, niacinamide, nicotinic acid, nicotinamide, b3
@@ -23,7 +23,7 @@
     - folic acid, folate, b9
     - cobalamin, cyanocobalamin, b12
     - vitamin c, vit c, ascorbic acid, ascorbate, ascorbyl, ascorbyl polyphosphate, ascorbyl monophosphate, sodium ascorbate, e300
-    - vitamin d, vit d, cholecalciferol, d3, d2, activated animal sterol
+    - vitamin d, vit d, cholecalciferol, d3, d2, e671, activated animal sterol
     - vitamin e, vit e, alpha tocopherol, tocopheryl, tocopherol acetate
     - vitamin k, vit k, k1, k3, menadione, menadione sodium bisulfite, menadione dimethylpyrimidinol bisulfite, phylloquinone
     - choline
@@ -178,7 +178,7 @@
     - citric acid, e330
     - lactic acid
     - malic acid, fumaric acid, acetic acid
-    - vinegar, cider vinegar
+    - vinegar, cider vinegar, wine vinegar
     - sorbic acid, sorbate, potassium sorbate, e200, e202
     - propionic acid, propionate, calcium propionate
     - erythorbate, sodium erythorbate
@@ -190,7 +190,7 @@
   ingredients:
     - bha, butylated hydroxyanisole, e320
     - bht, butylated hydroxytoluene, e321
-    - tbhq, tertiary butylhydroquinone
+    - tbhq, tertiary butylhydroquinone, butyl hydroquinone
     - ethoxyquin, e324
     - propyl gallate, e310
     - nitrite, sodium nitrite, sodium nitrate, e250
@@ -220,7 +220,7 @@
   rating: good
   reason: A plant-based coloring, used in tiny amounts.
   ingredients:
-    - annatto
+    - annatto, annatto color
     - chlorophyll, chlorophyllin, sodium copper chlorophyllin
 - id: texture
   rating: good

@@ -89,7 +89,7 @@
   rating: good
   reason: A fish protein, though the species isn’t named.
   ingredients:
-    - fish, ocean fish, oily fish, fishmeal, fish sauce, surimi
+    - fish, ocean fish, oily fish, fishmeal, whitebait, fish sauce, surimi
     - whitefish, white fish
     - shellfish
     - crustacean

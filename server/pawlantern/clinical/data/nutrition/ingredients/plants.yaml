@@ -15,7 +15,7 @@
     - corn, maize, sweetcorn, cornmeal, polenta, hominy, grits, popcorn
     # OCR often reads "corn" as "com".
     - corn: com meal, ground com, grain com, yellow com
-    - sorghum, milo
+    - sorghum, grain sorghum, milo
     - millet
     - teff
     - quinoa
@@ -70,7 +70,7 @@
   reason: A vegetable that adds fiber and nutrients.
   ingredients:
     - carrot
-    - pumpkin
+    - pumpkin, pumpkin butter
     - squash, butternut, butternut squash, acorn squash
     - zucchini, courgette
     - green bean, string bean
@@ -118,7 +118,7 @@
   rating: good
   reason: A fruit that adds fiber and antioxidants.
   ingredients:
-    - apple, crab apple, applesauce
+    - apple, crab apple, apple butter, applesauce
     - pear
     - banana, plantain
     - blueberry, bilberry, huckleberry
@@ -165,7 +165,7 @@
     - flaxseed, flax, linseed
     - chia
     - hemp, hempseed, hemp heart
-    - sunflower, sunflower heart, sunflower butter
+    - sunflower, sunflower heart, sunflower butter, sunflower seed butter
     - sesame, tahini
     - pumpkin: pumpkin seed
 - id: nut
@@ -310,7 +310,7 @@
     - wheat + corn + legume + potato: vegetable protein, plant protein
     - soy + corn + canola + sunflower + palm: vegetable oil, vegetable fat, plant oil
     - wheat + corn + potato + tapioca: modified starch, food starch, vegetable starch
-    - nut, tree nut
+    - nut, tree nut, nut butter
 - id: mixed-vegetables
   rating: good
   reason: Vegetables add fiber, though these aren’t named.
