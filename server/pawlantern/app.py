@@ -18,6 +18,7 @@ from pawlantern.core.health_router import router as health_router
 from pawlantern.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from pawlantern.events.router import router as events_router
 from pawlantern.health_checks.router import router as health_checks_router
+from pawlantern.live_check.router import router as live_check_router
 from pawlantern.media.router import router as media_router
 from pawlantern.media.service import MAX_FILE_BYTES
 from pawlantern.nutrition.router import router as nutrition_router
@@ -27,6 +28,7 @@ from pawlantern.records.router import router as records_router
 from pawlantern.reminders.router import router as reminders_router
 from pawlantern.services import Services
 from pawlantern.timeline.router import router as timeline_router
+from pawlantern.vet_summary.router import router as vet_summary_router
 from pawlantern.weights.router import router as weights_router
 
 ROUTERS = (
@@ -43,13 +45,16 @@ ROUTERS = (
     reminders_router,
     nutrition_router,
     health_checks_router,
+    live_check_router,
+    vet_summary_router,
     events_router,
 )
 
 DESCRIPTION = """\
 Any request may send `X-Time-Zone` (an IANA name), which decides calendar dates, and \
 `X-Weight-Unit` (`kg` or `lb`), which decides the unit in generated text. A WebSocket's first \
-message is a `SocketAuthentication`. `/events` then sends `ReadyEvent` and `ChangeEvent`."""
+message is a `SocketAuthentication`. `/events` then sends `ReadyEvent` and `ChangeEvent`. \
+`/pets/{petId}/live-check` takes `LiveCheckCommand` and sends `LiveCheckEvent`."""
 
 
 def get_operation_id(route: APIRoute) -> str:

@@ -1,0 +1,38 @@
+import asyncio
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+from limits import RateLimitItemPerMinute
+
+from pawlantern.accounts.caller import CredentialsDependency, open_caller_transaction
+from pawlantern.core.dependencies import ServicesDependency
+from pawlantern.pets.access import PetIdPath, get_pet
+from pawlantern.vet_summary.document import render_summary
+from pawlantern.vet_summary.service import load_vet_summary
+
+SUMMARY_LIMIT = RateLimitItemPerMinute(20)
+
+router = APIRouter(tags=["vet summary"])
+
+
+class PdfResponse(Response):
+    media_type = "application/pdf"
+
+
+@router.get("/pets/{petId}/vet-summary", response_class=PdfResponse)
+async def get_vet_summary(
+    pet_id: PetIdPath,
+    services: ServicesDependency,
+    credentials: CredentialsDependency,
+    message_id: Annotated[UUID | None, Query(alias="messageId")] = None,
+) -> PdfResponse:
+    """The complaint is the triage result `messageId`, or else the latest of the past 7 days."""
+    async with open_caller_transaction(services, credentials) as caller:
+        await services.rate_limiter.enforce_limit(SUMMARY_LIMIT, "vet summaries", caller.user.id)
+        summary = await load_vet_summary(caller, await get_pet(caller, pet_id), message_id)
+    headers = {
+        "Content-Disposition": f'attachment; filename="vet-summary-{summary.context.today}.pdf"',
+        "Cache-Control": "no-store",
+    }
+    return PdfResponse(await asyncio.to_thread(render_summary, summary), headers=headers)
