@@ -7,12 +7,13 @@ from pawlantern.clinical.context import HistoryEntry, Patient, PetContext
 from pawlantern.clinical.protocols import load_protocols
 from pawlantern.clinical.terms import Species, TriageLevel
 from pawlantern.clinical.triage.check_in import ask_check_in
-from pawlantern.clinical.triage.conversation import answer_conversation
+from pawlantern.clinical.triage.conversation import answer_conversation, find_care_answer
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
 from pawlantern.clinical.triage.questioning import (
     add_preface,
     ask_checklist,
     ask_for_description,
+    ask_intent,
     start_questions,
 )
 from pawlantern.clinical.triage.replies import answer_free_text, answer_tapped_label
@@ -53,7 +54,7 @@ def detect_emergency(text: str, context: PetContext) -> Turn | None:
 
 def is_symptom_report(text: str) -> bool:
     interpretation = interpret_text(text, Patient())
-    return interpretation.is_readable and interpretation.reports_symptom()
+    return interpretation.is_readable and interpretation.reports_symptom
 
 
 def start_check_in(entry: HistoryEntry, context: PetContext) -> Turn:
@@ -65,7 +66,7 @@ def warm_up() -> None:
     """Load the data and the classifier, which is trained first if it is not cached."""
     load_protocols()
     questions.warm_up()
-    interpret_text("warm up", Patient())
+    is_symptom_report("warm up")
 
 
 def interpret_for_subject(
@@ -88,7 +89,7 @@ def mark_other_species(turn: Turn, other_animal: Species | None, pet: Patient) -
 def answer_text(message: OwnerMessage, context: PetContext, dialog: Dialog | None) -> Turn:
     if dialog and (turn := continue_dialog(dialog, message.text, context)):
         return mark_other_species(turn, dialog.other_animal, context.patient)
-    is_describing = dialog is not None and dialog.step is Step.DESCRIPTION
+    is_describing = dialog is not None and dialog.step in (Step.DESCRIPTION, Step.INTENT)
     current_animal = dialog.other_animal if dialog and is_describing else None
     interpretation, other_animal = interpret_for_subject(message.text, context, current_animal)
     turn = answer_new_subject(
@@ -111,7 +112,7 @@ def continue_dialog(dialog: Dialog, text: str, context: PetContext) -> Turn | No
     hit = reply.find_red_flag()
     if hit is None:
         return answer_free_text(dialog, reply, subject_context)
-    if dialog.step in (Step.DESCRIPTION, Step.DISMISSAL):
+    if dialog.step in (Step.DESCRIPTION, Step.INTENT, Step.DISMISSAL):
         return None
     dialog = dialog.add_reply(text).update(description=f"{dialog.description}\n{text}")
     return report_red_flag(dialog, hit, reply.reading, subject_context)
@@ -125,8 +126,16 @@ def answer_new_subject(
     if not interpretation.is_readable:
         dialog = dialog.update(minimum_level=TriageLevel.SOON)
         return add_preface(ask_checklist(dialog, context.patient), UNREADABLE_NOTICE)
-    if interpretation.reports_symptom(message.is_symptom_check):
-        return start_questions(dialog, interpretation, context)
+    if interpretation.may_report_symptom:
+        care_answer = (
+            None if message.is_symptom_check else find_care_answer(interpretation, context)
+        )
+        if care_answer:
+            return Turn(care_answer)
+        if interpretation.reports_symptom:
+            return start_questions(dialog, interpretation, context)
+        if message.is_symptom_check or interpretation.topic in ("not-health", "general-question"):
+            return ask_intent(dialog, context.patient)
     answer = answer_conversation(interpretation, context)
     if message.has_photo and not answer.is_health_advice:
         return ask_for_description(dialog.update(description=""), context.patient)

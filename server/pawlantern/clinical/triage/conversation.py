@@ -16,9 +16,6 @@ from pawlantern.clinical.triage.patterns import PatternList
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.wording import Template, fill_placeholders
 
-# A longer message that is not about health mentions care topics only in passing.
-MAX_OFF_TOPIC_QUESTION_LENGTH = 30
-
 
 class SmallTalk(DataModel):
     topic: str
@@ -42,6 +39,14 @@ def answer_small_talk(interpretation: Interpretation, context: PetContext) -> An
     return Answer(fill_placeholders(reply, context.patient))
 
 
+def find_care_answer(interpretation: Interpretation, context: PetContext) -> Answer | None:
+    """Answer a short question from the care topics. A long post mentions them only in passing."""
+    is_candidate = interpretation.may_be_care_question and not interpretation.reading.is_long
+    if not is_candidate or interpretation.topic == "small-talk":
+        return None
+    return answer_question(interpretation.reading.text, context)
+
+
 def answer_topic(interpretation: Interpretation, context: PetContext) -> Answer:
     reading, topic = interpretation.reading, interpretation.topic
     if topic == "cannot-reach-vet":
@@ -51,11 +56,7 @@ def answer_topic(interpretation: Interpretation, context: PetContext) -> Answer:
     if topic in QUESTION_TOPICS:
         answer = answer_question(reading.text, context)
         return answer or answer_unknown_question(reading.text, context)
-    is_question = "?" in reading.text or "QUESTION" in reading.index.matches
-    is_brief = len(reading.tokens) <= MAX_OFF_TOPIC_QUESTION_LENGTH
-    may_be_care_question = is_question and is_brief and topic != "small-talk"
-    answer = answer_question(reading.text, context) if may_be_care_question else None
-    return answer or answer_small_talk(interpretation, context)
+    return find_care_answer(interpretation, context) or answer_small_talk(interpretation, context)
 
 
 def answer_conversation(interpretation: Interpretation, context: PetContext) -> Answer:

@@ -3,13 +3,15 @@
 from dataclasses import dataclass
 from itertools import combinations, pairwise
 
-from pawlantern.clinical.triage.reading import Reading
-from pawlantern.clinical.triage.red_flags import RuleHit
+from pawlantern.clinical.triage.reading import Reading, read_text
+from pawlantern.clinical.triage.red_flags import RuleHit, find_rule_hits
 from pawlantern.clinical.triage.rule_data import load_rule_set
 from pawlantern.clinical.triage.scope import Scope
 
 UNREPORTED_SCOPES = (Scope.DENIED, Scope.PAST)
 MAX_PAIR_DISTANCE = 8
+MIN_OPENING_LENGTH = 4
+MAX_OPENING_LENGTH = 30
 
 
 @dataclass(frozen=True)
@@ -25,7 +27,8 @@ class Features:
     finding_pairs: list[str]
     # Numbers for the calibration model.
     signals: list[float]
-    word_count: int
+    # The features of the first sentence, which is often a title. Set for long messages only.
+    opening: "Features | None"
 
 
 def extract_features(reading: Reading, hits: list[RuleHit]) -> Features:
@@ -51,8 +54,17 @@ def extract_features(reading: Reading, hits: list[RuleHit]) -> Features:
         findings=sorted({concept for concept, _ in findings}),
         finding_pairs=sorted(finding_pairs),
         signals=extract_signals(reading, hits),
-        word_count=len(words),
+        opening=extract_opening_features(reading) if reading.is_long else None,
     )
+
+
+def extract_opening_features(reading: Reading) -> Features:
+    """Extract the features of the first sentence, with the next if it is only a greeting."""
+    tokens = reading.tokens[:MAX_OPENING_LENGTH]
+    last_sentence = tokens[MIN_OPENING_LENGTH - 1].sentence
+    end = max(token.end for token in tokens if token.sentence <= last_sentence)
+    opening = read_text(reading.text[:end], reading.patient)
+    return extract_features(opening, find_rule_hits(opening))
 
 
 def locate_findings(reading: Reading) -> list[tuple[str, int]]:

@@ -24,7 +24,7 @@ TRAINING_MODULES = (
 )
 # The files that determine the trained model, relative to `CLINICAL_DIRECTORY`.
 INPUT_PATTERNS = (
-    "data/training/*.tsv",
+    "data/training/*",
     "data/triage/concepts/*.yaml",
     "data/triage/red-flags/*.yaml",
     "data/substances/*.yaml",

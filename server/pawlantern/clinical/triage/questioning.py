@@ -33,6 +33,7 @@ from pawlantern.clinical.wording import fill_placeholders
 
 MAX_QUESTION_COUNT = 4
 DESCRIPTION_QUESTION = "What’s going on with {name}? Describe it in your own words, or pick one."
+INTENT_QUESTION = "Just so I get this right: is there a symptom you’d like me to check for {name}?"
 CHECKLIST_QUESTION = "Is any of this true for {name} right now?"
 
 
@@ -56,7 +57,9 @@ def ask_question(
         [*labels, NONE_OF_THESE if is_checklist else NOT_SURE],
         FollowUpKind.CHECKLIST if is_checklist else FollowUpKind.CHOICE,
     )
-    answer = Answer(question, follow_up=follow_up, offers_emergency_vet=step is Step.CONFIRMATION)
+    answer = Answer(
+        question, follow_up=follow_up, offers_emergency_vet=dialog.possible_emergency is not None
+    )
     return Turn(answer, dialog.update(step=step, question=question).dump_state())
 
 
@@ -67,6 +70,10 @@ def add_preface(turn: Turn, preface: str) -> Turn:
 def ask_for_description(dialog: Dialog, patient: Patient) -> Turn:
     labels = [option.label for option in load_common_complaints()]
     return ask_question(dialog, Step.DESCRIPTION, DESCRIPTION_QUESTION, labels, patient)
+
+
+def ask_intent(dialog: Dialog, patient: Patient) -> Turn:
+    return ask_question(dialog, Step.INTENT, INTENT_QUESTION, [YES, NO], patient)
 
 
 def ask_confirmation(dialog: Dialog, complaint: str, patient: Patient) -> Turn:

@@ -13,6 +13,7 @@ from pawlantern.clinical.triage.tokens import Token, tokenize_text
 
 WORDS_BEFORE_SUBSTANCE = ("a", "an", "the", "some", "of", "ate", "eaten", "chewed", "drank")
 MAX_QUOTED_GAP = 8
+MAX_SHORT_MESSAGE_LENGTH = 38
 
 
 @dataclass(frozen=True)
@@ -23,6 +24,14 @@ class Reading:
     index: MatchIndex
     scopes: ScopeResolver
     substances: dict[Match, SubstanceMatch]
+
+    @property
+    def is_long(self) -> bool:
+        return len(self.tokens) > MAX_SHORT_MESSAGE_LENGTH
+
+    @property
+    def is_question(self) -> bool:
+        return "?" in self.text or "QUESTION" in self.index.matches
 
     def has_affirmed(self, concept: str) -> bool:
         matches = self.index.matches.get(concept, ())
@@ -55,7 +64,7 @@ def get_substance_concept(substance: SubstanceMatch) -> str:
         return "DANGEROUS_OBJECT" if substance.complaint == "foreign-body" else "TOXIN"
     if substance.complaint == "toxin-medication":
         return "PET_MEDICINE"
-    return "IRRITANT" if substance.verdict is Verdict.CAUTION else "HARMLESS_SUBSTANCE"
+    return "HARMLESS_SUBSTANCE" if substance.complaint.startswith("harmless") else "IRRITANT"
 
 
 def is_pet_name(source: str, previous_word: str, patient: Patient) -> bool:

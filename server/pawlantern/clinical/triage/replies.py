@@ -11,6 +11,7 @@ from pawlantern.clinical.protocols import (
 )
 from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.check_in import answer_check_in
+from pawlantern.clinical.triage.conversation import answer_conversation
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
 from pawlantern.clinical.triage.options import (
     NO,
@@ -32,6 +33,7 @@ from pawlantern.clinical.triage.questioning import (
     get_open_questions,
     load_common_complaints,
     settle_known_questions,
+    start_questions,
 )
 from pawlantern.clinical.triage.results import finish_as_emergency, report_red_flag
 from pawlantern.clinical.triage.state import Dialog, Step
@@ -39,7 +41,7 @@ from pawlantern.clinical.turns import Turn
 
 # A shorter reply is too little text for the classifier to find a new subject in.
 MIN_NEW_SUBJECT_LENGTH = 4
-NEW_SUBJECT_PROBABILITY = 0.8
+MAX_BARE_REPLY_LENGTH = 4
 CLEAR_COMPLAINT_SCORE = -0.3
 
 
@@ -85,8 +87,8 @@ def dismiss_red_flag(dialog: Dialog, context: PetContext) -> Turn:
 
 def clear_checklist(dialog: Dialog, context: PetContext) -> Turn:
     dialog = dialog.update(is_checklist_cleared=True, possible_emergency=None)
-    is_unreadable = not interpret_text(dialog.description, context.patient).is_readable
-    if dialog.description and is_unreadable and dialog.complaint == UNRECOGNIZED_COMPLAINT:
+    is_unrecognized = dialog.description and dialog.complaint == UNRECOGNIZED_COMPLAINT
+    if is_unrecognized and not interpret_text(dialog.description, context.patient).is_readable:
         return ask_for_description(dialog, context.patient)
     return advance_dialog(dialog, context)
 
@@ -102,15 +104,26 @@ def is_new_subject(dialog: Dialog, reply: Interpretation) -> bool:
     """Tell whether the reply leaves the dialog, for a question or for a corrected complaint."""
     if len(reply.reading.tokens) < MIN_NEW_SUBJECT_LENGTH:
         return False
-    if reply.prediction.level_probabilities["none"] >= NEW_SUBJECT_PROBABILITY:
+    if not reply.may_report_symptom:
         return reply.topic != "small-talk" and get_short_reply(reply.reading) is None
     return "CORRECTION" in reply.reading.index.matches and names_other_complaint(dialog, reply)
 
 
 def names_other_complaint(dialog: Dialog, reply: Interpretation) -> bool:
-    complaint, score = reply.prediction.get_best_complaint(TriageLevel.SOON, TriageLevel.WAIT)
+    complaint, score = reply.get_best_complaint(TriageLevel.SOON, TriageLevel.WAIT)
     same_complaints = (dialog.complaint, *get_protocol(dialog.complaint).related)
     return score >= CLEAR_COMPLAINT_SCORE and complaint not in same_complaints
+
+
+def answer_intent(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn | None:
+    """Return to the first message as a symptom or as a question, unless the reply is new text."""
+    short_reply = get_short_reply(reply.reading)
+    if short_reply is None or len(reply.reading.tokens) > MAX_BARE_REPLY_LENGTH:
+        return None
+    interpretation = interpret_text(dialog.description, context.patient)
+    if short_reply == NO:
+        return Turn(answer_conversation(interpretation, context))
+    return start_questions(dialog.add_reply(reply.reading.text), interpretation, context)
 
 
 def answer_confirmation(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn:
@@ -172,6 +185,8 @@ def answer_free_text(dialog: Dialog, reply: Interpretation, context: PetContext)
         if get_short_reply(reading) == NOT_SURE and not is_long:
             return advance_dialog(dialog.add_reply(reading.text), context)
         return None
+    if dialog.step is Step.INTENT:
+        return answer_intent(dialog, reply, context)
     if dialog.step is Step.CHECK_IN and not is_alarming:
         return answer_check_in(dialog, reading, context)
     if dialog.step in (Step.CHECK_IN, Step.DISMISSAL) or is_new_subject(dialog, reply):
@@ -180,11 +195,11 @@ def answer_free_text(dialog: Dialog, reply: Interpretation, context: PetContext)
     dialog = dialog.add_reply(reading.text)
     if dialog.step is Step.CONFIRMATION:
         return answer_confirmation(dialog, reply, context)
-    complaint = reply.possible_emergency
-    if is_alarming and complaint and complaint not in dialog.dismissed_complaints:
+    complaint = reply.possible_emergency if is_alarming else None
+    if complaint and complaint not in dialog.dismissed_complaints:
         dialog = dialog.update(minimum_level=TriageLevel.SOON)
         return ask_confirmation(dialog, complaint, context.patient)
-    if is_long or get_short_reply(reading) is None:
+    if is_long:
         dialog = add_detail(dialog, reply, context)
     if dialog.step is Step.CHECKLIST:
         return answer_checklist(dialog, reply, context)

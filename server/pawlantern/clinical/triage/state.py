@@ -16,6 +16,8 @@ class Step(StrEnum):
     """What the assistant's last message asked for."""
 
     DESCRIPTION = "description"
+    # Whether the message reports a symptom at all.
+    INTENT = "intent"
     CONFIRMATION = "confirmation"
     QUESTION = "question"
     CHECKLIST = "checklist"

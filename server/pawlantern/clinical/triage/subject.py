@@ -25,3 +25,14 @@ def find_other_animal(reading: Reading, pet: Patient) -> Species | None:
         return None
     species = Species.CAT if includes_noun("CAT_WORD") else Species.DOG
     return species if species is not pet.species or includes_noun("SECOND_ANIMAL") else None
+
+
+def is_about_unsupported_species(reading: Reading) -> bool:
+    """Tell whether the subject is a pet such as "my hamster", with no dog or cat in the text."""
+    matches = reading.index.matches
+    pet_name = (reading.patient.name or "").lower()
+    if "OTHER_ANIMAL" not in matches or {"CAT_WORD", "DOG_WORD", pet_name} & matches.keys():
+        return False
+    start = matches["OTHER_ANIMAL"][0][0]
+    earlier_subjects = (*matches.get("PET_PRONOUN", ()), *matches.get("MOUTHED", ()))
+    return all(match[0] > start for match in earlier_subjects)

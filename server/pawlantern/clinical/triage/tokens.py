@@ -4,7 +4,9 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
-LEXEME = re.compile(r"\d+(?:\.\d+)?|[^\W\d_]+(?:['’‘`][^\W\d_]+)?|[.!?\n]|[,;:()–—…]|\s-+\s")
+LEXEME = re.compile(
+    r"https?://\S+|\d+(?:\.\d+)?|[^\W\d_]+(?:['’‘`][^\W\d_]+)?|[.!?\n]|[,;:()–—…]|\s-+\s"
+)
 APOSTROPHE = re.compile("['’‘`]")
 SENTENCE_ENDS = frozenset(".!?\n")
 
@@ -64,7 +66,7 @@ def tokenize_text(text: str, correct_word: Callable[[str], str] = str) -> list[T
     clause = sentence = 0
     for match in LEXEME.finditer(text):
         lexeme = match.group().lower()
-        if not lexeme[0].isalnum():
+        if not lexeme[0].isalnum() or "://" in lexeme:
             clause += 1
             sentence += lexeme in SENTENCE_ENDS
             continue

@@ -11,6 +11,7 @@ from pawlantern.clinical.assistant import is_symptom_report
         ("hello", "How is Luna"),
         ("thank you so much", "You’re welcome"),
         ("gave her her seizure medication", "Thanks for the update"),
+        ("my hamster has a bald patch", "only know about dogs and cats"),
         ("who won the football game last night?", "dogs and cats"),
     ],
 )

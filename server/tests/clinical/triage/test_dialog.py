@@ -181,3 +181,10 @@ def test_state_survives_storage_as_json(chat):
     chat.send("Not sure")
 
     assert json.loads(json.dumps(chat.turn.state)) == chat.turn.state
+
+
+def test_spayed_pet_is_not_asked_about_a_womb_infection(create_chat):
+    text = "very thirsty, off her food and leaving smelly stains where she sits"
+
+    assert "vulva" in create_chat(neutered=False).send(text).text
+    assert "vulva" not in create_chat(neutered=True).send(text).text

@@ -25,8 +25,8 @@ def test_training_twice_gives_the_same_weights():
 
     first, second = train_model(examples), train_model(examples)
 
-    assert np.array_equal(first.complaint_scorer.weights, second.complaint_scorer.weights)
-    assert np.array_equal(first.calibration.coef_, second.calibration.coef_)
+    assert np.array_equal(first.scorer.weights, second.scorer.weights)
+    assert np.array_equal(first.long_calibration.coef_, second.long_calibration.coef_)
 
 
 def test_changed_training_data_changes_the_cache_path(tmp_path, monkeypatch):

@@ -167,7 +167,7 @@
     rat/mouse/mice/slug/snail/weed/roach/gopher/mole bait/killer/pellets/blocks, bait station/block*,
     toxic/poisonous plant/mushroom/berries/substance/flower*,
     toadstool*, wild mushroom*,
-    radiator fluid, horse wormer/dewormer, rat/mouse cubes
+    radiator fluid, hair dye/bleach/developer, horse wormer/dewormer, rat/mouse cubes
 - name: DANGEROUS_OBJECT
   patterns: >-
     battery/batteries/magnet/magnets/needle/needles/razor/razors/fishhook/skewer/skewers/toothpick*,

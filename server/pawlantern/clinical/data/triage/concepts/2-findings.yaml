@@ -112,7 +112,9 @@
 - name: WOUND
   patterns: wound/wounds/gash/laceration/puncture/punctures/cut/sliced/torn/ripped/flap
 - name: WEIGHT_LOSS
-  patterns: lost/losing/dropped/dropping .. weight, weight loss, thinner/skinny/skinnier/bony/emaciated
+  patterns: >-
+    down/lost/dropped COUNT/a lb/lbs/pound/pounds/kg/kilo/kilos,
+    lost/losing/dropped/dropping .. weight, weight loss, thinner/skinny/skinnier/bony/emaciated
 - name: STUNG
   patterns: stung/sting/stings/bee/bees/wasp/wasps/hornet*
 - name: INJECTED
@@ -141,6 +143,10 @@
     trips/visits to .. LITTER_BOX, keeps/kept squatting
 - name: STRAINING
   patterns: strain*/pushing/pushes/squat*/crouch*/posturing, cocking/cocked/lifting/lifts his leg
+- name: TINY_URINE
+  patterns: STRAINING/URINATE ... dot/drop/drops/dribble/drip/drips/trickle, STRAINING ... tiny spot/amount/clump*
+- name: KNUCKLING
+  patterns: knuckl*, LEG/paws/feet .. folding/curling/curled under
 - name: NO_URINE
   patterns: >-
     no/zero/without .. pee/wee/urine/clump/clumps/puddle/output, not .. peed/weed/urinated/peeing/urinating,
@@ -161,7 +167,8 @@
   patterns: ate/eaten/swallow* ... OBJECT, OBJECT/DANGEROUS_OBJECT + EMPTIED
 - name: SUBSTANCE_TAKEN
   patterns: >-
-    MOUTHED/eating/had/got ... TOXIN/POISON, TOXIN/POISON/MEDICINE + EMPTIED, CONTAINER/LARGE_AMOUNT .. TOXIN/MEDICINE
+    MOUTHED/eating/had/got ... TOXIN/POISON, MOUTHED ... IRRITANT/PET_MEDICINE,
+    TOXIN/POISON/MEDICINE + EMPTIED, CONTAINER/LARGE_AMOUNT .. TOXIN/MEDICINE
 - name: SPECK
   patterns: crumb/crumbs/speck/dab/trace/smear, a/one lick, tiny bit/piece/amount, spat .. out, sealed/unopened/intact
 - name: FALL_OR_BLOW

@@ -28,6 +28,7 @@
     in/of YEAR, back in the summer/spring/winter/fall/autumn, as a puppy/pup/kitten/baby/stray/youngster, history of, used to, in the past,
     when he/she was a? puppy/pup/kitten/young/younger/little/small/baby, previously/survived/survivor,
     in/last january/february/march/april/june/july/august/september/october/november, earlier this year,
+    year/christmas/summer/winter before last, the other year,
     recovered from, before we/i adopted/got/rescued, when he/she was COUNT, years on,
     previous/late/childhood/last dog/cat, died/euthanized/euthanised, passed away,
     put him/her? to sleep, was put down
@@ -84,6 +85,7 @@
     ate/eaten/eating all/most/some? of? his/her dinner/breakfast/food/kibble/supper/tea/meal/meals,
     licking/licked/chewing/chewed at? his/her/my paw*/feet/foot/lips/leg*/tail/face/hand,
     BREATH .. fast/quick/quickly ... while/when dreaming, licked .. empty plate/bowl, was already empty,
+    a gum/candy wrapper, BREATH ... while/when .. SLEEPING/sleeping/sleeps/excited/petted,
     blood work/test/tests/panel/results/pressure/sugar/draw/glucose/sample, heart broke/broken,
     white chest/paws/fur/coat/patch/foam/spot/spots/bump/blob, blue/purple/black spot/spots/patch,
     will/would/does/did/is not respond* to .. commands/training/recall/treatment/antibiotics/meds

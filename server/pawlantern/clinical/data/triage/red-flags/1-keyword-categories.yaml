@@ -59,7 +59,8 @@
     IS_CAT & CRYING when/while/as .. URINATE, IS_CAT & CRYING in .. LITTER_BOX,
     IS_CAT & FREQUENT_LITTER_VISITS & NOTHING_PRODUCED/CRYING, IS_CAT & IS_MALE & FREQUENT_LITTER_VISITS,
     IS_CAT & REPEATEDLY trying/tries to URINATE, IS_CAT & squat*/crouch* ... NOTHING_PRODUCED,
-    STRAINING & NO_URINE, UNABLE get .. pee/wee/urine out, IS_CAT & CRYING & NO_URINE,
+    STRAINING & NO_URINE, IS_CAT & STRAINING & TINY_URINE,
+    UNABLE get .. pee/wee/urine out, IS_CAT & CRYING & NO_URINE,
     UNABLE pee/wee/urinate, UNABLE pass any? urine/water, UNABLE empty THEIR bladder,
     trying/tries/tried/straining to URINATE ... NOTHING_PRODUCED, trying/tries to URINATE .. can not,
     not peed/weed/urinated .. since yesterday, not peed/weed/urinated .. 24/36/48/two/2 hours/hrs/days,
@@ -73,7 +74,7 @@
     he/she/dog/cat/puppy/kitten has/is/just? had/got a/an/some/COUNT/half .. TOXIN,
     GIVEN .. him/her/them/CAT_WORD/DOG_WORD .. TOXIN, TOXIN + EMPTIED, eating/drinking .. TOXIN,
     got/had .. CONTAINER of .. TOXIN, GIVEN/feeding ... TOXIN .. to him/her/THEIR,
-    TOXIN ingestion, IS_CAT & put/applied/used/sprayed .. TOXIN .. on
+    TOXIN ingestion, MOUTHED .. CONTAINER/piece/pieces/stick of .. gum, IS_CAT & put/applied/used/sprayed .. TOXIN .. on
 
 - complaint: suspected-poisoning
   is_keyword_category: true

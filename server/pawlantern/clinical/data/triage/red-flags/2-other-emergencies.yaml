@@ -9,7 +9,7 @@
 
 - complaint: major-trauma
   signs: >-
-    hit/struck/clipped/knocked/dragged over/down? by .. VEHICLE, got/was/been/is/CAT_WORD/DOG_WORD run over, got/was/been ran over,
+    hit/struck/clipped/knocked/dragged over/down? by .. VEHICLE, got/was/been/is/CAT_WORD/DOG_WORD/LEG run over, got/was/been ran over,
     VEHICLE hit/struck/clipped/knocked him/her/my/our, ran/run/reversed/backed/drove over him/her/my/our,
     car/road/traffic accident/crash, kicked/trampled .. by .. horse/cow, impaled/gunshot, been/was/got shot,
     fell/fallen/jumped/leapt off/from/out .. balcony/roof/cliff,
@@ -31,7 +31,7 @@
 
 - complaint: fracture
   signs: >-
-    broken/broke/fractured/snapped THEIR/a? front/back/hind/left/right? leg/arm/jaw/pelvis/spine/hip,
+    compound/open fracture, broken/broke/fractured/snapped THEIR/a? front/back/hind/left/right? leg/arm/jaw/pelvis/spine/hip,
     leg/jaw/paw LINK? LINK? broken/fractured/dangling/crooked, bone .. sticking/poking/protruding/exposed,
     LEG .. bent/twisted wrong/backward*/sideways/round/around, LEG + wrong/odd/weird/funny/unnatural angle
 
@@ -57,7 +57,7 @@
 
 - complaint: hypothermia-drowning
   signs: >-
-    drowned/drowning/hypotherm*, fell/fallen through the ice, bottom of the swimming? pool,
+    drowned/hypotherm*, near/he/she/dog/cat/puppy/kitten is/was? drowning, fell/fallen through the ice, bottom of the swimming? pool,
     shut/stuck/locked/trapped in the chest? freezer
 
 - complaint: burn-electrocution
