@@ -29,6 +29,12 @@ export function useActivePets(): PetResponse[] {
   return usePets().data?.filter((pet) => pet.status === 'active') ?? [];
 }
 
+/** False for an archived pet, and for every pet until one is chosen after a downgrade. */
+export function useIsPetWritable(pet: PetResponse | undefined): boolean {
+  const needsChoice = useSubscription().data?.needsActivePetChoice;
+  return pet?.status === 'active' && !needsChoice;
+}
+
 export function usePlanOffers() {
   const { billing } = usePlatformServices();
   return useQuery({

@@ -176,22 +176,18 @@ def summarize_check(assessments: Sequence[AreaAssessment], context: PetContext) 
     text = fill_placeholders(f"{{name}} scored {total} of {MAX_TOTAL}.", context.patient)
     if weakest is None:
         return Answer(f"{text} You found nothing of concern, so check again in a month.")
-    reasons = [
-        statement
-        for item in assessments
-        if item.findings
-        for statement in (Statement(item.notes), *item.background[:1])
+    # The default applies only if a question names a protocol that needs no visit.
+    window = weakest.window or TimeWindow.WEEK
+    step = f"Have a vet look at the {weakest.rubric.title.lower()} {window.label.lower()}."
+    other_findings = [
+        finding.finding for item in assessments if item is not weakest for finding in item.findings
     ]
-    steps = [
-        Statement(
-            f"Have a vet look at the {item.rubric.title.lower()} {item.window.label.lower()}.",
-            tone=StatementTone.CALL,
-        )
-        for item in assessments
-        if item.window
-    ]
+    steps = [Statement(step, tone=StatementTone.CALL)]
+    if other_findings:
+        mention = f"Mention the rest too: {'; '.join(other_findings)}."
+        steps.append(Statement(mention, tone=StatementTone.DO))
     sections = (
-        Section(SectionKind.REASONS, tuple(reasons)),
+        Section(SectionKind.REASONS, (Statement(weakest.notes), *weakest.background)),
         Section(SectionKind.NEXT_STEPS, tuple(steps)),
     )
     return Answer(text, sections, is_health_advice=True)

@@ -53,6 +53,16 @@ def test_symptom_text_names_only_the_most_urgent_finding():
     assert assessment.symptom_text == "Luna has sores or red patches on the skin."
 
 
+def test_summary_asks_for_one_visit_and_lists_the_other_findings():
+    mouth = assess_yes_answers(BodyArea.NOSE_MOUTH, "tartar")
+    ears = assess_yes_answers(BodyArea.EARS, "earOdor")
+    answer = summarize_check([mouth, ears], PetContext(DOG, date(2027, 1, 10)))
+    assert [statement.text for statement in answer.sections[-1].statements] == [
+        "Have a vet look at the ears within 2 days.",
+        "Mention the rest too: tartar or bad breath.",
+    ]
+
+
 def test_source_about_dogs_is_not_cited_for_a_cat():
     [note] = assess_yes_answers(BodyArea.EARS, "soreEar", patient=CAT).background
     assert note.sources == ()

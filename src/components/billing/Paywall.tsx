@@ -10,7 +10,7 @@ import { LightStatusBar } from '@/components/ui/LightStatusBar';
 import { Logo } from '@/components/ui/Logo';
 import { QueryState } from '@/components/ui/QueryState';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { createThemedStyles } from '@/design/theme';
 import { radii, sizes, spacing } from '@/design/tokens';
 import { coversReason, formatPlanStatus, type PaywallReason } from '@/domain/subscription';
@@ -45,8 +45,57 @@ export function Paywall({ reason }: { reason: PaywallReason }) {
     if (isGranted) pendingAction?.();
   }
 
+  function renderContent() {
+    if (isGranted) {
+      return (
+        <>
+          <ScrollView bounces={false} contentContainerStyle={styles.granted}>
+            <IconTile icon="checkmark" tone="hero" iconColor="chartLine" size={72} />
+            <PaywallHero
+              title={t('paywall.grantedTitle', { plan: t(`plans.${newSubscription.plan}`) })}
+              message={formatPlanStatus(newSubscription)}
+            />
+          </ScrollView>
+          <Button
+            label={t('paywall.continue')}
+            variant="onHero"
+            onPress={closePaywall}
+            style={styles.continueButton}
+          />
+        </>
+      );
+    }
+    const hero = (
+      <View style={styles.hero}>
+        <PaywallHero title={t('paywall.title')} message={t(`reasons.${reason}`)} />
+      </View>
+    );
+    if (offersQuery.data && subscriptionQuery.data) {
+      return (
+        <PlanPicker
+          hero={hero}
+          reason={reason}
+          subscription={subscriptionQuery.data}
+          offers={offersQuery.data}
+          checkout={checkout}
+        />
+      );
+    }
+    return (
+      <ScrollView bounces={false}>
+        {hero}
+        <QueryState<unknown>
+          query={offersQuery.data ? subscriptionQuery : offersQuery}
+          skeleton={SKELETON}
+        >
+          {() => null}
+        </QueryState>
+      </ScrollView>
+    );
+  }
+
   return (
-    <View style={[styles.screen, isGranted && styles.dark]}>
+    <View style={[styles.screen, isGranted && styles.dark, { paddingBottom: insets.bottom }]}>
       <LightStatusBar />
       <Row justify="space-between" style={[styles.bar, { paddingTop: insets.top + spacing.md }]}>
         <Logo size={52} />
@@ -57,48 +106,7 @@ export function Paywall({ reason }: { reason: PaywallReason }) {
           onPress={closePaywall}
         />
       </Row>
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-      >
-        {isGranted ? (
-          <>
-            <Column justify="center" gap="xl" style={[styles.hero, styles.granted]}>
-              <IconTile icon="checkmark" tone="hero" iconColor="chartLine" size={72} />
-              <PaywallHero
-                title={t('paywall.grantedTitle', { plan: t(`plans.${newSubscription.plan}`) })}
-                message={formatPlanStatus(newSubscription)}
-              />
-            </Column>
-            <Button
-              label={t('paywall.continue')}
-              variant="onHero"
-              onPress={closePaywall}
-              style={styles.continueButton}
-            />
-          </>
-        ) : (
-          <>
-            <View style={styles.hero}>
-              <PaywallHero title={t('paywall.title')} message={t(`reasons.${reason}`)} />
-            </View>
-            <QueryState query={offersQuery} skeleton={SKELETON}>
-              {(offers) => (
-                <QueryState query={subscriptionQuery} skeleton={SKELETON}>
-                  {(subscription) => (
-                    <PlanPicker
-                      reason={reason}
-                      subscription={subscription}
-                      offers={offers}
-                      checkout={checkout}
-                    />
-                  )}
-                </QueryState>
-              )}
-            </QueryState>
-          </>
-        )}
-      </ScrollView>
+      {renderContent()}
     </View>
   );
 }
@@ -107,14 +115,14 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   dark: { backgroundColor: colors.heroSurface },
   bar: { padding: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colors.heroSurface },
-  content: { flexGrow: 1, gap: spacing.lg },
   hero: {
     padding: spacing.xl,
     paddingTop: 0,
+    marginBottom: spacing.lg,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.heroSurface,
   },
-  granted: { flexGrow: 1 },
-  continueButton: { marginHorizontal: spacing.lg },
+  granted: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  continueButton: { margin: spacing.lg },
 }));

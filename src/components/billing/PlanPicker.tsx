@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -24,13 +24,15 @@ import { PlanOption } from './PlanOption';
 import { RestoreButton } from './RestoreButton';
 
 interface PlanPickerProps {
+  /** Scrolls with the plans, above the pinned checkout button. */
+  hero: ReactNode;
   reason: PaywallReason;
   subscription: Subscription;
   offers: PlanOffer[];
   checkout: Checkout;
 }
 
-export function PlanPicker({ reason, subscription, offers, checkout }: PlanPickerProps) {
+export function PlanPicker({ hero, reason, subscription, offers, checkout }: PlanPickerProps) {
   const { t } = useTranslation('billing');
   const { data: pets = [] } = usePets();
   const needsFamily = reason === 'petLimit';
@@ -47,32 +49,35 @@ export function PlanPicker({ reason, subscription, offers, checkout }: PlanPicke
   }
 
   return (
-    <Column justify="space-between" gap="lg" style={styles.picker}>
-      <Column>
-        {offers.length > 0 && (
-          <SegmentedControl
-            label={t('paywall.periodLabel')}
-            choices={BILLING_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
-            value={selection.period}
-            onChange={(period) => changeSelection({ period })}
-          />
-        )}
-        <Column role="radiogroup" aria-label={t('paywall.planLabel')}>
-          {PAID_PLANS.map((plan) => (
-            <PlanOption
-              key={plan}
-              plan={plan}
-              offer={findOffer(offers, { plan, period: selection.period })}
-              isCurrent={plan === subscription.plan}
-              isSelected={plan === selection.plan}
-              isDisabled={needsFamily && plan === 'solo'}
-              onSelect={() => changeSelection({ plan })}
+    <>
+      <ScrollView bounces={false}>
+        {hero}
+        <Column style={styles.plans}>
+          {offers.length > 0 && (
+            <SegmentedControl
+              label={t('paywall.periodLabel')}
+              choices={BILLING_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+              value={selection.period}
+              onChange={(period) => changeSelection({ period })}
             />
-          ))}
+          )}
+          <Column role="radiogroup" aria-label={t('paywall.planLabel')}>
+            {PAID_PLANS.map((plan) => (
+              <PlanOption
+                key={plan}
+                plan={plan}
+                offer={findOffer(offers, { plan, period: selection.period })}
+                isCurrent={plan === subscription.plan}
+                isSelected={plan === selection.plan}
+                isDisabled={needsFamily && plan === 'solo'}
+                onSelect={() => changeSelection({ plan })}
+              />
+            ))}
+          </Column>
+          {offers.length === 0 && <Notice tone="neutral">{t('results.unavailable')}</Notice>}
         </Column>
-        {offers.length === 0 && <Notice tone="neutral">{t('results.unavailable')}</Notice>}
-      </Column>
-      <Column gap="sm">
+      </ScrollView>
+      <Column gap="sm" style={styles.footer}>
         <CheckoutNotice checkout={checkout} />
         <CheckoutButton
           subscription={subscription}
@@ -82,10 +87,11 @@ export function PlanPicker({ reason, subscription, offers, checkout }: PlanPicke
         />
         <RestoreButton checkout={checkout} />
       </Column>
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  plans: { padding: spacing.lg, paddingTop: 0 },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -11,7 +11,7 @@ import { showErrorToast } from '@/components/ui/Toast';
 import { spacing } from '@/design/tokens';
 import { useRestorePet } from '@/hooks/usePetProfile';
 import { usePets } from '@/hooks/usePets';
-import { useSubscription } from '@/hooks/useSubscription';
+import { useIsPetWritable, useSubscription } from '@/hooks/useSubscription';
 import type { PetResponse } from '@/network/generated';
 
 import { usePremiumGate } from './usePremiumGate';
@@ -19,7 +19,7 @@ import { usePremiumGate } from './usePremiumGate';
 /** Shows `children` if `pet`'s history can be added to, and otherwise why not and what to do. */
 export function WritablePetOnly({ pet, children }: { pet: PetResponse; children: ReactNode }) {
   const needsChoice = useSubscription().data?.needsActivePetChoice;
-  if (pet.status === 'active' && !needsChoice) return children;
+  if (useIsPetWritable(pet)) return children;
   return (
     <View style={styles.container}>
       {needsChoice ? <ChoiceNotice /> : <ArchivedNotice pet={pet} />}

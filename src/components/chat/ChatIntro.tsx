@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/design/tokens';
 import { useSendMessage } from '@/hooks/useSendMessage';
+import { useIsPetWritable } from '@/hooks/useSubscription';
 import type { PetResponse } from '@/network/generated';
 import { usePetIntakeStore } from '@/stores/petIntakeStore';
 
@@ -16,13 +17,19 @@ import { usePetIntakeStore } from '@/stores/petIntakeStore';
 export function ChatIntro({ pet }: { pet: PetResponse }) {
   const { t } = useTranslation('chat');
   const sendMessage = useSendMessage();
+  const isWritable = useIsPetWritable(pet);
   const isHealthQuestionOpen = usePetIntakeStore((state) => state.healthQuestionPetId === pet.id);
   const { name } = pet;
   const questions = [t('intro.feedingQuestion', { name }), t('intro.vaccineQuestion', { name })];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <PetAvatar pet={pet} size={80} />
-      {pet.status === 'active' && (
+      {!isWritable && (
+        <Text color="textMuted" align="center">
+          {t('intro.readOnly', { name })}
+        </Text>
+      )}
+      {isWritable && (
         <>
           <Column gap="sm" style={styles.texts}>
             <Text role="heading" variant="heading" align="center">

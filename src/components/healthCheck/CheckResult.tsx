@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { formatFullDate } from '@/domain/dates';
 import { useDeleteHealthCheck } from '@/hooks/useHealthChecks';
 import { usePets } from '@/hooks/usePets';
+import { useIsPetWritable } from '@/hooks/useSubscription';
 import type { HealthCheckResponse } from '@/network/generated';
 
 import { AreaDetail } from './AreaDetail';
@@ -23,6 +24,7 @@ import { ScoreCard } from './ScoreCard';
 export function CheckResult({ check }: { check: HealthCheckResponse }) {
   const { t } = useTranslation(['healthCheck', 'chat', 'common']);
   const pet = usePets().data?.find(({ id }) => id === check.petId);
+  const isWritable = useIsPetWritable(pet);
   const deleteCheck = useDeleteHealthCheck(check);
   const { areas, citations, comparison, emergencyAnswer, isComparisonHidden } = check;
   const detailedAreas = areas
@@ -48,7 +50,7 @@ export function CheckResult({ check }: { check: HealthCheckResponse }) {
       {!comparison && !isComparisonHidden && (
         <Notice icon="calendar">{t('result.firstHint')}</Notice>
       )}
-      {pet?.status === 'active' && <CheckActions check={check} pet={pet} />}
+      {pet && isWritable && <CheckActions check={check} pet={pet} />}
       <Text variant="footnote" color="textMuted" align="center">
         {t('result.checkedOn', { date: formatFullDate(check.createdAt) })}
         {'\n'}
@@ -62,7 +64,7 @@ export function CheckResult({ check }: { check: HealthCheckResponse }) {
       {citations.length === 0 && check.weakestArea && (
         <Badge tone="neutral" icon="information-circle" label={t('chat:generalGuidance')} />
       )}
-      {pet?.status === 'active' && (
+      {isWritable && (
         <DeleteButton
           label={t('deletion.action')}
           title={t('deletion.title')}

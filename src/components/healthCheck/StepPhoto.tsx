@@ -8,6 +8,7 @@ import { useFilePicker } from '@/components/media/useFilePicker';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
@@ -48,6 +49,11 @@ export function StepPhoto({ step, review, onRemove }: StepPhotoProps) {
     review.mutate(photo);
   }
 
+  function removePhoto() {
+    review.reset();
+    onRemove();
+  }
+
   function getTitle(): string {
     if (review.isPending) return t('photo.checking');
     return t(photoId ? 'photo.added' : 'photo.title');
@@ -72,8 +78,20 @@ export function StepPhoto({ step, review, onRemove }: StepPhotoProps) {
           </Text>
         </Column>
         {review.isPending && <ActivityIndicator aria-hidden color={colors.primary} />}
+        {photoId && !review.isPending && (
+          <IconButton
+            icon="trash-outline"
+            tone="plain"
+            label={t('photo.remove')}
+            onPress={removePhoto}
+          />
+        )}
       </Row>
-      {problem && <Notice tone="warning">{t(`photo.problems.${problem}`)}</Notice>}
+      {problem && (
+        <Notice tone="warning" actions={<Chip label={t('photo.keep')} onPress={review.reset} />}>
+          {t(`photo.problems.${problem}`)}
+        </Notice>
+      )}
       {review.isError && (
         <Notice
           tone="danger"
@@ -109,10 +127,6 @@ export function StepPhoto({ step, review, onRemove }: StepPhotoProps) {
           isDisabled={review.isPending}
           onPress={() => void choosePhoto()}
         />
-        {problem && <Chip label={t('photo.keep')} onPress={review.reset} />}
-        {photoId && !problem && (
-          <Chip label={t('photo.remove')} isDisabled={review.isPending} onPress={onRemove} />
-        )}
       </ChipRow>
       {cameraState === 'open' && (
         <StepCamera

@@ -40,7 +40,7 @@ export const billing = {
   terms: {
     trial: 'Free until {{date}}, with no automatic charge.',
     pricedTrial:
-      'Free until {{date}}, with no automatic charge. Keep it for {{price}} {{interval}}.',
+      'Free until {{date}}, with no automatic charge. After that, {{price}} {{interval}} if you choose to stay.',
     renewing: 'Renews at {{price}} {{interval}}. Cancel any time.',
     lifetime: 'One payment of {{price}}. Nothing to renew.',
   },

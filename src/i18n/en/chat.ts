@@ -9,6 +9,7 @@ export const chat = {
       'Messages can be up to {{maximum, number}} characters. This one has {{length, number}}.',
   },
   intro: {
+    readOnly: 'There are no messages about {{name}}.',
     title: 'How is {{name}} today?',
     message:
       'Describe what you’ve noticed or ask a question. I’ll tell you how urgent it is, and show my sources.',

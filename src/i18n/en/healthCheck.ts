@@ -35,7 +35,7 @@ export const healthCheck = {
     retake: 'Retake',
     choose: 'Choose photo',
     keep: 'Use it anyway',
-    remove: 'Remove',
+    remove: 'Remove the photo',
     checking: 'Checking the photo…',
     cameraUnavailable:
       'The camera isn’t available. Choose a photo instead, or allow it in Settings.',
@@ -81,7 +81,7 @@ export const healthCheck = {
     noPhoto: 'No photo',
     photoLabel: '{{title}}, {{date}}',
     photoNote: 'From the photo, by AI: {{note}}',
-    checkedOn: 'Checked on {{date}}. Scores come from your answers.',
+    checkedOn: 'Scored from your answers on {{date}}.',
   },
   deletion: {
     action: 'Delete this check',

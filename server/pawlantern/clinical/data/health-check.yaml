@@ -98,7 +98,7 @@
 - area: ears
   title: Ears
   topic: ear
-  photo_hint: Show the inside of the ear that looks worse
+  photo_hint: Show the inside of one ear
   instructions:
     - text: Lift each ear flap, look inside and have a sniff. Don’t put anything in the ear.
       when: {species: dog}
