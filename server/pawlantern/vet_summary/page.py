@@ -2,15 +2,15 @@
 
 import unicodedata
 from collections.abc import Sequence
-from pathlib import Path
 from typing import cast
 
 from fpdf import FPDF, FontFace, XPos, YPos
 from fpdf.fonts import TTFFont
 
+from pawlantern.assets import ASSETS_DIRECTORY
+
 Color = tuple[int, int, int]
 
-ASSETS_DIRECTORY = Path(__file__).parent / "assets"
 FONT_FAMILY = "Inter"
 MISSING_GLYPH = "□"
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from pawlantern.assets import ASSETS_DIRECTORY
 from pawlantern.billing.entitlements import FREE_HISTORY_DAYS
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.phrases import format_date
@@ -11,7 +12,6 @@ from pawlantern.vet_summary.formatting import (
     format_weight,
 )
 from pawlantern.vet_summary.page import (
-    ASSETS_DIRECTORY,
     BODY_SIZE,
     DANGER,
     HERO,

@@ -1,3 +1,22 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 400;
+  font-display: swap;
+  src: url('../assets/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter;
+  font-weight: 600;
+  font-display: swap;
+  src: url('../assets/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Montserrat;
+  font-weight: 700;
+  font-display: swap;
+  src: url('../assets/Montserrat-Bold.ttf');
+}
+
 /* The colors and radii are the app's design tokens. */
 :root {
   color-scheme: light dark;
@@ -76,9 +95,19 @@ header a {
   color: #ffffff;
   text-decoration: none;
 }
+header form {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  margin-left: auto;
+}
 header button {
-  border-color: transparent;
+  border-color: #ffffff40;
   background: none;
+  color: #ffffff;
+}
+.username,
+.role {
   color: #c9e2e8;
 }
 .brand {
@@ -90,8 +119,6 @@ header button {
 }
 nav {
   display: flex;
-  flex: 1 1 auto;
-  flex-wrap: wrap;
   gap: 4px;
 }
 nav a {
@@ -167,12 +194,22 @@ td {
   border-radius: 12px;
 }
 .badge {
+  display: inline-block;
   margin-left: 4px;
-  padding: 4px 10px;
+  padding: 0 10px;
   border-radius: 12px;
   font-size: 12px;
 }
 
+.fields {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px;
+  align-items: end;
+}
+.fields label {
+  flex: 1 1 220px;
+}
 label {
   display: grid;
   gap: 4px;
@@ -180,6 +217,7 @@ label {
 }
 input,
 select {
+  width: 100%;
   min-height: 48px;
   padding: 0 12px;
   border: 1px solid var(--input-border);
@@ -205,6 +243,9 @@ button,
   text-decoration: none;
   cursor: pointer;
 }
+main > .button {
+  align-self: start;
+}
 button:hover,
 .button:hover {
   opacity: 0.85;
@@ -214,7 +255,80 @@ button:hover,
   background: var(--tone-surface);
 }
 :is(button, .button).primary {
+  min-height: 48px;
   border-color: transparent;
   background: var(--primary);
   color: var(--on-primary);
+}
+
+/* On a narrow screen, the navigation takes its own line and each table row becomes a block. */
+@media (max-width: 900px) {
+  header {
+    gap: 8px;
+    padding: 8px 16px;
+  }
+  nav {
+    order: 1;
+    width: 100%;
+  }
+  nav a {
+    flex: 1 1 auto;
+    justify-content: center;
+    padding: 0 12px;
+  }
+  .username,
+  .role,
+  thead {
+    display: none;
+  }
+  main {
+    padding-top: 24px;
+  }
+  .card {
+    padding: 16px;
+  }
+  tr {
+    display: grid;
+    gap: 6px;
+    padding: 16px;
+  }
+  tr + tr {
+    border-top: 1px solid var(--border);
+  }
+  td {
+    padding: 0;
+    border: 0;
+    white-space: normal;
+  }
+  td[data-label] {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 4px;
+    order: 1;
+  }
+  td[data-label]::before {
+    width: 92px;
+    color: var(--text-muted);
+    content: attr(data-label);
+  }
+  td[data-label] .badge {
+    margin: 0;
+  }
+  td:has(.actions) {
+    order: 2;
+    margin-top: 6px;
+  }
+  .action {
+    font-weight: 600;
+  }
+  .actions {
+    flex-wrap: wrap;
+  }
+  .actions > * {
+    flex: 1 1 140px;
+  }
+  .actions button,
+  .fields button {
+    width: 100%;
+  }
 }

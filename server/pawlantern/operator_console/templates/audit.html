@@ -18,9 +18,9 @@
     <tbody>
       {% for entry in entries %}
       <tr>
-        <td>{{ entry.created_at.strftime("%Y-%m-%d %H:%M") }}</td>
-        <td>{{ entry.operator_name or "Scheduled job" }}</td>
-        <td>{{ labels[entry.action] }}{% if entry.detail %} <span class="badge">{{ entry.detail }}</span>{% endif %}</td>
+        <td data-label="Time (UTC)">{{ entry.created_at.strftime("%Y-%m-%d %H:%M") }}</td>
+        <td data-label="Operator">{{ entry.operator_name or "Scheduled job" }}</td>
+        <td class="action">{{ labels[entry.action] }}{% if entry.detail %} <span class="badge">{{ entry.detail }}</span>{% endif %}</td>
         <td class="account">
           {% if entry.user %}{{ entry.user.email }}
           {% elif entry.action not in ("signIn", "signOut") %}<span class="muted">Purged account</span>{% endif %}

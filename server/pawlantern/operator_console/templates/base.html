@@ -10,21 +10,22 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>{% block title %}{% endblock %} · Pawlantern support</title>
-    <link rel="icon" href="/operator/static/logo.svg" />
+    <link rel="icon" href="/operator/assets/logo.svg" />
     <link rel="stylesheet" href="/operator/static/console.css" />
   </head>
   <body>
     <header>
-      <a class="brand" href="/operator"><img src="/operator/static/logo.svg" alt="" />Pawlantern support</a>
+      <a class="brand" href="/operator"><img src="/operator/assets/logo.svg" alt="" /><span>Pawlantern <span class="role">support</span></span></a>
       {% if visit.operator %}
       <nav aria-label="Console">
-        {% for path, label in [("/operator", "Deletion requests"), ("/operator/plans", "Grant a plan"), ("/operator/audit", "Audit log")] %}
+        {% for path, label in [("/operator", "Deletions"), ("/operator/plans", "Plans"), ("/operator/audit", "Audit log")] %}
         <a href="{{ path }}" {% if visit.request.url.path == path %}aria-current="page"{% endif %}>{{ label }}</a>
         {% endfor %}
       </nav>
       <form method="post" action="/operator/sign-out">
         {% include "csrf_field.html" %}
-        <button>Sign out {{ visit.operator.username }}</button>
+        <span class="username">{{ visit.operator.username }}</span>
+        <button>Sign out</button>
       </form>
       {% endif %}
     </header>

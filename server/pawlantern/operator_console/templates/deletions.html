@@ -13,9 +13,9 @@
       {% set deadline = user.deletion_requested_at + deadline_period %}
       <tr>
         <td class="account"><strong>{{ user.email }}</strong><br /><span class="muted">{{ user.display_name }}</span></td>
-        <td>{{ user.deletion_requested_at.date() }}</td>
-        <td>{{ user.purge_at.date() }}</td>
-        <td>
+        <td data-label="Requested">{{ user.deletion_requested_at.date() }}</td>
+        <td data-label="Purge date">{{ user.purge_at.date() }}</td>
+        <td data-label="Deadline">
           {{ deadline.date() }}
           {% if deadline <= now %}<span class="badge danger">Overdue</span>
           {% elif user.purge_at <= now %}<span class="badge warning">Purge due</span>
@@ -39,12 +39,14 @@
   {% endif %}
 </div>
 <h2>File a request that came by email</h2>
-<form class="card narrow" method="post" action="/operator/deletions">
+<form class="card" method="post" action="/operator/deletions">
   {% include "csrf_field.html" %}
   {% include "form_error.html" %}
-  <label>Account email <input name="email" type="email" value="{{ email }}" autocomplete="off" required /></label>
-  <label>Date received <input name="received_on" type="date" value="{{ received_on }}" max="{{ now.date() }}" required /></label>
+  <div class="fields">
+    <label>Account email <input name="email" type="email" value="{{ email }}" autocomplete="off" required /></label>
+    <label>Date received <input name="received_on" type="date" value="{{ received_on }}" max="{{ now.date() }}" required /></label>
+    <button class="primary">File request</button>
+  </div>
   <p class="muted">The owner is signed out and gets a confirmation. The purge date counts from the date received.</p>
-  <button class="primary">File request</button>
 </form>
 {% endblock %}
