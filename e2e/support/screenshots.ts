@@ -18,6 +18,8 @@ export async function inspectScreen(
   viewports = VIEWPORTS,
 ): Promise<void> {
   const directory = process.env.SCREENSHOT_DIRECTORY;
+  // In a browser, a screen misses a theme change that arrives before its effects have run.
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of directory ? viewports : []) {
