@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -20,6 +20,9 @@ import { setPendingAction, usePaywallStore } from '@/stores/paywallStore';
 import { PaywallHero } from './PaywallHero';
 import { PlanPicker } from './PlanPicker';
 
+// On a shorter screen the list of benefits would push both plans out of view.
+const MIN_HEIGHT_FOR_BENEFITS = 640;
+
 const SKELETON = (
   <>
     <SkeletonBlock height={sizes.touchTarget} />
@@ -32,6 +35,7 @@ export function Paywall({ reason }: { reason: PaywallReason }) {
   const { t } = useTranslation(['billing', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const subscriptionQuery = useSubscription();
   const offersQuery = usePlanOffers();
   const checkout = useCheckout();
@@ -67,7 +71,11 @@ export function Paywall({ reason }: { reason: PaywallReason }) {
     }
     const hero = (
       <View style={styles.hero}>
-        <PaywallHero title={t('paywall.title')} message={t(`reasons.${reason}`)} />
+        <PaywallHero
+          title={t('paywall.title')}
+          message={t(`reasons.${reason}`)}
+          hasBenefits={windowHeight >= MIN_HEIGHT_FOR_BENEFITS}
+        />
       </View>
     );
     if (offersQuery.data && subscriptionQuery.data) {

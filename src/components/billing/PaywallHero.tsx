@@ -7,7 +7,13 @@ import { Text } from '@/components/ui/Text';
 
 import { useBenefits } from './useBenefits';
 
-export function PaywallHero({ title, message }: { title: string; message: string }) {
+interface PaywallHeroProps {
+  title: string;
+  message: string;
+  hasBenefits?: boolean;
+}
+
+export function PaywallHero({ title, message, hasBenefits = true }: PaywallHeroProps) {
   const { t } = useTranslation();
   const benefits = useBenefits();
   return (
@@ -20,16 +26,18 @@ export function PaywallHero({ title, message }: { title: string; message: string
           {message}
         </Text>
       </Column>
-      <Column gap="sm" aria-label={t('premium')} role="group">
-        {benefits.map((benefit) => (
-          <Row key={benefit.title} gap="sm">
-            <Icon name="checkmark-circle" color="chartLine" />
-            <Text color="onHero" style={styles.benefit}>
-              {benefit.title}
-            </Text>
-          </Row>
-        ))}
-      </Column>
+      {hasBenefits && (
+        <Column gap="sm" aria-label={t('premium')} role="group">
+          {benefits.map((benefit) => (
+            <Row key={benefit.title} gap="sm">
+              <Icon name="checkmark-circle" color="chartLine" />
+              <Text color="onHero" style={styles.benefit}>
+                {benefit.title}
+              </Text>
+            </Row>
+          ))}
+        </Column>
+      )}
     </Column>
   );
 }

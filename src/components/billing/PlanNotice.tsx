@@ -6,7 +6,8 @@ import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/design/tokens';
 import { formatShortDate } from '@/domain/dates';
 import { formatPlanStatus } from '@/domain/subscription';
-import { useActivePets, useSubscription } from '@/hooks/useSubscription';
+import { useSelectedPet } from '@/hooks/usePets';
+import { useActivePets, useIsPetWritable, useSubscription } from '@/hooks/useSubscription';
 import { dismissPlanNotice, usePlanNoticeStore } from '@/stores/planNoticeStore';
 
 import { openPaywall } from './usePremiumGate';
@@ -17,12 +18,13 @@ export function PlanNotice() {
   const { data: subscription } = useSubscription();
   const hasSeveralPets = useActivePets().length > 1;
   const dismissedKey = usePlanNoticeStore((state) => state.dismissedKey);
-  if (!subscription?.expiresAt) return null;
+  // A read-only chat has a notice of its own.
+  const isWritable = useIsPetWritable(useSelectedPet());
+  if (!subscription?.expiresAt || !isWritable) return null;
 
-  const { plan, expiresAt, isTrial, isEndingSoon, lapsedPlan, needsActivePetChoice } = subscription;
+  const { plan, expiresAt, isTrial, isEndingSoon, lapsedPlan } = subscription;
   const key = `${plan} ${expiresAt}`;
-  const isDue = isEndingSoon || (lapsedPlan !== null && !needsActivePetChoice);
-  if (!isDue || key === dismissedKey) return null;
+  if (!(isEndingSoon || lapsedPlan) || key === dismissedKey) return null;
 
   const endingText = t(isTrial ? 'notice.trialEnding' : 'notice.planEnding', {
     plan: t(`plans.${plan}`),
