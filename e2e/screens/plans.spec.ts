@@ -1,0 +1,56 @@
+import { expect, selectTool, test } from '../support/fixtures';
+import { inspectScreen } from '../support/screenshots';
+
+test('paywall screens', async ({ page, owner }) => {
+  await owner.signIn('free');
+  await owner.addPet();
+  await page.goto('/');
+  await selectTool(page, '360° Check');
+  await expect(page.getByRole('button', { name: 'Start 7-day free trial' })).toBeVisible();
+  await inspectScreen(page, 'paywall');
+
+  await page.getByRole('button', { name: 'Start 7-day free trial' }).click();
+  await expect(page.getByText('You’re on Solo')).toBeVisible();
+  await inspectScreen(page, 'paywall-granted');
+
+  await page.goto('/subscription');
+  await expect(page.getByText(/Free trial until/)).toBeVisible();
+  await inspectScreen(page, 'subscription');
+
+  await page.getByRole('radio', { name: 'Fail' }).click();
+  await page.getByRole('button', { name: 'See plans' }).click();
+  await page.getByRole('button', { name: /^Get Solo/ }).click();
+  await expect(page.getByText(/The store couldn’t finish/)).toBeVisible();
+  await inspectScreen(page, 'paywall-failed');
+});
+
+test('downgrade screens', async ({ page, owner }) => {
+  await owner.signIn('family');
+  await owner.addPet({ breed: 'Beagle', weightKg: 11.5 });
+  await owner.addPet({ name: 'Sir Bartholomew Whiskerton the Third', species: 'cat' });
+  await page.goto('/subscription');
+  await page.getByRole('button', { name: 'Cancel with 2 days left' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText(/Your Family plan ends on/)).toBeVisible();
+  await inspectScreen(page, 'plan-ending');
+
+  await page.goto('/subscription');
+  await page.getByRole('button', { name: 'Lapse now' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Choose a pet' })).toBeVisible();
+  await inspectScreen(page, 'plan-downgraded');
+
+  await page.getByRole('button', { name: 'Choose a pet' }).click();
+  await page.getByRole('radio', { name: /Bartholomew/ }).click();
+  await inspectScreen(page, 'choose-pet');
+
+  await page.getByRole('button', { name: /^Keep Sir/ }).click();
+  await page.getByRole('button', { name: /switch pet/ }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: /Luna/ }).click();
+  await expect(page.getByText(/Luna is archived/)).toBeVisible();
+  await inspectScreen(page, 'archived-chat');
+
+  await page.getByRole('button', { name: 'Make Luna active' }).click();
+  await expect(page.getByText(/Family covers them all/)).toBeVisible();
+  await inspectScreen(page, 'paywall-pet-limit');
+});
