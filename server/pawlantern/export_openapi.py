@@ -8,6 +8,7 @@ from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
 from pawlantern.app import create_api
 from pawlantern.events.schemas import ChangeEvent, ReadyEvent, SocketAuthentication
+from pawlantern.live_check.schemas import LiveCheckCommand, LiveCheckEvent
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
@@ -16,6 +17,8 @@ SOCKET_MESSAGES: list[tuple[type[BaseModel], JsonSchemaMode]] = [
     (SocketAuthentication, "validation"),
     (ReadyEvent, "serialization"),
     (ChangeEvent, "serialization"),
+    (LiveCheckCommand, "validation"),
+    (LiveCheckEvent, "serialization"),
 ]
 
 

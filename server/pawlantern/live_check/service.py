@@ -1,0 +1,98 @@
+"""A Live Check's reads and writes. Each runs in a short transaction of its own."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from textwrap import shorten
+from uuid import UUID
+
+from sqlalchemy import select
+
+from pawlantern.accounts.caller import Caller
+from pawlantern.chat.context import build_pet_context
+from pawlantern.chat.messages import add_assistant_message
+from pawlantern.chat.models import Message, SymptomEntry, Tool
+from pawlantern.chat.symptoms import add_symptom_entry, delete_symptom_entry
+from pawlantern.clinical.live_check.aiming import EarlierReport
+from pawlantern.clinical.live_check.conversation import LiveConversation
+from pawlantern.clinical.triage.questioning import add_preface
+from pawlantern.clinical.turns import Turn
+from pawlantern.events.schemas import Resource
+from pawlantern.live_check.frames import BestFrames
+from pawlantern.media.models import Media
+from pawlantern.media.service import delete_media, store_media
+from pawlantern.pets.access import get_pet, get_writable_pet, match_visible_history
+from pawlantern.pets.models import Pet
+from pawlantern.timeline.models import TimelineKind
+
+EARLIER_REPORT_COUNT = 20
+MAX_QUOTE_LENGTH = 200
+
+
+@dataclass
+class Finding:
+    """A triage result or a piece of advice, which becomes one summary message."""
+
+    turn: Turn
+    owner_text: str
+    frames: BestFrames
+    # Set once the summary is committed.
+    message_id: UUID | None = None
+
+
+async def authorize_live_check(caller: Caller, pet_id: UUID) -> Pet:
+    pet = await get_writable_pet(caller, pet_id)
+    caller.entitlements.require_premium()
+    return pet
+
+
+async def load_conversation(caller: Caller, pet: Pet) -> LiveConversation:
+    entries = await caller.session.scalars(
+        select(SymptomEntry)
+        .where(match_visible_history(caller, SymptomEntry, pet))
+        .order_by(SymptomEntry.created_at.desc())
+        .limit(EARLIER_REPORT_COUNT)
+    )
+    reports = [
+        EarlierReport(
+            entry.complaint, entry.title, entry.description, caller.get_local_date(entry.created_at)
+        )
+        for entry in entries
+    ]
+    return LiveConversation(await build_pet_context(caller, pet), reports)
+
+
+async def save_summary(caller: Caller, pet_id: UUID, finding: Finding) -> UUID | None:
+    """Store the summary message, and for a result about the pet its entry and snapshot."""
+    pet = await get_pet(caller, pet_id)
+    report = finding.turn.symptom_report
+    snapshot_id = None
+    if report is not None and finding.frames.frames:
+        snapshot = await store_media(caller, BytesIO(finding.frames.frames[0].jpeg))
+        snapshot.pet_id = pet.id
+        snapshot_id = snapshot.id
+
+    owner_text = report.description if report else finding.owner_text
+    quote = shorten(owner_text, MAX_QUOTE_LENGTH, placeholder="…").rstrip(".")
+    turn = add_preface(finding.turn, f"In the Live Check you said “{quote}”.")
+    message = await add_assistant_message(
+        caller,
+        pet,
+        turn.answer,
+        tool=Tool.LIVE,
+        dialog_state=turn.state,
+        attachment_ids=[snapshot_id] if snapshot_id else [],
+    )
+    if message is not None and report is not None:
+        await add_symptom_entry(
+            caller, message, report, kind=TimelineKind.LIVE_CHECK, media_id=snapshot_id
+        )
+    return message.id if message else None
+
+
+async def delete_summary(caller: Caller, message_id: UUID) -> None:
+    message = await caller.session.get_one(Message, message_id)
+    await delete_symptom_entry(caller, message_id)
+    await caller.session.flush()
+    await delete_media(caller.transaction, Media.id.in_(message.attachment_ids))
+    await caller.session.delete(message)
+    caller.publish_change(Resource.MESSAGES, pet_id=message.pet_id)
