@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { createFilePicker } from '@/platform/native/createFilePicker';
+import { createFrameEncoder } from '@/platform/native/createFrameEncoder';
 import { registerApp } from '@/registerApp';
 
 import { fakeBilling } from '../billing/fakeBilling';
@@ -10,8 +11,10 @@ import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { browserFileStorage } from './browserFileStorage';
+import { browserMaps } from './browserMaps';
 import { browserPush } from './browserPush';
 import { browserSecureStorage } from './browserSecureStorage';
+import { browserSpeech } from './browserSpeech';
 
 registerApp({
   // The end-to-end tests store the address of their own API under this key.
@@ -20,6 +23,7 @@ registerApp({
   BillingControls: FakeStoreControls,
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
+  encodeFrame: createFrameEncoder((uri) => URL.revokeObjectURL(uri)),
   ExtraSignInMethods: TestLogins,
   filePicker: createFilePicker(browserFileStorage),
   fileSharing: browserFileSharing,
@@ -27,6 +31,9 @@ registerApp({
   googleSignIn: {
     requestIdToken: () => Promise.reject(new Error('The preview has no Google client id')),
   },
+  maps: browserMaps,
   push: browserPush,
   secureStorage: browserSecureStorage,
+  speechRecognizer: browserSpeech,
+  speechSynthesizer: browserSpeech,
 });

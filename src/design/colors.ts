@@ -11,6 +11,8 @@ const fixedColors = {
   chartLine: '#5FE3C0',
   cameraBackground: '#1B1917',
   cameraOverlay: 'rgba(0, 0, 0, 0.62)',
+  captionOverlay: 'rgba(0, 0, 0, 0.8)',
+  recording: '#FF5A5F',
 };
 
 export const lightColors = {

@@ -6,6 +6,7 @@ import { disclaimer } from './en/disclaimer';
 import { emergency } from './en/emergency';
 import { errors } from './en/errors';
 import { healthCheck } from './en/healthCheck';
+import { liveCheck } from './en/liveCheck';
 import { media } from './en/media';
 import { nutrition } from './en/nutrition';
 import { outbox } from './en/outbox';
@@ -25,6 +26,7 @@ export const namespaces = {
   emergency,
   errors,
   healthCheck,
+  liveCheck,
   media,
   outbox,
   nutrition,

@@ -5,9 +5,12 @@ import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FilePicker, FileStorage } from './files';
 import type { FileSharing } from './fileSharing';
+import type { FrameEncoder } from './frames';
 import type { GoogleSignIn } from './googleSignIn';
+import type { Maps } from './maps';
 import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
+import type { SpeechRecognizer, SpeechSynthesizer } from './speech';
 
 /** What an entry point passes to the app: everything that differs between builds and devices. */
 export interface PlatformServices {
@@ -17,14 +20,19 @@ export interface PlatformServices {
   BillingControls?: ComponentType;
   connectivity: Connectivity;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  encodeFrame: FrameEncoder;
   /** Further ways to sign in, shown on Welcome. */
   ExtraSignInMethods?: ComponentType;
   filePicker: FilePicker;
   fileSharing: FileSharing;
   fileStorage: FileStorage;
   googleSignIn: GoogleSignIn;
+  /** Absent where no map can be shown. */
+  maps?: Maps;
   push: Push;
   secureStorage: SecureStorage;
+  speechRecognizer: SpeechRecognizer;
+  speechSynthesizer: SpeechSynthesizer;
 }
 
 export const PlatformServicesContext = createContext<PlatformServices | null>(null);

@@ -8,6 +8,7 @@ import { FakeFileSharing } from './FakeFileSharing';
 import { createTestFilePicker, testFileStorage } from './testFiles';
 import { fakeBilling } from '../../dev/billing/fakeBilling';
 import { FakePush } from '../../dev/FakePush';
+import { FakeSpeech } from '../../dev/FakeSpeech';
 
 function createMemoryStorage(): SecureStorage {
   const items = new Map<string, string>();
@@ -37,11 +38,14 @@ export function createTestServices(): PlatformServices {
     billing: fakeBilling,
     connectivity: { subscribe: () => () => undefined },
     DateTimePicker: TestDateTimePicker,
+    encodeFrame: async (uri) => btoa(uri),
     filePicker: createTestFilePicker(),
     fileSharing: new FakeFileSharing(),
     fileStorage: testFileStorage,
     googleSignIn: { requestIdToken: async () => 'google-id-token' },
     push: new FakePush(),
     secureStorage: createMemoryStorage(),
+    speechRecognizer: new FakeSpeech(),
+    speechSynthesizer: new FakeSpeech(),
   };
 }

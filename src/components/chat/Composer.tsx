@@ -19,6 +19,9 @@ interface ComposerProps {
   renderAccessories?: (hasText: boolean) => ReactNode;
   /** Allows sending without text. */
   hasAttachments?: boolean;
+  isAutoFocused?: boolean;
+  /** Keeps the draft, and refuses to send it. */
+  isSendDisabled?: boolean;
 }
 
 /** Holds the draft text itself, so that typing re-renders nothing else. */
@@ -28,6 +31,8 @@ export function Composer({
   leading,
   renderAccessories,
   hasAttachments = false,
+  isAutoFocused = false,
+  isSendDisabled = false,
 }: ComposerProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
@@ -38,7 +43,7 @@ export function Composer({
   const isTooLong = trimmedText.length > MAX_MESSAGE_LENGTH;
 
   function sendText() {
-    if (!hasContent || isTooLong) return;
+    if (!hasContent || isTooLong || isSendDisabled) return;
     onSend(trimmedText);
     setText('');
   }
@@ -55,6 +60,7 @@ export function Composer({
         <View style={[styles.box, isFocused && styles.focusedBox]}>
           <TextInput
             multiline
+            autoFocus={isAutoFocused}
             aria-label={t('composer.label')}
             placeholder={placeholder}
             value={text}
@@ -74,7 +80,7 @@ export function Composer({
             icon="arrow-up"
             tone="solid"
             label={t('composer.send')}
-            isDisabled={isTooLong}
+            isDisabled={isTooLong || isSendDisabled}
             onPress={sendText}
           />
         )}

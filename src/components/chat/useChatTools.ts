@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePremiumGate } from '@/components/billing/usePremiumGate';
 import { useOpenAddPet } from '@/components/pets/useOpenAddPet';
 import type { IconName } from '@/components/ui/Icon';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSendMessage } from '@/hooks/useSendMessage';
 import { useIsPremiumLocked } from '@/hooks/useSubscription';
 import type { PetResponse } from '@/network/generated';
@@ -26,6 +27,7 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
   const { t } = useTranslation([
     'chat',
     'healthCheck',
+    'liveCheck',
     'nutrition',
     'pets',
     'records',
@@ -35,6 +37,7 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
   const openAddPet = useOpenAddPet();
   const runWithPlan = usePremiumGate();
   const isLocked = useIsPremiumLocked();
+  const isOnline = useIsOnline();
   return [
     {
       placement: 'hero',
@@ -42,6 +45,15 @@ export function useChatTools(pet: PetResponse, openAddRecord: () => void): ChatT
       title: t('tools.symptomCheck'),
       subtitle: t('tools.symptomCheckHint'),
       onSelect: () => sendMessage(pet.id, { text: '', tool: 'symptom' }),
+    },
+    {
+      placement: 'row',
+      icon: 'videocam',
+      title: t('liveCheck:title'),
+      subtitle: t(isOnline ? 'liveCheck:toolHint' : 'liveCheck:needsConnection'),
+      isLocked,
+      isDisabled: !isOnline,
+      onSelect: () => runWithPlan('liveCheck', () => router.push('/live-check')),
     },
     {
       placement: 'row',

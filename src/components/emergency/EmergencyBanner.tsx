@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/design/theme';
 import { spacing } from '@/design/tokens';
 
+import { CallVetButton } from './CallVetButton';
 import { FindVetButton } from './FindVetButton';
 
 interface RedBannerProps {
@@ -32,6 +33,7 @@ export function RedBanner({ title, message, children, style }: RedBannerProps) {
         </Column>
       </Row>
       <FindVetButton variant="onEmergency" />
+      <CallVetButton variant="onEmergencyOutline" />
       {children}
     </Column>
   );

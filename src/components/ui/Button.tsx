@@ -19,6 +19,7 @@ const APPEARANCES = {
   secondary: { foreground: 'primary', background: 'surface', border: 'border' },
   danger: { foreground: 'onEmergency', background: 'emergency' },
   onEmergency: { foreground: 'emergency', background: 'onEmergency' },
+  onEmergencyOutline: { foreground: 'onEmergency', background: 'emergency', border: 'onEmergency' },
   onHero: { foreground: 'heroSurface', background: 'onHero' },
   text: { foreground: 'primary' },
   dangerText: { foreground: 'danger' },

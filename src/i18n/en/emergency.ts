@@ -8,6 +8,23 @@ export const emergency = {
   findVet: 'Find emergency vet',
   mapsQuery: 'emergency vet',
   mapsFailed: 'Couldn’t open maps. Search for “emergency vet” in your maps app.',
+  callVet: 'Call your vet',
+  callNamedVet: 'Call {{name}}',
+  map: {
+    show: 'Show where I am',
+    label: 'Map of where you are',
+    denied: 'Location is off. Turn it on in Settings. “Find emergency vet” works without it.',
+    failed: 'Couldn’t find your location. Tap to try again.',
+  },
+  card: {
+    title: 'Read this to the vet',
+    weight: 'Weight',
+    allergies: 'Allergies',
+    conditions: 'Conditions',
+    medication: 'Medication',
+    noneRecorded: 'None recorded',
+    notLoaded: 'Not loaded on this phone yet',
+  },
   poisonLines: 'Animal poison lines',
   callPoisonLine: 'Call {{name}}',
   noPoisonLine:
