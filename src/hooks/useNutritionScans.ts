@@ -4,11 +4,11 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
 } from '@tanstack/react-query';
 
 import type { NutritionScanCreation, NutritionScanResponse } from '@/network/generated';
 import type { LocalFile } from '@/platform/files';
+import { invalidateHistory } from '@/query/history';
 import { cursorPagination, flattenPages } from '@/query/pagination';
 import { queryKeys } from '@/query/queryKeys';
 import {
@@ -43,11 +43,6 @@ export function useReadLabel() {
   return useMutation({
     mutationFn: async (photo: LocalFile) => readLabel((await upload.mutateAsync(photo)).id),
   });
-}
-
-function invalidateHistory(queryClient: QueryClient, petId: string): void {
-  void queryClient.invalidateQueries({ queryKey: queryKeys.timeline(petId) });
-  void queryClient.invalidateQueries({ queryKey: queryKeys.messages(petId) });
 }
 
 export function useCreateNutritionScan(petId: string) {

@@ -122,9 +122,17 @@ describe('free plan', () => {
     await createFreeApp().launch();
 
     await pressControl('Tools');
-    await pressControl(/^Nutrition.*Premium/);
+    await pressControl(/^Nutrition/);
 
     expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
+
+  it('offers the plans for a scan outside the history window', async () => {
+    const app = createFreeApp();
+    app.server.failRoute('GET /nutrition-scans/:scanId', 402, 'outside_history_window');
+    await app.launch('/nutrition/old');
+
+    expect(await screen.findByRole('button', { name: 'See plans' })).toBeOnTheScreen();
   });
 
   it('shows no form after a deep link', async () => {

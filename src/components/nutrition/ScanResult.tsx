@@ -2,19 +2,21 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Text } from '@/components/ui/Text';
 import { formatShortDate } from '@/domain/dates';
+import { useDeleteNutritionScan } from '@/hooks/useNutritionScans';
 import { usePets } from '@/hooks/usePets';
 import type { NutritionScanResponse } from '@/network/generated';
 import { selectPet } from '@/stores/selectedPetStore';
 
-import { DeleteScanButton } from './DeleteScanButton';
 import { IngredientSections } from './IngredientSections';
 import { VerdictCard } from './VerdictCard';
 
 export function ScanResult({ scan }: { scan: NutritionScanResponse }) {
   const { t } = useTranslation(['nutrition', 'common']);
   const pet = usePets().data?.find(({ id }) => id === scan.petId);
+  const deletion = useDeleteNutritionScan(scan);
 
   function openForm(params: { fromScanId?: string }) {
     selectPet(scan.petId);
@@ -45,7 +47,12 @@ export function ScanResult({ scan }: { scan: NutritionScanResponse }) {
             label={t('result.edit')}
             onPress={() => openForm({ fromScanId: scan.id })}
           />
-          <DeleteScanButton scan={scan} />
+          <DeleteButton
+            label={t('deletion.action')}
+            title={t('deletion.title')}
+            message={t('deletion.message')}
+            deletion={deletion}
+          />
         </>
       )}
     </>
