@@ -42,7 +42,7 @@ export function TimelineEntryRow({ entry, isReadOnly }: TimelineEntryRowProps) {
   const unit = useWeightUnit();
   const { kind, triage, weightKg } = entry;
   // A weight's only screen is its edit form.
-  const href = isReadOnly && kind === 'weight' ? undefined : ENTRY_ROUTES[kind]?.(entry);
+  const href = isReadOnly && kind === 'weight' ? undefined : ENTRY_ROUTES[kind](entry);
   const kindTone = kind === 'reminder' ? 'success' : 'primary';
   const tone = triage ? TRIAGE_APPEARANCE[triage].tone : kindTone;
   return (

@@ -5,7 +5,7 @@ import type { TimelineEntryResponse, TimelineKind } from '@/network/generated';
 type GetHref = (entry: TimelineEntryResponse) => Href;
 
 /** The screen that shows the source of each kind of entry. */
-export const ENTRY_ROUTES: Partial<Record<TimelineKind, GetHref>> = {
+export const ENTRY_ROUTES: Record<TimelineKind, GetHref> = {
   weight: ({ id, weightKg, occurredOn }) => ({
     pathname: '/weight',
     params: { id, kg: weightKg, measuredOn: occurredOn },

@@ -3,7 +3,7 @@ export const chat = {
     label: 'Message',
     placeholder: 'Ask about {{name}}…',
     shortPlaceholder: 'Ask anything…',
-    notePlaceholder: 'Add a note…',
+    notePlaceholder: 'Message…',
     send: 'Send',
     tooLong:
       'Messages can be up to {{maximum, number}} characters. This one has {{length, number}}.',
