@@ -118,3 +118,17 @@ test('refused and pending messages', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await inspectScreen(page, 'outbox-sign-out');
 });
+
+test('a message whose attachment is uploading', async ({ page, owner }) => {
+  await owner.signIn();
+  await owner.addPet();
+  await page.route(`${apiUrl}/media`, () => undefined);
+  await page.goto('/');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Attach a document' }).click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('button', { name: /^Remove/ })).toBeVisible();
+  await sendChatText(page, 'Is this normal?');
+  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await inspectScreen(page, 'outbox-uploading');
+});

@@ -28,7 +28,7 @@ export function formatTimeInSentence(date: string): string {
 }
 
 /** "daily", "every 3 months" or "twice a day". It is null for a one-off. */
-export function formatRepeat({ repeat, interval, timesOfDay }: Reminder): string | null {
+function formatRepeat({ repeat, interval, timesOfDay }: Reminder): string | null {
   if (repeat === 'none') return null;
   if (repeat === 'daily' && interval === 1 && timesOfDay.length > 1) {
     const count = timesOfDay.length;

@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import type { PendingMessage } from '@/domain/pendingMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutbox } from '@/query/OutboxProvider';
@@ -36,7 +37,10 @@ export function PendingStatus({ pending, isLast }: { pending: PendingMessage; is
     <Column gap="sm">
       {status === 'uploading' ? (
         <Row>
-          <Column fill>
+          <Column gap="xs" fill>
+            <Text variant="caption" color="textMuted" aria-hidden>
+              {t('uploading')}
+            </Text>
             <ProgressBar label={t('uploading')} fraction={uploadProgress} />
           </Column>
           <DiscardChip pending={pending} />
