@@ -12,6 +12,7 @@ const POINTS = [
   { key: 'account', icon: 'person' },
   { key: 'history', icon: 'paw' },
   { key: 'files', icon: 'images' },
+  { key: 'liveCheck', icon: 'videocam' },
   { key: 'device', icon: 'phone-portrait' },
   { key: 'location', icon: 'location' },
   { key: 'support', icon: 'help-buoy' },

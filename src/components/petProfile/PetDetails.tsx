@@ -16,7 +16,7 @@ export function PetDetails({ pet }: { pet: PetResponse }) {
   const weightUnit = useWeightUnit();
   const { species, breed, birthDate, sex, neutered, weightKg } = pet;
   const age = formatPetAge(pet);
-  const approximateAge = pet.ageEstimateMonths ? t('intake.approximateAge', { age }) : age;
+  const approximateAge = age && pet.ageEstimateMonths ? t('intake.approximateAge', { age }) : age;
   // An archived pet may have died, so its age is not shown to grow.
   const hasAgeRow = !birthDate && pet.status === 'active';
   const neuteredAnswer = neutered === null ? null : t(`common:answers.${neutered ? 'yes' : 'no'}`);

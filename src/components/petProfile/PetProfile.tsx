@@ -27,10 +27,12 @@ export function PetProfile({ pet }: { pet: PetResponse }) {
   const { t } = useTranslation(['petProfile', 'pets']);
   const petsQuery = usePets();
   const { name, archiveReason } = pet;
-  const openForm = archiveReason ? undefined : () => router.push(`/pets/${pet.id}/edit`);
-  const editButton = openForm && (
+  const isActive = pet.status === 'active';
+  const openForm = () => router.push(`/pets/${pet.id}/edit`);
+  const openHealthForm = () => router.push(`/pets/${pet.id}/edit?section=health`);
+  const editButton = isActive ? (
     <IconButton icon="pencil" label={t('edit', { name })} onPress={openForm} />
-  );
+  ) : undefined;
 
   function openPawfolio() {
     selectPet(pet.id);
@@ -54,7 +56,7 @@ export function PetProfile({ pet }: { pet: PetResponse }) {
             iconTone={pet[field].length > 0 ? tone : 'neutral'}
             title={t(`pets:fields.${field}`)}
             subtitle={pet[field].join(', ') || t('noneAdded')}
-            onPress={openForm}
+            onPress={isActive ? openHealthForm : undefined}
           />
         ))}
         <VetSummaryRow pet={pet} />

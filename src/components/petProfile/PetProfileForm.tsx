@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PetFormFields } from '@/components/pets/PetFormFields';
+import { PetHealthFields } from '@/components/pets/PetHealthFields';
 import { usePetForm } from '@/components/pets/usePetForm';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useUpdatePet } from '@/hooks/usePets';
@@ -17,14 +18,20 @@ function pickChangedFields(pet: PetResponse, { weightKg, ...fields }: PetFormOut
   );
 }
 
-export function PetProfileForm({ pet }: { pet: PetResponse }) {
+interface PetProfileFormProps {
+  pet: PetResponse;
+  /** Shows only the allergies and conditions. */
+  isHealthOnly: boolean;
+}
+
+export function PetProfileForm({ pet, isHealthOnly }: PetProfileFormProps) {
   const { t } = useTranslation(['pets', 'common']);
   const [initialPet] = useState(pet);
   const updatePet = useUpdatePet(pet.id);
   const { control, handleSubmit, formState } = usePetForm(initialPet);
   return (
     <FormScreen
-      title={t('form.title')}
+      title={isHealthOnly ? t('health.title', { name: pet.name }) : t('form.title')}
       submitLabel={t('common:actions.save')}
       onSubmit={handleSubmit((fields) => updatePet.mutate(pickChangedFields(initialPet, fields)))}
       isSubmitting={updatePet.isPending}
@@ -32,7 +39,7 @@ export function PetProfileForm({ pet }: { pet: PetResponse }) {
       hasUnsavedChanges={formState.isDirty}
       isFinished={updatePet.isSuccess}
     >
-      <PetFormFields control={control} />
+      {isHealthOnly ? <PetHealthFields control={control} /> : <PetFormFields control={control} />}
     </FormScreen>
   );
 }

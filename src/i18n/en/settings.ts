@@ -18,7 +18,7 @@ export const settings = {
     name: 'Your name',
     nameHint: 'It’s printed on summaries for the vet.',
     nameRequired: 'Enter your name.',
-    email: 'You sign in as {{email}}.',
+    email: 'You sign in as\n{{email}}',
   },
   vet: {
     title: 'Your vet',
@@ -66,13 +66,17 @@ export const settings = {
         title: 'Photos and documents',
         text: 'Kept with the text read from them. An upload that’s never used is deleted after 7 days.',
       },
+      liveCheck: {
+        title: 'Live Check',
+        text: 'Only the summary and one snapshot are kept, never video or sound. Your phone turns speech into text, and may use its maker’s service for that.',
+      },
       device: {
         title: 'On this phone',
-        text: 'A copy of what you’ve opened, so it works offline. Signing out removes it.',
+        text: 'A copy of recent history, so it works offline. Signing out removes it.',
       },
       location: {
         title: 'Not your location',
-        text: 'It’s used only on your phone, to find a vet nearby.',
+        text: 'It never reaches us. Only your phone’s maps use it, to find a vet nearby.',
       },
       support: {
         title: 'What support sees',

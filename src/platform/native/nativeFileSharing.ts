@@ -16,19 +16,26 @@ function deleteDirectory(directory: Directory): void {
 
 async function downloadFile(download: SharedDownload, directory: Directory): Promise<File> {
   const { url, fileName, headers, signal, onProgress } = download;
+  const file = new File(directory, fileName);
+  // On Android, a task waits 60 s for the response, and `File.downloadFileAsync` only 10 s.
+  const task = File.createDownloadTask(url, file, {
+    headers,
+    signal,
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten, totalBytes }) => {
+      if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
+    },
+  });
   try {
-    return await File.downloadFileAsync(url, new File(directory, fileName), {
-      headers,
-      signal,
-      onProgress: ({ bytesWritten, totalBytes }) => {
-        if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
-      },
-    });
+    await task.downloadAsync();
+    return file;
   } catch (error) {
     deleteDirectory(directory);
     // expo-file-system reports the HTTP status only in the error's message.
-    const status = /(?:status:?|HTTP) (\d{3})\b/.exec(String(error))?.[1];
+    const status = /HTTP (\d{3})\b/.exec(String(error))?.[1];
     throw new DownloadError(status ? Number(status) : null, String(error));
+  } finally {
+    task.release();
   }
 }
 

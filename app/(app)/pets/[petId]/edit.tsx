@@ -4,6 +4,10 @@ import { PetProfileForm } from '@/components/petProfile/PetProfileForm';
 import { PetState } from '@/components/petProfile/PetState';
 
 export default function EditPetScreen() {
-  const { petId } = useLocalSearchParams<{ petId: string }>();
-  return <PetState petId={petId}>{(pet) => <PetProfileForm pet={pet} />}</PetState>;
+  const { petId, section } = useLocalSearchParams<{ petId: string; section?: 'health' }>();
+  return (
+    <PetState petId={petId}>
+      {(pet) => <PetProfileForm pet={pet} isHealthOnly={section === 'health'} />}
+    </PetState>
+  );
 }
