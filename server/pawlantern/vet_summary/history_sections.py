@@ -115,6 +115,7 @@ def add_weight(page: SummaryPage, summary: VetSummary) -> None:
     if has_chart:
         previous = weighings[1]
         change = f"{latest.kg / previous.kg - 1:+.1%}".replace("-", "−")
+        change = "unchanged" if latest.kg == previous.kg else change
         text += f" · {change} since {format_date(previous.measured_on)}"
     page.ln(1)
     page.add_text(text)

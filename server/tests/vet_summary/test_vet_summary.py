@@ -125,6 +125,15 @@ async def test_value_that_has_returned_to_normal_is_not_listed(owner, pet, add_r
     assert "Creatinine" not in await fetch_text(owner, pet)
 
 
+@pytest.mark.parametrize(("kg", "expected_change"), [(9, "−10.0%"), (10, "unchanged")])
+async def test_weight_is_compared_with_the_one_before(owner, pet, kg, expected_change):
+    path = f"/pets/{pet['id']}/weights"
+    await owner.post_json(path, {"kg": 10, "measuredOn": "2026-10-01"})
+    await owner.post_json(path, {"kg": kg, "measuredOn": "2027-01-02"})
+    expected_text = f"{kg} kg on Jan 2, 2027 · {expected_change} since Oct 1, 2026"
+    assert expected_text in await fetch_text(owner, pet)
+
+
 async def test_overdue_vaccine_is_marked(owner, pet, add_record):
     await add_record(build_vaccine_card(("Rabies", "March 3, 2024", "March 3, 2025")))
     assert "Rabies Mar 3, 2024 Mar 3, 2025, overdue" in await fetch_text(owner, pet)
