@@ -68,7 +68,7 @@ export const settings = {
       },
       liveCheck: {
         title: 'Live Check',
-        text: 'Only the summary and one snapshot are kept, never video or sound. Your phone turns speech into text, and may use its maker’s service for that.',
+        text: 'Only the summary and one snapshot are kept, never video or sound. Speech is turned into text on your phone.',
       },
       device: {
         title: 'On this phone',
