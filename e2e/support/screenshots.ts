@@ -20,8 +20,6 @@ export async function inspectScreen(
   const directory = process.env.SCREENSHOT_DIRECTORY;
   // In a browser, a screen misses a theme change that arrives before its effects have run.
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  // The preview can miss a change of color scheme that arrives while it is still rendering.
-  await page.waitForTimeout(2 * ANIMATION_DURATION_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of directory ? viewports : []) {
