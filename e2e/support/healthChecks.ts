@@ -1,11 +1,11 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { HealthCheckDraftResponse, HealthCheckResponse, MediaRef } from '@/network/generated';
 
 import type { Owner } from './fixtures';
 
 /** Draws a JPEG of fur. `lightness` is the average HSL lightness, in percent. */
-export async function drawFurPhoto(page: Page, lightness = 50) {
+async function drawFurPhoto(page: Page, lightness = 50) {
   const dataUrl = await page.evaluate((average) => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
     const context = canvas.getContext('2d')!;
@@ -21,11 +21,15 @@ export async function drawFurPhoto(page: Page, lightness = 50) {
   return { name: 'fur.jpg', mimeType: 'image/jpeg', buffer };
 }
 
+/** Waits for the quality result, whose notice moves the questions below it. */
 export async function choosePhoto(page: Page, lightness?: number): Promise<void> {
   const photo = await drawFurPhoto(page, lightness);
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose photo' }).click();
+  const qualityResponse = page.waitForResponse('**/quality');
   await (await chooser).setFiles(photo);
+  await qualityResponse;
+  await expect(page.getByText('Photo added')).toBeVisible();
 }
 
 /** Answers yes to the questions that match `yesQuestions` and no to the rest, then moves on. */

@@ -1,6 +1,6 @@
 import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { toAreaAnswers } from '@/domain/healthCheck';
 import type { HealthCheckResponse, HealthCheckStep, StepQuestion } from '@/network/generated';
@@ -45,10 +45,13 @@ export function useDraftEditor(petId: string, initialSteps: HealthCheckStep[]) {
   const queryClient = useQueryClient();
   const queryKey = queryKeys.healthCheckDraft(petId);
   const [steps, setSteps] = useState(initialSteps);
+  // An upload can finish between a tap and the next render, and must not undo that answer.
+  const latestSteps = useRef(initialSteps);
   const [checkId] = useState(randomUUID);
   const emptySteps = initialSteps.map((step) => ({ ...step, answers: {}, photoId: null }));
 
   function storeSteps(newSteps: HealthCheckStep[]) {
+    latestSteps.current = newSteps;
     setSteps(newSteps);
     queryClient.setQueryData(queryKey, newSteps);
   }
@@ -78,19 +81,27 @@ export function useDraftEditor(petId: string, initialSteps: HealthCheckStep[]) {
     },
   });
 
-  function changeStep(newStep: HealthCheckStep) {
-    storeSteps(steps.map((step) => (step.area === newStep.area ? newStep : step)));
+  function changeStep(oldStep: HealthCheckStep, changes: Partial<HealthCheckStep>) {
+    const newStep = { ...oldStep, ...changes };
+    storeSteps(latestSteps.current.map((step) => (step === oldStep ? newStep : step)));
     saveStep.mutate(newStep);
+  }
+
+  function setPhoto(stepIndex: number, photoId: string | null) {
+    const step = latestSteps.current[stepIndex];
+    if (step) changeStep(step, { photoId });
   }
 
   /** `questions` must belong to one step. */
   function answerQuestions(questions: StepQuestion[], isYes: boolean) {
-    const step = steps.find((item) => item.questions.some(({ id }) => id === questions[0]?.id));
     const newAnswers = Object.fromEntries(questions.map(({ id }) => [id, isYes]));
-    if (step) changeStep({ ...step, answers: { ...step.answers, ...newAnswers } });
+    const step = latestSteps.current.find((item) =>
+      item.questions.some(({ id }) => id in newAnswers),
+    );
+    if (step) changeStep(step, { answers: { ...step.answers, ...newAnswers } });
   }
 
-  return { steps, changeStep, answerQuestions, hasSaveFailed: saveStep.isError, restart, finish };
+  return { steps, setPhoto, answerQuestions, hasSaveFailed: saveStep.isError, restart, finish };
 }
 
 export type DraftEditor = ReturnType<typeof useDraftEditor>;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Plan } from '@/network/generated';
 
@@ -51,6 +51,13 @@ describe('the steps', () => {
     await pressControl('Yes: Is it sore?', 'radio');
     await pressControl('No to the rest');
     expect(screen.getByRole('radio', { name: 'Yes: Is it sore?' })).toBeChecked();
+  });
+
+  it('keep two answers that arrive before a render', async () => {
+    await launchCheck();
+    const controls = screen.getAllByRole('radio', { name: /^No:/ });
+    await act(async () => controls.forEach((control) => fireEvent.press(control)));
+    expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
   });
 
   it('end on the results', async () => {

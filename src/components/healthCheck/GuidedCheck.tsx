@@ -40,7 +40,7 @@ export function GuidedCheck({ pet, initialSteps }: GuidedCheckProps) {
   const { steps, finish } = editor;
   const [stepIndex, setStepIndex] = useState(() => findResumeIndex(initialSteps));
   const [openedRedFlag, setOpenedRedFlag] = useState<StepQuestion>();
-  const review = usePhotoReview(changePhoto);
+  const review = usePhotoReview((photoId) => editor.setPhoto(stepIndex, photoId));
   const step = steps[stepIndex];
   if (!step) return null;
 
@@ -49,10 +49,6 @@ export function GuidedCheck({ pet, initialSteps }: GuidedCheckProps) {
   const isLastStep = stepIndex === steps.length - 1;
   const isBusy = review.isPending || finish.isPending;
   const progressText = t('step.progress', { number: stepIndex + 1, count: steps.length });
-
-  function changePhoto(photoId: string | null) {
-    if (step) editor.changeStep({ ...step, photoId });
-  }
 
   function answerQuestions(questions: StepQuestion[], isYes: boolean) {
     editor.answerQuestions(questions, isYes);
@@ -133,7 +129,7 @@ export function GuidedCheck({ pet, initialSteps }: GuidedCheckProps) {
         species={pet.species}
         review={review}
         onAnswer={answerQuestions}
-        onRemovePhoto={() => changePhoto(null)}
+        onRemovePhoto={() => editor.setPhoto(stepIndex, null)}
       >
         {redFlag && (
           <EmergencyBanner petName={pet.name} style={styles.banner}>
