@@ -9,7 +9,7 @@ import sys
 from collections import Counter
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
-from datetime import date
+from datetime import UTC, date, datetime
 from pathlib import Path
 from typing import TypeVar
 
@@ -144,7 +144,7 @@ def _match_names(expected: str | None, actual: str | None) -> bool:
 
 def _match_items(expected: Item, actual: Item) -> bool:
     def fold(item: Item) -> str:
-        return re.sub(r"\s", "", f"{item.value}|{item.unit}".casefold())
+        return re.sub(r"\s", "", f"{item.value}|{item.unit}".replace("µ", "u").casefold())
 
     return _match_names(expected.name, actual.name) and fold(expected) == fold(actual)
 
@@ -157,7 +157,7 @@ def _match_vaccines(expected: Vaccine, actual: Vaccine) -> bool:
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("directory", type=Path)
-    parser.add_argument("--today", type=date.fromisoformat, default=date.max)
+    parser.add_argument("--today", type=date.fromisoformat, default=datetime.now(UTC).date())
     arguments = parser.parse_args()
     paths = [
         path

@@ -27,7 +27,8 @@ _JPEG_QUALITY = 85
 _STRIP_HEIGHT = 256
 _HEIC_BRANDS = (b"heic", b"heix", b"heim", b"heis", b"hevc", b"hevx")
 # PDFium is not thread-safe, even across different documents.
-_PDFIUM_LOCK = threading.RLock()
+# Image decoding shares the lock, since two of the largest images at once need about 1 GB.
+_DECODER_LOCK = threading.RLock()
 
 pillow_heif.register_heif_opener()
 
@@ -87,7 +88,7 @@ def load_page_image(
             with closing(bitmap):
                 rendered: Image.Image = bitmap.to_pil().convert(mode)
                 return rendered
-    with _open_image(path) as source:
+    with _DECODER_LOCK, _open_image(path) as source, closing(source):
         return _decode_image(source, max_side, mode)
 
 
@@ -118,7 +119,7 @@ def _decode_image(source: Image.Image, max_side: int, mode: str) -> Image.Image:
 @contextmanager
 def _open_pdf(path: Path) -> Iterator[pypdfium2.PdfDocument]:
     try:
-        with _PDFIUM_LOCK, closing(pypdfium2.PdfDocument(path)) as document:
+        with _DECODER_LOCK, closing(pypdfium2.PdfDocument(path)) as document:
             if len(document) > MAX_PAGE_COUNT:
                 message = f"page count {len(document)} exceeds {MAX_PAGE_COUNT}"
                 raise DocumentError(FailureCause.TOO_MANY_PAGES, message)

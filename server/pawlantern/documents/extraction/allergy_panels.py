@@ -12,13 +12,13 @@ _PANEL_WORDS = compile_words(
     r"s?[il]g[e]|allergens?|intradermal|allerg\w+ (?:\w+ )?(?:panel|test\w*|screen\w*|profile"
     r"|report|results?|lab\w*)|food (?:panel|sensitivity)"
 )
-_NEGATIVE = compile_words(r"neg(?:ative)?|not?n?e? (?:detected|reactive)|absent|normal|none")
-_BORDERLINE = compile_words(r"borderline|equivocal|doubtful|indeterminate")
+_NEGATIVE = compile_words(r"neg(?:ative)?|not?n?e?-? (?:detected|reacti\w+)|absent|normal|none")
+_BORDERLINE = compile_words(r"borderline|equivocal|doubtful|indeterminate|bl|bdl|equiv")
 _POSITIVE = compile_words(
     r"pos(?:itive)?|\w+positive|reactive|detected|high|elevated|\+{2,}|[2-4]\+"
 )
 _NOT_AN_ALLERGEN = compile_words(r"control|histamine|saline|total|ccd|heartworm|felv|fiv")
-_KEY_WORD = r"(?:(?:low|weak|mild)\w* )?(?:positive|significant)"
+_KEY_WORD = r"(?:(?:low|weak|mild)\w* )?(?:positive|significant|pos\b)"
 # "150 and above Positive", "Class 2-4 = positive", "Positive: > 150".
 _KEY_BEFORE_WORD = re.compile(
     rf"(?P<sign>[>≥]=?|above|over|than)?\s*(?P<limit>{NUMBER})(?:\s*(?:[-–]|to)\s*{NUMBER})?"
@@ -36,9 +36,13 @@ _DEFAULT_POSITIVE_CLASS = 2
 _MAX_CLASS = 6
 
 
+def mentions_allergy_test(text: str) -> bool:
+    return bool(_PANEL_WORDS.search(text))
+
+
 def is_allergy_panel(results: Sequence[LabResult], text: str) -> bool:
     allergen_count = sum(result.item.analyte_id is None for result in results)
-    return allergen_count > len(results) / 2 and bool(_PANEL_WORDS.search(text))
+    return allergen_count > len(results) / 2 and mentions_allergy_test(text)
 
 
 def interpret_panel(results: Sequence[LabResult], text: str) -> tuple[list[Item], list[Allergy]]:
@@ -72,7 +76,8 @@ def _flag_result(result: LabResult, limit: float | None) -> Item:
         flag = ResultFlag.POSITIVE
     else:
         is_positive = item.flag is ResultFlag.HIGH if is_above_limit is None else is_above_limit
-        flag = ResultFlag.POSITIVE if is_positive else None
+        is_moderate = is_above_limit is None and "moderate" in result.interpretation.lower()
+        flag = ResultFlag.POSITIVE if is_positive or is_moderate else None
     is_contradicted = is_above_limit is (flag is not ResultFlag.POSITIVE) and limit is not None
     reason = ReviewReason.DISAGREES_WITH_RANGE if is_contradicted else item.review_reason
     return item.model_copy(update={"flag": flag, "review_reason": reason})
@@ -95,7 +100,7 @@ def _find_positive_limit(key_text: str) -> float | None:
     limits = []
     for line in key_text.splitlines():
         # A key lists either "0-99 Negative" or "Negative 0-99", and its first entry shows which.
-        first_verdict = re.search(r"(?i)negative|borderline|equivocal|positive", line)
+        first_verdict = re.search(r"(?i)\bneg|borderline|equivocal|\bpos", line)
         is_number_first = re.search(r"\d", line[: first_verdict.start()] if first_verdict else line)
         pattern = _KEY_BEFORE_WORD if is_number_first else _KEY_AFTER_WORD
         for match in pattern.finditer(line):

@@ -24,9 +24,11 @@ _BILLING_WORDS = compile_words(
 )
 _LAB_HEADING = compile_words(
     r"lab(?:oratory)?|results?|\w*chemistry|h\w{1,2}matology|urinalysis|panel|profile|analy[sz]er"
-    r"|allergens?"
+    r"|allergens?|allergy (?:test|screen)\w*"
 )
-_VACCINE_HEADING = compile_words(r"certificate|record|proof|history|card|passport|report|\w*pass")
+_VACCINE_HEADING = compile_words(
+    r"certificate|record|proof|history|card|passport|report|\w*pass|summary|status|log"
+)
 _NOTE_TITLES = {
     "Estimate": compile_words(r"^(?:\w+ )?(?:estimate|quot(?:e|ation))"),
     "Discharge notes": compile_words(r"discharge|go(?:ing)?-? home|after care|post-? op\w*"),
@@ -66,6 +68,8 @@ def classify_document(
     headings = _get_headings(rows)
     billing_count = len({m.lower() for row in rows for m in _BILLING_WORDS.findall(row.text)})
     note_title = find_note_title(rows)
+    if note_title not in (None, "Estimate") and charge_count == 1:
+        return DocumentType.OTHER
     if charge_count and billing_count >= (1 if charge_count > result_count else 2):
         return DocumentType.OTHER if note_title == "Estimate" else DocumentType.INVOICE
     if note_title:

@@ -90,7 +90,8 @@ def _split_names(cell: Cell) -> list[Cell]:
 
 def _join_wrapped_name(rows: Sequence[Row], row_index: int, cell: Cell) -> Cell:
     """Join a letterhead such as "Oak Ridge" over "Animal Hospital"."""
-    below = find_cell_below(rows, row_index, cell) if row_index < _LETTERHEAD_ROW_COUNT else None
+    is_joinable = row_index < _LETTERHEAD_ROW_COUNT or cell.text.endswith(("Veterinary", "Animal"))
+    below = find_cell_below(rows, row_index, cell) if is_joinable else None
     if below and _is_generic(below.text) and not _NOT_A_NAME.search(cell.text):
         is_complete = _PREMISES_WORDS.search(cell.text) and _ANIMAL_WORDS.search(cell.text)
         if not is_complete or cell.text.endswith("Veterinary"):

@@ -31,7 +31,8 @@ _FORMATS = [
     for pattern in (
         rf"(?<![\d/-])(?P<year>{_FULL_YEAR})([-/.])(?P<month>\d\d?)\2(?P<day>\d\d?)(?![\d-])",
         rf"(?<![\d/-])(?P<day>\d\d?) ?([-/.]) ?(?P<month>\d\d?) ?\2 ?{_YEAR}(?![-/]\d)",
-        rf"(?<![\d/:]){_DAY}[-/. ]*(?:of |de )?{_MONTH}[-/., ]*(?:de )?{_YEAR}(?!,? {_FULL_YEAR})",
+        rf"(?<![\d/:]){_DAY}[-/. ]*(?:(?:day )?of |de )?{_MONTH}[-/., ]*(?:de )?"
+        rf"{_YEAR}(?!,? {_FULL_YEAR})",
         rf"(?<![a-z]){_MONTH}[-. ]*{_DAY}[-,. ]*(?P<year>{_FULL_YEAR})(?!\d)",
     )
 ]

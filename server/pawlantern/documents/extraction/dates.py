@@ -19,6 +19,7 @@ from pawlantern.documents.reading import ReviewReason
 _MAX_LABEL_WORD_COUNT = 5
 _MAX_COLUMN_ROW_COUNT = 60
 _MAX_COLUMN_GAP = 12
+_MAX_WRAP_DISTANCE = 2.6
 
 
 class DateRole(Enum):
@@ -29,6 +30,8 @@ class DateRole(Enum):
     EXPIRY = auto()
     PREVIOUS = auto()
     GIVEN = auto()
+    # Under one header for both dates, as in a pet passport.
+    GIVEN_OR_DUE = auto()
     VISIT = auto()
     RECEIVED = auto()
     ISSUED = auto()
@@ -55,13 +58,17 @@ _ROLE_LABELS = {
     DateRole.GIVEN: compile_words(
         r"(?:date )?(?:given|administered|vaccinated)|(?:vaccin\w+|immuni\w+) date|last done"
         r"|date of (?:vaccination|immuni\w+)|performed|impfdatum"
+        r"|(?:1st|2nd|3rd|first|second|third) (?:dose|vacc\w*|shot)|dose \d"
     ),
     DateRole.VISIT: compile_words(
-        r"visit(?:ed)?|(?:date )?collect(?:ed|ion)|sampled?|sampling|drawn?|taken|seen|service"
+        r"visit(?:ed)?|(?:date )?coll(?:ect(?:ed|ion))?|sampled?|sampling|drawn?|taken|seen|service"
         r"|exam(?:ined|ination)?|consult(?:ation)?|admi(?:t|tted|ssion)|presented|appointment"
-        r"|treat(?:ed|ment)|surgery|procedure|dos|test(?:ed)? date|tested|entnahme\w*|afname\w*"
+        r"|(?<!veterinary\s)(?<!vet\s)surgery"
+        r"|treat(?:ed|ment)|procedure|dos|test(?:ed)? date|tested|entnahme\w*|afname\w*"
     ),
-    DateRole.RECEIVED: compile_words(r"received|receipt|submitted|ordered|order date"),
+    DateRole.RECEIVED: compile_words(
+        r"received|rec'?v?d|rcvd|receipt|submitted|ordered|order date"
+    ),
     DateRole.ISSUED: compile_words(
         r"reported|report date|date of (?:report|result)|result(?:ed| date)|completed|finali[sz]ed"
         r"|issued?|signed|paid|payment|as of|statement date|released"
@@ -70,6 +77,8 @@ _ROLE_LABELS = {
         r"(?:invoice )?dated?|tax point|\w*datum|fecha|run|discharged?|dispensed|filled|prescribed"
     ),
 }
+# A vaccine's name or status, which can stand left of any of its dates.
+_ROW_DESCRIPTION = compile_words(r"\w+ booster$|^(?:over|past )?due(?: soon| now)?$")
 _RECORD_DATE_ROLES = (
     DateRole.VISIT,
     DateRole.PLAIN,
@@ -96,8 +105,11 @@ def find_date_mentions(rows: Sequence[Row], today: date) -> list[DateMention]:
         for cell_index, cell in enumerate(row.cells):
             label_start = 0
             for printed in find_printed_dates(cell.text):
+                label = cell.text[label_start : printed.start]
+                if not label_start and len(label.split()) < 3:
+                    label = f"{_find_open_sentence(rows, row_index)} {label}"
                 role = (
-                    _classify_inline_label(cell.text[label_start : printed.start])
+                    _classify_inline_label(label)
                     or _classify_neighbors(rows, row_index, cell_index)
                     or DateRole.UNLABELED
                 )
@@ -135,6 +147,14 @@ def _choose_reading(
     return (possible or values)[0], ReviewReason.AMBIGUOUS_DATE
 
 
+def _find_open_sentence(rows: Sequence[Row], row_index: int) -> str:
+    """Return the previous row if it is prose that wraps onto this one."""
+    above = rows[row_index - 1]
+    is_prose = len(above.cells) == 1 and len(above.cells[0].words) > 2 * _MAX_LABEL_WORD_COUNT
+    is_open = re.search(r"\b[a-z]+$", above.text) and len(rows[row_index].cells) == 1
+    return above.text if row_index and is_prose and is_open else ""
+
+
 def _classify_label(text: str) -> DateRole | None:
     label = text.strip(" :.-")
     return next((role for role, words in _ROLE_LABELS.items() if words.search(label)), None)
@@ -144,6 +164,8 @@ def _classify_inline_label(text: str) -> DateRole | None:
     """Classify the words just before a date, without those of an earlier field or sentence."""
     clause = re.split(r"[|;•·]|(?<=[a-z]{3})\. (?=[A-Z])|: (?=.*\w)", text)[-1]
     words = clause.split()
+    if re.search(r"(?i)\b(?:due(?: for)?|reminders?|next \w+): [^:.]+$", text):
+        return _classify_label(clause) if "exp" in clause.lower() else DateRole.DUE
     role = _classify_label(" ".join(words[-3:]))
     if role in (None, DateRole.VISIT, DateRole.PLAIN):
         # "Next annual wellness visit on" is a due date, though its last words name a visit.
@@ -159,9 +181,12 @@ def _classify_neighbors(rows: Sequence[Row], row_index: int, cell_index: int) ->
     left_role = _classify_label(left_text) if is_label else None
     # "Wellness exam" to the left may be a table's row name, whose column header then decides.
     is_explicit = left_text.endswith(":") or _ROLE_LABELS[DateRole.PLAIN].search(left_text)
-    if left_role and (is_explicit or left_role is not DateRole.VISIT):
+    is_description = _ROW_DESCRIPTION.search(left_text)
+    if left_role and (is_explicit or not (left_role is DateRole.VISIT or is_description)):
         return left_role
     header_role = _classify_column_header(rows, row_index, cells[cell_index])
+    if is_description and header_role in (DateRole.GIVEN, DateRole.PLAIN):
+        return header_role
     return header_role if header_role in FUTURE_ROLES else left_role or header_role
 
 
@@ -175,13 +200,28 @@ def _classify_column_header(rows: Sequence[Row], row_index: int, cell: Cell) -> 
         if above is None:
             if len(row.cells) == 1 and _classify_label(row.text) is DateRole.DUE:
                 return DateRole.DUE
-        elif count_letters(above.text) >= 3 and not re.search(r"\d", above.text):
+        elif count_letters(above.text) >= 3 and not re.search(r"\d(?!st|nd|rd|$)", above.text):
             is_label = len(above.text.split()) <= _MAX_LABEL_WORD_COUNT
             following = row.cells[row.cells.index(above) + 1 :][:1]
             if following and find_printed_dates(following[0].text):
                 return None
+            if _names_both_dates(rows, index, above):
+                return DateRole.GIVEN_OR_DUE
             if is_label and (role := _classify_label(above.text)):
                 return role
             if not above.is_unclear:
                 return None
     return None
+
+
+def _names_both_dates(rows: Sequence[Row], row_index: int, header: Cell) -> bool:
+    """Detect a header such as "Vaccination date / Valid until", which may wrap."""
+    text = header.text
+    for index in range(row_index - 1, max(row_index - 3, -1), -1):
+        if rows[index].measure_line_distance(rows[index + 1]) > _MAX_WRAP_DISTANCE:
+            break
+        cells = filter(header.shares_column, rows[index].cells)
+        text = " ".join([*(cell.text for cell in cells), text])
+    is_given = _ROLE_LABELS[DateRole.GIVEN].search(text)
+    is_due = re.search(r"(?i)(?:date|given|administered)\b.*\b(?:valid|due)", text)
+    return bool(is_given and is_due) and not find_printed_dates(text)

@@ -23,7 +23,8 @@ _SUMMARY = compile_words(
     r"^(?:\w+\s+){0,2}(?:sub-? )?tota+l(?! (?:t4|protein|thyrox|hip|ear|bili))\w*"
     r"|^(?:sales |state |incl\w*\.? |plus )?(?:tax|vat|gst|hst|pst|btw|mwst|ust|tva|iva)"
     r"|^net(?: amount)?$|^netto\w*|balance|amount (?:due|paid|payable|owing|tendered)|to pay"
-    r"|payments?|paid|^(?:visa|master card|amex|discover|debit|credit|cash|card|eftpos|change"
+    r"|payments?|paid|^(?:visa|master card|amex|discover|debit|credit|cash|card"
+    r"|contactless|interac|eftpos|change"
     r"|che(?:ck|que)(?: #| no|$)|rounding|deposit|due|tender\w*|care credit|outstanding|received)"
     r"|(?:brought|carried) forward|discount|savings|you saved|\w*summe|gesamt\w*|te betalen"
     r"|rechnungsbetrag|base imponible"
@@ -36,7 +37,9 @@ _DECLINED = compile_words(r"declined")
 _STAFF = compile_words(r"^dr|dvm|mrcvs")
 _LEADING_FIELDS = re.compile(r"^(?:\d+(?:\.\d+)? ?[xX×@] +|\d{1,2}(?:\.00?)? +(?=[A-Z][a-z]))")
 _TRAILING_FIELDS = re.compile(r"(?:\s+(?:[xX×] ?\d+|\d+ ?@.*|[$£€]?\d+[.,]\d\d))+$")
+_NOTE = re.compile(r"(?i):|\b(?:lot|batch|due|give|dr)\b")
 _MAX_WRAP_DISTANCE = 2.4
+_MIN_WRAPPED_LENGTH = 36
 
 
 @dataclass(frozen=True)
@@ -66,7 +69,8 @@ def find_invoice_lines(rows: Sequence[Row]) -> list[InvoiceLine]:
         if amount < 0 and row.cells[0].is_from_ocr and not _CREDIT.search(row.text):
             # A speck before an amount reads as a minus sign.
             amount, reason = -amount, ReviewReason.UNCLEAR_TEXT
-        if _is_summary(row, name, header):
+        is_payment = len(lines) > 1 and totals[-1:] == [amount] and amount >= _sum_lines(lines)
+        if is_payment or _is_summary(row, name, header):
             totals.append(amount)
         elif name and amount >= 0 and not _DECLINED.search(row.text):
             item = Item(name=name, value=str(amount), unit=currency, review_reason=reason)
@@ -158,13 +162,19 @@ def _find_continuation(rows: Sequence[Row], row_index: int, cell: Cell) -> str |
     first = below.cells[0]
     is_aligned = len(below.cells) == 1 and abs(first.left - cell.left) < cell.height
     is_near = below.measure_line_distance(rows[row_index]) < _MAX_WRAP_DISTANCE
-    is_fragment = re.match(r"[a-z(\d]", first.text) and not split_amount(first)
+    is_full = len(cell.text) >= _MIN_WRAPPED_LENGTH and first.height > 0.9 * cell.height
+    is_fragment = (is_full or re.match(r"[a-z(\d]", first.text)) and not split_amount(first)
+    is_fragment = is_fragment and not _NOTE.search(first.text)
     return first.text if is_aligned and is_near and is_fragment else None
+
+
+def _sum_lines(lines: Sequence[InvoiceLine]) -> Decimal:
+    return sum((Decimal(line.item.value) for line in lines), Decimal(0))
 
 
 def _mark_unbalanced(lines: list[InvoiceLine], totals: Sequence[Decimal]) -> list[InvoiceLine]:
     """Mark every line if no printed total, with or without one tax or discount, is their sum."""
-    line_sum = sum(Decimal(line.item.value) for line in lines)
+    line_sum = _sum_lines(lines)
     adjustments = (Decimal(0), *map(abs, totals))
     if line_sum == sum(totals[:-1]) or any(
         abs(abs(total) - line_sum) in adjustments for total in totals

@@ -2,7 +2,8 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import zip_longest
 
 from pawlantern.clinical.lab_values import find_analyte
 from pawlantern.documents.extraction.date_formats import find_printed_dates, infer_date_order
@@ -13,6 +14,7 @@ from pawlantern.documents.extraction.result_tokens import (
     NUMBER,
     Token,
     TokenKind,
+    contains_value,
     normalize_number,
     parse_number,
     split_name,
@@ -30,7 +32,8 @@ _NOT_A_TEST = compile_words(
     r"|fax|accession|account|lab (?:ref|id|no)|date|dob|born|key|legend|class|scale"
     r"|comments?|notes?|method|allergies"
     r"|interpretation|reference|printed|doctor|microchip|id|order|sample|specimen|results?|scores?"
-    r"|negative|positive|borderline|equivocal|total$|subtotal|vat|tax|gst|discount|animal|name)"
+    r"|negative|positive|borderline|equivocal|total$|subtotal|vat|tax|gst|discount|animal$|name"
+    r"|(?:very|strong|high|weak|mild|moderate|low)(?:ly)?$)"
 )
 _URINE_HEADING = compile_words(r"urin\w+|sediment|dipstick")
 _BLOOD_HEADING = compile_words(r"\w*chemistry|h\w{1,2}matology|cbc|blood count|endocrin\w+|serum")
@@ -43,6 +46,12 @@ class LabResult:
     # The verdict and class that an allergy panel prints beside the value.
     interpretation: str
     allergy_class: int | None
+
+    @property
+    def is_measurement(self) -> bool:
+        """False for a row of free text, which any table can have."""
+        item = self.item
+        return bool(item.analyte_id or self.interpretation or re.search(r"\d", item.value))
 
 
 def find_lab_results(rows: Sequence[Row]) -> list[LabResult]:
@@ -79,8 +88,13 @@ def _parse_row(row: Row, header: Header | None, is_urine: bool) -> Iterator[LabR
         is_sentence = len(cells[0].words) > _MAX_NAME_WORD_COUNT + 2
         is_scribble = len(cells) == 1 and cells[0].is_unclear and not find_analyte(name)
         if is_name and not (is_sentence or is_scribble or _NOT_A_TEST.search(name)):
-            result = _build_result(name, value_cells, header, is_urine)
-            if result:
+            # Under a header from an earlier page, free text is that page's patient details.
+            is_carried_over = header and header.page_index != row.page_index
+            if is_carried_over and not (
+                find_analyte(name) or any(map(contains_value, value_cells))
+            ):
+                continue
+            if result := _build_result(name, value_cells, header, is_urine):
                 yield result
 
 
@@ -89,19 +103,33 @@ def _split_side_by_side(
 ) -> list[list[Cell]]:
     """Split a row that crosses two tables, and drop marks or a category before the name."""
     groups: list[list[Cell]] = []
-    for cell in cells:
+    for cell, following in zip_longest(cells, cells[1:]):
         kinds = [token.kind for token in tokenize_cells([cell])]
-        is_known = find_analyte(cell.text, is_urine=is_urine) or cell.text.lower() in _OCR_NAMES
+        label = cell.text.partition(": ")[0]
+        is_known = find_analyte(label, is_urine=is_urine) or label.lower() in _OCR_NAMES
+        is_known = is_known or (is_urine and label != cell.text and ":" in cells[0].text)
         is_name = kinds[:1] == [TokenKind.OTHER] and count_letters(cell.text) > 1
         is_in_name_column = header and header.get_column(cell) is Column.NAME
         if not groups:
             if is_known or (count_letters(cell.text) > 1 and not find_printed_dates(cell.text)):
                 groups.append([cell])
-        elif (is_known and not cell.text.isdigit()) or (is_name and is_in_name_column):
+        elif (is_known and not cell.text.isdigit()) or (
+            is_name and (is_in_name_column or _starts_table(groups[-1], cell, following, header))
+        ):
             groups.append([cell])
         else:
             groups[-1].append(cell)
     return groups
+
+
+def _starts_table(
+    group: Sequence[Cell], name: Cell, following: Cell | None, header: Header | None
+) -> bool:
+    """Tell whether `name` comes after one result and before another."""
+    if following is None or name.is_unclear or count_letters(name.text) < 3:
+        return False
+    is_result = header is None or header.get_column(following) in (Column.RESULT, Column.CLASS)
+    return is_result and contains_value(following) and any(map(contains_value, group[1:]))
 
 
 def _build_result(
@@ -109,7 +137,8 @@ def _build_result(
 ) -> LabResult | None:
     tokens = tokenize_cells(cells)
     columns = {token: header.get_column(token.cell) if header else None for token in tokens}
-    value = _choose_value(tokens, columns)
+    misread = _find_misread_value(name, tokens)
+    value = misread or _choose_value(tokens, columns)
     if value is None or _is_prose(tokens, value):
         return None
     others = [t for t in tokens if t is not value and columns[t] is not Column.PREVIOUS]
@@ -134,16 +163,26 @@ def _build_result(
     low, high = _parse_range(printed_range, analyte_id)
     item = Item(
         name=name,
-        value=_format_value(value, analyte_id),
+        value=_format_value(_extend_description(value, tokens, cells), analyte_id),
         unit=unit or (header.unit if header and value.kind is TokenKind.NUMBER else None),
         range_low=low,
         range_high=high,
         flag=_parse_flag(others),
         analyte_id=analyte_id,
-        review_reason=ReviewReason.UNCLEAR_TEXT if value.cell.is_unclear else None,
+        review_reason=ReviewReason.UNCLEAR_TEXT if misread or value.cell.is_unclear else None,
     )
     item = check_result(item, printed_range, is_from_ocr=value.cell.is_from_ocr)
     return LabResult(item, interpretation, _find_class(tokens, columns))
+
+
+def _find_misread_value(name: str, tokens: Sequence[Token]) -> Token | None:
+    """Return the letters that OCR gave for a number, so that the row is kept for the owner."""
+    kinds = [token.kind for token in tokens]
+    if kinds[:1] != [TokenKind.OTHER] or TokenKind.RANGE not in kinds or not find_analyte(name):
+        return None
+    has_value = any(kind in _VALUE_KINDS for kind in kinds[: kinds.index(TokenKind.RANGE)])
+    is_last = not any(kind in _VALUE_KINDS for kind in kinds[kinds.index(TokenKind.RANGE) + 1 :])
+    return tokens[0] if tokens[0].cell.is_from_ocr and is_last and not has_value else None
 
 
 def _choose_value(tokens: Sequence[Token], columns: dict[Token, Column | None]) -> Token | None:
@@ -166,6 +205,18 @@ def _choose_value(tokens: Sequence[Token], columns: dict[Token, Column | None]) 
     if words and words[0] is tokens[0] and not words[0].cell.is_unclear:
         return words[0]
     return None
+
+
+def _extend_description(value: Token, tokens: Sequence[Token], cells: Sequence[Cell]) -> Token:
+    """Include the words after a qualitative result in its cell, as in "Moderate rods"."""
+    if value.kind not in (TokenKind.WORD, TokenKind.OTHER):
+        return value
+    cell = next(cell for cell in cells if value.cell.words[0] in cell.words)
+    kinds = {token.kind for token in tokens if token.cell.words[0] in cell.words}
+    is_description = kinds <= {TokenKind.WORD, TokenKind.OTHER} and not cell.is_unclear
+    if is_description and len(cell.words) <= _MAX_NAME_WORD_COUNT and "(" not in cell.text:
+        return replace(value, text=cell.text.strip(" .*"))
+    return value
 
 
 def _is_prose(tokens: Sequence[Token], value: Token) -> bool:

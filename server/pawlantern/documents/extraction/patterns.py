@@ -7,6 +7,7 @@ from pawlantern.documents.layout import Cell, Row
 
 DIGIT_LOOKALIKES = str.maketrans("OoIl|SB§:", "00111585.")
 _MAX_LABEL_DISTANCE = 5
+_MAX_TABLE_ROW_DISTANCE = 7
 
 
 def compile_words(alternatives: str) -> re.Pattern[str]:
@@ -37,6 +38,20 @@ def find_cell_below(rows: Sequence[Row], row_index: int, label: Cell) -> Cell | 
             if cells:
                 return min(cells, key=label.measure_offset)
     return None
+
+
+def iterate_column(rows: Sequence[Row], row_index: int, header: Cell) -> Iterator[tuple[int, Cell]]:
+    """Yield (row index, cell) for the cells under `header`, down to the end of its table."""
+    for index, row in enumerate(rows[row_index + 1 :], start=row_index + 1):
+        if row.measure_line_distance(rows[index - 1]) > _MAX_TABLE_ROW_DISTANCE:
+            return
+        for cell in filter(header.shares_column, row.cells):
+            if min(rows[row_index].cells, key=cell.measure_offset) is header:
+                yield index, cell
+
+
+def is_check_mark(cell: Cell) -> bool:
+    return bool(re.fullmatch(r"[xX×✓✔√☑☒●•]{1,2}|(?i:yes)", cell.text))
 
 
 def find_labeled_values(rows: Sequence[Row], label: re.Pattern[str]) -> Iterator[Cell]:

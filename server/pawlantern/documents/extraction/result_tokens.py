@@ -32,6 +32,7 @@ NUMBER = r"(?:\d+(?:[.,]\d+)*|\.\d+)"
 _QUALITATIVE_WORDS = (
     r"(?:(?:very|strong(?:ly)?|weak(?:ly)?|high(?:ly)?|low|mild(?:ly)?|moderate(?:ly)?)\s*)?"
     r"(?:positive|pos\b)|negative|neg\b|borderline|equivocal|(?:not?n?e?\s*)?(?:detected|reactive)"
+    r"|doubtful|indeterminate|bd?l\b|equiv\b|no\s*reacti\w+|non-reactive"
     r"|none(?:\s*(?:seen|found|observed))?|not\s*seen|no\s[a-z &]*(?:seen|found|growth|detected)"
     r"|trace|(?:ab)?normal|adequate|present|absent|rare|few|moderate|many|occasional|marked"
     r"|(?:(?:dark|pale|light)\s*)?(?:yellow|straw|amber)|(?:slightly\s*)?(?:cloudy|hazy|turbid)|clear"
@@ -58,24 +59,26 @@ _FILLER = re.compile(r"[\s()\[\]{}|*!_:;,'‘’\"“”=~-]+|\.+(?!\d)|\.{2,}")
 
 
 def tokenize_cells(cells: Sequence[Cell]) -> list[Token]:
-    tokens: list[Token] = []
-    for cell in _join_split_ranges(cells):
-        if not find_printed_dates(cell.text):
-            tokens += _tokenize_cell(cell)
-    return tokens
+    return [
+        token
+        for cell in _join_split_ranges(cells)
+        if not find_printed_dates(cell.text)
+        for token in _tokenize_cell(cell)
+    ]
 
 
 def split_name(cells: Sequence[Cell]) -> tuple[str, list[Cell]]:
     """Return a row's name and its remaining cells, even if the name runs into the value."""
     first, *rest = cells
     match = _NAME_END.search(first.text)
-    has_value_cell = any(
-        token.kind in (TokenKind.NUMBER, TokenKind.WORD, TokenKind.GRADE)
-        for token in tokenize_cells(rest[:1])
-    )
-    if match and not has_value_cell:
+    if match and not any(map(contains_value, rest[:1])):
         return first.text[: match.start()], [first.slice_text(match.end(), len(first.text)), *rest]
     return first.text, rest
+
+
+def contains_value(cell: Cell) -> bool:
+    value_kinds = (TokenKind.NUMBER, TokenKind.WORD, TokenKind.GRADE)
+    return any(token.kind in value_kinds for token in tokenize_cells([cell]))
 
 
 def parse_number(text: str) -> float:

@@ -2,64 +2,61 @@
 
 import re
 from collections.abc import Iterator, Sequence
+from itertools import pairwise
 
+from pawlantern.documents.extraction.allergen_names import (
+    DENIAL,
+    KNOWN_ALLERGEN,
+    SUSPICION,
+    is_other_label,
+    split_allergen_names,
+)
 from pawlantern.documents.extraction.patterns import compile_words, find_cell_below
 from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import Allergy
 
 _FIELD_LABEL = re.compile(
-    r"(?<!no )(?<!no known )(?:^|(?<=[.:|] )|(?=[\w /]{0,32}:)\b)"
-    r"(?:(?:known|drug|food|medication)[ /]*)*"
-    r"(?:allerg(?:ies|y|ie[ëe]?n)|adverse (?:drug )?reactions?|sensitivities)"
-    r"(?: ?(?:/|&|and) ?(?:alerts?|sensitivities|(?:adverse )?reactions?|warnings?)| alerts?)?"
-    r"\s*(?::|$|\s[-–]\s)",
+    r"(?:^|(?<=[.:|] )|(?=[\w /&()]{0,40}:)\b)"
+    r"(?:(?:known|confirmed|drug|food|medication|alerts?|warnings?|and|or)[ /&]*)*"
+    r"(?:allerg(?:ies|y|ie[ëe]?n)|alergias|adverse (?:drug )?reactions?|sensitivities"
+    r"|(?:known|confirmed) allergens?)"
+    r"(?: ?(?:/|&|and|or) ?(?:alerts?|sensitivities|intolerances|warnings?"
+    r"|(?:adverse )?(?:drug )?reactions?)| alerts?| history| status| on file| ?\([^)]*\)(?=:))?"
+    r"\s*(?:\??:|\?|$|\s[-–]\s)",
     re.IGNORECASE,
 )
 _ALLERGIC_TO = re.compile(
     r"\b(?:allergic(?: reactions?)?|allerg(?:y|ies)|hypersensitiv\w+|anaphyla\w+(?: reaction)?"
-    r"|adverse (?:\w+ )?reactions?) ?(?:to\b|\()\s*(?P<names>[^.;:!]+)",
+    r"|adverse (?:\w+ )?reactions?) ?(?:\bto\b:?|\(|include\b|(?=other than|except|apart from))"
+    r"\s*(?=(?P<names>[^.;:!]+))",
     re.IGNORECASE,
 )
 # "Verdantis Allergy" and "Penicillin allergy" have one form, so this one needs a known allergen.
-_ALLERGEN = (
-    r"(?:chicken|poultry|beef|lamb|pork|turkey|duck|rabbit|venison|fish|salmon|tuna|shellfish|eggs?"
-    r"|dairy|milk|lactose|wheat|gluten|grains?|corn|soya?|rice|barley|oats?|potato|peas?|peanuts?"
-    r"|(?:grass |tree )?pollen|grass|(?:house )?dust mites?|mou?ld|(?:bee|wasp)(?: stings?)?|latex"
-    r"|sulfa|sulph?onamides?|sulfonamides?|nsaids?|ce[fp]\w+|\w+(?:cillin|mycin|floxacin|cycline"
-    r"|profen|oxicam|azole|caine|ectin|laner)s?|clavamox|convenia|rimadyl|metacam|morphine)"
-)
 _NAMED_ALLERGY = re.compile(
-    rf"\b(?P<names>(?:{_ALLERGEN}(?:,? and |, | ?[/&] ?))*{_ALLERGEN})"
-    r"(?: protein)? ?allerg(?:y|ies)\b"
+    rf"\b(?P<names>(?:{KNOWN_ALLERGEN}(?:,? and |, | ?[/&] ?))*{KNOWN_ALLERGEN})"
+    r"(?: protein| food)? ?(?:allerg(?:y|ies)|hypersensitivity)\b"
     r"(?! (?:panel|test|screen|diet|to\b))",
     re.IGNORECASE,
 )
-_LIST_ENTRY = re.compile(rf"[-•*·+«»e] |(?={_ALLERGEN}\b)", re.IGNORECASE)
-_NOT_A_FINDING = compile_words(
-    r"no|not|none|nil|never|denies|without|negative|nk[df]?a|n/a|unknown|if|whether|unless|may"
-    r"|might|can|could|possibl[ey]|suspect\w*|rul(?:ed?|ing) out|r/o|watch|monitor|signs of|risk"
-    r"|common\w*|some|many|pets|dogs|cats|animals|\w+n['’]t|owner(?:['’]s \w+)? is|son|daughter"
-    r"|child|husband|wife|unlikely|differentials?|keine|geen"
+_LIST_ENTRY = re.compile(rf"(?:[-•*·+«»e]|\d[.)]) |(?={KNOWN_ALLERGEN}\b)", re.IGNORECASE)
+_TABLE_HEADER = compile_words(r"^(?:allergen|substance|agent|drug|item)s?$")
+_GENERAL_STATEMENT = compile_words(
+    r"if|whether|unless|can|watch|monitor|signs of|risk|common\w*|some|many|pets|dogs|cats|animals"
+    r"|patients|people|persons?|anyone|owner(?:['’]s \w+)? (?:is|has)|son|daughter|child|husband"
+    r"|wife|partner|littermate|sibling|housemate|in case|test(?:ed|ing)? for|check for|such as"
 )
-_NOT_AN_ALLERGEN = compile_words(
-    r"^(?:an?|the|this|these|any|his|her|its|of|for|and|or|with|has|known|food|foods|drugs?|skin"
-    r"|seasonal|environmental|medications?|contact|yes|other|see \w+|\w+ (?:file|record)|reported"
-    r"|noted|recorded|listed|true|severe|mild|confirmed|chronic|owner|patient|pet|client|breed|sex"
-    r"|weight|species|age|dob|date|diagnosis|history|vaccines?|plan|alerts?|colou?r|microchip)$"
-)
-_TRAILING_REMARK = re.compile(
-    r"\s(?:[-–—]|in|on|at|as|since|with|which|so|but|after|that|per|was|is|has|confirmed|causes?"
-    r"|caused|diagnosed|do|please|avoid|should|must)(?:\s.*|$)",
+_CLAUSE_BOUNDARY = re.compile(
+    r"  |\b(?:but|however|although|though|because|while)\b|\b(?:as|since) (?=s?he\b)"
+    r"|\band (?=(?:s?he )?(?:is|has)\b|an?\b|no\b)|, (?=s?he\b|no\b)",
     re.IGNORECASE,
 )
-_INSTRUCTION = compile_words(r"^(?:so|do|please|avoid|should|must|which|but|we|he|she|it|use|feed)")
-_REACTION = compile_words(r"hives|swelling|vomiting|rash|itch\w*|diarrh\w+|pruritus|urticaria")
-_MAX_NAME_WORD_COUNT = 3
+_OPEN_LIST = re.compile(r"(?:,|\band|\bto)$")
+_MAX_TABLE_ROW_DISTANCE = 3.6
 
 
 def find_stated_allergies(rows: Sequence[Row]) -> list[Allergy]:
     lists = [*_iterate_field_values(rows), *_iterate_sentence_mentions(rows)]
-    names = dict.fromkeys(name for text in lists for name in _split_names(text))
+    names = dict.fromkeys(name for text in lists for name in split_allergen_names(text))
     return [Allergy(name=name, is_from_blood_panel=False) for name in names]
 
 
@@ -67,12 +64,22 @@ def _iterate_field_values(rows: Sequence[Row]) -> Iterator[str]:
     for row_index, row in enumerate(rows):
         for cell_index, cell in enumerate(row.cells):
             for label in _FIELD_LABEL.finditer(cell.text):
-                if re.search(r"(?i)\bno\b[^.]*$", cell.text[: label.end()]):
+                phrase = re.split(r"[.:;,]", cell.text[: label.start()])[-1].split()[-2:]
+                if re.search(r"(?i)\bno\b", " ".join(phrase)) or any(map(SUSPICION.search, phrase)):
                     continue
-                if remainder := cell.text[label.end() :].strip():
-                    yield re.sub(r"\s\w+:.*", "", remainder)
+                if cell.text[label.end() :].strip():
+                    value = _join_wrapped_list(rows, row_index, cell)[label.end() :].strip()
+                    yield re.sub(r"(?<![;,])\s\w+:.*", "", value)
                 else:
                     yield from _find_field_value(rows, row_index, cell_index)
+
+
+def _join_wrapped_list(rows: Sequence[Row], row_index: int, cell: Cell) -> str:
+    below = find_cell_below(rows, row_index, cell)
+    is_open = _OPEN_LIST.search(cell.text) or cell.text.count("(") > cell.text.count(")")
+    if below and (is_open or re.match(r"[a-z]{2}|\(", below.text)) and ":" not in below.text:
+        return f"{cell.text} {below.text}"
+    return cell.text
 
 
 def _find_field_value(rows: Sequence[Row], row_index: int, cell_index: int) -> Iterator[str]:
@@ -81,59 +88,80 @@ def _find_field_value(rows: Sequence[Row], row_index: int, cell_index: int) -> I
     label = cells[cell_index]
     beside = cells[cell_index + 1] if cell_index + 1 < len(cells) else None
     if beside and not _is_label(beside) and (label.text.endswith(":") or not _is_header(cells)):
-        yield beside.text
-        return
-    for index in range(row_index, len(rows) - 1):
-        below = find_cell_below(rows, index, label)
-        entry = _LIST_ENTRY.match(below.text) if below else None
-        if below is None or _is_label(below) or (index > row_index and not entry):
+        yield _join_wrapped_list(rows, row_index, beside)
+        yield from _iterate_entries_below(rows, row_index, beside, needs_marker=True)
+    else:
+        yield from _iterate_entries_below(rows, row_index, label, needs_marker=False)
+
+
+def _iterate_entries_below(
+    rows: Sequence[Row], row_index: int, top: Cell, *, needs_marker: bool
+) -> Iterator[str]:
+    """Yield a list or a table's first column. A marker is a bullet or a known allergen."""
+    is_table = False
+    for index, row in enumerate(rows[row_index + 1 :], start=row_index + 1):
+        cell = min(filter(top.shares_column, row.cells), key=top.measure_offset, default=None)
+        distance = row.measure_line_distance(rows[index - 1])
+        if cell is None or distance > (_MAX_TABLE_ROW_DISTANCE if needs_marker else 6):
             return
-        yield below.text[entry.end() :] if entry else below.text
+        if _TABLE_HEADER.search(cell.text) and len(row.cells) > 1:
+            is_table = True
+            continue
+        marker = _LIST_ENTRY.match(cell.text)
+        is_entry = marker or not needs_marker or (is_table and len(row.cells) > 1)
+        if not is_entry or (_is_label(cell) and not marker):
+            return
+        is_excluded = SUSPICION.search(row.text) or re.search(
+            r"(?i)\bneg|  [<>]?\d+\b(?!/)", row.text
+        )
+        if not (is_table and is_excluded):
+            yield _join_wrapped_list(rows, index, cell)[marker.end() if marker else 0 :]
+        needs_marker = True
 
 
 def _is_label(cell: Cell) -> bool:
-    return cell.text.endswith(":") or bool(_NOT_AN_ALLERGEN.search(cell.text))
+    name = re.split(r"[,(;]| [-–] ", cell.text)[0].strip()
+    return cell.text.endswith(":") or (is_other_label(name) and not DENIAL.search(name))
 
 
 def _is_header(cells: Sequence[Cell]) -> bool:
-    return len(cells) > 2 and all(_is_label(c) or _FIELD_LABEL.search(c.text) for c in cells[:2])
+    return sum(map(_is_label, cells)) > (len(cells) + 1) / 2
 
 
 def _iterate_sentence_mentions(rows: Sequence[Row]) -> Iterator[str]:
     for sentence in re.split(r"(?<=[.;!?])\s|\n", _unwrap_lines(rows)):
-        for match in _ALLERGIC_TO.finditer(sentence):
-            if not _is_doubted(sentence, match.start()):
-                yield match["names"].split("  ")[0]
-        for match in _NAMED_ALLERGY.finditer(sentence):
-            if not _is_doubted(sentence, match.end()):
-                yield match["names"]
+        if _GENERAL_STATEMENT.match(sentence):
+            continue
+        for clause in _CLAUSE_BOUNDARY.split(sentence):
+            for match in _ALLERGIC_TO.finditer(clause):
+                if re.match(r"other than|except|apart from", match["names"]):
+                    yield f"none {match['names']}"
+                elif _is_finding(clause[: match.start()], clause[match.end() :]):
+                    yield match["names"]
+            for match in _NAMED_ALLERGY.finditer(clause):
+                if _is_finding(clause[: match.start()], clause[match.end() :]):
+                    yield match["names"]
 
 
-def _is_doubted(sentence: str, position: int) -> bool:
-    clause = re.split(r"  |\bbut\b", sentence[:position])[-1]
-    is_retracted = re.search(
-        r"(?i)ruled out|unlikely|suspected|not confirmed|\?", sentence[position:]
+def _is_finding(before: str, after: str) -> bool:
+    """Tell whether the words around a mention leave it a fact about this pet."""
+    predicate = re.split(r"[,(]|\b(?:and (?:possibl|prob|susp|may|perh)|so |which |avoid)", after)[
+        0
+    ]
+    is_retracted = (
+        SUSPICION.search(predicate)
+        or re.search(r"(?i)\?|\b(?:is|was|has|were) not|^\W*(?:no|none|negative)\b", predicate)
+        or re.search(r"(?i)^ ?(?:is|are) (?:\w+ )?(?:common|rare)", after)
+        or (after.startswith(" (") and SUSPICION.search(after.split(")")[0]))
     )
-    return bool(_NOT_A_FINDING.search(clause) or is_retracted)
+    subject = before.rpartition(": ")[2] if not SUSPICION.search(before) else before
+    is_doubted = any(words.search(subject) for words in (DENIAL, SUSPICION, _GENERAL_STATEMENT))
+    return not (is_doubted or is_retracted)
 
 
 def _unwrap_lines(rows: Sequence[Row]) -> str:
     """Join a row to the previous one where it continues a sentence."""
-    return "".join((" " if row.text[0].islower() else "\n") + row.text for row in rows)
-
-
-def _split_names(text: str) -> Iterator[str]:
-    if re.search(r"(?i)allergic|allerg\w+ to", text):
-        return
-    first_sentence = re.split(r"\.(?:\s|$)", re.sub(r"\(.*?\)|\)(?:.*)", "", text))[0]
-    for part in re.split(r"[,;/&+]|\b(?:and|or)\b", first_sentence.lower().replace("n/a", "none")):
-        if _INSTRUCTION.search(part.strip()) or _NOT_A_FINDING.search(
-            _TRAILING_REMARK.sub("", part)
-        ):
-            return
-        name = _TRAILING_REMARK.sub("", part.strip())
-        name = re.sub(r"^(?:the|an?|both|also) | (?:protein|allergy)$", "", name).strip(" -*•:")
-        is_name = re.fullmatch(r"[^\W\d]{3}[\w' -]*", name) and not _REACTION.search(name)
-        is_short = len(name.split()) <= _MAX_NAME_WORD_COUNT
-        if is_name and is_short and not _NOT_AN_ALLERGEN.search(name):
-            yield name
+    return rows[0].text + "".join(
+        (" " if row.text[0].islower() or _OPEN_LIST.search(above.text) else "\n") + row.text
+        for above, row in pairwise(rows)
+    )

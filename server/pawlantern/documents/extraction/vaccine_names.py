@@ -1,6 +1,9 @@
 """Recognizes vaccines by disease, abbreviation or brand."""
 
-from pawlantern.documents.extraction.patterns import compile_words
+import re
+
+from pawlantern.documents.extraction.date_formats import find_printed_dates
+from pawlantern.documents.extraction.patterns import clean_name, compile_words
 
 _DISEASES = {
     "rabies": compile_words(r"rabi[eë]s\w*|imrab|rabvac|defensor|rabisin|tollwut|rage|rabia"),
@@ -35,6 +38,17 @@ _NOT_A_DOSE = compile_words(
     r"|certificate|declined|deferred|refused|not given|waiver|reaction|serology|combo|4dx|waived"
     r"|postponed|recommended|negative|positive"
 )
+NAME_END = re.compile(
+    r"[:;|]|\s[-–—]\s(?!\d ?y)|\(?\b(?:lot|batch|serial|exp|given|administered|was|were|is|on|due"
+    r"|next|today|date)\b",
+    re.IGNORECASE,
+)
+_NAME_LEAD_IN = re.compile(
+    r".*(?:\b(?:against|received|gave|given|administered|her|his|the|for|with)\s|:\s*)",
+    re.IGNORECASE,
+)
+TITLE_WORDS = compile_words(r"certificate|record|proof|history|card")
+_MAX_NAME_WORD_COUNT = 8
 
 
 def identify_diseases(text: str) -> set[str]:
@@ -48,3 +62,15 @@ def is_named_vaccine(text: str) -> bool:
 
 def is_not_a_dose(text: str) -> bool:
     return bool(_NOT_A_DOSE.search(text))
+
+
+def parse_vaccine_name(text: str) -> str | None:
+    """Return the vaccine's name in a cell or phrase, without dates, labels or a lot number."""
+    for printed in reversed(find_printed_dates(text)):
+        text = f"{text[: printed.start]}|{text[printed.end :]}"
+    for part in NAME_END.split(text):
+        name = clean_name(_NAME_LEAD_IN.sub("", part).strip())
+        is_short = len(name.split()) <= _MAX_NAME_WORD_COUNT
+        if is_short and is_named_vaccine(name) and not TITLE_WORDS.search(name):
+            return name
+    return None

@@ -5,49 +5,46 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date
 
-from rapidfuzz import fuzz, utils
-
 from pawlantern.documents.extraction.date_formats import find_printed_dates
-from pawlantern.documents.extraction.dates import FUTURE_ROLES, DateMention, DateRole
-from pawlantern.documents.extraction.invoices import InvoiceLine
+from pawlantern.documents.extraction.dates import (
+    FUTURE_ROLES,
+    DateMention,
+    DateRole,
+    choose_record_date,
+)
 from pawlantern.documents.extraction.patterns import (
     clean_name,
     compile_words,
     count_letters,
     find_labeled_values,
 )
+from pawlantern.documents.extraction.vaccine_grids import iterate_grid_doses
 from pawlantern.documents.extraction.vaccine_names import (
+    NAME_END,
+    TITLE_WORDS,
     VACCINE_WORDS,
     identify_diseases,
-    is_named_vaccine,
     is_not_a_dose,
+    parse_vaccine_name,
 )
 from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import ReviewReason, Vaccine
 
-_NAME_END = re.compile(
-    r"[:;|]|\s[-–—]\s(?!\d ?y)|\(?\b(?:lot|batch|serial|exp|given|administered|was|were|is|on|due"
-    r"|next|today|date)\b",
-    re.IGNORECASE,
-)
-_NAME_LEAD_IN = re.compile(
-    r".*(?:\b(?:against|received|gave|given|administered|her|his|the|for|with)\s|:\s*)",
-    re.IGNORECASE,
-)
 _DECLINED = compile_words(r"declined|deferred|refused|not given")
+_CERTIFIED = compile_words(
+    r"(?:were|was|been) (?:given|administered|vaccinated)|date (?:of vaccination|vaccinated)"
+    r"|vaccination date:|date (?:given|administered):"
+)
 _OTHER_CARE = compile_words(
     r"\w*worm\w*|fleas?|ticks?|fa?ecal|exam|dental|bravecto|nexgard|simparica|milbemax|drontal"
 )
 _NAME_LABEL = re.compile(r"(?:vaccine|product)(?:\s*(?:name|type|used|given))?\s*(?::|$)", re.I)
 _NAME_COLUMN = compile_words(r"^(?:vaccine|vaccination$|immuni[sz]ation$)")
 _DATE_LABEL = compile_words(r"date|given|due|administered|valid|expir\w+|print\w*|signed|born")
-_TITLE = compile_words(r"certificate|record|proof|history|card")
-_GIVEN_WORDS = compile_words(r"given|administered|received|gave|vaccinated|boostered")
-_NOT_GIVEN_WORDS = compile_words(r"due|not|will|should|next|last|previous\w*|up to date|if")
-_SKIPPED_ROLES = (DateRole.UNRELATED, DateRole.RECEIVED, DateRole.ISSUED)
+SKIPPED_ROLES = (DateRole.UNRELATED, DateRole.RECEIVED, DateRole.ISSUED)
 _MAX_DATE_DISTANCE = 3.2
-_MAX_NAME_WORD_COUNT = 8
-_MIN_NAME_SIMILARITY = 85
+_MAX_BLOCK_ROW_COUNT = 6
+_MAX_STACK_DISTANCE = 2.4
 
 
 @dataclass
@@ -74,11 +71,21 @@ def find_listed_vaccines(
     rows: Sequence[Row], mentions: Sequence[DateMention], today: date
 ) -> list[Vaccine]:
     """Read a vaccination card, history or certificate."""
+    if doses := list(iterate_grid_doses(rows, mentions)):
+        return [build_vaccine(*dose) for dose in doses]
+    entries = _find_entries(rows, mentions)
+    _share_visit_date(rows, mentions, entries, today)
     vaccines = []
-    for entry in _find_entries(rows, mentions):
+    for entry in entries:
         given, due = entry.pair_dates(today)
         if entry.name and given:
-            vaccine = _build_vaccine(entry.name, given, due)
+            # One row can hold a whole course, whose due date follows its last dose.
+            course = [m for m in entry.dates if m.role is DateRole.GIVEN and m.value <= today]
+            course = [m for m in course if m.row_index == given.row_index] or [given]
+            *earlier, given = sorted(course, key=lambda mention: mention.value)
+            vaccines += [build_vaccine(entry.name, dose, None) for dose in earlier]
+            due = due if due and due.value > given.value else None
+            vaccine = build_vaccine(entry.name, given, due)
             # A due date that is not after the dose means that one of the two was misread.
             if due is None and any(m.role is DateRole.DUE for m in entry.dates):
                 vaccine = vaccine.model_copy(update={"review_reason": ReviewReason.UNCLEAR_TEXT})
@@ -92,55 +99,35 @@ def find_listed_vaccines(
     return list(dict.fromkeys(vaccines)) or _read_certificate(rows, mentions, today)
 
 
-def find_billed_vaccines(
-    rows: Sequence[Row],
-    mentions: Sequence[DateMention],
-    lines: Sequence[InvoiceLine],
-    visit: DateMention,
-) -> list[Vaccine]:
-    """Return the vaccines charged on an invoice, with due dates from its reminders."""
-    vaccines = []
-    for line in lines:
-        name = line.item.name
-        is_generic = VACCINE_WORDS.search(name) and not re.search(
-            r"(?i)^(?:pre|vaccin\w+ (?:exam|cons))", name
-        )
-        if is_named_vaccine(name) or (is_generic and not is_not_a_dose(name)):
-            line_dates = (m for m in mentions if m.row_index == line.row_index)
-            given = next((m for m in line_dates if m.role not in FUTURE_ROLES), visit)
-            vaccines.append(
-                _build_vaccine(name, given, _find_reminder(rows, mentions, name, given))
-            )
-    return vaccines
-
-
-def find_narrated_vaccines(
-    rows: Sequence[Row], mentions: Sequence[DateMention], visit: DateMention
-) -> list[Vaccine]:
-    """Return the doses that visit notes report with no date, as in "Rabies given today"."""
-    vaccines = []
-    for row in rows:
-        for sentence in re.split(r"[.;]\s|, (?=next|due)", row.text):
-            if _GIVEN_WORDS.search(sentence) and not _NOT_GIVEN_WORDS.search(sentence):
-                for name in filter(None, map(_parse_name, re.split(r",| and ", sentence))):
-                    due = _find_reminder(rows, mentions, name, visit)
-                    vaccines.append(_build_vaccine(name, visit, due))
-    return vaccines
-
-
-def _build_vaccine(name: str, given: DateMention, due: DateMention | None) -> Vaccine:
+def build_vaccine(name: str, given: DateMention, due: DateMention | None) -> Vaccine:
     reason = given.review_reason or (due.review_reason if due else None)
     due_on = due.value if due else None
     return Vaccine(name=name, given_on=given.value, due_on=due_on, review_reason=reason)
+
+
+def _share_visit_date(
+    rows: Sequence[Row], mentions: Sequence[DateMention], entries: Sequence[_Entry], today: date
+) -> None:
+    """Give a certificate's one date to the doses that it lists with only their due dates."""
+    doses = [entry for entry in entries if entry.name and entry.dates]
+    visit = choose_record_date(mentions, today)
+    has_own_date = any(m.role not in FUTURE_ROLES for entry in doses for m in entry.dates)
+    if visit is None or has_own_date or not any(_CERTIFIED.search(row.text) for row in rows[:12]):
+        return
+    for entry in doses:
+        entry.dates.append(visit)
 
 
 def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[_Entry]:
     """Give each date to the nearest name. A sticker or a wrapped cell offsets the two."""
     entries = list(_iterate_entries(rows))
     for mention in mentions:
-        if mention.role in _SKIPPED_ROLES or not entries:
+        if mention.role in SKIPPED_ROLES or not entries:
             continue
         row = rows[mention.row_index]
+        if owner := _find_date_stack(rows, entries, mention) or _find_block(rows, entries, mention):
+            owner.dates.append(mention)
+            continue
         # A date on a line of its own, under a label or not, belongs to the name above it.
         entry = min(
             entries,
@@ -153,7 +140,7 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
         is_below = (
             0 < mention.row_index - entry.row_index <= 3 and distance < 3 * _MAX_DATE_DISTANCE
         )
-        is_labeled = mention.role in (DateRole.GIVEN, *FUTURE_ROLES)
+        is_labeled = mention.role in (DateRole.GIVEN, DateRole.GIVEN_OR_DUE, *FUTURE_ROLES)
         if distance < _MAX_DATE_DISTANCE / 2 or (
             is_labeled and (is_below or distance < _MAX_DATE_DISTANCE)
         ):
@@ -161,10 +148,36 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
     return entries
 
 
+def _find_block(
+    rows: Sequence[Row], entries: Sequence[_Entry], mention: DateMention
+) -> _Entry | None:
+    """Return the entry above a field such as "Next due: 3 Feb 2028", however near the next is."""
+    is_field = ":" in rows[mention.row_index].text and mention.role is DateRole.DUE
+    above = [e for e in entries if 0 <= mention.row_index - e.row_index <= _MAX_BLOCK_ROW_COUNT]
+    if not (is_field and above) or any(m.role is DateRole.DUE for m in above[-1].dates):
+        return None
+    return above[-1]
+
+
+def _find_date_stack(
+    rows: Sequence[Row], entries: Sequence[_Entry], mention: DateMention
+) -> _Entry | None:
+    """Return the entry whose box of dates, one above another, `mention` continues."""
+    if mention.role is not DateRole.GIVEN_OR_DUE:
+        return None
+    row = rows[mention.row_index]
+    for entry in entries:
+        if entry.dates and entry.dates[-1].value <= mention.value:
+            distance = rows[entry.dates[-1].row_index].measure_line_distance(row)
+            if distance < _MAX_STACK_DISTANCE:
+                return entry
+    return None
+
+
 def _iterate_entries(rows: Sequence[Row]) -> Iterator[_Entry]:
     name_label: Cell | None = None
     for row_index, row in enumerate(rows):
-        names = [name for cell in row.cells if (name := _parse_name(cell.text))]
+        names = [name for cell in row.cells if (name := parse_vaccine_name(cell.text))]
         has_date = bool(find_printed_dates(row.text))
         if not has_date and not names and len(row.cells) > 1 and _DATE_LABEL.search(row.text):
             name_label = next((c for c in row.cells if _NAME_COLUMN.search(c.text)), None)
@@ -181,85 +194,34 @@ def _iterate_entries(rows: Sequence[Row]) -> Iterator[_Entry]:
 def _find_unknown_name(row: Row, label: Cell) -> str | None:
     """Return the text under a "Vaccine" header, for a brand that `vaccine_names` lacks."""
     cell = min(row.cells, key=label.measure_offset)
-    name = clean_name(_NAME_END.split(cell.text)[0].strip())
+    name = clean_name(NAME_END.split(cell.text)[0].strip())
     is_name = count_letters(name) >= 3 and not (cell.is_unclear or find_printed_dates(cell.text))
     is_aligned = label.measure_offset(cell) < 2 * cell.height
     is_label = _DATE_LABEL.search(cell.text) or cell.text.endswith(":") or is_not_a_dose(name)
     return name if is_name and is_aligned and not is_label else None
 
 
-def _parse_name(text: str) -> str | None:
-    """Return the vaccine's name in a cell or phrase, without dates, labels or a lot number."""
-    for printed in reversed(find_printed_dates(text)):
-        text = f"{text[: printed.start]}|{text[printed.end :]}"
-    for part in _NAME_END.split(text):
-        name = clean_name(_NAME_LEAD_IN.sub("", part).strip())
-        is_short = len(name.split()) <= _MAX_NAME_WORD_COUNT
-        if is_short and is_named_vaccine(name) and not _TITLE.search(name):
-            return name
-    return None
-
-
 def _is_rabies_certificate(rows: Sequence[Row]) -> bool:
     texts = (cell.text for row in rows for cell in row.cells)
-    return any(_TITLE.search(text) and "rabies" in text.lower() for text in texts)
+    return any(TITLE_WORDS.search(text) and "rabies" in text.lower() for text in texts)
 
 
 def _read_certificate(
     rows: Sequence[Row], mentions: Sequence[DateMention], today: date
 ) -> list[Vaccine]:
     """Read a form for one dose, whose name and dates are in separate boxes."""
-    titles = [cell.text for row in rows for cell in row.cells if _TITLE.search(cell.text)]
+    titles = [cell.text for row in rows for cell in row.cells if TITLE_WORDS.search(cell.text)]
     products = [v.text for v in find_labeled_values(rows, _NAME_LABEL) if count_letters(v.text) > 2]
     names = [
         *(["Rabies"] if _is_rabies_certificate(rows) else []),
-        *filter(None, map(_parse_name, products)),
-        *(name for row in rows for cell in row.cells if (name := _parse_name(cell.text))),
+        *filter(None, map(parse_vaccine_name, products)),
+        *(name for row in rows for cell in row.cells if (name := parse_vaccine_name(cell.text))),
     ]
-    dates = [mention for mention in mentions if mention.role not in _SKIPPED_ROLES]
+    dates = [mention for mention in mentions if mention.role not in SKIPPED_ROLES]
     given, due = _Entry(None, 0, dates).pair_dates(today)
     is_certificate = any(
         VACCINE_WORDS.search(title) or identify_diseases(title) for title in titles
     )
     if not (names and given and (is_certificate or given.role is DateRole.GIVEN)):
         return []
-    return [_build_vaccine(names[0], given, due)]
-
-
-def _find_reminder(
-    rows: Sequence[Row], mentions: Sequence[DateMention], name: str, given: DateMention
-) -> DateMention | None:
-    """Return the later date printed for the same vaccine, else for "the next vaccination"."""
-    diseases = identify_diseases(name)
-    generic = None
-    for mention in mentions:
-        if mention.value <= given.value or mention.role in _SKIPPED_ROLES:
-            continue
-        text = _get_reminder_text(rows, mentions, mention)
-        if is_not_a_dose(text):
-            continue
-        similarity = fuzz.partial_ratio(name, text, processor=utils.default_process)
-        named = identify_diseases(text)
-        if diseases & named or (
-            not named and count_letters(text) > 8 and similarity >= _MIN_NAME_SIMILARITY
-        ):
-            return mention
-        if VACCINE_WORDS.search(text) and not named:
-            generic = generic or mention
-    return generic
-
-
-def _get_reminder_text(
-    rows: Sequence[Row], mentions: Sequence[DateMention], mention: DateMention
-) -> str:
-    """Return the words that belong to a date, in a row that may list several reminders."""
-    words = [word for cell in rows[mention.row_index].cells for word in cell.words]
-    edges = [m.cell.left for m in mentions if m.row_index == mention.row_index]
-    left = mention.cell.left
-    if len(edges) == 1:
-        return rows[mention.row_index].text
-    if words[0].left == edges[0]:
-        end = min((edge for edge in edges if edge > left), default=float("inf"))
-        return " ".join(word.text for word in words if left <= word.left < end)
-    start = max((edge for edge in edges if edge < left), default=float("-inf"))
-    return " ".join(word.text for word in words if start < word.left < left)
+    return [build_vaccine(names[0], given, due)]

@@ -20,7 +20,10 @@ _WEIGHT = re.compile(
     re.IGNORECASE,
 )
 _LABEL_SUFFIX = re.compile(
-    rf"\s*(?:(?:\(|in ){_UNIT}\)?)?(?:\W|today|was|is|of|at|visit)*", re.IGNORECASE
+    rf"\s*(?:(?:\(|in ){_UNIT}\)?)?"
+    r"(?:\d\d?[/.-]\d\d?[/.-]\d{2,4}|\W|today|was|is|of|at|visit|on|in|about|now|admission"
+    r"|presentation|discharge|stable|recorded|approximately)*",
+    re.IGNORECASE,
 )
 _SIGNALMENT = compile_words(r"canine|feline|dog|cat|neutered|spayed|male|female|patient|pet|animal")
 _PRODUCT = re.compile(
@@ -63,10 +66,13 @@ def _iterate_candidates(rows: Sequence[Row]) -> Iterator[tuple[Cell, int, str | 
                     for neighbor in filter(None, (*row.cells[cell_index + 1 :][:1], below)):
                         yield neighbor, 0, suffix["unit"]
     for above, row in pairwise([rows[0], *rows]):
-        if _SIGNALMENT.search(f"{above.text} {row.text}") and not _PRODUCT.search(row.text):
+        is_named_pet = re.fullmatch(r"\w+ \(\D+, [\d.,]+ ?\w+\)", row.text)
+        if (is_named_pet or _SIGNALMENT.search(f"{above.text} {row.text}")) and not _PRODUCT.search(
+            row.text
+        ):
             for cell in row.cells:
                 for match in re.finditer(
-                    r"(?:^|[,(|•·/] ?|\ban? )(\d[\d.,]* ?(?:kg|[l1I]b))", cell.text
+                    r"(?:^|[,(|•·/;] ?|(?<!\d)\s[-–] |\ban? )(\d[\d.,]* ?(?:kg|[l1I]b))", cell.text
                 ):
                     yield cell, match.start(1), None
 

@@ -10,6 +10,7 @@ from PIL import Image
 from pawlantern.documents.layout import Word
 from pawlantern.documents.ocr import handwritten_dates, ink
 from pawlantern.documents.ocr.decimal_points import restore_decimal_point
+from pawlantern.documents.ocr.number_columns import reread_number_cells
 from pawlantern.documents.ocr.page_cleanup import clean_page
 from pawlantern.documents.ocr.recognition import Rendering, recognize_segments
 from pawlantern.documents.ocr.segments import Segment, find_segments, is_upside_down
@@ -52,6 +53,7 @@ def read_image_words(image: Image.Image) -> list[Word]:
         words[segment] = _correct_handwritten_date(segment, run) or restore_decimal_point(
             segment, run
         )
+    reread_number_cells(words)
     return [word for run in words.values() if _is_text(run) for word in run]
 
 

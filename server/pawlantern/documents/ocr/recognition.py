@@ -18,6 +18,8 @@ _TIMEOUT_SECONDS = 120
 _MARGIN = 16
 # With a gap near a space's width, Tesseract mistakes real spaces for letter spacing.
 _SEGMENT_GAP = 70
+# A word belongs to the nearest segment, and seldom to one on another line.
+_DISTANCE_WEIGHTS = (1, 10)
 # Tesseract refuses an image with a side over 32,767 pixels.
 _MAX_SHEET_SIDE = 30_000
 
@@ -28,6 +30,8 @@ class Rendering:
 
     height: int
     stretch: float = 1
+    # The only characters to recognize, or "" for all.
+    characters: str = ""
 
 
 @dataclass(frozen=True)
@@ -37,11 +41,6 @@ class _Placement:
     left: int
     top: int
 
-    def measure_distance(self, x: float, y: float) -> float:
-        height, width = self.pixels.shape
-        x_distance = max(self.left - x, x - self.left - width, 0)
-        return float(x_distance + 10 * max(self.top - y, y - self.top - height, 0))
-
 
 def recognize_segments(
     segments: Sequence[Segment], rendering: Rendering
@@ -50,8 +49,11 @@ def recognize_segments(
     readings: dict[Segment, list[tuple[str, float]]] = {segment: [] for segment in segments}
     if placements := list(_place_segments(segments, rendering)):
         sheet = _draw_sheet(placements)
-        for text, x, y, confidence in _run_tesseract(sheet):
-            placement = min(placements, key=lambda candidate: candidate.measure_distance(x, y))
+        starts = np.array([(placement.left, placement.top) for placement in placements])
+        ends = starts + [placement.pixels.shape[::-1] for placement in placements]
+        for text, x, y, confidence in _run_tesseract(sheet, rendering.characters):
+            offsets = np.maximum(starts - (x, y), (x, y) - ends).clip(min=0)
+            placement = placements[(offsets @ _DISTANCE_WEIGHTS).argmin()]
             readings[placement.segment].append((text, confidence))
     return {segment: list(_locate_words(segment, run)) for segment, run in readings.items()}
 
@@ -106,12 +108,12 @@ def _draw_sheet(placements: Sequence[_Placement]) -> Pixels:
     return sheet
 
 
-def _run_tesseract(sheet: Pixels) -> Iterator[tuple[str, float, float, float]]:
+def _run_tesseract(sheet: Pixels, characters: str) -> Iterator[tuple[str, float, float, float]]:
     """Yield (text, center x, center y, confidence) for each word."""
     image = io.BytesIO()
     Image.fromarray(sheet).save(image, "PPM")
     command = ["tesseract", "stdin", "stdout", "--psm", "6", "--dpi", "300"]
-    command += ["-c", "tessedit_do_invert=0"]
+    command += ["-c", "tessedit_do_invert=0", "-c", f"tessedit_char_whitelist={characters}"]
     result = subprocess.run(
         [*command, "tsv"],
         input=image.getvalue(),

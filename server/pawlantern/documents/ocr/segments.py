@@ -118,10 +118,17 @@ def _crop_segment(
     left, top = np.maximum(members[:, :2].min(axis=0) - _LEADING_PADDING, 0)
     right, bottom = (members[:, :2] + members[:, 2:4]).max(axis=0) + _TRAILING_PADDING
     region = np.s_[top:bottom, left:right]
-    foreign = cv2.dilate(is_foreign[labels[region]].astype(np.uint8) * WHITE, make_kernel(3, 3))
-    baseline = float(np.percentile(glyphs[:, 1] + glyphs[:, 3], 40))
-    height = max(baseline - float(np.percentile(glyphs[:, 1], 10)), 0.8 * GLYPH_HEIGHT)
+    foreign = cv2.dilate(
+        is_foreign.take(labels[region]).astype(np.uint8) * WHITE, make_kernel(3, 3)
+    )
+    baseline = _compute_quantile(glyphs[:, 1] + glyphs[:, 3], 0.4)
+    height = max(baseline - _compute_quantile(glyphs[:, 1], 0.1), 0.8 * GLYPH_HEIGHT)
     return Segment(cv2.max(page[region], foreign), glyphs, int(left), int(top), baseline, height)
+
+
+def _compute_quantile(values: Boxes, share: float) -> float:
+    """Equal to `np.quantile`, whose overhead on a few values dominates `find_segments`."""
+    return float(np.interp(share * (len(values) - 1), np.arange(len(values)), np.sort(values)))
 
 
 def _has_ink_contrast(segment: Segment) -> bool:

@@ -1,0 +1,55 @@
+"""Reads an allergy report that lists or checks allergens under a "Positive" heading."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from pawlantern.documents.extraction.allergen_names import KNOWN_ALLERGEN, split_allergen_names
+from pawlantern.documents.extraction.patterns import compile_words, is_check_mark, iterate_column
+from pawlantern.documents.extraction.result_tokens import contains_value
+from pawlantern.documents.layout import Row
+
+_POSITIVE_HEADING = re.compile(
+    r"(?:(?:tested|strong(?:ly)?|high(?:ly)?) )?positives?"
+    r"(?: (?:allergens|foods|results|reactions|findings|to|for))?(?: \([^)]*\))?(?::|$)",
+    re.IGNORECASE,
+)
+_OTHER_HEADING = compile_words(r"negatives?|borderline|equivocal|positives?|key|notes?|comments?")
+_ALLERGEN = compile_words(KNOWN_ALLERGEN)
+_MAX_LIST_ROW_DISTANCE = 3.6
+
+
+def find_summarized_allergens(rows: Sequence[Row]) -> list[str]:
+    """Return the names under such headings. A list with no known allergen is a key or advice."""
+    names: list[str] = []
+    for row_index, row in enumerate(rows):
+        for cell_index in range(len(row.cells)):
+            entries = _iterate_entries(rows, row_index, cell_index)
+            listed = [name for entry in entries for name in split_allergen_names(entry)]
+            if any(map(_ALLERGEN.match, listed)):
+                names += listed
+    return names
+
+
+def _iterate_entries(rows: Sequence[Row], row_index: int, cell_index: int) -> Iterator[str]:
+    cells = rows[row_index].cells
+    heading = _POSITIVE_HEADING.match(cells[cell_index].text)
+    if not heading:
+        return
+    if inline := cells[cell_index].text[heading.end() :].strip():
+        yield inline
+    elif cell_index == 0 and len(cells) == 2 and not _OTHER_HEADING.match(cells[1].text):
+        yield cells[1].text
+    elif sum(bool(_OTHER_HEADING.search(cell.text)) for cell in cells) >= min(len(cells), 2):
+        previous = rows[row_index]
+        for index, cell in iterate_column(rows, row_index, cells[cell_index]):
+            row = rows[index]
+            if is_check_mark(cell):
+                yield row.cells[0].text
+            elif _OTHER_HEADING.search(cell.text) or any(map(contains_value, row.cells)):
+                return
+            elif (
+                row.measure_line_distance(previous) < _MAX_LIST_ROW_DISTANCE
+                or index == row_index + 1
+            ):
+                yield cell.text
+                previous = row
