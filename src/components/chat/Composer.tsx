@@ -107,7 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     maxHeight: 132,
     marginRight: spacing.sm,
-    paddingTop: 10,
-    paddingBottom: 10,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
   },
 }));

@@ -135,7 +135,7 @@ export function GuidedCheck({ pet, initialSteps }: GuidedCheckProps) {
           <EmergencyBanner petName={pet.name} style={styles.banner}>
             <Button
               label={t('redFlag.firstAid')}
-              variant="onEmergency"
+              variant="onEmergencyOutline"
               onPress={() => setOpenedRedFlag(redFlag)}
             />
           </EmergencyBanner>

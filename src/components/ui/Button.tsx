@@ -25,6 +25,14 @@ const APPEARANCES = {
   dangerText: { foreground: 'danger' },
 } satisfies Record<string, ButtonAppearance>;
 
+// A disabled button's label often gives the reason, so it keeps full contrast.
+const DISABLED_FILLED: ButtonAppearance = {
+  foreground: 'textMuted',
+  background: 'surfaceMuted',
+  border: 'border',
+};
+const DISABLED_TEXT: ButtonAppearance = { foreground: 'textMuted' };
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -50,7 +58,10 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { foreground, background, border }: ButtonAppearance = APPEARANCES[variant];
+  const appearance: ButtonAppearance = APPEARANCES[variant];
+  const disabledAppearance = appearance.background ? DISABLED_FILLED : DISABLED_TEXT;
+  const { foreground, background, border } =
+    isDisabled && !isLoading ? disabledAppearance : appearance;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -89,6 +100,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.button,
+    // Overrides the dimming of a disabled `Touchable`.
+    opacity: 1,
   },
   filled: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
   loading: { opacity: 0.8 },

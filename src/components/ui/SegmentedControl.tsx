@@ -49,5 +49,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.surface, borderColor: colors.border },
+  selected: { backgroundColor: colors.surface, borderColor: colors.inputBorder },
 }));

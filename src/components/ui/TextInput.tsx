@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 
 import { useTheme } from '@/design/theme';
-import { fontFamilies, spacing } from '@/design/tokens';
+import { fontFamilies, sizes, spacing } from '@/design/tokens';
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     fontFamily: fontFamilies.regular,
