@@ -81,5 +81,5 @@ export function AnswerSectionView({ section: { kind, statements } }: { section: 
 }
 
 const styles = StyleSheet.create({
-  vetCard: { gap: spacing.xs, padding: spacing.md, borderRadius: radii.input },
+  vetCard: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.input },
 });

@@ -1,8 +1,10 @@
 import { StoredAttachments } from '@/components/media/Attachments';
+import { HealthQuestionCard } from '@/components/pets/HealthQuestionCard';
 import { Chip } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Stack';
 import { useSendMessage } from '@/hooks/useSendMessage';
 import type { MessageResponse, PetResponse } from '@/network/generated';
+import { usePetIntakeStore } from '@/stores/petIntakeStore';
 
 import { Answer } from './Answer';
 import { AnswerActions } from './AnswerActions';
@@ -22,7 +24,16 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
   const canReply = isLast && message.role === 'assistant' && pet.status === 'active';
   const followUp = canReply ? message.followUp : null;
   const isEmergency = message.triage === 'emergency';
+  // The question must not compete with a follow-up question or with first aid.
+  const asksHealthQuestion =
+    usePetIntakeStore((state) => state.healthQuestionPetId === pet.id) &&
+    canReply &&
+    !followUp &&
+    !isEmergency;
   const sendReply = (text: string) => sendMessage(pet.id, { text });
+
+  // The card names the answer's subject, so only a verdict goes above it.
+  const card = message.card && <MessageCard card={message.card} />;
 
   // An emergency's only option, "That’s not what I meant", sits beside the quoted words.
   const quoteActions =
@@ -37,6 +48,7 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
         attachments={message.attachments}
         justify={message.role === 'user' ? 'flex-end' : 'flex-start'}
       />
+      {!message.triage && card}
       {message.role === 'user' ? (
         <OwnerBubble text={message.text} tool={message.tool} />
       ) : (
@@ -46,11 +58,12 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
           quoteActions={quoteActions}
         />
       )}
-      {message.card && <MessageCard card={message.card} />}
+      {message.triage && card}
       {followUp && !isEmergency && (
         <FollowUpOptions key={message.id} followUp={followUp} onSelect={sendReply} />
       )}
       {canReply && <AnswerActions pet={pet} message={message} />}
+      {asksHealthQuestion && <HealthQuestionCard pet={pet} />}
     </Column>
   );
 }
