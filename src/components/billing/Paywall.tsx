@@ -74,7 +74,7 @@ export function Paywall({ reason }: { reason: PaywallReason }) {
         <PaywallHero
           title={t('paywall.title')}
           message={t(`reasons.${reason}`)}
-          hasBenefits={windowHeight >= MIN_HEIGHT_FOR_BENEFITS}
+          isCompact={windowHeight < MIN_HEIGHT_FOR_BENEFITS}
         />
       </View>
     );
@@ -124,9 +124,9 @@ const useStyles = createThemedStyles((colors) => ({
   dark: { backgroundColor: colors.heroSurface },
   bar: { padding: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colors.heroSurface },
   hero: {
-    padding: spacing.xl,
-    paddingTop: 0,
-    marginBottom: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
+    marginBottom: spacing.md,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.heroSurface,

@@ -10,23 +10,24 @@ import { useBenefits } from './useBenefits';
 interface PaywallHeroProps {
   title: string;
   message: string;
-  hasBenefits?: boolean;
+  /** Leaves out the benefits, and uses a smaller title. */
+  isCompact?: boolean;
 }
 
-export function PaywallHero({ title, message, hasBenefits = true }: PaywallHeroProps) {
+export function PaywallHero({ title, message, isCompact = false }: PaywallHeroProps) {
   const { t } = useTranslation();
   const benefits = useBenefits();
   return (
     <Column>
       <Column gap="xs">
-        <Text role="heading" variant="title" color="onHero">
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="onHero">
           {title}
         </Text>
         <Text variant="note" color="onHeroMuted">
           {message}
         </Text>
       </Column>
-      {hasBenefits && (
+      {!isCompact && (
         <Column gap="sm" aria-label={t('premium')} role="group">
           {benefits.map((benefit) => (
             <Row key={benefit.title} gap="sm">
