@@ -2,21 +2,27 @@
 
 import re
 from dataclasses import replace
+from operator import attrgetter
 
 from pawlantern.clinical.answers import Answer
-from pawlantern.clinical.care_topics import build_topic_answer, find_topic
+from pawlantern.clinical.care_topics import TopicMatch, build_topic_answer, find_topic
+from pawlantern.clinical.care_topics.examples import index_examples
 from pawlantern.clinical.care_topics.lookups import (
     add_lab_history,
     answer_analyte_question,
     answer_breed_question,
 )
-from pawlantern.clinical.care_topics.matching import compile_rules, has_term
+from pawlantern.clinical.care_topics.matching import compile_rules, find_rule_matches
+from pawlantern.clinical.care_topics.products import add_product_notes
 from pawlantern.clinical.care_topics.similarity import index_topics
 from pawlantern.clinical.care_topics.substance_answers import (
+    add_substance_notes,
     build_substance_answer,
     find_asked_substances,
+    label_medicines,
     score_substances,
 )
+from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.pet_intake.vocabulary import get_words
 from pawlantern.clinical.substances import index_name_lengths
@@ -54,6 +60,7 @@ OWNER_HEALTH = (
 # The ages assumed for "a puppy" or "a kitten" that is not this pet, and for a pet of unknown age.
 YOUNG_AGE_MONTHS = 3
 ADULT_AGE_MONTHS = 36
+MAX_YOUNG_AGE_MONTHS = 7
 
 
 def warm_up() -> None:
@@ -61,6 +68,7 @@ def warm_up() -> None:
     compile_rules()
     index_name_lengths()
     index_topics()
+    index_examples()
 
 
 def answer_question(text: str, context: PetContext) -> Answer | None:
@@ -90,16 +98,30 @@ def answer_unknown_question(text: str, context: PetContext) -> Answer:
 def find_answer(text: str, context: PetContext) -> Answer | None:
     if breed_answer := answer_breed_question(text, context.patient):
         return breed_answer
-    topic_match = find_topic(text, context.patient.species)
+    topic_match = find_topic_for_patient(text, context.patient)
     substances = find_asked_substances(text, context.patient.species)
     if substances and (not topic_match or score_substances(substances) > topic_match.score):
         return build_substance_answer(substances, context.patient)
-    if topic_match and topic_match.topic.id != "blood-tests":
-        return build_topic_answer(topic_match.topic, context)
     # The general article on blood tests gives way to the explanation of a named value.
-    return answer_analyte_question(text) or (
-        build_topic_answer(topic_match.topic, context) if topic_match else None
-    )
+    is_general = not topic_match or topic_match.topic.id == "blood-tests"
+    if is_general and (analyte_answer := answer_analyte_question(text)):
+        return analyte_answer
+    if not topic_match:
+        return None
+    answer = add_product_notes(build_topic_answer(topic_match.topic, text, context), text)
+    return add_substance_notes(answer, substances, context.patient)
+
+
+def find_topic_for_patient(text: str, patient: Patient) -> TopicMatch | None:
+    """Match `text`. The owner of a puppy or kitten leaves that unsaid, so retry with it added."""
+    text = label_medicines(text, patient.species)
+    match = find_topic(text, patient.species)
+    if match is None and (patient.age_months or 0) < MAX_YOUNG_AGE_MONTHS:
+        young_word = "kitten" if patient.species is Species.CAT else "puppy"
+        matches = find_rule_matches(f"{young_word} {text}", patient.species)
+        is_about_pet = has_term(text, "$pet")
+        return max(matches, key=attrgetter("score"), default=None) if is_about_pet else None
+    return match
 
 
 def replace_pet_name(text: str, patient: Patient) -> str:

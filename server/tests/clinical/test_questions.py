@@ -33,7 +33,7 @@ def get_full_text(answer):
 
 def list_topic_answers():
     return [
-        (topic.id, build_topic_answer(topic, PetContext(patient, TODAY)))
+        (topic.id, build_topic_answer(topic, "", PetContext(patient, TODAY)))
         for topic in load_topics()
         for patient in (DOG, PUPPY, CAT, KITTEN)
         if topic.species in (None, patient.species)
@@ -149,6 +149,44 @@ def test_a_toxic_medicine_outranks_the_topic_of_the_ailment():
 
 def test_a_request_for_a_dose_is_refused():
     assert "I can’t give a dose" in get_full_text(ask("how much benadryl can I give him"))
+
+
+def test_the_answer_leads_with_the_reply_to_what_was_asked():
+    assert ask("can I track him with the microchip").text.startswith("A microchip isn’t a tracker")
+
+
+def test_a_direct_answer_keeps_the_topics_opening_as_a_fact():
+    assert "permanent ID" in list_statements(ask("can I track him with the microchip"))[0].text
+
+
+def test_a_substance_has_the_owners_name_for_it():
+    assert ask("are chickpeas ok?").text == "Rex can have chickpeas in small amounts."
+
+
+def test_a_misspelled_substance_has_its_listed_name():
+    assert ask("can I give ibuprofin").text == "Don’t give Rex ibuprofen."
+
+
+def test_a_topic_answer_names_the_medicine_that_was_asked_about():
+    answer = ask("can I give benadryl for fireworks")
+
+    assert answer.text.startswith("Use benadryl only as Rex’s vet directs. Keep Rex indoors")
+
+
+def test_a_topic_answer_names_the_product_that_was_asked_about():
+    assert "Heartgard is a monthly" in get_full_text(ask("does he need heartgard in winter"))
+
+
+def test_a_missed_dose_of_a_named_medicine_gets_the_missed_dose_answer():
+    assert "Don’t double up" in ask("I forgot his apoquel, can I give two?").text
+
+
+def test_human_years_come_from_the_pets_age():
+    assert "At 4, Lily is roughly 32" in get_full_text(ask("how old is she in human years", CAT))
+
+
+def test_a_puppys_age_need_not_be_stated():
+    assert ask("can he go on the ground yet", PUPPY).text.startswith("Wait for walks in public")
 
 
 def test_the_pets_name_is_not_read_as_a_substance():

@@ -1,4 +1,4 @@
-"""Daily amounts computed from a pet's weight and life stage."""
+"""Figures computed from a pet's weight and age."""
 
 from enum import StrEnum
 
@@ -17,6 +17,7 @@ class Estimate(StrEnum):
     CALORIES = "calories"
     TREATS = "treats"
     WATER = "water"
+    HUMAN_YEARS = "human-years"
 
 
 def get_energy_factors(patient: Patient) -> tuple[float, float]:
@@ -44,9 +45,21 @@ def format_water_range(weight_kg: float, unit: WeightUnit) -> str:
     return f"{round(low_ml, -1):,.0f}–{round(high_ml, -1):,.0f} ml"
 
 
+def build_human_age(patient: Patient) -> tuple[Statement, ...]:
+    """Return the age in human years: 24 at two years old, and then 4 a year, or 5 for a dog."""
+    if patient.age_months is None or patient.age_months < 24:
+        return ()
+    years = patient.age_months // 12
+    human_years = 24 + (years - 2) * (4 if patient.species is Species.CAT else 5)
+    text = f"At {years}, {{name}} is roughly {human_years} in human years."
+    return (Statement(fill_placeholders(text, patient)),)
+
+
 def build_estimate(estimate: Estimate, context: PetContext) -> tuple[Statement, ...]:
-    """Return the estimate as one statement, or none when the pet's weight is unknown."""
+    """Return the estimate as one statement, or none when the pet's weight or age is unknown."""
     patient = context.patient
+    if estimate is Estimate.HUMAN_YEARS:
+        return build_human_age(patient)
     if patient.weight_kg is None:
         return ()
     low_kcal, high_kcal = estimate_daily_kcal(patient, patient.weight_kg)

@@ -5,7 +5,8 @@ from dataclasses import replace
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
 from pawlantern.clinical.breeds import find_breed, get_risk_statements
-from pawlantern.clinical.care_topics.matching import get_question_text, has_term
+from pawlantern.clinical.care_topics.matching import get_question_text
+from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.lab_values import Analyte, find_analyte
 from pawlantern.clinical.phrases import format_date

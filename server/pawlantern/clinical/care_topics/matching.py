@@ -1,19 +1,22 @@
-"""Chooses the care topic for a question.
+"""Chooses the care topic for a question, from the rules and from the example questions.
 
-A rule is one or more terms joined by " + ", all of which must occur close together. A term is a
-comma-separated list of alternatives. In an alternative, `*` stands for the rest of a word, `_` for
-up to three words, and `$name` for a list in `data/care-concepts.yaml`. A plural "s" is implied.
-
-A rule with more terms is more specific and scores higher. No topic is returned without a rule.
+A rule is one or more terms (see `terms.py`) joined by " + ", all of which must occur close
+together. A rule with more terms is more specific and scores higher.
 """
 
 import re
 from dataclasses import dataclass
 from functools import cache
 
+from pawlantern.clinical.care_topics.examples import (
+    ExampleIndex,
+    Resemblance,
+    find_content_words,
+    index_examples,
+)
 from pawlantern.clinical.care_topics.similarity import compute_similarities
+from pawlantern.clinical.care_topics.terms import compile_term, has_term, normalize_text
 from pawlantern.clinical.care_topics.topics import CareTopic, load_topics
-from pawlantern.clinical.data_files import DataModel, load_entries
 from pawlantern.clinical.terms import Species
 
 TERM_SCORE = 2.0
@@ -29,16 +32,22 @@ MAX_SHORT_TEXT_LENGTH = 200
 MIN_SIMILARITY = 0.14
 MIN_STRONG_MATCH_SIMILARITY = 0.08
 SIMILARITY_WEIGHT = 80
+# In a short text, the similarity to a topic's examples ranks the topics whose rules match.
+CENTROID_WEIGHT = 15
+# A topic with no matching rule needs a paraphrase among its examples, or a clear lead.
+MIN_PARAPHRASE_SIMILARITY = 0.6
+MIN_CENTROID_LEAD = 0.27
+RUNNER_UP_WEIGHT = 0.6
+NEGATIVE_WEIGHT = 0.2
+EXAMPLE_MATCH_SCORE = 3.5
+MIN_CONTENT_WORD_COUNT = 2
+# From this similarity, an example counts as a strong rule, and a negative that names no pet vetoes.
+MIN_DUPLICATE_SIMILARITY = 0.8
 
 SENTENCE = re.compile(r"[^.!?\n]+[.!?]*")
 QUESTION_SENTENCE = re.compile(
     r"\?|^\W*(?:how|what|when|why|which|is|are|can|could|should|do|does|any)\b", re.IGNORECASE
 )
-
-
-class Concept(DataModel):
-    id: str
-    alternatives: str
 
 
 @dataclass(frozen=True)
@@ -57,35 +66,6 @@ class TopicMatch:
     def min_similarity(self) -> float:
         is_strong = self.score >= TERM_SCORE + STRONG_MATCH_BONUS
         return MIN_STRONG_MATCH_SIMILARITY if is_strong else MIN_SIMILARITY
-
-
-@cache
-def load_concepts() -> dict[str, str]:
-    return {entry.id: entry.alternatives for entry in load_entries("care-concepts.yaml", Concept)}
-
-
-def normalize_text(text: str) -> str:
-    return " ".join(re.findall(r"[a-z]+[0-9]*|[0-9]+", re.sub("['’]", "", text.lower())))
-
-
-def build_term_pattern(term: str) -> str:
-    alternatives = []
-    for alternative in term.split(","):
-        pattern = re.escape(alternative.strip()).replace(r"\ ", " ")
-        pattern = pattern.replace(" _ ", r" (?:\w+ ){0,3}").replace(r"\*", r"\w*")
-        alternatives.append(
-            re.sub(r"\\\$(\w+)", lambda name: build_term_pattern(load_concepts()[name[1]]), pattern)
-        )
-    return f"(?:{'|'.join(sorted(alternatives, key=len, reverse=True))})"
-
-
-@cache
-def compile_term(term: str) -> re.Pattern[str]:
-    return re.compile(rf"\b{build_term_pattern(term)}s?\b")
-
-
-def has_term(text: str, term: str) -> bool:
-    return compile_term(term).search(normalize_text(text)) is not None
 
 
 @cache
@@ -130,20 +110,74 @@ def get_question_text(text: str) -> str:
     return " ".join(filter(QUESTION_SENTENCE.search, SENTENCE.findall(text))) or text
 
 
-def find_topic(text: str, species: Species | None) -> TopicMatch | None:
-    """Return the highest-scoring topic for `species`, or None when no rule matches."""
+def find_rule_matches(text: str, species: Species | None) -> list[TopicMatch]:
     normalized_text, question_text = normalize_text(text), normalize_text(get_question_text(text))
-    matches = [
+    return [
         TopicMatch(rule.topic, score)
         for rule in compile_rules()
-        if rule.topic.species in (None, species or rule.topic.species)
+        if rule.topic.is_for(species)
         and (score := score_rule(rule, normalized_text, question_text))
     ]
-    if len(text) <= MAX_SHORT_TEXT_LENGTH:
-        return max(matches, key=lambda match: match.score, default=None)
-    similarities = compute_similarities(f"{normalized_text} {question_text}")
+
+
+def find_example_match(resemblance: Resemblance, species: Species | None) -> TopicMatch | None:
+    """Return the topic whose examples clearly resemble the question, if there is one."""
+    topics = [topic for topic in load_topics() if topic.is_for(species)]
+    centroids, nearest = resemblance.to_centroid, resemblance.to_nearest_example
+    best, runner_up, *_ = sorted(topics, key=lambda topic: -centroids[topic.id])
+    paraphrased = max(topics, key=lambda topic: nearest[topic.id])
+    is_paraphrase = nearest[paraphrased.id] > max(
+        MIN_PARAPHRASE_SIMILARITY, resemblance.to_nearest_negative
+    )
+    if is_paraphrase and nearest[paraphrased.id] >= MIN_DUPLICATE_SIMILARITY:
+        return TopicMatch(paraphrased, TERM_SCORE + STRONG_MATCH_BONUS + QUESTION_BONUS)
+    lead = (
+        centroids[best.id]
+        - RUNNER_UP_WEIGHT * centroids[runner_up.id]
+        - NEGATIVE_WEIGHT * resemblance.to_nearest_negative
+    )
+    if lead >= MIN_CENTROID_LEAD or (is_paraphrase and paraphrased is best):
+        return TopicMatch(best, EXAMPLE_MATCH_SCORE)
+    return None
+
+
+def choose_short_text_match(
+    matches: list[TopicMatch], text: str, species: Species | None, index: ExampleIndex
+) -> TopicMatch | None:
+    resemblance = index.compare(text)
+    nearest_similarity = max(MIN_DUPLICATE_SIMILARITY, *resemblance.to_nearest_example.values())
+    if resemblance.to_nearest_negative > nearest_similarity and not has_term(text, "$pet"):
+        return None
+    # One word, as in "can you hear me", resembles an example too easily.
+    has_enough_words = len(find_content_words(text)) >= MIN_CONTENT_WORD_COUNT
+    example_match = find_example_match(resemblance, species) if has_enough_words else None
+    return max(
+        [*matches, example_match] if example_match else matches,
+        key=lambda match: match.score + CENTROID_WEIGHT * resemblance.to_centroid[match.topic.id],
+        default=None,
+    )
+
+
+def choose_long_text_match(matches: list[TopicMatch], text: str) -> TopicMatch | None:
+    similarities = compute_similarities(normalize_text(f"{text} {get_question_text(text)}"))
     return max(
         (match for match in matches if similarities[match.topic.id] >= match.min_similarity),
         key=lambda match: match.score + SIMILARITY_WEIGHT * similarities[match.topic.id],
         default=None,
     )
+
+
+def find_topic(text: str, species: Species | None) -> TopicMatch | None:
+    """Return the best topic for `species`, or None when no topic matches confidently."""
+    matches = find_rule_matches(text, species)
+    if len(text) > MAX_SHORT_TEXT_LENGTH:
+        return choose_long_text_match(matches, text)
+    return choose_short_text_match(matches, text, species, index_examples())
+
+
+def compute_example_similarity(text: str, species: Species | None) -> float:
+    """Return the similarity to the nearest example of the match, or 0 if a negative is nearer."""
+    match = find_topic(text, species)
+    resemblance = index_examples().compare(text)
+    similarity = resemblance.to_nearest_example[match.topic.id] if match else 0
+    return similarity if similarity > resemblance.to_nearest_negative else 0

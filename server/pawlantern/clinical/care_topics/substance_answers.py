@@ -1,11 +1,13 @@
 """Answers to "can she eat this?" and "is this toxic?"."""
 
+from dataclasses import replace
+
+from rapidfuzz import fuzz
+
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
-from pawlantern.clinical.care_topics.matching import (
-    MAX_SHORT_TEXT_LENGTH,
-    get_question_text,
-    has_term,
-)
+from pawlantern.clinical.care_topics.matching import MAX_SHORT_TEXT_LENGTH, get_question_text
+from pawlantern.clinical.care_topics.terms import has_term
+from pawlantern.clinical.care_topics.topics import prepend_facts
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.phrases import join_words
 from pawlantern.clinical.substances import SubstanceKind, SubstanceMatch, Verdict, find_substances
@@ -13,6 +15,8 @@ from pawlantern.clinical.terms import Species
 from pawlantern.clinical.wording import DataStatement, fill_placeholders, render_statements
 
 MAX_SUBSTANCE_COUNT = 4
+# From this ratio, the owner's word is an inflection or a misspelling of the listed name.
+MIN_NAME_VARIANT_RATIO = 60
 # On the scale of topic scores, where a rule of one term in the question scores 3.5, and of two 5.5.
 SCORES = {Verdict.HARMLESS: 5.0, Verdict.CAUTION: 6.5, Verdict.TOXIC: 9.5}
 MEDICINE_SCORE = 8.0
@@ -70,15 +74,38 @@ GO_NOW_TEXTS = {
 }
 
 
+def find_named_substances(text: str, species: Species | None) -> list[SubstanceMatch]:
+    """Return the substances of `text`, under the owner's name where the listed one differs."""
+    matches = []
+    for match in find_substances(text, species):
+        owner_name = text[match.start : match.end].lower()
+        is_variant = (
+            owner_name in match.substance.name
+            or fuzz.ratio(owner_name, match.substance.name) >= MIN_NAME_VARIANT_RATIO
+        )
+        substance = replace(match.substance, name=owner_name)
+        matches.append(match if is_variant else replace(match, substance=substance))
+    return matches
+
+
+def label_medicines(text: str, species: Species | None) -> str:
+    """Add "medicine" after each one that vets prescribe, so that the rules on medicines apply."""
+    for match in reversed(find_substances(text, species)):
+        is_medicine = match.substance.group.kind is SubstanceKind.MEDICINE
+        if is_medicine and match.verdict is Verdict.CAUTION:
+            text = f"{text[: match.end]} medicine{text[match.end :]}"
+    return text
+
+
 def find_asked_substances(text: str, species: Species | None) -> list[SubstanceMatch]:
     """Return the substances whose safety `text` asks about, the most dangerous first."""
     is_bare_name = len(text.split()) <= 3
     if not (is_bare_name or has_term(text, "$allowed")) or has_term(text, NOT_A_SAFETY_QUESTION):
         return []
-    matches = find_substances(text, species)
+    matches = find_named_substances(text, species)
     if len(text) > MAX_SHORT_TEXT_LENGTH:
         # A long message mentions foods in passing. Outside its question, only poisons count.
-        asked_matches = find_substances(get_question_text(text), species)
+        asked_matches = find_named_substances(get_question_text(text), species)
         toxic_matches = [match for match in matches if match.verdict is Verdict.TOXIC]
         matches = [match for match in asked_matches if match.verdict is not Verdict.HARMLESS]
         matches += toxic_matches if has_term(text, DANGER_WORDS) else []
@@ -123,6 +150,24 @@ def build_substance_answer(matches: list[SubstanceMatch], patient: Patient) -> A
         sections=tuple(section for section in sections if section.statements),
         is_health_advice=True,
         offers_poison_line=matches[0].verdict is Verdict.TOXIC,
+    )
+
+
+def add_substance_notes(answer: Answer, matches: list[SubstanceMatch], patient: Patient) -> Answer:
+    """Add the verdict on each risky substance of `matches` that the topic's `answer` leaves out."""
+    statements = (item.text for section in answer.sections for item in section.statements)
+    answer_text = " ".join([answer.text, *statements]).lower()
+    risky_matches = [
+        match
+        for match in matches
+        if match.verdict is not Verdict.HARMLESS and match.substance.name not in answer_text
+    ]
+    if not risky_matches:
+        return answer
+    notes = build_substance_answer(risky_matches, patient)
+    return replace(
+        prepend_facts(answer, list_facts(risky_matches, patient)[:1]),
+        text=f"{notes.text} {answer.text}",
     )
 
 

@@ -1,7 +1,7 @@
 # Word lists that the match rules of the care topics share. A rule names one as $id.
 - id: allowed
   alternatives: >-
-    can, cant, could, should, shouldnt, damage, safe*, unsafe, ok, okay, alright, fine, bad, good, better, healthy, toxic*, poison*,
+    can, cant, could, should, shouldnt, damage, deal with, share, help, work, safe*, unsafe, ok, okay, alright, fine, bad, good, better, healthy, toxic*, poison*,
     danger*, harm*, hurt, deadly, kill, allowed, give, giving, feed*, eat, use, risk*, avoid, worry,
     worried, dose, dosage, how much, how many, what is, whats, why, kill*, lethal, fatal, happen
 - id: amount
@@ -53,3 +53,20 @@
   alternatives: >-
     headache, migraine, fever, temperature, rash, cough, sore throat, chest pain, toothache,
     diarrhea, diarrhoea, stomach ache, back pain
+- id: alone
+  alternatives: >-
+    alone, on his own, on her own, on their own, by himself, by herself, when left, be left, unattended
+- id: away
+  alternatives: >-
+    going away, go away, were away, im away, away for, on holiday, on vacation, out of town, trip,
+    weekend, nights
+- id: furniture
+  alternatives: >-
+    sofa, couch, furniture, carpet, chair, armchair, curtain, door, wallpaper, rug, bed frame,
+    mattress, skirting*, baseboard, table leg
+- id: old
+  alternatives: senior, elderly, older, old dog, old cat, ageing, aging, geriatric, mature
+- id: stool
+  alternatives: poo, poop, pooing, pooping, stool, feces, faeces, turd, shit
+- id: teeth
+  alternatives: teeth, tooth, plaque, tartar, gum

@@ -1,6 +1,7 @@
 """Answers to questions about the pet's own stored history."""
 
 import re
+from calendar import month_name
 from collections.abc import Callable, Iterable
 from itertools import pairwise
 
@@ -21,12 +22,25 @@ ADVICE_REQUEST = re.compile(
     r"|\bwhat does .* mean|^what('s| is| are) (an? )?(?!(his|her|my|the)\b)[\w-]+\W*$"
     r"|\b(do|does) (dogs|cats|puppies|kittens)\b"
 )
+SCHEDULE_REQUEST = re.compile(r"\bnext\b|due\b")
+MONTH_NAME = re.compile(rf"\b(?:in|since|from|last) ({'|'.join(month_name[1:])})\b", re.IGNORECASE)
+ANALYTES_BY_ORGAN = {
+    "kidney": {"creatinine", "urea", "sdma"},
+    "liver": {"alt", "alp", "ast", "ggt", "bile_acids"},
+    "thyroid": {"total_t4"},
+}
+# The names that a medication or reminder may have, by the owner's word for its purpose.
+PRODUCTS_BY_PURPOSE = {
+    r"\b(flea|tick)": "flea|tick|frontline|advoca|advanta|bravecto|nexgard|simparica|credelio|"
+    "seresto|revolution|stronghold",
+    r"worm": "worm|drontal|milbemax|panacur|heartgard|interceptor|advoca|spectra|trio",
+}
 
 
 def answer_history_question(text: str, context: PetContext) -> Answer | None:
     """Answer from the stored history, or return None when `text` names no part of it."""
     text = text.casefold().replace("’", "'")
-    if ADVICE_REQUEST.search(text):
+    if ADVICE_REQUEST.search(text) and not SCHEDULE_REQUEST.search(text):
         return None
     for answer_topic in TOPIC_FUNCTIONS:
         if (answer := answer_topic(text, context)) is not None:
@@ -41,7 +55,8 @@ def _build_answer(opening: str, statements: Iterable[Statement], context: PetCon
 
 def _answer_vaccines(text: str, context: PetContext) -> Answer | None:
     families = find_vaccine_families(text)
-    if not families and not re.search(r"vacc|\bvax|\b(shots?|jabs?|boosters?|needles)\b", text):
+    pattern = r"vacc|\bvax|\b(shots?|jabs?|boosters?|needles)\b|anything (over)?due"
+    if not families and not re.search(pattern, text):
         return None
     doses = [
         dose
@@ -86,9 +101,14 @@ def _answer_weight(text: str, context: PetContext) -> Answer | None:
     )
     if not earlier:
         return _build_answer(f"{opening} I have no earlier weight to compare.", [], context)
+    month = match[1].title() if (match := MONTH_NAME.search(text)) else None
+    in_month = [item for item in earlier if month_name[item.measured_on.month] == month]
     statements = [
-        Statement(f"That {facts.describe_weight_change(weighing, latest, context)}.")
-        for weighing in dict.fromkeys([earlier[0], earlier[-1]])
+        Statement(
+            f"That {facts.describe_weight_change(weighing, latest, context)}, "
+            f"when it was {context.format_weight(weighing.kg)}."
+        )
+        for weighing in in_month[:1] or dict.fromkeys([earlier[0], earlier[-1]])
     ]
     if facts.get_weight_change_ratio(earlier[-1], latest) <= -0.05:
         statements.append(Statement("If that loss wasn’t planned, book a check-up."))
@@ -96,7 +116,7 @@ def _answer_weight(text: str, context: PetContext) -> Answer | None:
 
 
 def _answer_allergies(text: str, context: PetContext) -> Answer | None:
-    if not re.search(r"allerg|intoleran", text):
+    if not re.search(r"allerg|intoleran|reacts? to", text):
         return None
     statements = []
     if context.patient.allergies:
@@ -122,6 +142,7 @@ def _answer_lab_results(text: str, context: PetContext) -> Answer | None:
     # Two-letter aliases, such as "ca" and "na", are too easily typed by accident.
     analytes = (find_analyte(phrase) for phrase in phrases if len(phrase) > 2 or phrase == "t4")
     analyte_ids = {analyte.id for analyte in analytes if analyte}
+    analyte_ids.update(*(ANALYTES_BY_ORGAN.get(word, ()) for word in words))
     pattern = r"blood ?(work|test|panel)|\b(labs?|bloods|results?|values|levels|numbers)\b"
     if not analyte_ids and not re.search(pattern, text):
         return None
@@ -148,7 +169,10 @@ def _answer_lab_results(text: str, context: PetContext) -> Answer | None:
 
 def _answer_medications(text: str, context: PetContext) -> Answer | None:
     named = [item for item in context.medications if _shares_word(text, item.name)]
-    pattern = r"medic|\b(meds|pills?|tablets?|doses?|drops|taking|prescri\w+|flea|worm\w*)\b"
+    products = [names for word, names in PRODUCTS_BY_PURPOSE.items() if re.search(word, text)]
+    if products and not named:
+        return _answer_parasite_control(re.compile("|".join(products), re.IGNORECASE), context)
+    pattern = r"medic|\b(meds|pills?|tablets?|doses?|drops|taking|prescri\w+)\b|\bs?he on\b"
     if not named and not re.search(pattern, text):
         return None
     statements = [Statement(facts.describe_medication(m)) for m in named or context.medications]
@@ -156,6 +180,17 @@ def _answer_medications(text: str, context: PetContext) -> Answer | None:
         opening = "{name} has no medication reminders. Add one and I’ll keep track of each dose."
         return _build_answer(opening, [], context)
     return _build_answer("From {name}’s medication reminders:", statements, context)
+
+
+def _answer_parasite_control(product: re.Pattern[str], context: PetContext) -> Answer:
+    medications = (item for item in context.medications if product.search(item.name))
+    entries = (entry for entry in context.recent_entries if product.search(entry.title))
+    statements = [Statement(facts.describe_medication(item)) for item in medications]
+    statements = statements or [_describe_entry(entry, context) for entry in entries]
+    if not statements:
+        opening = "I can’t see that in {name}’s history. Add a reminder and I’ll keep track of it."
+        return _build_answer(opening, [], context)
+    return _build_answer("Here’s what I have for {name}.", statements, context)
 
 
 def _answer_symptoms(text: str, context: PetContext) -> Answer | None:
@@ -185,11 +220,31 @@ def _answer_profile(text: str, context: PetContext) -> Answer | None:
         years, months = divmod(patient.age_months, 12)
         age = format_count(years, "year") if years else format_count(months, "month")
         return _build_answer(f"{{name}} is {age} old.", [], context)
+    if re.search(r"\bbreed\b", text) and patient.breed:
+        return _build_answer(f"{{name}}’s profile lists {patient.breed}.", [], context)
+    if re.search(r"^is \w+ (spayed|neutered|fixed)", text) and patient.neutered is not None:
+        state = "spayed or neutered" if patient.neutered else "not spayed or neutered"
+        return _build_answer(f"The profile says that {{name}} is {state}.", [], context)
     if re.search(r"conditions?\b|diagnos", text):
         listed = join_words(patient.conditions) or "no conditions"
         statement = Statement(f"It lists {listed}.")
         return _build_answer("I checked {name}’s profile.", [statement], context)
     return None
+
+
+def _answer_named_entry(text: str, context: PetContext) -> Answer | None:
+    """Answer "when was her dental?" from the entries whose title or detail has that word."""
+    subject = re.fullmatch(r"when (?:was|did) (?:\S+ ){1,4}?(\w+)\W*", text)
+    statements = [
+        _describe_entry(entry, context)
+        for entry in context.recent_entries
+        if subject
+        and not entry.complaint
+        and _shares_word(subject[1], f"{entry.title} {entry.detail or ''}")
+    ]
+    return (
+        _build_answer("Here’s what I have for {name}.", statements, context) if statements else None
+    )
 
 
 def _answer_timeline(text: str, context: PetContext) -> Answer | None:
@@ -199,7 +254,9 @@ def _answer_timeline(text: str, context: PetContext) -> Answer | None:
         kinds = {"record"}
     elif re.search(r"symptoms?\b|\b(sick|ill|unwell)\b", text):
         kinds = {"symptom", "liveCheck"}
-    elif re.search(r"history|summar|timeline|recap|overview|lately|recent|last time|know ab", text):
+    elif re.search(
+        r"history|summar|timeline|recap|overview|lately|recent|last time|know ab|happened", text
+    ):
         kinds = {item.kind for item in context.recent_entries}
         kinds |= {summary.kind for summary in context.older_summaries}
     else:
@@ -232,6 +289,7 @@ TOPIC_FUNCTIONS: tuple[Callable[[str, PetContext], Answer | None], ...] = (
     _answer_allergies,
     _answer_lab_results,
     _answer_medications,
+    _answer_named_entry,
     _answer_symptoms,
     _answer_profile,
     _answer_timeline,

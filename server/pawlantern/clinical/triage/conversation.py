@@ -4,9 +4,12 @@ from dataclasses import replace
 from functools import cache
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind
+from pawlantern.clinical.care_topics.matching import compute_example_similarity
+from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.data_files import DataModel, load_entries
 from pawlantern.clinical.history.questions import answer_history_question
+from pawlantern.clinical.history.recall import is_recall_question
 from pawlantern.clinical.protocols import build_cannot_reach_vet_answer
 from pawlantern.clinical.protocols.catalog import load_red_flags
 from pawlantern.clinical.protocols.triage_answer import build_go_now_signs
@@ -15,6 +18,13 @@ from pawlantern.clinical.triage.interpretation import QUESTION_TOPICS, Interpret
 from pawlantern.clinical.triage.patterns import PatternList
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.wording import Template, fill_placeholders
+
+# The similarity to an example from which a message is a care question, when the classifier takes it
+# for a remark ("she shreds the couch, I'm at my wits' end"), and for a symptom report.
+MIN_REMARK_SIMILARITY = 0.3
+MIN_REPORT_SIMILARITY = 0.55
+MIN_OVERRULED_WORD_COUNT = 5
+OWN_REPLY_TOPICS = ("small-talk", "cannot-reach-vet")
 
 
 class SmallTalk(DataModel):
@@ -39,23 +49,55 @@ def answer_small_talk(interpretation: Interpretation, context: PetContext) -> An
     return Answer(fill_placeholders(reply, context.patient))
 
 
+def resembles_care_question(interpretation: Interpretation, context: PetContext) -> bool:
+    """Return whether the topics' examples overrule the classifier's intent for the message.
+
+    A symptom report is overruled only if it is phrased as a question.
+    """
+    reading = interpretation.reading
+    if len(reading.tokens) < MIN_OVERRULED_WORD_COUNT:
+        return False
+    if interpretation.reports_symptom:
+        is_candidate, min_similarity = reading.is_question, MIN_REPORT_SIMILARITY
+    else:
+        is_about_pet = has_term(reading.text, "$pet, help")
+        is_candidate = is_about_pet and interpretation.topic in ("not-health", "general-question")
+        min_similarity = MIN_REMARK_SIMILARITY
+    species = context.patient.species
+    return is_candidate and compute_example_similarity(reading.text, species) >= min_similarity
+
+
 def find_care_answer(interpretation: Interpretation, context: PetContext) -> Answer | None:
-    """Answer a short question from the care topics. A long post mentions them only in passing."""
-    is_candidate = interpretation.may_be_care_question and not interpretation.reading.is_long
-    if not is_candidate or interpretation.topic == "small-talk":
+    """Answer a short message that asks about the history or about care, whatever its intent.
+
+    A long post mentions care topics only in passing.
+    """
+    reading = interpretation.reading
+    if reading.is_long:
         return None
-    return answer_question(interpretation.reading.text, context)
+    is_harmless = interpretation.possible_emergency is None
+    is_question = (
+        interpretation.may_be_care_question and interpretation.topic not in OWN_REPLY_TOPICS
+    )
+    is_recall = (is_question and interpretation.topic == "history-question") or (
+        is_harmless and is_recall_question(reading.text, context.patient)
+    )
+    if is_recall and (answer := answer_history_question(reading.text, context)):
+        return answer
+    if is_question or (is_harmless and resembles_care_question(interpretation, context)):
+        return answer_question(reading.text, context)
+    return None
 
 
 def answer_topic(interpretation: Interpretation, context: PetContext) -> Answer:
-    reading, topic = interpretation.reading, interpretation.topic
+    text, topic = interpretation.reading.text, interpretation.topic
     if topic == "cannot-reach-vet":
         return build_cannot_reach_vet_answer(context)
-    if topic == "history-question" and (answer := answer_history_question(reading.text, context)):
+    is_recall = topic == "history-question" or is_recall_question(text, context.patient)
+    if is_recall and (answer := answer_history_question(text, context)):
         return answer
     if topic in QUESTION_TOPICS:
-        answer = answer_question(reading.text, context)
-        return answer or answer_unknown_question(reading.text, context)
+        return answer_question(text, context) or answer_unknown_question(text, context)
     return find_care_answer(interpretation, context) or answer_small_talk(interpretation, context)
 
 

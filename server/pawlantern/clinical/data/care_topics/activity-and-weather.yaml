@@ -4,6 +4,10 @@
     - $walk + a day, per day, daily, every day, skip*, miss*, enough, too much, minutes, miles, km, hour
     - $amount, how long, how far, $frequency, need + $walk
     - exercis*, mental stimulation, tire _ out, is bored, seems bored, boredom, enrichment, hyper
+    - wear _ out, tire him, tire her, burn off energy, how much activity, round the block, around the block
+  direct_answers:
+    - asked: rain*, indoor*, inside, mental*
+      text: Training games, food puzzles and hiding treats to sniff out will tire {name} indoors.
   openings:
     - text: A puppy needs short, frequent outings and free play at {their} own pace. Five minutes of walking per month of age, once or twice a day, is a rough guide.
       when: {under_age_months: 12}
@@ -27,6 +31,14 @@
   strong_match:
     - stairs, steps, jump* off, jump* on, agility, fetch, frisbee + breeder, till, until, joints, hips, growth plate, months
     - jog*, run with, running with, canicross, agility, stairs, long hike + $young, when, age, old, start, can
+    - run, running, jog*, 5 k, 10 k, bike, cycling, hike, hiking + with me, join me, come, beside, old enough, growing, too young, yet
+  direct_answers:
+    - asked: run*, jog*, bike, hik*
+      text: Not yet. Until {name} has finished growing, keep to short walks and free play.
+      when: {under_age_months: 12}
+    - asked: run*, jog*, bike, hik*
+      text: A healthy adult can run with you, if you build up gradually and avoid the heat. Flat-faced dogs shouldn’t.
+      when: {min_age_months: 18}
   openings:
     - Wait until growth is finished, at about 12 months for small dogs and 18 months for large ones, before running, long hikes or repeated jumping.
   facts:
@@ -43,6 +55,7 @@
     - bored, boredom, enrich*, exercis*, play, playtime, toy, entertain*, stimulat*, lonely, keep _ happy
   strong_match:
     - laser
+    - exercis*, move more, more active + fat, lazy, overweight, get
   openings:
     - Give {name} two or three short play sessions a day, plus places to climb, hide and scratch.
   facts:
@@ -60,9 +73,13 @@
   match:
     - outside, outdoors, indoors, go out, catio, harness, leash, cat flap + let, keep, cruel, should, when, safe, better, ok, walk, can
     - indoor, inside + cruel, versus, vs, outdoor
+    - roam*, indoors only, indoor only, outdoor cat, inside only + should, let, miss*, die, cruel, fair, safe*, happy
   strong_match:
     - lead, leash, harness + walk*, train*, outside, take
     - let* him out, let* her out, let* them out, let* _ kitten out, let* _ cat out
+  direct_answers:
+    - asked: when, what age, how old, first time
+      text: Wait until {name} is neutered, fully vaccinated and microchipped, usually at about 6 months, and start with short, supervised outings.
   openings:
     - Cats can live happily indoors if they have enough to do, and are safer there.
   facts:
@@ -83,6 +100,14 @@
     - heatstroke, heat stroke, overheat*, heat exhaustion
     - overheat* + flat faced
     - pavement, asphalt, tarmac, sidewalk + hot, burn*, temperature
+    - too warm, too hot, how hot, what temp* + $walk, walkies, outside, out
+  direct_answers:
+    - asked: $sign
+      text: Heatstroke shows as heavy panting, drooling, red gums, vomiting, wobbling and collapse. It is an emergency.
+    - asked: pavement, sidewalk, asphalt, tarmac, paw
+      text: Hold the back of your hand on the ground for seven seconds. If it is too hot for you, it will burn paws.
+    - asked: cool
+      text: Offer shade, cold water, a fan and something damp to lie on, and rest during the heat of the day.
   openings:
     - text: Heatstroke can kill within an hour. Take care above about 20 °C (68 °F), and skip exercise above about 27 °C (80 °F).
       when: {species: dog}
@@ -93,8 +118,9 @@
       when: {species: dog}
     - text: In cats, the trigger is hot surroundings.
       sources: [hall-2022-heat-illness-surveillance]
+      when: {species: cat}
   steps:
-    - do: Walk early or late and bring water. If the pavement is too hot for your hand, it is too hot for paws.
+    - do: Walk early or late, keep to the shade and bring water. If the pavement is too hot for your hand, it is too hot for paws.
       when: {species: dog}
     - avoid: Never leave {name} in a parked car, shed or sunroom.
     - do: If {they} overheats, cool first with cold water and moving air, then go to the vet.
@@ -109,6 +135,7 @@
   strong_match:
     - in the car, in my car + while i, while we, minutes, mins, window
     - leave, left, leaving, wait, stay + in the car, in a car, in my car, parked car, hot car
+    - truck, van, car + windows down, windows cracked, window cracked, windows open, while i shop, while i run, while i pop
   openings:
     - Don’t leave {name} in a parked car, even briefly or with the windows cracked.
   facts:
@@ -130,6 +157,8 @@
     - winter, snow, freezing, sweater, jumper, jacket + $pet
     - too cold, how cold, cold weather, frostbite, hypothermia, need a coat, wear a coat
     - too cold, how cold, snow + $walk, outside
+    - need, wear + jumper, sweater, jacket
+    - minus, below zero, below freezing, in the snow + go out, walk*, play, outside
   openings:
     - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
   facts:
@@ -166,6 +195,7 @@
 - id: sunburn
   strong_match:
     - sunburn*, sun burn*, sunscreen, sun cream, sunblock, suncream
+    - spf, sun lotion, sunbath*
   openings:
     - Pets can get sunburned, especially on white ears, pink noses and thinly furred skin. Over time it can cause skin cancer.
   steps:

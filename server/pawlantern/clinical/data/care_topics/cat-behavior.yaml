@@ -3,6 +3,7 @@
   strong_match:
     - declaw*, de claw*, claws removed, remove _ claws
     - declaw* + sofa, couch, furniture, scratch*
+    - claws + taken out, taken off, removed, pulled
   openings:
     - Declawing amputates the last bone of each toe. Vets advise against it, and it is illegal in many places.
   facts:
@@ -17,8 +18,10 @@
   match:
     - scratcher, nail caps, soft paws, claw caps
     - scratch*, claw*, shred*, wreck*, ruin*, destroy* + sofa, couch, furniture, carpet, chair, curtain, door, wallpaper, rug
+    - scratch*, claw*, rip*, tear*, shred* + $furniture, the post
   strong_match:
     - scratching post, scratch post
+    - scratch*, claw*, shred* + couch, sofa, furniture, armchair
   openings:
     - Scratching is a normal need, so redirect it rather than trying to stop it.
   facts:
@@ -36,6 +39,17 @@
     - tray, trays, one box + share, cats, how many, enough
     - litter box*, litter tray, litterbox*, litter
     - how many, $frequency, best, which, what, where, train*, clean*, chang* + litter box*, litter tray, litterbox*, litter, tray
+    - scoop* + $frequency
+    - box, tray + share, covered, hooded, use the
+  direct_answers:
+    - asked: two cats, 2 cats, both cats
+      text: Two cats need three litter boxes, in separate places.
+    - asked: three cats, 3 cats
+      text: Three cats need four litter boxes, in separate places.
+    - asked: $frequency
+      text: Scoop at least once a day, and empty and wash the box every week or two.
+    - asked: which litter, what litter, best litter, scented, covered, hooded
+      text: Most cats prefer fine, unscented, clumping litter in a large, open box.
   openings:
     - Provide one litter box per cat, plus one extra, in separate quiet places away from food.
   facts:
@@ -53,10 +67,14 @@
   strong_match:
     - pee*, wee*, urinat*, poo*, toilet* + on the bed, on my bed, on the sofa, on the couch, on the carpet, in the bath, on my clothes, on the rug, on the floor, in the house
     - outside _ litter*, outside _ box, outside _ tray, not using _ litter*, wont use _ litter*, stopped using _ litter*, peeing on, pees on, peed on, weeing on, wees on, pooping on, pooing on
+    - $stool, pee*, wee* + next to the box, next to the tray, beside the box, beside the tray, on the laundry, on my stuff
+  direct_answers:
+    - asked: spite, revenge, on purpose, angry, mad at, get back
+      text: It isn’t spite. It usually means a medical problem, stress or a litter box that {name} dislikes.
   openings:
     - Have a vet check first, because bladder problems, kidney disease and arthritis often cause this.
   facts:
-    - text: Cats don’t do it out of spite. A medical, social or physical need is going unmet.
+    - text: A medical, social or physical need is going unmet.
       sources: [carney-2014-house-soiling]
   steps:
     - do: Provide one large, clean box per cat plus one, with unscented litter. Clean accidents with an enzyme cleaner, and reduce stress.
@@ -66,10 +84,12 @@
       sources: [taylor-2025-lower-urinary-tract-cats]
 
 - id: urine-marking
+  match:
+    - mark, marking + wall, $furniture, house
   strong_match:
     - cock* _ leg, lift* _ leg + indoor*, inside, house, sofa, furniture
     - spray + after, male, stop, cats, urine, house
-    - spraying, sprays, urine marking, marking territory, marking in, marks in, marking his, territory marking
+    - spraying, he sprays, she sprays, cat sprays, urine marking, marking territory, marking in, marks in, marking his, territory marking
   openings:
     - Urine marking is communication, driven by hormones or stress rather than spite. Neutering stops or reduces most of it.
   facts:
@@ -84,6 +104,9 @@
     - "{name} strains and passes little or no urine."
 
 - id: introducing-pets
+  match:
+    - accept, get along, get on, meet* + new one, newcomer, a cat, a kitten
+    - second cat, another cat, second dog, another dog
   strong_match:
     - get, getting, adopt* + friend, companion, playmate, sibling + him, her, puppy, kitten
     - new cat, new kitten, new dog, new puppy, new pup + older, resident, existing, other cat, other dog, hiss*, get along, get on, meet, accept*, hates, jealous
@@ -91,6 +114,15 @@
     - get _ a friend, need a friend, needs a friend, get _ a buddy
     - introduc* + cat, kitten, dog, puppy, pup, them, pets, resident
     - second cat, another cat, second dog, another dog, a companion, a playmate + get, getting, adopt*, should, need, bring*
+    - bring*, get* + puppy, kitten + with a cat, with a dog, have a cat, have a dog, already have
+    - getting a puppy, getting a kitten, getting a dog, getting a cat + the cat, the dog, my cat, my dog, our cat, our dog
+  direct_answers:
+    - asked: should, good idea, lonely, need, would + friend, companion, company, second, another, buddy
+      text: Many cats prefer to live alone, so a second one won’t always help. If you do add one, introduce them slowly.
+      when: {species: cat}
+    - asked: dog, puppy
+      text: Keep the dog on a leash for early meetings, and give {name} high escape routes and a dog-free room.
+      when: {species: cat}
   openings:
     - Go slowly, over days to weeks, and keep them separate at first.
   facts:
@@ -111,6 +143,8 @@
   species: cat
   match:
     - cats, each other, other cat + fight*, hiss*, get along, bully*, bullies, dont get on, attack*, chas*
+    - each other, the other, other one + hate*, hiss*, bull*, fight*, chas*
+    - playing or fighting, fight it out
   openings:
     - Cats seldom settle disputes by fighting it out, so reduce the competition between them.
   facts:
@@ -126,6 +160,13 @@
   species: cat
   match:
     - bite, bites, biting, attack*, pounc*, ambush*, aggress*, swat* + me, hand, ankle, feet, pet, petting, strok*, play*, stop, leg
+    - nip*, bit*, grab* + strok*, petting, petted, fuss, cuddl*, purr*, arm, belly rub
+    - rough play, plays rough, play* too rough
+  strong_match:
+    - bite, biting, nip*, attack* + strok*, petting, petted, pet him, pet her, fuss, cuddl*
+  direct_answers:
+    - asked: strok*, pet, petting, petted, fuss, cuddl*, purr*
+      text: "{name} is probably overstimulated. Keep petting short, and stop at the first tail flick or skin twitch."
   openings:
     - Most biting is misdirected play, or a way of saying that petting has gone on long enough.
   steps:
@@ -141,6 +182,11 @@
   match:
     - all night, at night, middle of the night, early, dawn + wake*, awake, noisy, running, crazy, scratch* _ door
     - meow*, miaow*, yowl*, wake* me, waking me, wakes us, vocal, cry, cries, crying + night, morning, am, much, constantly, all the time, stop
+    - am, dawn, all night, every morning, through the night + wake*, yell*, scream*, singing, howl*, meow*, playing
+    - wont let me sleep, keeps me awake, keeps us awake, keeps me up, keeping me up
+  direct_answers:
+    - asked: wake*, waking, am, dawn, early
+      text: Don’t reward the waking with food or attention, even a telling-off. It may get worse for a week or two before it fades.
   openings:
     - Cats are naturally active at dawn and dusk, and meowing grows if it earns food or attention.
   facts:
@@ -158,6 +204,16 @@
     - paw*, pad* + blanket
     - sleep* on my, sit* on my, follow* me, lick* me, stare* at me, boxes, show* _ belly + why
     - knead*, making biscuits, purr*, head butt*, headbutt*, slow blink*, chatter*, chirp*, knock* things, bring* _ mice, bring* _ birds, bring* _ dead, hunting, hunts
+    - mak* biscuits, bump* _ head, rub* _ face, push* _ off + why
+  strong_match:
+    - knock*, push* + things off, stuff off + why
+  direct_answers:
+    - asked: knead*, biscuits
+      text: Kneading is a normal comfort habit left over from nursing as a kitten.
+    - asked: purr*
+      text: Purring usually means contentment, but cats also purr to soothe themselves when stressed or in pain.
+    - asked: bring*, gift, present
+      text: Bringing home prey is normal hunting behavior. Don’t punish it.
   openings:
     - Kneading, purring, head bumps and slow blinks usually show contentment, and chattering, pouncing and bringing home prey come from the hunting instinct. All are normal.
   facts:
@@ -170,6 +226,7 @@
 - id: zoomies
   match:
     - calm down, settle down, hyper, crazy + kitten
+    - sprint*, bonkers, mad dash*, running laps, races around, tears around
   strong_match:
     - zoomies, mad half hour, runs around like crazy
   openings:
@@ -182,6 +239,7 @@
 - id: grass-eating
   strong_match:
     - eat* grass, eat* _ grass, grass eating, munch* _ grass
+    - graz*, chew*, nibbl* + grass, lawn
   openings:
     - Eating grass is normal, and doesn’t usually mean that {name} feels sick or lacks something.
   facts:
@@ -199,6 +257,8 @@
   match:
     - $amount, normal, all day, so much, a lot, hours + sleep*, nap
     - dream*, twitch* _ sleep
+    - twitch*, paddl*, whimper* + asleep, sleep*
+    - napping + hours, too much
   openings:
     - text: Puppies and kittens often sleep 16 to 20 hours a day.
       when: {under_age_months: 12}
@@ -214,10 +274,12 @@
 
 - id: cat-training
   species: cat
+  match:
+    - stove, hob, cooker, shelf, shelves, kitchen side + off, jump*, climb*, stop
   strong_match:
     - lemon, citrus, vinegar, foil, deterrent, spray + keep _ off, keep _ away, deter*
-    - spray bottle, squirt*, scruff*, punish*, discipline
-    - counter, counters, worktop, table + off, jump*, stop
+    - spray bottle, squirt* him, squirt* her, squirt bottle, squirt gun, scruff*, punish*, discipline
+    - counter, counters, worktop, table + off, jump*, stop, getting on
   openings:
     - Cats learn from rewards. Spraying water, shouting or scruffing only teaches them to fear you.
   facts:
@@ -239,3 +301,20 @@
       sources: [ellis-2013-feline-environmental-needs]
   steps:
     - do: Let {name} choose when to be touched. To lift {them}, support the chest and hindquarters, and never use the scruff.
+
+- id: hunting
+  species: cat
+  match:
+    - kill*, catch*, hunt*, eat* + bird, mice, mouse, wildlife, prey
+  strong_match:
+    - stop, reduce + kill* birds, catch* birds, hunting, kill* mice
+  openings:
+    - Hunting is instinct rather than hunger or spite, so punishment won’t stop it.
+  facts:
+    - text: Roaming lets cats hunt, but raises the risk of disease, parasites and poisoning.
+      sources: [tan-2020-outdoor-cats]
+  steps:
+    - do: Play with a wand toy daily, keep {name} in at dawn and dusk, and try a bell on a quick-release collar.
+    - do: Worm a hunting cat more often, usually monthly, and keep up flea control.
+  go_now:
+    - "{name} may have eaten a poisoned rodent."

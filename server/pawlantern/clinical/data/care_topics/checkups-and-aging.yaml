@@ -3,6 +3,10 @@
     - see the vet, see a vet, vet visit, to the vet + every year, yearly, annual*, need, healthy, never, routine
     - $frequency + vet, checkup, check up, exam
     - checkup, check up, wellness exam, wellness visit, annual exam, first vet visit, health check
+    - vet + been to, every year, once a year, yearly, annual*, healthy + need, bad, should, worth, years
+    - yearly check, first appointment, first visit, get checked + worth, when, should, $frequency
+  strong_match:
+    - $frequency, when + $old + vet, check*, exam
   openings:
     - text: Puppies and kittens see the vet every three to four weeks until about 4 months old, then at least once a year.
       when: {under_age_months: 12}
@@ -23,6 +27,8 @@
   match:
     - considered old, count as old, counts as old, is he old, is she old, getting on a bit, golden years, grey muzzle, gray muzzle
     - senior, elderly, geriatric, getting old*, old age, aging, ageing, older dog, older cat, old dog, old cat, slowing down
+    - getting on, getting older + anything, what should, differently, change
+    - now hes, now shes, now that hes, now that shes + watch*, look out, keep an eye, different*
   openings:
     - "Cats count as senior after 10 years, and dogs in the last quarter of their expected life: about 7 for giant breeds and 10 or 11 for small ones."
   facts:
@@ -56,6 +62,8 @@
 - id: human-years
   strong_match:
     - human years, dog years, cat years, people years, how old is _ in human
+    - dog year, people age, human age, if he was a person, if she was a person
+  estimate: human-years
   openings:
     - The “times seven” rule is a myth. The first year is roughly 15 human years, the second adds about 9, and each one after that adds 4 to 5, or more in large dogs.
   facts:
@@ -83,10 +91,13 @@
     - do: Keep routines and furniture the same, and add night lights and gentle play.
 
 - id: quality-of-life
+  match:
+    - suffer* + decide, dont want, let
   strong_match:
     - kinder, kindest, selfish, keeping _ alive, keep _ going + old, suffer*, end, let, time, cancer
     - put to sleep, put him to sleep, put her to sleep, put him down, put her down, put my dog down, put my cat down, be put down, say goodbye, let him go, let her go, when its time + suffer*, know, time, decide, kinder, pain, cancer, right
     - euthan*, quality of life, hospice, end of life, palliative
+    - put to sleep, putting _ to sleep, put him down, put her down, putting _ down + what happens, should, when, hurt, expect
   openings:
     - I’m sorry that you’re facing this. It is one of the hardest decisions, and you don’t have to make it alone.
   facts:
@@ -103,6 +114,7 @@
   match:
     - in pain, uncomfortable + is he, is she, is my, whether
     - pain, hurting, suffering + $sign, hide, know, tell, show
+    - discomfort, hurt, sore + $sign, show
   openings:
     - Pets hide pain, so look for changes in habits rather than crying.
   facts:
@@ -122,6 +134,13 @@
     - temperature, temp, fever, thermometer
   strong_match:
     - dry nose, warm nose, wet nose, nose is dry, nose is warm, nose is wet
+  direct_answers:
+    - asked: normal, should, what counts
+      text: A dog’s normal temperature is about 100 to 102.5 °F (37.8 to 39.2 °C).
+      when: {species: dog}
+    - asked: normal, should, what counts
+      text: A cat’s normal temperature at the vet is about 100 to 102.5 °F (37.8 to 39.2 °C), and can be lower at rest at home.
+      when: {species: cat}
   openings:
     - Only a thermometer can tell you about fever. A warm or dry nose doesn’t mean illness.
   facts:
@@ -182,3 +201,20 @@
     - call: Call your vet about blood, black stools, or two days of diarrhea or no stool.
   go_now:
     - "{name} strains and passes little or no urine."
+
+- id: sight-and-hearing
+  strong_match:
+    - cataract, going blind, blind dog, blind cat, is blind, going deaf, deaf dog, deaf cat, is deaf, hearing loss, nuclear sclerosis
+    - cloudy eye, eyes _ cloudy + old*, age, normal, senior
+  openings:
+    - Sight and hearing often fade with age, and most pets adapt well. A bluish haze in both eyes can be harmless aging, but only a vet can tell it from cataracts or glaucoma.
+  facts:
+    - text: Cataracts are very common in diabetic dogs.
+      sources: [cantero-2023-diabetic-cataract]
+      when: {species: dog}
+    - text: Decline shouldn’t be put down to age alone.
+      sources: [dhaliwal-2023-aaha-senior-care]
+  steps:
+    - do: Keep furniture in place, block stairs, use voice or hand cues, and keep {name} leashed or indoors.
+  go_now:
+    - Sight is lost suddenly, or an eye is red, painful or suddenly cloudy.

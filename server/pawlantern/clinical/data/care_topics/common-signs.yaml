@@ -2,6 +2,7 @@
   strong_match:
     - how long + without food, without eating, not eat*, go off food
     - fasting, fast him, fast her + danger*, safe, ok, why, good, should
+    - fatty liver, hepatic lipidosis
   openings:
     - text: A cat should see a vet after 24 hours without food, and a kitten after about 12.
       when: {species: cat}
@@ -20,7 +21,7 @@
   match:
     - vomit*, throw up, throwing up, throws up, puke, puking, being sick, yellow bile
   openings:
-    - One vomit in a pet that is otherwise bright is usually harmless, but regular vomiting isn’t normal.
+    - Regular or repeated vomiting isn’t normal and needs a vet. One vomit in an otherwise bright pet is usually harmless.
   facts:
     - text: Vomiting can pass by itself or signal a serious disease.
       sources: [holzmann-2023-vomiting-dogs]
@@ -157,9 +158,47 @@
   strong_match:
     - balls, testicle, testes + drop*, descend*, only one, missing
     - cryptorchid*, undescended
+    - one testicle, one ball, testes + only, down, both
   openings:
     - Both testicles usually descend by about 8 weeks, and almost always by 6 months.
   facts:
     - One that stays inside is more likely to twist or become cancerous.
   steps:
     - call: If either is missing at 6 months, ask your vet about neutering. The trait is inherited, so don’t breed from him.
+
+- id: thirst
+  match:
+    - excessive thirst, increased thirst, polydipsia, drinking more, drink more than + why, cause*, mean, worry, sign
+  openings:
+    - Heat, exercise and dry food raise thirst, but a lasting increase needs a vet, with blood and urine tests.
+  facts:
+    - Common causes are kidney disease, diabetes, hormone disorders and, in unspayed females, a womb infection.
+    - text: Drinking and urinating more than usual can be a sign of kidney disease.
+      sources: [oneill-2013-chronic-kidney-disease-dogs]
+      when: {species: dog}
+    - text: Screening found hidden disease in 21% of seemingly healthy cats aged 7 or older.
+      sources: [mortier-2024-older-cat-screening]
+      when: {species: cat}
+  steps:
+    - do: Measure what {name} drinks over a day, and never restrict water.
+  go_now:
+    - "{name} is also vomiting, weak or not eating."
+
+- id: incontinence
+  strong_match:
+    - incontinen*, bladder control
+    - leak* + spay*, urine, pee, wee + why, do, common, normal
+  openings:
+    - Leaking urine, often during sleep, is involuntary and usually very treatable with medicine.
+  facts:
+    - text: It is more likely in spayed, older and heavier female dogs.
+      sources: [oneill-2017-urinary-incontinence]
+      when: {species: dog}
+    - text: Illness can lie behind toileting in the wrong place, so a medical cause should be looked for.
+      sources: [carney-2014-house-soiling]
+      when: {species: cat}
+  steps:
+    - call: See your vet with a urine sample, since infection, diabetes and kidney disease can look the same.
+    - avoid: Don’t scold {name} or restrict water. Change any diaper often.
+  go_now:
+    - "{name} strains and passes little or no urine."

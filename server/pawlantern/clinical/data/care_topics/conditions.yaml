@@ -1,6 +1,11 @@
 - id: diabetes
+  match:
+    - insulin
   strong_match:
     - diabet*, blood sugar, high glucose, blood glucose
+  direct_answers:
+    - asked: good, normal, should, range + glucose, blood sugar
+      text: Normal blood glucose is roughly 70 to 150 mg/dL (4 to 8 mmol/L). Your vet sets a higher target for a pet on insulin.
   openings:
     - Diabetes causes thirst, more urine and weight loss despite a good appetite. With treatment, most pets live well.
   facts:
@@ -21,6 +26,12 @@
   strong_match:
     - kidneys + failing, bad, support, protect*, early
     - kidney disease, kidney failure, ckd, renal, kidney diet, kidney food, kidney problem
+    - kidney trouble, bad kidneys
+  direct_answers:
+    - asked: how long, life expectancy, live
+      text: Many pets live well for years with early kidney disease. The outlook depends on the stage.
+    - asked: $food, eat, eating
+      text: A prescription kidney diet, lower in phosphorus, is the treatment with the best evidence.
   openings:
     - Chronic kidney disease is common in older pets. It can’t be cured, but it can often be slowed.
   facts:
@@ -41,6 +52,9 @@
     - stiff*, joints, joint pain
   strong_match:
     - arthrit*, osteoarthritis, librela, solensia
+  direct_answers:
+    - asked: what can, what help*, help, treat*, comfortable
+      text: Keeping {name} lean, gentle regular exercise and pain relief from your vet help the most.
   openings:
     - Arthritis is common and painful, but very manageable. Look for stiffness, slowing down and reluctance to jump or climb.
   facts:
@@ -73,6 +87,8 @@
 
 - id: disc-disease
   species: dog
+  match:
+    - dachshund, sausage dog, doxie, corgi + back, spine, jump*, ramp, stairs, lift*
   strong_match:
     - ivdd, slipped disc, disc disease, back problem, herniated disc
   openings:
@@ -123,7 +139,7 @@
 - id: skin-allergies
   match:
     - itch*, scratch* + always, constantly, spring, summer, season*, no fleas + $pet
-    - allerg*, hay fever, hayfever, atop*, itchy skin, pollen, cytopoint, hot spot, dry skin, dandruff
+    - allerg*, hay fever, hayfever, atop*, itchy skin, pollen, cytopoint, dry skin, dandruff
   strong_match:
     - itch*, dry skin + oatmeal, best thing, what can i, relief, help
   openings:
@@ -210,6 +226,12 @@
   species: cat
   strong_match:
     - fiv, felv, feline leuk*, feline aids, leukemia, leukaemia
+    - fiv, felv, feline aids + live, catch, contagious, people, human, other cat
+  direct_answers:
+    - asked: fiv, feline aids
+      text: FIV is a virus that slowly weakens a cat’s immune system. People and dogs can’t catch it, and many cats with it live long lives.
+    - asked: felv, leuk*
+      text: FeLV is a virus that weakens a cat’s immune system and can cause cancer. A vaccine protects cats that go outside or meet others.
   openings:
     - FIV spreads mainly through deep bites, and FeLV through close contact such as grooming and shared bowls. Neither infects people.
   facts:

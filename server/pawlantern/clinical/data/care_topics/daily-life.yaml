@@ -1,6 +1,7 @@
 - id: lost-pet
   strong_match:
     - gone missing, is missing, went missing, ran away, run away, hasnt come home, lost cat, lost dog + find, do, help, look
+    - hasnt come back, missing cat, missing dog, gets lost, got lost, ran off, escaped + find, what, where, how, help, got out
   openings:
     - Search close to home first, especially at dusk. A lost cat is usually hiding within a few houses.
   steps:
@@ -11,6 +12,7 @@
 - id: choosing-a-breeder
   strong_match:
     - breeder + health test*, choose, choosing, reputable, responsible, good, ask
+    - puppy farm, puppy mill, kitten farm, backyard breeder
   openings:
     - A good breeder shows you the mother with the litter, and the parents’ health test certificates.
   facts:
@@ -27,6 +29,7 @@
 - id: wound-licking
   strong_match:
     - lick* + wound, cut, incision, stitches, sore, saliva heal*
+    - saliva, spit + heal*, antiseptic, wound, cut
   openings:
     - Don’t let {name} lick a wound. Saliva doesn’t heal it, and licking brings infection and opens stitches.
   steps:
@@ -37,6 +40,7 @@
 - id: collars
   match:
     - collar + wear, put, tight, safe, bell, need, fit, should
+    - id tag, collar or harness, harness or collar
   openings:
     - text: A collar with an ID tag is useful, as long as it is a quick-release (breakaway) one that opens if it snags.
       when: {species: cat}
@@ -50,6 +54,7 @@
   species: dog
   strong_match:
     - tail dock*, dock* _ tail, ear crop*, crop* _ ears, debark*
+    - ears cropped, tail docked, docking
   openings:
     - Docking, cropping and debarking are painful surgeries with no health benefit for a pet. Veterinary bodies oppose them, and they are illegal in many places.
   facts:
@@ -61,6 +66,8 @@
   strong_match:
     - hypoallergenic + breed, dog, cat, are, is there
     - im allergic, i am allergic, allergic to cats, allergic to dogs, allergic to the cat, allergic to the dog, allergic to my
+    - boyfriend, girlfriend, partner, husband, wife, son, daughter, roommate, people, someone + is allergic, with allergies, has allergies
+    - dander, allergy sufferer, makes me sneeze
   openings:
     - No breed is truly hypoallergenic, because the allergens are in skin flakes and saliva rather than the hair.
   facts:
@@ -85,6 +92,7 @@
 - id: accident-cleanup
   strong_match:
     - pee smell, urine smell, smell of pee, smell of wee, smell of urine, urine stain, enzyme cleaner
+    - urine, pee, wee, accident + cleaner, bleach, out of _ carpet, out of _ mattress, out of _ sofa, clean up, odor, odour
   openings:
     - Blot up what you can, soak the spot with an enzyme cleaner and let it air dry. Bleach and ammonia can draw a pet back to it.
   steps:
@@ -95,6 +103,7 @@
   species: dog
   strong_match:
     - sleep outside, live outside, stay outside, kept outside, outside all day, outside at night, outside overnight, outdoor kennel
+    - sleep, live, keep, kept + in the yard, in the garden, outdoors, in the garage, dog outside
   openings:
     - Dogs are social and usually do best sleeping indoors. Puppies, seniors and small, thin-coated or flat-faced dogs shouldn’t be left out.
   facts:
@@ -102,3 +111,57 @@
       sources: [hall-2020-heat-illness-triggers]
   steps:
     - do: For time outdoors, provide a secure fence, shade, water and a dry, insulated shelter, and bring {name} in when it is hot or cold.
+
+- id: stray-cats
+  strong_match:
+    - stray, feral + found, feed*, keep*, take in, taking in, visit*, what should
+  openings:
+    - Have a vet or shelter scan a found animal for a microchip first, and ask around locally, since many have an owner.
+  facts:
+    - text: Shelters found the owners of 74% of chipped stray dogs and 64% of chipped stray cats.
+      sources: [lord-2009-microchips]
+  steps:
+    - do: Keep it apart from your own pets until a vet has checked it, treated parasites and, for a cat, tested for FeLV and FIV.
+    - avoid: Don’t handle a frightened or feral animal. A rescue group can trap and neuter it.
+
+- id: senses
+  strong_match:
+    - colorblind, colourblind, colo* blind, see colo*, see in the dark, night vision, black and white + see, are, do, can, is
+    - what colo* + see
+  openings:
+    - Dogs and cats see blues and yellows, but confuse red with green. They see better than we do in dim light, though not in total darkness, and hear much higher sounds.
+  steps:
+    - call: A change in behavior can be the only sign of illness, so see your vet if {name} bumps into things or becomes hesitant in the dark.
+      sources: [camps-2019-medical-behaviour]
+
+- id: toy-safety
+  match:
+    - toy, rope, squeak*, plush*, kong + safe*, danger*, ok, harm*, hazard, swallow*
+  strong_match:
+    - rope toy
+  openings:
+    - Choose toys that are too big to swallow, and throw them out once they fray or crack.
+  facts:
+    - text: Swallowed strands, like those of a rope or string toy, are the most dangerous kind of gut blockage.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+  steps:
+    - do: Supervise play with ropes, strings, squeakers and stuffing, and put them away afterward.
+  go_now:
+    - "{name} may have swallowed part of a toy, or is vomiting or off food."
+
+- id: boarding
+  match:
+    - kennels, cattery, boarding, board him, board her, pet hotel, pet sitter, cat sitter, dog sitter
+  openings:
+    - text: Most cats are calmest at home with a daily sitter. A good cattery also works.
+      when: {species: cat}
+    - Most dogs cope well with a good kennel or sitter. Visit first, and try a single night before a long stay.
+  facts:
+    - text: Kennel cough (Bordetella) and canine flu vaccines are given according to risk, on top of the core vaccines.
+      sources: [ellis-2022-aaha-canine-vaccination]
+      when: {species: dog}
+    - text: Meeting a cat’s needs for space and company reduces stress.
+      sources: [ellis-2013-feline-environmental-needs]
+      when: {species: cat}
+  steps:
+    - do: Have vaccines up to date at least two weeks ahead. Leave {name}’s usual food, familiar bedding, any medicine and your vet’s number.

@@ -2,6 +2,11 @@
   strong_match:
     - grain free, grainfree + heart, dcm, better, need, allerg*
     - grain free, grainfree, gluten, legume, are grains, is grain
+    - without grains, no grains, corn _ filler
+  direct_answers:
+    - asked: heart, dcm
+      text: There may be a link between some grain-free foods and heart disease in dogs, and it is still being studied.
+      when: {species: dog}
   openings:
     - Most pets don’t need a grain-free food. Grains are digestible, and allergy to them is uncommon.
   facts:
@@ -19,6 +24,7 @@
 - id: raw-diet
   strong_match:
     - raw diet, raw food, raw feed*, raw fed, barf, feed* raw, on raw, go raw, going raw, raw meat, is raw better, to raw
+    - raw + breeder, switch*, swear*, freeze dried, healthier, daily, kibble, feeding
   openings:
     - Vets generally advise against raw feeding.
   facts:
@@ -38,6 +44,11 @@
   strong_match:
     - chicken and rice, chicken rice, just chicken, only chicken, meat and veg*, human food + forever, long term, permanently, every day, live on, all the time, instead of
     - home made, homemade, home cook*, homecook*, cook for, cooking for, make _ own food, cook _ food, cook _ meals + $food, recipe, dog, cat, him, her
+    - cook*, make, making, prepar* + $food, meals + myself, from scratch, my own, at home, instead of
+    - chicken, mince, beef, turkey, meat + rice, veg*, potato + enough, balanced, complete, daily, as his food, as her food
+  direct_answers:
+    - asked: chicken, mince, rice, meat
+      text: Meat with rice or vegetables isn’t a complete diet. It is fine for a few days, but not long term.
   openings:
     - Home cooking is safe long term only with a recipe balanced by a veterinary nutritionist.
   facts:
@@ -55,8 +66,9 @@
   strong_match:
     - need meat, need to eat meat, without meat, obligate carnivore
     - vegan, vegetarian, plant based, meat free
+    - go veggie, be veggie, dont eat meat, no meat, meatless
   openings:
-    - text: Cats are strict carnivores, and a meat-free diet risks serious deficiencies, so vets don’t recommend it.
+    - text: Cats are obligate carnivores that need taurine and other nutrients from meat. A meat-free diet risks serious deficiencies, so vets don’t recommend it.
       when: {species: cat}
     - A dog can live on a meat-free diet, but only a properly formulated, complete one.
   facts:
@@ -73,8 +85,23 @@
   species: dog
   match:
     - bone, tennis ball, throw* sticks, antler, rawhide, raw hide, hooves, bully stick, pig ear, pigs ear, nylabone, yak chew, chews, chew toy, sticks
+    - chew + safe*, long lasting, best, which
   strong_match:
     - raw bone, marrow bone, antler, rawhide
+    - tennis ball, nylabone, bone + $teeth
+  direct_answers:
+    - asked: cooked, roast, leftover
+      text: Don’t give cooked bones. They splinter, and can pierce or block the gut.
+    - asked: antler, hooves, nylabone
+      text: Antlers, hooves and hard nylon chews are hard enough to break teeth, so they are best avoided.
+    - asked: rawhide, raw hide
+      text: Rawhide can choke a dog or block the gut if pieces are swallowed, so choose something safer or supervise closely.
+    - asked: tennis ball
+      text: Tennis balls are fine for supervised fetch, but constant chewing wears the teeth, and pieces can be swallowed.
+    - asked: throw*, stick + stick
+      text: Thrown sticks can impale the mouth or throat, so use a rubber toy instead.
+    - asked: pig* ear, bully stick, pizzle
+      text: These are fine now and then with supervision, but they are high in calories, can carry Salmonella, and the last piece can choke.
   openings:
     - Choose chews that bend or dent under your thumbnail and are too big to swallow.
   facts:
@@ -91,8 +118,10 @@
   match:
     - keep away from, off limits, no go + food, foods, eat
     - toxic, poison*, dangerous, bad for, avoid, not eat, cant eat, cannot eat, never, unsafe, harmful + foods, human food, what food, which food, people food
+    - never eat, never have, never give, never feed, cant have + what, which, anything
   strong_match:
     - what cant _ eat, what shouldnt _ eat, foods _ avoid, foods _ toxic, foods _ poisonous
+    - food, leftovers + toxic, poisonous, dangerous, keep away + what, which, list
   openings:
     - A handful of everyday foods are truly dangerous.
   facts:
@@ -128,6 +157,7 @@
   strong_match:
     - pumpkin, rice + loose stool, diarr*, runny, upset
     - bland diet, bland food, chicken and rice, chicken rice, rice and chicken + upset, tummy, stomach, diarr*, how long, how much, sick
+    - feed, food + tummy bug, stomach bug, dodgy tummy, upset tummy, upset stomach, after being sick
   openings:
     - For a mild stomach upset, small meals of plain boiled chicken and white rice, or a vet’s gut diet, are fine for two or three days.
   facts:
@@ -146,6 +176,7 @@
     - too big, too small, too light, too much, normal, ok, okay, healthy + kg, kilo, lb, pound, weigh*
     - too big, too small + $pet
     - overweight, over weight, too fat, fat, obese, chubby, chonky, underweight, too thin, too skinny, skinny, ideal weight, healthy weight, right weight, normal weight, good weight, body condition, should _ weigh, too heavy
+    - chunky, chonk, big boned, podgy, tubby, plump, porky, healthy size
   openings:
     - Body shape tells you more than the scale does.
   facts:
@@ -169,6 +200,8 @@
     - diet, slim*, slimm*, shed, shift + fat, chubby, overweight, obese, chonk*, tubby, podgy, pounds, kilos + $pet
     - needs to lose, need to lose, has to lose, should lose + kilo, kg, pound, lb, weight, bit + $pet
     - help, get, make, needs to, need to, how, has to + lose weight, lose _ weight, slim down, weight off, weight down + $pet
+    - slim _ down, drop _ kilo, drop _ pound, pounds off, kilos off, rate of weight loss, to slim, safely slim
+    - lose weight, weight loss, diet + how fast, how quickly, safe*, vet say*, vet said
   openings:
     - text: Aim for slow loss, of about 1 to 2% of body weight a week.
       when: {species: dog}
@@ -187,6 +220,7 @@
 - id: growth
   match:
     - how big will, full grown, fully grown, stop growing, adult size, adult weight, growth chart, how big _ get
+    - full size, how big is _ going
   strong_match:
     - $young + should _ weigh, weigh
     - $young + gain, put on + week, month, how much
@@ -205,3 +239,29 @@
       when: {species: cat, under_age_months: 12}
   steps:
     - do: Weigh {name} monthly. The gain should be steady, with ribs that stay easy to feel.
+
+- id: gaining-weight
+  match:
+    - gain weight, put weight on, put on weight, fatten, bulk up + how, help, best, need
+    - weight loss, losing weight, get thin + cause*, old*, senior, normal
+  openings:
+    - Have a vet check a thin pet first. Unplanned weight loss isn’t normal, even in old age.
+  facts:
+    - Common causes include worms, dental pain, diabetes, and thyroid, kidney or gut disease.
+    - text: In cats, weight loss can begin three years before kidney disease is diagnosed.
+      sources: [freeman-2016-weight-loss-kidney-disease]
+      when: {species: cat}
+  steps:
+    - do: Ask your vet for a body condition score and a target weight.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - do: Raise a complete food by about a tenth at a time, in small, frequent meals, rather than adding fatty scraps. Weigh {name} every two weeks.
+
+- id: carbohydrates
+  match:
+    - carb, carbohydrate, all meat, only meat, just meat, carnivore, omnivore
+  openings:
+    - Meat alone isn’t a complete diet, since it lacks calcium and several vitamins. Cooked carbohydrates aren’t essential, but dogs and cats digest them well.
+  steps:
+    - do: Choose a complete food that suits {name} and keeps a healthy weight.
+      sources: [cline-2021-aaha-nutrition-guidelines]
+    - call: Ask your vet about a low-carbohydrate diet only for a condition such as diabetes in a cat.

@@ -4,6 +4,7 @@
     - velcro dog, clingy + leave, alone
     - separation anxiety, seperation anxiety, separation
     - howl*, bark*, cries, cry, crying, whin*, destroy*, shred*, chew*, panic*, destruct*, wreck*, scream* + alone, we go, i go, we leave, i leave, im out, were out, im gone, were gone, im at work, left, go to work, the office
+    - freak*, panic*, trash*, cries, crying, howl*, lose* it + when left, whenever i leave, my keys, without me, leave the house, go out
   openings:
     - Howling, destruction or accidents when left alone suggest separation anxiety. It is distress, not spite.
   facts:
@@ -24,6 +25,8 @@
   species: dog
   match:
     - bite, bites, biting, nip, nips, nipping, mouthing, mouthy + $young, hand, ankle, feet, play*, finger, stop, clothes
+    - mouthing, nipping, piranha
+    - mouth, chew* + my fingers, my hands, my toes, my sleeves
   strong_match:
     - land shark, landshark, needle teeth, sharp teeth, bite inhibition, bitey
   openings:
@@ -42,9 +45,12 @@
   species: dog
   match:
     - other dogs, strangers, visitors, men + hates, barks at, goes for, lunges, doesnt like, snaps
-    - aggress*, growl*, snap*, reactive, reactivity, lunge*, lunging, snarl*, bit someone, muzzle
+    - aggress*, growl*, snap*, reactive, reactivity, lunge*, lunging, snarl*, bit someone
   strong_match:
     - resource guard*, guards, guarding, food aggress*, possessive
+  direct_answers:
+    - asked: bowl, food, guard*
+      text: Don’t take the bowl away to teach a lesson, which makes guarding worse. Toss treats as you pass, and trade instead of grabbing.
   openings:
     - Growling and snapping usually come from fear, pain or guarding, not dominance.
   facts:
@@ -62,6 +68,8 @@
     - yap*, howl*, whin*, woof* + stop, why, always, constantly, neighbo*
     - postman, mailman, doorbell, delivery driver
     - bark, barks, barking
+    - yap*, be quiet, so vocal
+    - ballistic, berserk, goes mad, goes nuts, goes crazy, kicks off + door, mailman, postman, deliver*, amazon, window, knock*
   openings:
     - Find out why {name} barks, whether from alarm, boredom, fear or a wish for attention, and deal with that.
   steps:
@@ -74,6 +82,7 @@
   species: dog
   match:
     - chew, chewing, chews, destroy*, shred* + furniture, shoe, everything, sofa, couch, stop, table, wall, cord, cable, sock
+    - chew*, gnaw*, destroy* + $furniture, shoe, slipper, every toy, things
   openings:
     - Chewing is normal, especially in young or bored dogs, so give it a safe outlet.
   facts:
@@ -90,6 +99,7 @@
   species: dog
   strong_match:
     - coprophag*, eat* _ poo*, eat* _ feces, eat* _ faeces, eat* _ stool
+    - $stool eating, raid* _ litter*
   openings:
     - Eating stools is a common, if unpleasant, dog habit. It rarely means that something is missing from the diet.
   facts:
@@ -117,6 +127,7 @@
   strong_match:
     - vacuum, hoover, bangs, gunshot*, sirens + scared, afraid, terrified, fear, hates
     - firework, thunder*, bonfire night, loud noise, fourth of july, 4 th of july, new years eve, noise phobia, storms
+    - july 4 th, july 4, diwali, guy fawkes, bangs
   openings:
     - Keep {name} indoors with a cozy hiding place, closed curtains and background sound. It is fine to comfort {them}.
   facts:
@@ -127,7 +138,7 @@
       sources: [ellis-2013-feline-environmental-needs]
       when: {species: cat}
   steps:
-    - do: Get any outings done before dark, and check ID tags and the microchip. Between events, practice with quiet recordings.
+    - do: Get any outings done before dark, and check ID tags and the microchip. Between events, desensitize {them} with quiet recordings and treats.
     - call: For panic, ask your vet well ahead about prescription medicine. Don’t give human sedatives, and never punish.
 
 - id: anxiety
@@ -135,6 +146,7 @@
     - hides, hiding, under the bed + visitors, guests, people, strangers, new
     - anxious, anxiety, nervous, stress, stressed, scared, fearful, afraid, terrified, frightened, shy, timid + $pet
     - calming, feliway, adaptil, thundershirt, skittish
+    - nervous rescue, confidence
   openings:
     - Give {name} a predictable routine, a safe retreat and the choice to move away from what is frightening.
   facts:
@@ -146,3 +158,30 @@
   steps:
     - do: Pair mild versions of the trigger with treats, and never force or punish. Pheromones and calming aids help only a little.
     - call: If it is new, severe or not improving, see your vet about a behaviorist and medicine.
+
+- id: dog-parks
+  species: dog
+  match:
+    - dog park, rough play, play fight*, playing or fighting, too rough
+  openings:
+    - Dog parks and group play suit sociable, fully vaccinated dogs, but not every dog enjoys or needs them.
+  facts:
+    - Good play is loose and bouncy, with pauses and turn-taking. Stiff bodies, pinning or one dog trying to leave mean that it is time for a break.
+    - text: Vaccines beyond the core ones are chosen by a dog’s lifestyle and risk.
+      sources: [ellis-2022-aaha-canine-vaccination]
+  steps:
+    - do: Supervise closely, keep parasite control current, and leave if {name} seems uneasy.
+
+- id: scavenging
+  species: dog
+  match:
+    - scaveng*, off the ground, off the street, off the pavement, off the sidewalk, raid* _ bin, raid* _ trash
+    - drop it, leave it + teach*, train*, learn*, command, cue
+  openings:
+    - Teach “leave it” and “drop it” by trading for something better, every time.
+  steps:
+    - do: Start at home with dull objects, and reward {name} for looking up at you on walks. Use a leash, or a basket muzzle for a determined scavenger, and secure the trash.
+    - avoid: Don’t chase or pry things away, which teaches gulping and guarding. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+  go_now:
+    - "{name} may have swallowed bait, mushrooms, moldy food or an object."

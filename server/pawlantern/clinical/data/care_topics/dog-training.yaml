@@ -1,14 +1,18 @@
 - id: training-methods
   species: dog
   match:
-    - jump* + visitors, guests, people, strangers, me, everyone
-    - sit, stay, come, lie down, drop it, leave it, heel, tricks + teach*, train*, learn*
-    - wont listen, doesnt listen, ignores me, clicker, jump* at, jump* up
-    - off lead, off leash, off the lead, off the leash
+    - sit, stay, come, lie down, heel, tricks + teach*, train*, learn*
+    - wont listen, doesnt listen, ignores me, clicker
     - train, training, trainer + $pet
-    - obedience, recall, come when called, come back when, jumping up, jumps up, jump up, jumping on, teach him, teach her, teach my dog, teach my pup*, digging, digs
+    - obedience, teach him, teach her, teach my dog, teach my pup*
   strong_match:
-    - shock collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, punish*, smack*, spank*, discipline
+    - shock collar, electric collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, punish*, smack*, spank*, discipline
+    - e collar + train*, ok, cruel, recall, shock
+  direct_answers:
+    - asked: shock, prong, choke, e collar, electric
+      text: Shock, prong and choke collars aren’t recommended. They work through pain, and can cause fear and aggression.
+    - asked: alpha, dominan*, pack leader
+      text: You don’t need to be the “alpha”. Dominance theory is outdated, and forcing a dog down causes fear.
   openings:
     - Reward the behavior you want, and prevent or ignore the rest. Dogs aren’t trying to dominate us.
   facts:
@@ -27,6 +31,10 @@
   strong_match:
     - walk nicely, walk properly, walk to heel, walk on a lead, walk on a leash, drags me
     - pulls, pulling + prong, choke chain, leash, lead
+    - drag*, pull*, yank* + down the street, down the road, on walks, my arm, like a train
+  direct_answers:
+    - asked: prong, choke, shock, slip lead
+      text: Prong, choke and shock collars aren’t recommended. Use rewards and a well-fitted harness.
   openings:
     - Dogs pull because it gets them where they want to go, so make a loose leash pay better.
   steps:
@@ -39,12 +47,16 @@
   species: dog
   match:
     - $young + accidents, peeing in, pees in, weeing in, pooping in, pooing in
+    - clean in the house, go outside to wee, go outside to pee
   strong_match:
     - pee, wee, poo, poop, toilet + in the house, indoors, inside + stop, how
     - rub* _ nose in
     - pees inside, wees inside, poos inside, pees indoors, poops inside, toilets inside, ask to go out, go potty
     - wee, wees, weeing, pee, pees, peeing, poo, poos, poops, pooping, accident + in the house, indoors, inside, on the floor, on the carpet + $young, month old, still, train*
     - potty train*, house train*, housetrain*, toilet train*, housebreak*, house break*, pee pad, puppy pad, hold _ bladder, hold _ pee, hold it
+  direct_answers:
+    - asked: nose
+      text: Punishing accidents only teaches fear, and makes a puppy hide them.
   openings:
     - Take {name} out after waking, eating and playing, and every hour or two, and reward right on the spot.
   facts:
@@ -60,9 +72,13 @@
   match:
     - where + should _ sleep
     - playpen, puppy pen
+    - cage + like, sleep, night, cruel, how long
   strong_match:
-    - crate*
+    - crate, crated, crating
     - $young + cries at night, crying at night, cry at night, through the night, whining at night, all night
+  direct_answers:
+    - asked: cry*, cries, whin*, scream*, ignore
+      text: Don’t leave {name} to cry it out. Move the crate beside your bed, offer a calm toilet trip, and build up more slowly.
   openings:
     - Introduce a crate slowly, as a comfortable den, and never as a punishment.
   facts:
@@ -103,6 +119,8 @@
 
 - id: adolescence
   species: dog
+  match:
+    - brat*, naughty, nightmare, rebel*, stubborn + months
   strong_match:
     - forgot* _ training, stopped listening
     - calm down, settle down, mellow + age, when, ever, will
@@ -125,3 +143,52 @@
     - do: Reward {name} for looking back at you, starting far enough away that {they} can stay calm.
     - avoid: Don’t punish. It can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
+
+- id: recall
+  species: dog
+  match:
+    - recall, come when called, come back when, wont come back, off lead, off leash, off the lead, off the leash, runs off
+    - come back, comes back + call*, park, get him, get her, teach*, train*
+  openings:
+    - Make coming back the best thing that happens on a walk, and keep {name} on a long line until it is reliable.
+  steps:
+    - do: Start indoors with one cheerful cue and a tasty reward every time. Then practice in a fenced space, adding distance and distractions slowly.
+    - do: Often call, reward and let {them} go again, so that it doesn’t always end the fun.
+    - avoid: Never scold a slow return or use a shock collar. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+
+- id: jumping-up
+  species: dog
+  match:
+    - jump*, leap* + visitors, guests, people, strangers, me, everyone, kids
+    - jumping up, jumps up, jump up
+  openings:
+    - Dogs jump up because it gets attention, so turn away quietly and reward four paws on the floor.
+  steps:
+    - do: Teach {name} to sit for greetings, use a leash or gate when visitors arrive, and ask everyone to follow the same rule.
+    - avoid: Don’t knee, push or shout. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+
+- id: digging
+  species: dog
+  match:
+    - dig, digging + garden, yard, lawn, hole, fence, stop, why, flower*
+    - digging, digs, holes in _ lawn, holes in _ garden, holes in _ yard
+  openings:
+    - Digging is normal, and grows with boredom, heat or a wish to escape.
+  steps:
+    - do: Give {name} a spot where digging is allowed, with buried toys, and fence off the rest. Add exercise, food puzzles and shade, and supervise time outside.
+    - avoid: Don’t punish it. Punishment can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
+
+- id: muzzles
+  species: dog
+  strong_match:
+    - muzzle + train*, cruel, wear*, type, best, basket, need
+  openings:
+    - A well-fitted basket muzzle isn’t cruel. It lets a dog pant, drink and take treats.
+  steps:
+    - do: Introduce it over days, letting {name} eat treats from it before you fasten it.
+    - avoid: Don’t use a fabric muzzle for walks, since it stops panting, or any muzzle to stop barking or while {they} is alone.
+    - call: A muzzle doesn’t treat aggression. Pain or illness can be the cause, so see your vet.
+      sources: [camps-2019-medical-behaviour]

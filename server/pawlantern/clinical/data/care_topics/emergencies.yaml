@@ -16,6 +16,7 @@
 - id: first-aid-kit
   strong_match:
     - first aid kit, emergency kit, first aid box
+    - first aid + kit, supplies, essentials, bag, keep
   openings:
     - Keep a small kit at home and in the car. First aid buys time, but doesn’t replace a vet.
   steps:
@@ -29,6 +30,7 @@
     - clean*, treat, put on, disinfect*, bandage + wound, a cut, small cut, scrape, graze
   strong_match:
     - peroxide, alcohol, dettol, iodine + a cut, his cut, her cut, wound, scrape, graze
+    - antiseptic, neosporin, savlon, sudocrem, germolene + cut, graze, scrape, wound, safe
   openings:
     - Rinse a small, shallow wound with saline or clean water, pat it dry and stop {name} from licking it.
   steps:
@@ -42,6 +44,7 @@
 - id: poisoning-signs
   match:
     - poison*, something toxic + $sign, what do i do, what should i do, what to do, who do i call, number, hotline, control, line
+    - something toxic, something poisonous + who, call, ring
   openings:
     - If you ever suspect poisoning, call a vet or a poison line at once, without waiting for signs.
   facts:
@@ -73,6 +76,17 @@
     - $walk, play* + after _ dinner, after _ meal, after _ breakfast, after _ food, after eating, after feeding
     - bloat, gdv, twisted stomach, stomach twist*, stomach flip*, gastric torsion, gastropexy, raised bowl, elevated bowl, raised feeder
     - $walk + after eating, after a meal, after meals, after food, after dinner, before eating, after he eats, after she eats
+    - stomach tacked, tack _ stomach
+    - $walk, play*, fetch, swim* + after he eats, after she eats, after hes eaten, after shes eaten
+  direct_answers:
+    - asked: $prevent, lower
+      text: Smaller meals, slower eating and rest around mealtimes may lower the risk. For high-risk breeds, surgery to tack the stomach (gastropexy) helps most.
+    - asked: raised, elevated
+      text: Raised bowls don’t prevent bloat, and may add to the risk.
+    - asked: $sign
+      text: The signs are a swollen or tight belly, retching with nothing coming up, drooling and restlessness. It is an emergency.
+    - asked: after, before + $walk, play*, fetch
+      text: Wait an hour or two after a meal before hard exercise, to lower the risk of bloat.
   openings:
     - In bloat (GDV), the stomach fills with gas and twists. It can kill within hours.
   facts:
@@ -85,8 +99,13 @@
     - The belly is swollen or tight, or {name} is retching with nothing coming up, drooling and restless.
 
 - id: urinary-health
+  match:
+    - blocking, blockage + male, again, prone, bladder
   strong_match:
     - blocked bladder, urinary blockage, urinary obstruction, get blocked, gets blocked, getting blocked, blocked cat, cat is blocked, urethra*, flutd, cystitis, uti, urinary, bladder stone, crystals, bladder infection
+  direct_answers:
+    - asked: $prevent
+      text: More water, through wet food and extra bowls, plus easy toilet access, a lean weight and less stress all lower the risk.
   openings:
     - Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two, and mostly affects male cats.
   facts:
@@ -106,7 +125,7 @@
 
 - id: choking-first-aid
   strong_match:
-    - heimlich, choke, choked, choking, chokes
+    - heimlich, ever choke, to choke, choked, choking, chokes
   openings:
     - If a choking pet can still cough, let them, and head to a vet. If no air is moving, act at once.
   facts:
@@ -163,6 +182,7 @@
   match:
     - blockage, obstruction, foreign body, swallow* + $sign, danger*, what happens, how long, pass, if
     - string, thread, sock, rubber band + risk, danger*, safe, bad, play*
+    - yarn, wool, hair tie, ribbon, tinsel, dental floss + safe, play*, hazard, danger*, ok
   openings:
     - Swallowed socks, toys, bones and string can block or cut the gut.
   facts:

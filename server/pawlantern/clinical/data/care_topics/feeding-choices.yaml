@@ -22,10 +22,11 @@
 
 - id: changing-food
   match:
-    - switch*, chang*, transition*, swap*, move, moving + $food, brand
+    - switch*, chang*, transition*, swap*, move, moving + $food, brand, flavor, flavour
     - new food
   strong_match:
     - transition*, switch*, swap*, chang*, get him onto, get her onto + dry to wet, wet to dry, to wet, to dry, onto wet
+    - new kibble, new food, new bag, new brand + mix*, start, old, straight, how
   openings:
     - Change foods gradually, over about a week.
   facts:
@@ -44,6 +45,7 @@
   strong_match:
     - still + kitten food, puppy food
     - adult food, adult kibble, adult dog food, adult cat food, off puppy food, off kitten food, stop _ puppy food, stop _ kitten food, stay on puppy food, stay on kitten food
+    - grown up food, junior food
   openings:
     - text: "Move to adult food when growth is finished: about 12 months for small and medium dogs, and 15 to 24 months for large and giant breeds."
       when: {species: dog}
@@ -57,6 +59,7 @@
 - id: senior-food
   strong_match:
     - senior food, senior diet, senior kibble, senior formula, senior dog food, senior cat food
+    - $old + what _ eat, what _ feed, best diet, best food, formula
   openings:
     - A healthy older pet doesn’t have to change to a “senior” food. The term has no fixed nutritional meaning.
   facts:
@@ -71,8 +74,12 @@
     - wet, canned, tinned + dry, kibble, biscuits
     - only eats dry, only eat dry, only eats kibble, only eats wet, wont eat wet, wont eat dry
     - wet food, dry food, canned food, tinned food, only kibble, just kibble, only dry, kibble + better, bad, ok, enough, need, worse, good, healthier
+    - cans, pouch*, tins + or, vs, versus + kibble, biscuits, dry
   strong_match:
     - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
+  direct_answers:
+    - asked: $teeth
+      text: Ordinary kibble does little for teeth, so that is no reason to choose it. Brushing works far better.
   openings:
     - Wet and dry foods are both fine if they are labeled complete, and you can mix them.
   facts:
@@ -81,7 +88,7 @@
       when: {species: cat}
     - text: Wet food is a good choice for a cat with urinary or kidney trouble or extra weight.
       when: {species: cat}
-    - Dry food is cheaper and has more calories per bite. Ordinary kibble does little to clean teeth.
+    - Wet food adds water, while dry food is cheaper and has more calories per bite. Ordinary kibble does little to clean teeth.
     - text: A feeding plan should meet the individual pet’s needs and keep a healthy weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
   steps:
@@ -103,6 +110,7 @@
   match:
     - kitten food, puppy food, special food + need, until, how long, why
     - $young + what _ feed, what _ eat
+    - $young + what + be eating, should _ eat, to feed
   openings:
     - "Until they finish growing, puppies and kittens need a complete food labeled for growth: about 12 months, or up to 24 for giant dogs."
   facts:
@@ -120,6 +128,7 @@
 - id: storing-food
   strong_match:
     - wet food, canned food, opened, kibble, tin, pouch + fridge, refrigerat*, store, storing, stay out, sit out, left out, go bad, go off, expire*
+    - open can, open tin, opened can, dry food + fridge, keep, store
   openings:
     - Opened wet food keeps for about three days, covered, in the fridge. Throw away any left in the bowl after about two hours.
   steps:
@@ -129,6 +138,7 @@
 - id: protein
   strong_match:
     - high protein, too much protein, low protein, enough protein, more protein
+    - protein + how much, less, kidney, hyper, $old
   openings:
     - Protein doesn’t damage healthy kidneys, and older pets need plenty of it to keep their muscle.
   facts:
@@ -148,6 +158,8 @@
     - do: Go back to {name}’s usual complete food as soon as you can.
 
 - id: food-variety
+  match:
+    - rotat* + flavor, flavour, protein, brand
   strong_match:
     - same _ food, same _ kibble + forever, every day, whole life, always
     - same food, same kibble, rotate, rotating, variety + bored, life, every day, everyday, food, forever
@@ -156,3 +168,17 @@
   steps:
     - do: Review the food as {name} moves through life stages, and spread any change over 4 to 7 days.
       sources: [cline-2021-aaha-nutrition-guidelines]
+
+- id: prescription-diets
+  match:
+    - prescription, veterinary, vet, special + diet, food, kibble + necessary, need, really, cheaper, stay on, for life, worth, swap, stop, other cat, other dog
+  strong_match:
+    - prescription diet, prescription food, prescription kibble, urinary food, urinary diet
+  openings:
+    - A prescription diet is part of the treatment, so don’t swap or stop it without asking your vet.
+  facts:
+    - Store foods with similar names aren’t equivalent, and treats or other foods can undo the benefit.
+    - text: In trials, a prescription kidney diet meant fewer crises and fewer deaths from kidney disease.
+      sources: [ross-2006-renal-diet-cats, jacob-2002-renal-diet-dogs]
+  steps:
+    - call: If cost or taste is the problem, ask about another brand, and whether your other pets can share it.

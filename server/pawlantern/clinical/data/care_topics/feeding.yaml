@@ -6,6 +6,8 @@
     - how much + he eat, she eat, they eat, dogs eat, cats eat, need to eat
     - $amount + feed*, food, kibble, fed, wet, pouch*, tin, cans, meal, dry, should _ eat, should _ be eating
     - calories, kcal, overfeed*, underfeed*, feeding guide, feeding chart, portion size
+    - portion, how big _ meals, what amount
+    - how much + should + eat, be eating
   strong_match:
     - bag says, packet says, label says, pack says, on the bag + g, gram, cup, lot, much, day
   openings:
@@ -40,7 +42,7 @@
     - set times, leave it out, leave it down + feed*, food
     - what time, best time, late at night, before bed + feed*, dinner
     - $frequency, once a day, twice a day, one meal, two meals, three meals, times a day, how many meals, once daily + feed*, fed, meal, eat, eating
-    - free feed*, free fed, graze, grazing, leave food out, leave _ food down, leave _ kibble out, leave _ food out, one meal a day, automatic feeder
+    - free feed*, free fed, left to graze, leave food out, leave _ food down, leave _ kibble out, leave _ food out, one meal a day, automatic feeder
   strong_match:
     - meals + to 2, to two, to 3, to three, down to, drop, cut down
     - how many meals, meals a day, meals per day
@@ -73,8 +75,10 @@
     - scraps, from my plate, off my plate, our dinner
     - $amount, healthy, best, low calorie, good, which, what + treats, snack, dreamies, temptations, churu
     - table scrap, leftovers, human food, people food, training treat, treats
+    - lick* _ plate, share my food, sharing my food, bits of _ dinner
   strong_match:
     - human food, people food + what, which + can, safe
+    - how many + treats, dreamies, temptations, churu, dental sticks
   openings:
     - Keep treats and extras to about 10% of {name}’s daily calories, with the rest from a complete food.
   facts:
@@ -97,6 +101,9 @@
     - drink more, drink enough, water intake, water fountain, hydrat*, tap water, more water, water bowl, should water
   strong_match:
     - water + overnight, at night, take away, limit, restrict*
+  direct_answers:
+    - asked: more, encourage, barely, hardly, never, hydrat*
+      text: Wet food is the easiest way to get more water in. Add a fountain or several fresh bowls around the home.
   openings:
     - Most pets need about 40–60 ml of water per kilogram (about 1 fl oz per pound) each day, and drink less when they eat wet food.
   facts:
@@ -117,6 +124,7 @@
 - id: fussy-eating
   match:
     - fussy, picky, finicky, bored of _ food, bored with _ food
+    - turn* _ nose up, holds out for, hand feed*, topper
   openings:
     - Fussiness is often learned, but rule out illness or dental pain first if it is new.
   facts:
@@ -139,6 +147,7 @@
   match:
     - eat*, food, finishes + seconds, too quick
     - eat* _ fast, eat* _ quickly, slow feeder, slow _ down _ eating, gulp*, inhales, wolfs, scarf*, puzzle feeder
+    - gobbl*, slow _ eating, hoover* _ food, bolts _ food
   openings:
     - Slow meals down, since gulping causes regurgitation and swallowed air.
   facts:
@@ -160,6 +169,7 @@
     - starving, always seems hungry, always looks hungry, still hungry + $pet
     - always want* feeding, always want* food, obsessed with food, never full, hungry all the time
     - beg, begs, begging, always hungry, acts starving, constantly hungry, steal* food, counter surf*, food obsessed
+    - pester*, never been fed + food, fed, acts
   openings:
     - Begging is usually a habit that has been rewarded, rather than a sign of too little food.
   facts:
@@ -186,6 +196,7 @@
   species: dog
   strong_match:
     - cat food, cats food, cat kibble, cats kibble, kitten food
+    - cats dinner, cat biscuits, cats bowl
   openings:
     - A few stolen bites of cat food won’t harm a dog, but it shouldn’t be the regular diet.
   facts:

@@ -6,6 +6,12 @@
   strong_match:
     - toothpaste
     - brush* _ teeth
+    - colgate, sensodyne, toothpaste, baking soda + $teeth, brush*, my
+  direct_answers:
+    - asked: toothpaste, colgate, sensodyne, baking soda
+      text: Don’t use human toothpaste or baking soda. Use a toothpaste made for pets, which is safe to swallow.
+    - asked: tartar, gunk, get _ off, brown
+      text: Hard tartar needs a professional cleaning at the vet. Don’t scrape it off yourself.
   openings:
     - Brushing every day is the best way to keep {name}’s teeth and gums healthy.
   facts:
@@ -26,6 +32,11 @@
     - a dental + necessary, need, worth, want
     - teeth, dental, tooth + anesthe*, anaesthe*, professional*, scale, scaling, extract*, pulled, removed, awake, cleaned
     - dental cleaning, teeth cleaning, need a dental
+    - scale and polish, extraction, professional clean
+    - $teeth, dental, scaling + anesthesia free, anaesthesia free, anesthetic free, anaesthetic free, non anesthetic, awake, without _ under, without anes*, without anaes*, no anes*
+  direct_answers:
+    - asked: free, awake, without, non, groomer
+      text: Cleaning without anesthesia is only cosmetic. It can’t clean or examine below the gumline, where the disease is.
   openings:
     - A proper dental cleaning needs anesthesia, so that the vet can take X-rays and clean below the gumline.
   facts:
@@ -40,6 +51,7 @@
 - id: dental-chews
   strong_match:
     - dental kibble, dental chew, dental stick, dentastix, greenies, dental treat, water additive, plaque off, plaqueoff, dental food
+    - chew, powder, seaweed, stick, additive + for $teeth, clean* _ teeth, instead of brushing
   openings:
     - Dental chews and additives can reduce plaque a little, but they don’t replace brushing or professional cleaning.
   facts:
@@ -69,6 +81,7 @@
 - id: teething
   strong_match:
     - teething, baby teeth, baby tooth, puppy teeth, kitten teeth, milk teeth, adult teeth, lose _ teeth
+    - teethe, tiny tooth, losing _ teeth, lost a tooth
   openings:
     - Baby teeth fall out from about 3 months, and the adult set is in by 6 to 7 months. Chewing and a spot of blood are normal.
   facts:
@@ -89,8 +102,12 @@
     - baby wipes, wet wipes, dry shampoo, conditioner
     - bath, bathe, bathing, bathed, shampoo, wash him, wash my dog, wash my cat
     - $frequency + bath*, wash him, wash her, wash my dog
+    - need a wash, wash her
   strong_match:
     - dish soap, dawn, washing up liquid, baby shampoo, human shampoo, my shampoo + wash, bath*, use
+  direct_answers:
+    - asked: human shampoo, my shampoo, baby shampoo, our shampoo, dish soap, dawn, washing up liquid
+      text: Use a pet shampoo instead. Human shampoo and dish soap dry and irritate a pet’s skin.
   openings:
     - text: Most dogs need a bath only when dirty or smelly, about every one to three months.
       when: {species: dog}
@@ -108,9 +125,16 @@
     - fur, hair, coat + everywhere, falling out, losing, shiny, dull, trim*, clip*, comb*
     - groomer
     - brush*, groom*, shed, shedding, moult*, molt*, haircut, deshed*, furminator, fur everywhere, hair everywhere
+    - fur all over, hair all over
   strong_match:
     - matt, mat, knot + fur, coat, hair
     - matted, matting, mats, knots, tangle
+    - mat + scissors, cut out
+  direct_answers:
+    - asked: mat, matt*, knot, scissors
+      text: Tease out small mats with a comb. Don’t use scissors, and leave tight ones to a groomer or vet.
+    - asked: shed*, moult*, molt*, everywhere, all over
+      text: Shedding can’t be stopped, but regular brushing, a complete diet and flea control keep it down.
   openings:
     - Brush a short coat weekly, and a long or curly one daily. Shedding is normal, and heavier in spring and fall.
   facts:
@@ -122,11 +146,12 @@
     - do: Comb down to the skin in short sessions, with treats. It also cuts down on hairballs.
       when: {species: cat}
     - avoid: Don’t cut mats out with scissors, which easily catch the skin. Have tight ones clipped by a groomer or vet.
-    - call: See your vet about bald patches, itching or sore skin.
+    - call: See your vet about bald patches, itching, sore skin or a coat that has become unkempt.
 
 - id: shaving
   strong_match:
     - shave, shaving, shaved + summer, heat, hot, cool, coat, fur, husky, double coat*, shed*
+    - lion cut, shav* _ down, double coat, clip* _ cool*
   openings:
     - Don’t shave a double coat for summer. It protects from sunburn, and may not grow back properly.
   facts:
@@ -140,6 +165,9 @@
     - the quick, cut the quick, nails
     - nail, claw, dewclaw, toenail
     - trim*, cut, cutting, clip*, grind*, dremel + nail, claw, dewclaw, toenail
+  direct_answers:
+    - asked: bleed*, hit the quick, cut the quick, too short
+      text: If a nail bleeds, press styptic powder or cornstarch on it for a few minutes. Call your vet if it doesn’t stop.
   openings:
     - Trim nails about every three to four weeks, taking just the tip.
   facts:
@@ -158,6 +186,10 @@
   match:
     - ears, ear + smell*, dirty, gunk, brown, drops, cleaner, q tip, cotton bud
     - ear, ears + clean*, wash*, wax, pluck*, infection, wipe
+    - q tip, cotton bud, cotton swab
+  direct_answers:
+    - asked: q tip, qtip, bud, swab
+      text: Don’t put cotton swabs in the ear canal. They push wax deeper and can hurt the eardrum.
   openings:
     - Healthy ears need little cleaning. Check them weekly, and clean only if they are waxy or your vet advises it.
   facts:
@@ -206,6 +238,9 @@
   species: cat
   strong_match:
     - hairball, hair ball, furball, fur ball
+  direct_answers:
+    - asked: $prevent, keep _ down, help, get rid
+      text: Regular brushing is the best way to cut down hairballs.
   openings:
     - An occasional hairball is normal, but more than one or two a month is not.
   facts:
@@ -234,6 +269,7 @@
 - id: skin-folds
   strong_match:
     - wrinkle, skin fold, face fold, nose fold, tail pocket
+    - fold, crease + wip*, clean*, smell*
   openings:
     - Skin folds trap moisture and get infected easily, so wipe them daily with a damp pad or pet wipe, then dry them well.
   facts:
@@ -245,6 +281,8 @@
     - call: See your vet if a fold is red, smelly or sore.
 
 - id: whiskers
+  match:
+    - whisker
   strong_match:
     - whisker + trim*, cut, cutting, fall*, lose, losing, shed*
   openings:

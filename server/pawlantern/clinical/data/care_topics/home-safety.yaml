@@ -19,10 +19,11 @@
 - id: toxic-plants
   match:
     - plant, houseplant, flower, bouquet + which, toxic, poison*, safe, danger*, avoid, harm*
+    - plant, houseplant, flower, bouquet + pet friendly, cat friendly, dog friendly, bad for, shouldnt, can i have, cant i, ok
   strong_match:
     - which plants, what plants, which houseplants, what houseplants, which flowers, what flowers
   openings:
-    - Check each plant by name before bringing it home. You can ask me about a specific one.
+    - Check each plant against a reliable list, such as the ASPCA’s, before bringing it home. You can ask me about a specific one.
   facts:
     - text: Lilies cause kidney failure in cats. Every part is poisonous, even the pollen.
       sources: [fitzgerald-2010-lily]
@@ -39,6 +40,9 @@
 - id: household-hazards
   match:
     - cleaning product, cleaner, household, chemicals, fumigat*, pest control, exterminator, termite, paint fumes, paint a, painting, mosquito repellent + safe, toxic, danger*, harm*, poison*
+    - mopping, floor cleaner, exterminator, to paint + ok, safe, walk, precaution, pet
+  strong_match:
+    - bleach, disinfectant, dettol, lysol, zoflora + clean*, mop*
   openings:
     - Store chemicals and medicines behind closed doors, and keep {name} away from treated areas until they are dry and aired.
   facts:
@@ -67,6 +71,7 @@
 - id: smoke
   strong_match:
     - second hand, secondhand, smoking, smoker, i smoke, vaping + bad, safe, harm*, around, affect, near
+    - vape, smokes, cigarette, smoke + around, indoors, near, fumes, in the house
   openings:
     - Smoke and vapor irritate pets’ airways, and residue settles on fur that they then lick.
   facts:
@@ -101,6 +106,7 @@
   species: dog
   strong_match:
     - puddle, pond water, stagnant, toilet water, from the toilet, lake water, standing water + drink*, drank, lap*
+    - puddle, pond, stream, the toilet, stagnant + water, drink* + bad, safe, ok, catch, can
   openings:
     - It’s best not to let {name} drink from puddles, ponds or toilets. They can hold Leptospira, Giardia, antifreeze or cleaners.
   facts:
@@ -114,6 +120,7 @@
 - id: christmas-tree
   strong_match:
     - christmas tree, xmas tree
+    - pine needle, tree water
   openings:
     - Anchor the tree, cover its water, and close the room when you’re out. The needles and water can upset the stomach.
   steps:
@@ -122,3 +129,31 @@
     - do: Keep glass ornaments, chocolate and cords out of reach, and offer a better place to climb or chew.
   go_now:
     - "{name} may have swallowed tinsel, an ornament or chocolate, or has bitten a cord."
+
+- id: essential-oils
+  strong_match:
+    - essential oil, diffuser, aromatherapy, scented candle, air freshener, incense, wax melt, plug in + safe, ok, okay, bad, toxic, harm*, use, around, near, danger*, alright
+  openings:
+    - text: Many essential oils are toxic to cats, so it is safest not to diffuse them around {name}.
+      when: {species: cat}
+    - Many essential oils are toxic to dogs if swallowed or put on the skin, and strong scents can irritate the airways.
+  facts:
+    - Tea tree, eucalyptus, peppermint, citrus, pine, cinnamon, clove and wintergreen are among the worst.
+    - text: Undiluted tea tree oil can poison a pet through the skin.
+      sources: [khan-2014-tea-tree-oil]
+  steps:
+    - avoid: Never put an oil on {name}. Use any diffuser, candle or air freshener only in an aired room that {they} stays out of.
+  go_now:
+    - "{name} has licked or been splashed with an oil, or is drooling, wobbly or breathing hard."
+
+- id: cord-chewing
+  strong_match:
+    - chew*, bit*, gnaw* + cable, cord, wire, charger + stop, why, how, keeps, prevent
+  openings:
+    - A chewed cord can burn or electrocute, so unplug cords, hide them or cover them with tubing.
+  steps:
+    - do: Offer safe chew toys and more play instead, and don’t punish.
+    - call: A new habit can be a sign of illness, such as mouth pain, so mention it to your vet.
+      sources: [camps-2019-medical-behaviour]
+  go_now:
+    - "{name} has bitten a live cord, even if {they} seems fine, or has swallowed a piece."

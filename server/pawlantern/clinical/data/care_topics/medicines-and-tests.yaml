@@ -21,6 +21,11 @@
     - trick, way to give, trouble giving, get _ to take, hide, crush*, spit*, swallow, wont take, refuses + pill, tablet, capsule, liquid medicine, his medicine, her medicine, his meds, her meds
   strong_match:
     - get him to take, get her to take, wont take, spits out, how do i give, how to give + pill, tablet, capsule, medicine, medication, meds
+    - pill, tablet, capsule, meds, medicine + into a cat, into a dog, into him, into her, down him, down her, down _ throat, crush*, give a cat, give a dog, hide, disguise
+    - pilling, pill a cat, pill a dog, pill my cat, pill him, pill her, pill popper
+  direct_answers:
+    - asked: crush*
+      text: Ask your vet or pharmacist before crushing it. Some tablets stop working, turn bitter or irritate the throat.
   openings:
     - Hide the pill in a small, soft treat, between two plain ones.
   facts:
@@ -37,6 +42,8 @@
 - id: prescription-changes
   strong_match:
     - stop, stopping, skip, reduce, lower, increase, halve, come off, wean off + $medicine, meds, insulin, steroid + normal, better, fine, early, now, can i, should i
+    - quit, stop + the meds, his meds, her meds, the tablets, the pills, steroid
+    - $medicine + forever, for life, rest of _ life
   openings:
     - Don’t stop or change a prescribed medicine without asking your vet, even if {name} seems better.
   facts:
@@ -54,6 +61,7 @@
   strong_match:
     - antibiotic + leftover, left over, stop, finish, old, human, my own, early, need
     - leftover, left over, expired, my other dogs, my other cats + $medicine
+    - finish the course, buy antibiotics
   openings:
     - Give only medicine prescribed for {name} for this illness, and for as long as your vet directed.
   facts:
@@ -85,6 +93,10 @@
     - bloods, blood test, bloodwork, blood work + before + dental, surgery, operation, op, $neuter
     - anesthe*, anaesthe*, put under, go under, going under, sedation
     - fast*, eat, food + before surgery, before _ operation, before _ spay*, before _ neuter*
+    - pre op, morning of _ op, morning of _ surgery, night before _ surgery, night before _ op, night before _ spay
+  direct_answers:
+    - asked: fast*, eat, food, water, breakfast
+      text: Follow your clinic’s instructions. Usually that means no food after the evening before, with water allowed. Young and diabetic pets differ.
   openings:
     - Modern anesthesia is low risk for a healthy pet, and age alone is no reason to avoid it.
   facts:
@@ -97,6 +109,7 @@
 - id: blood-tests
   match:
     - blood test, blood work, bloodwork, bloods, blood panel, cbc, lab result, urinalysis, urine test
+    - senior panel, wellness panel, senior screen*
   openings:
     - Routine blood and urine tests check the kidneys, liver, blood sugar and blood cells, and can find disease before it shows.
   facts:
@@ -112,6 +125,11 @@
 - id: kidney-values
   strong_match:
     - creatinine, sdma, bun, urea, kidney value, kidney number, kidney level, iris stage
+  direct_answers:
+    - asked: sdma
+      text: SDMA is a marker of kidney function that often rises earlier than creatinine. Your vet reads it together with creatinine and a urine test.
+    - asked: creatinine
+      text: Creatinine is a marker of kidney function. Your vet reads it together with SDMA and a urine test.
   openings:
     - Creatinine, urea (BUN) and SDMA are waste products that rise when the kidneys filter less. Dehydration raises them too.
   facts:
@@ -174,6 +192,7 @@
 - id: urine-sample
   strong_match:
     - urine sample, pee sample, wee sample, collect _ urine
+    - catch* urine, wants urine, wants a wee, collect* _ pee, collect* _ wee
   openings:
     - text: Use a clean, empty litter box with non-absorbent beads from your vet, then pour the urine into a clean container.
       when: {species: cat}
@@ -189,6 +208,7 @@
 - id: dna-tests
   strong_match:
     - dna test*, genetic test*, embark, wisdom panel, mdr1
+    - dna, gene test, what breeds _ is
   openings:
     - A DNA test can estimate breed and flag some inherited risks, but a risk variant is not a diagnosis.
   facts:
@@ -204,6 +224,7 @@
 - id: sharing-medicines
   strong_match:
     - dog wormer, dogs wormer, dog dewormer, dogs dewormer, cat wormer, cats wormer, dogs medicine, dogs medication, dogs tablets, dogs pills, dogs meds, cats medicine, cats medication, cats tablets, dog painkiller, cat flea treatment on + give, use, put, split, share
+    - dogs wormer, dog painkiller, cats drops, other dogs, other cats + have, give, use, ok + $medicine, wormer, painkiller, drops
   openings:
     - Don’t share medicines between pets, and especially not between dogs and cats.
   facts:
@@ -214,3 +235,50 @@
     - call: Ask your vet for a product made for {name}’s species and weight.
   go_now:
     - "{name} has already had another animal’s medicine."
+
+- id: steroids
+  strong_match:
+    - steroid, prednis*, pred + side effect, long term, thirst*, hungry, expect, taper*, safe
+  openings:
+    - Steroids such as prednisone and prednisolone commonly cause thirst, more urine, hunger and panting, which ease as the dose comes down.
+  facts:
+    - Long-term use can bring infections, muscle loss and diabetes, so it needs regular checks.
+    - text: Anti-inflammatory painkillers can poison pets too.
+      sources: [khan-2012-nsaids]
+  steps:
+    - avoid: Never stop a steroid suddenly, combine it with an anti-inflammatory painkiller, or restrict water.
+  go_now:
+    - There is repeated vomiting, black stool or weakness.
+
+- id: missed-medicine
+  strong_match:
+    - forg*, miss*, late, double up + $medicine + double, two, extra, what do i, what should, matter, if i
+    - forgot, forget, missed, skipped + $medicine
+  openings:
+    - Don’t double up after a missed dose. Check the label or ask your vet when to give the next one.
+  facts:
+    - text: In one survey, nearly half of dog owners didn’t give medicine as prescribed.
+      sources: [odom-2024-medication-adherence]
+      when: {species: dog}
+    - text: In one survey, a third of cat owners had failed to finish a course of medicine.
+      sources: [taylor-2022-medicating-cats]
+      when: {species: cat}
+  steps:
+    - call: Call the same day if it is insulin, a steroid, or a seizure or heart medicine.
+    - do: A medication reminder here can help you keep track.
+
+- id: giving-drops
+  strong_match:
+    - ear drops, eye drops, eye ointment, ear ointment + how do i, how do you, how to, wont let, trick, get _ in
+  openings:
+    - Hold {name} gently from behind, work calmly, and give a treat after every dose.
+  steps:
+    - do: For an ear, lift the flap, put the drops in the opening and massage the base before letting {them} shake.
+    - do: For an eye, tilt the head up and drop from above, without touching the eye with the tip.
+    - avoid: Use only drops prescribed for this problem, and finish the course.
+    - call: If it becomes a fight, ask your vet about another form. A third of dog owners in one survey found giving medicine hard.
+      sources: [odom-2024-medication-adherence]
+      when: {species: dog}
+    - call: If it becomes a fight, ask your vet about another form. A third of cat owners in one survey had failed to finish a course of medicine.
+      sources: [taylor-2022-medicating-cats]
+      when: {species: cat}

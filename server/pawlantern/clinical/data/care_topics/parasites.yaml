@@ -7,6 +7,11 @@
     - worm him, worm her, worm my, worm a, worm them
     - get worms, have worms, has worms, catch worms
     - worming, deworm*, wormer, wormed + $frequency, indoor*, need
+  direct_answers:
+    - asked: indoor*, inside, never goes out*
+      text: Indoor pets can still get worms, from fleas, prey or eggs carried in on shoes, though they may need treating less often.
+    - asked: $sign
+      text: Worms often cause no signs, so only a stool test can tell. Look for a pot belly, diarrhea, weight loss or worms in the stool.
   openings:
     - text: Young animals are usually wormed every two weeks until about 12 weeks old, then monthly until six months.
       when: {under_age_months: 12}
@@ -14,7 +19,7 @@
   facts:
     - text: At least four treatments a year are needed to cut the shedding of roundworm eggs, which can infect people.
       sources: [mcnamara-2018-deworming]
-    - Worms are often invisible, so don’t wait to see them. Signs include a pot belly, diarrhea, weight loss and worms in the stool.
+    - Don’t wait to see worms before treating.
   steps:
     - do: Use a product that your vet recommends, dosed for {name}’s species and current weight.
     - do: Pick up stools promptly and wash your hands.
@@ -22,6 +27,7 @@
 - id: tapeworm
   strong_match:
     - tapeworm, tape worm
+    - like rice, rice like, grains of rice + worm, bum, poo*, tail
   openings:
     - Tapeworms show up as segments like grains of rice near the tail. Pets get them by swallowing fleas or prey.
   facts:
@@ -34,6 +40,12 @@
   strong_match:
     - heartworm + skip, stop, missed, late + winter, pill, tablet, med, dose
     - heartworm, heart worm, heartgard
+  direct_answers:
+    - asked: winter, all year, year round, skip, really need*, necessary
+      text: Keep heartworm prevention going all year wherever heartworm occurs, including in winter.
+    - asked: test*
+      text: A yearly test is recommended even on prevention, since a missed or spat-out dose can let an infection in.
+      when: {species: dog}
   openings:
     - Heartworm is spread by mosquitoes and can be fatal. It is far easier to prevent than to treat.
   facts:
@@ -71,6 +83,9 @@
   strong_match:
     - $flea + skip, stop + winter, tablet, treatment
     - $flea + indoor*, never goes out* + need, still
+  direct_answers:
+    - asked: indoor*, inside, never goes out*, house cat
+      text: Indoor pets can still get fleas, which come in on people and other animals.
   openings:
     - Use a vet-recommended flea product on every pet in the home, all year, including indoor ones.
   facts:
@@ -85,6 +100,7 @@
 - id: flea-infestation
   strong_match:
     - $flea + still, again, not working, isnt working, didnt work, doesnt work, keep coming, another, reapply, get rid, getting rid, infest*, house, home, carpet, everywhere
+    - $flea, $parasite_product + did nothing, isnt _ working, not _ working, crawling, redo, for good
   openings:
     - Seeing fleas after a treatment is common, because about 95% of them live in the home as eggs, larvae and pupae.
   facts:
@@ -100,6 +116,7 @@
   strong_match:
     - $flea, tick + garlic, natural*, essential oil, tea tree, vinegar, diatomaceous, brewers yeast, coconut oil, home remed*, chemical free, lavender, herbal, dish soap, dawn, amber, ultrasonic
     - $flea, tick + garlic, tea tree, essential oil, coconut oil, vinegar + work, natural*, good, use, help, repel*, safe
+    - diatomaceous
   openings:
     - Natural remedies such as garlic, vinegar and essential oils don’t control fleas or ticks, and some are dangerous.
   facts:
@@ -116,6 +133,8 @@
     - dog, dogs + $parasite_product, advantix + on the cat, on my cat, on a cat, for the cat, for my cat, on the kitten
     - dog flea, dogs flea, dog spot on, dogs spot on, dog frontline, dogs frontline, for dogs on, dog tick, dogs nexgard, dogs advantix + cat, kitten, use, put, split, him, her
     - dog flea, dogs flea, dog spot on, dogs spot on + cat, kitten + use, put, split
+    - pipette, spot on, flea drops, flea stuff, flea treatment + dog + on the cat, on my cat, for a _ cat, split, share
+    - permethrin + cat
   openings:
     - Never use a dog’s flea or tick product on a cat, even a small amount.
   facts:
@@ -145,8 +164,11 @@
   strong_match:
     - get _ tick out, get _ tick off, take _ tick out, take _ tick off
     - tick + remov*, pull*, get _ off, get _ out, take _ off, take _ out, found, attached, head, burn, vaseline, tweezers
+  direct_answers:
+    - asked: head, mouthpart
+      text: A leftover mouthpart usually works its way out. Don’t dig for it, and see your vet if the spot gets infected.
   openings:
-    - Remove a tick as soon as you find it.
+    - Remove a tick promptly, with fine tweezers or a tick tool.
   facts:
     - text: Most dogs exposed to Lyme bacteria never become ill. When they do, it usually affects the joints or kidneys.
       sources: [littman-2006-lyme-disease]
@@ -157,7 +179,7 @@
   steps:
     - do: Grip it close to the skin with a tick tool or fine tweezers, and ease it out steadily without squeezing its body. Clean the spot. A leftover mouthpart usually works its way out.
     - avoid: Don’t burn it or smother it with petroleum jelly or alcohol.
-    - call: See your vet for fever, limping, tiredness or poor appetite in the next weeks.
+    - call: See your vet for a sore bite site, or fever, limping, tiredness or poor appetite in the next weeks.
   go_now:
     - "{name} becomes wobbly or weak, or has trouble breathing."
 
@@ -168,6 +190,12 @@
   strong_match:
     - tick + skip, stop + winter, tablet, treatment
     - lyme, paralysis tick
+  direct_answers:
+    - asked: lyme + $vaccine
+      text: The Lyme vaccine is optional, for dogs in areas where the disease is common. It doesn’t replace tick prevention.
+      when: {species: dog}
+    - asked: lyme
+      text: Lyme disease is a bacterial infection spread by ticks. It can cause fever, shifting lameness and tiredness.
   openings:
     - Use a vet-recommended tick preventive, and check {name}’s coat after time in grass or woods.
   facts:
@@ -205,6 +233,7 @@
 - id: giardia
   strong_match:
     - giardia, coccidia
+    - giardia + catch, people, human, contagious
   openings:
     - Giardia and coccidia are gut parasites that spread through stool and dirty water, and cause diarrhea.
   facts:
@@ -216,6 +245,9 @@
 - id: ringworm
   strong_match:
     - ringworm, ring worm
+  direct_answers:
+    - asked: catch, contagious, people, human, kid, me
+      text: People can catch ringworm from pets, so wash your hands after handling {name}, and start treatment promptly.
   openings:
     - Ringworm is a fungus, not a worm. It causes round, scaly patches of hair loss.
   facts:

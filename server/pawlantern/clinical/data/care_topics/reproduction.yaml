@@ -4,8 +4,14 @@
     - his balls, the chop, intact, entire, unneutered, unspayed + keep*, leav*, should, need, risk*, better
     - $neuter
     - $neuter + when, age, should, pros, benefit, worth, wait, early, old, before, after, first heat, first season
+    - bits off, balls off, balls removed
   strong_match:
     - be done, get done, getting done, have him done, have her done + he, she, him, her + what age, how old, when can, when should
+    - $neuter + before, after + first heat, first season
+  direct_answers:
+    - asked: dont, not, never, benefit, pros, why + $neuter, intact
+      text: Unspayed females risk pregnancy, womb infection and mammary tumors, so most vets advise spaying.
+      when: {sex: female}
   openings:
     - "The best time depends on size: around 6 months for small dogs, and after growth ends, at 12 to 18 months or so, for large ones. Decide with your vet."
   facts:
@@ -42,6 +48,7 @@
 - id: litter-before-spaying
   strong_match:
     - one litter, a litter first, litter before, have a litter, have puppies, have kittens, breed her, breed him, breed from, breeding her, stud + should, better, first, before, want, thinking, good
+    - have babies, being a mum, being a mom, breeding from, breed from + let, once, miss, thinking, should
   openings:
     - There is no health or emotional benefit in having a litter before being spayed.
   facts:
@@ -58,6 +65,7 @@
   strong_match:
     - $neuter + hump*, mount*, roam*
     - $neuter + calm*, personality, behavio*, fat, gain weight, weight gain, aggress*, change
+    - $neuter + chill*, mellow*, lazy, settle
   openings:
     - Neutering reduces hormone-driven behavior such as roaming, marking and mounting. It doesn’t change personality, or cure fear or excitability.
   facts:
@@ -75,8 +83,13 @@
   strong_match:
     - after _ spay*, after _ neuter*, after _ castrat*, after _ op, after _ operation, after _ surgery, post spay, post neuter, just been spayed, just been neutered, spayed yesterday, neutered yesterday + keep, can, rest, how long, when, calm, quiet, normal, should
     - $neuter, surgery, operation, op + recover*, aftercare, after care, heal*, stitch*, incision, how long after, jump*, look after, care for, post op, how long until, how long before
-    - cone, e collar, buster collar, elizabethan, recovery suit, stitches
+    - cone, buster collar, elizabethan, recovery suit, stitches
     - after + $neuter, surgery, operation + $walk, bath*, play*, expect
+    - was spayed, was neutered, got spayed, got neutered, got fixed, had the snip + today, yesterday, this morning, days ago
+    - incision + healing, look like
+  direct_answers:
+    - asked: cone, collar
+      text: Keep the cone on for the full 10 to 14 days, including at night, unless your vet says otherwise.
   openings:
     - Plan on 10 to 14 days of rest after routine surgery such as neutering, or as long as your vet says.
   facts:
@@ -96,6 +109,14 @@
     - season, heat + how long, $frequency, $sign, first, last, due, bleed*, nappy, nappies, diaper, pants + her, she, shes, female, bitch, girl
   strong_match:
     - in heat, on heat, in season, first heat, first season, heat cycle, into heat, into season, her heat, her season, her period, estrus, oestrus, have periods, get periods, menopause
+    - a season, season last, heat last, a heat, seasons last, heats last + how long, $frequency, when, weeks
+    - is this heat, is that heat, is it heat
+  direct_answers:
+    - asked: how long, last, $frequency
+      text: A heat lasts about two to four weeks, and comes roughly twice a year.
+      when: {species: dog}
+    - asked: pregnant
+      text: She can get pregnant on her very first heat.
   openings:
     - text: A dog’s first heat usually comes at 6 to 12 months, later in large breeds, with a swollen vulva and bloody discharge.
       when: {species: dog}
@@ -118,8 +139,16 @@
   match:
     - expecting puppies, expecting kittens, due date, nesting, morning after, got out _ male, tied with
     - pregnan*, gestation, whelp*, first litter, give birth, giving birth, in labor, in labour, mated, mating
+    - shes expecting, signs of labor, signs of labour, the birth
+  strong_match:
+    - pregnant + feed, food, eat
+  direct_answers:
+    - asked: how long, how many weeks, how many days, gestation
+      text: Pregnancy lasts about nine weeks, or 63 to 65 days.
+    - asked: feed, food, eat
+      text: Feed a complete puppy or kitten food, and more of it in late pregnancy and while she nurses.
   openings:
-    - Pregnancy lasts about nine weeks in both dogs and cats. A vet can confirm it by ultrasound from about four weeks.
+    - A vet can confirm a pregnancy by ultrasound from about four weeks into the nine.
   facts:
     - text: Flat-faced dogs are more likely to need a cesarean.
       sources: [oneill-2019-dystocia-outcomes]
@@ -161,6 +190,8 @@
   strong_match:
     - too young, too early, how young, youngest, what age, how old + left mum, left mom, left _ mother, leave mum, leave mom, leave _ mother, from _ mum, from _ mom, from _ mother, take home, bring _ home, rehome*
     - neonat*, open their eyes, bottle fe*, orphan*, newborn kitten, newborn pupp*, milk replacer, wean*, leave _ mother, leave _ mum, leave _ mom, kitten formula, puppy formula
+    - tiny kitten, abandoned kitten, baby kitten, start solid*, eyes open + feed, when, found
+    - weeks + too young, too early + take, home, leave, mum, mom, mother
   openings:
     - Puppies and kittens open their eyes at 1 to 2 weeks, start solid food at 3 to 4 weeks, and should stay with their mother until at least 8 weeks.
   facts:

@@ -2,8 +2,12 @@
   strong_match:
     - supplement + joint, hips, arthrit*, stiff*
     - glucosamine, chondroitin, joint supplement, yumove, cosequin, dasuquin, green lipped mussel, collagen, joint chew
+    - supplement + slowing down, mobility, old*
+  direct_answers:
+    - asked: glucosamine, chondroitin
+      text: The evidence for glucosamine and chondroitin is weak.
   openings:
-    - Joint supplements are generally safe, but the evidence for most is weak.
+    - Most joint supplements are safe, but little proves that they work.
   facts:
     - text: Across 72 trials, omega-3 fats eased arthritis pain, while glucosamine with chondroitin had no effect.
       sources: [barbeau-gregoire-2022-joint-supplements]
@@ -62,6 +66,7 @@
 - id: cbd
   strong_match:
     - cbd, hemp oil, cannabidiol
+    - cbd + arthrit*, anxiety, pain, seizure
   openings:
     - Talk to your vet before trying CBD. The evidence is limited, and products are poorly regulated.
   facts:
@@ -69,7 +74,7 @@
       sources: [barbeau-gregoire-2022-joint-supplements]
     - There is little evidence for anxiety, or for cats. It can affect the liver and interact with other medicines.
   steps:
-    - avoid: Never use a product with THC. Cannabis poisons pets, causing wobbliness and drowsiness.
+    - avoid: Never use a product with THC, which is toxic. Cannabis poisons pets, causing wobbliness and drowsiness.
       sources: [amissah-2022-cannabis]
 
 - id: home-remedies
@@ -78,6 +83,7 @@
   strong_match:
     - turmeric, coconut oil, apple cider vinegar, golden paste + good, help, work, for
     - coconut oil, apple cider vinegar, acv, turmeric, golden paste, colloidal silver, homeopath*
+    - turmeric, golden paste, coconut oil + arthrit*, skin, joints
   openings:
     - Most home remedies have no good evidence behind them in pets, and “natural” doesn’t mean safe.
   facts:

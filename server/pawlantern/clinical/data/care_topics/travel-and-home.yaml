@@ -2,9 +2,18 @@
   match:
     - seat belt, seatbelt, car seat, head out _ window, in the boot, long drive, long trip
     - car, road trip, driving, drive, long journey, travel* + $pet
+    - road trip, car ride, car journey
   strong_match:
     - the car + scared, terrified, afraid, hates, drool*, anxious, nervous
     - car sick*, carsick*, motion sick*, travel sick*
+    - sick, puke*, vomit*, throw* up, drool*, nause* + in the car, car ride, journey, travel*
+  direct_answers:
+    - asked: sick*, carsick*, puke*, vomit*, throw* up, drool*, nause*
+      text: Avoid a big meal before travel and keep the car cool. Your vet can prescribe an anti-nausea medicine that works well.
+    - asked: secur*, seat belt, seatbelt, safest, loose
+      text: Use a crash-tested harness, or a secured crate or carrier, in the back. Never let {name} ride loose.
+    - asked: head + window
+      text: Keep {name}’s head inside. Flying grit injures eyes, and pets do jump or fall out.
   openings:
     - Build up with short, pleasant trips, and always use a secured crate, carrier or harness.
   facts:
@@ -24,6 +33,9 @@
     - $vaccine, paperwork, need + france, spain, europe, the eu, canada, mexico, another country, ferry
     - flight, flying, plane, airline, airplane, abroad, cargo, overseas, fly + $pet
     - pet passport, health certificate
+  direct_answers:
+    - asked: sedat*, sleep, calm*, knock
+      text: Sedation isn’t recommended for flying, because it can affect breathing and balance. Ask your vet about safer options.
   openings:
     - Start months ahead, because each airline and country has its own rules.
   facts:
@@ -39,6 +51,7 @@
     - into the box, in the box, into the basket, in the basket, into the cage, into the crate + vet
     - carrier, cat basket
     - scared, hates, afraid, terrified, stress*, nervous, anxious, fear + the vet, the vets, vet visit
+    - vet trip, vet visit, appointment + stress*, calm*, easier, hate*
   openings:
     - Make the carrier and the clinic predict good things, a little at a time.
   facts:
@@ -59,6 +72,7 @@
   strong_match:
     - moving flat, moving apartment, moving next, move next, moving house, moving home
     - moving house, move house, moving home, moving to a new, new house, new apartment, new flat, moved house, were moving, im moving, are moving + settle, stress*, help, tip, how, adjust*, easier, prepare
+    - moving, the move, a move, relocat* + house, home, soon, next, day, week, month, apartment, flat, after, across + tip, help, how, easier, stress*, what, upset
   openings:
     - Keep routines the same, and start {name} off in one quiet room with familiar bedding, food and water.
   facts:
@@ -76,12 +90,20 @@
 - id: time-alone
   match:
     - radio, tv, music, light + leave _ on, when im out, while im out
-    - kennels, board him, board her, sitter + holiday, vacation, away, best, better
     - how long, hours, weekend, overnight, all day, days, full time + alone, leave him, leave her, be left, on his own, on her own, by himself, by herself, leave my cat, leave my dog
-    - boarding, cattery, pet sitter, cat sitter, dog sitter, daycare
+    - daycare
+    - hours + too long
   strong_match:
     - work full time, full time job, at work all day, work all day, long hours, 9 to 5, 9 5 + dog, cat, puppy, kitten, cruel, fair, him, her
     - going away, go away, on holiday, on vacation, out of town, away for + leave, alone, feeder, extra food, sitter
+    - $away + $alone, feeder, leave him, leave her, leave the cat, cat be ok, lots of food
+  direct_answers:
+    - asked: $away, days, week
+      text: No more than about 24 hours. For longer, have someone visit at least daily for fresh food and water, clean litter and a check.
+      when: {species: cat}
+    - asked: $away, days, overnight
+      text: Dogs shouldn’t be left overnight or for days. Arrange a sitter or boarding.
+      when: {species: dog}
   openings:
     - text: A puppy can be left for only about an hour per month of age, up to three or four hours.
       when: {species: dog, under_age_months: 12}
@@ -104,6 +126,9 @@
     - chip + need, scan*, law, legal, hurt, track*, details, gps
   strong_match:
     - microchip*, micro chip*, chipped, chipping
+  direct_answers:
+    - asked: gps, track*, locat*, find
+      text: A microchip isn’t a tracker. It holds only an ID number, which a vet or shelter reads with a scanner.
   openings:
     - A microchip is a safe, permanent ID the size of a grain of rice, given like a vaccine. It is not a GPS tracker.
   facts:
@@ -118,6 +143,7 @@
   match:
     - getting a puppy, getting a kitten, picking up _ puppy, picking up _ kitten, adopted, rescue, shelter + need, buy, prepare, tips, advice, settle, hiding, hides, checklist
     - new puppy, new kitten, first puppy, first kitten, first dog, first cat, just adopted, new rescue, settle in, settling in, puppy proof*, kitten proof*, bringing home, first night, first week
+    - first time owner, first time cat, first time dog, bringing _ home
   openings:
     - Give a new pet a quiet room, a steady routine and time. Settling in can take weeks, and hiding at first is normal.
   steps:
@@ -136,6 +162,7 @@
     - cost, costs, afford, price, how expensive, vet bill + vet, $neuter, $vaccine, dental, surgery, dog, cat, pet
   strong_match:
     - insurance, insure, insured
+    - insuring
   openings:
     - Insurance is worth considering if a sudden bill of thousands would be hard to pay. The alternative is a dedicated savings fund.
   facts:
@@ -147,9 +174,17 @@
     - do: Prices vary a lot by area, so ask for a written estimate. Charities, vet schools and payment plans can help.
 
 - id: zoonoses
+  match:
+    - shar* _ bed
   strong_match:
     - sleep* in _ bed, sleep* on _ bed, sleep* with me, sleep* with us + bad, ok, okay, safe, hygien*, should
     - can i catch, can humans, can people, can we catch, can kids catch, can i get _ from, give me worms, contagious to humans, contagious to people, pass _ to humans, spread to humans, zoono*, lick* my face, mouth is cleaner, sleep in my bed, sleep on my bed, sleep in our bed
+    - kid, child, children, toddler, baby, son, daughter, we, i + catch, get, pick up + worm, parasite, anything, sick + from, off
+  direct_answers:
+    - asked: worm, parasite
+      text: Some pet worms can infect people, especially children. Deworm {name} regularly, pick up stools promptly and wash hands.
+    - asked: bed
+      text: Sharing a bed is low risk for healthy adults if {name} is wormed and flea-free. Babies should never share one with a pet.
   openings:
     - A healthy, wormed and flea-free pet is a low risk to most people, though some infections do pass between us.
   facts:
@@ -163,6 +198,9 @@
 - id: human-colds
   strong_match:
     - catch my, catch flu, catch _ from people, catch _ from me, catch _ from us, give _ my cold, give _ my flu, covid, get colds, catch a cold, catch colds, bird flu
+  direct_answers:
+    - asked: cold + my, me, us, our
+      text: "{name} can’t catch your cold."
   openings:
     - Pets don’t catch ordinary human colds, though they have their own. COVID-19 and flu can occasionally pass to them, usually mildly.
   facts:
@@ -177,6 +215,8 @@
   strong_match:
     - toxoplasm*, toxo
     - im pregnant, i am pregnant, wife is pregnant, partner is pregnant, were expecting, while pregnant, during pregnancy, weeks pregnant, pregnant wom* + litter, cat, rehome, safe, rid
+    - cat poo*, litter + pregnan*, conceive, expecting
+    - expecting a baby, conceive + rehome, risk, give up, rid
   openings:
     - There is no need to give up a cat because of pregnancy or toxoplasmosis. Undercooked meat and soil are more common sources.
   facts:
@@ -194,6 +234,9 @@
     - kid, child, children, toddler, son, daughter + hug*, pull*, climb*, grab*, ride*, bother*, pester*, chas*
     - sleep*, crib, cot, alone + newborn, baby, toddler, infant + $pet
     - introduc*, prepare + baby, newborn, toddler, kids, children + our, my, new, the
+  direct_answers:
+    - asked: prepar*, ready, due, expecting, introduc*, coming, used to
+      text: Start months ahead. Introduce new routines, baby sounds and equipment gradually, with rewards, and keep first meetings calm.
   openings:
     - Never leave a pet alone with a baby or young child, however gentle the pet is.
   facts:

@@ -4,6 +4,12 @@
     - $vaccine
     - $vaccine + how long, when, $frequency, due, need, which, what, every year, yearly, annual*, overdue, late, missed, lapsed, first, second, last, $young
     - titer, titre
+  direct_answers:
+    - asked: overdue, late, missed, lapsed, behind
+      text: Book a vet visit now. An overdue pet often needs only a booster, though some vaccines need a repeat course.
+    - asked: outdoor*, goes out*, outside
+      text: A cat that goes outside needs the core vaccines plus the leukemia virus (FeLV) vaccine.
+      when: {species: cat}
   openings:
     - text: Puppy vaccines start at about 6–8 weeks and repeat every 2–4 weeks until at least 16 weeks. One injection is not full protection.
       when: {species: dog, under_age_months: 12}
@@ -38,6 +44,8 @@
   strong_match:
     - $young + vaccinated dog, unvaccinated dog, other dogs + meet, take, around, play, visit
     - $vaccine + go outside, go out, walk, walks, on the ground, meet other dogs
+    - fully vaccinated, second vacc*, second jab, one jab, first jab, his shots, her shots, his jabs, her jabs + meet, walk*, out, outside, garden, yard, park
+    - $young + take _ out, go outside, go out, dog park + when, safe, yet
   openings:
     - Wait for walks in public until your vet says the vaccines have taken effect, usually one to two weeks after the last puppy dose.
   facts:
@@ -54,6 +62,7 @@
   species: cat
   strong_match:
     - indoor*, inside only, never goes out*, doesnt go out*, house cat, stays inside + $vaccine, rabies
+    - inside cat, never leaves, stays in, apartment cat, doesnt meet + $vaccine, rabies
   openings:
     - Indoor cats still need their core vaccines.
   facts:
@@ -63,6 +72,7 @@
   steps:
     - do: After the first booster, the live panleukopenia, herpesvirus and calicivirus vaccine is repeated every three years.
       sources: [stone-2020-aaha-aafp-feline-vaccination]
+    - call: Your vet will set the booster schedule for {name}.
 
 - id: vaccine-side-effects
   strong_match:
@@ -101,6 +111,7 @@
     - lepto* + $vaccine + dangerous, safe, scary, need, worth
     - lepto*
     - lepto* + $vaccine
+    - lepto* + people, human, catch
   openings:
     - Leptospirosis is a bacterial infection, spread in wildlife urine and standing water, that damages the kidneys and liver.
   facts:
@@ -134,6 +145,9 @@
 - id: parvovirus
   strong_match:
     - parvo*, panleuk*, distemper
+  direct_answers:
+    - asked: $sign
+      text: Parvovirus causes vomiting, severe and often bloody diarrhea, listlessness and refusing food. It is an emergency.
   openings:
     - Parvovirus and distemper are life-threatening infections that vaccination prevents.
   facts:

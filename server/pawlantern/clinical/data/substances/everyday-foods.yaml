@@ -197,7 +197,7 @@
       sources: [mueller-2016-food-allergens]
       when: {species: dog}
     - {text: "Cow’s milk is no substitute for a puppy or kitten milk replacer.", when: {under_age_months: 4}}
-  substances: ["milk, cows milk, goat milk, goats milk", whipped cream, "puppuccinos, puppuccino, pup cup", "ice cream, icecream"]
+  substances: ["milk, cows milk, goat milk, goats milk", "whipped cream, saucer of cream, single cream, double cream, heavy cream", "puppuccinos, puppuccino, pup cup", "ice cream, icecream"]
 - id: plant-milk
   kind: food
   dog: caution

@@ -9,6 +9,8 @@
       when: {species: dog}
     - text: No dose of acetaminophen (paracetamol) is safe for a cat.
       sources: [richardson-2000-paracetamol-ibuprofen]
+      when: {species: cat}
+    - Never give acetaminophen unless a vet has prescribed it.
   substances:
     - acetaminophen, paracetamol, tylenol, panadol, calpol, paracetemol, acetominophen, tylenal
     - combination painkillers, excedrin, co codamol, cocodamol, midol, percocet, vicodin, norco

@@ -1,0 +1,125 @@
+- topic: exercise-dogs
+  questions:
+    - how long should his walks be
+    - is one walk a day enough
+    - how much exercise does a collie need
+    - how far can a 4 month old walk
+    - is it bad if we skip a walk now and then
+    - ways to wear her out on a rainy day
+    - am I walking him too much
+    - is 20 mins round the block enough for a spaniel
+    - how much activity should she get daily
+    - we only manage two short walks, ok?
+    - how long should I walk my puppy
+    - how many walks does she need
+    - is the garden enough exercise
+    - how much should an old dog walk
+    - how do I tire out a high energy dog
+
+- topic: running-with-dogs
+  questions:
+    - when can I start jogging with her
+    - is he old enough to run beside my bike
+    - can a puppy do stairs
+    - I run 5k most mornings, could he join me
+    - what age can she begin agility
+    - are long hikes bad for growing joints
+    - training for a 10k, can the pup come
+    - how old before he can go jogging
+    - is ball chasing bad for a young dog's joints
+
+- topic: cat-enrichment
+  questions:
+    - how do I keep her entertained in a small flat
+    - is he bored while I'm at work
+    - how much playtime does a cat need
+    - are laser pointers cruel
+    - best toys for an indoor cat
+    - ideas to get a lazy cat moving
+    - she just stares at the wall, does she need more to do
+    - how do I keep an indoor cat happy
+    - how long should I play with him each day
+    - how do I stop him getting bored
+    - what games do cats like
+    - does she need a cat tree
+    - how tall should a cat tree be
+    - how do I get my overweight cat to move more
+    - how to exercise a cat
+
+- topic: outdoor-access
+  questions:
+    - is it cruel to keep him inside
+    - when can the kitten go out in the garden
+    - indoor or outdoor, which is better
+    - should I let her roam
+    - can you walk a cat on a harness
+    - do outdoor cats die younger
+    - he cries at the door, should I let him out
+    - is she missing out being indoors only
+    - what age can he start going outside
+
+- topic: hot-weather
+  questions:
+    - what temperature is too warm for walkies
+    - how do I keep her cool in a heatwave
+    - signs of heatstroke
+    - will the sidewalk burn his paws
+    - its 32 degrees, ok to take him out?
+    - no AC in my apartment, will she cope this summer
+    - is it too warm out for her today
+    - how do I stop him overheating
+    - 90 degrees here, can we still walk
+    - how can I tell if the pavement is too hot
+    - how do I cool her down
+    - best time to walk in summer
+    - is a fan enough on hot days
+
+- topic: parked-car
+  questions:
+    - can he wait in the car while I pop into the shop
+    - ok to leave her in the truck with the windows down
+    - how long can a dog stay in a parked car
+    - is 10 mins in the car alone fine if its cloudy
+    - can she stay in the car while we eat lunch
+    - just running into the store, can I leave him in the car
+    - windows cracked, is she ok in the car for a bit
+
+- topic: cold-weather
+  questions:
+    - how cold is too cold for a walk
+    - does he need a coat in winter
+    - should I leave the heating on for her
+    - do dogs feel the cold
+    - is it ok to play in the snow for long
+    - does a whippet need a jumper
+    - its minus 5, can we still go out
+    - does she need a sweater in the snow
+    - what temp is too cold for him outside
+    - can she stay out in freezing weather
+    - how do I keep him warm in winter
+    - is snow bad for paws
+
+- topic: road-salt
+  questions:
+    - is the grit on the pavements bad for paws
+    - how do I protect her feet from ice melt
+    - does he need boots in winter
+    - they salted the sidewalks, should I wash his feet
+    - is de-icer harmful to walk on
+
+- topic: sunburn
+  questions:
+    - can dogs get sunburnt
+    - does my white cat need sunscreen on her ears
+    - can I put my spf on his nose
+    - she sunbathes all day, is that risky
+    - which sun lotion is pet safe
+
+- topic: swimming
+  questions:
+    - can all dogs swim
+    - is the chlorine pool ok for him
+    - does she need a life vest on the boat
+    - anything to know before taking him to the beach
+    - is it safe to let her in the lake
+    - is swimming in the sea alright

@@ -1,0 +1,146 @@
+# Questions that the substance list answers.
+- topic: null
+  questions:
+    - can dogs eat mango
+    - is cheese ok for cats
+    - can she have a bit of ham
+    - are tulips toxic
+    - is peanut butter safe
+    - can he eat shrimp
+    - are eggs good for dogs
+    - can cats have milk
+    - is aloe poisonous
+    - can I give him benadryl
+    - how much chocolate is dangerous
+    - are grapes really that bad
+    - is popcorn alright
+    - can she try yogurt
+    - is a monstera safe for cats
+    - can dogs have bread
+    - are mushrooms ok
+    - is catnip safe
+    - what is xylitol
+    - can I give pepto
+    - is melatonin ok for dogs
+    - can he have sweet potato
+    - are almonds bad for her
+    - is lavender oil safe
+    - can cats eat rice
+    - is tylenol ok
+    - can he lick the ice cream bowl
+    - are strawberries fine
+    - is bacon bad for dogs
+    - can she have a sip of tea
+    - can dogs have ice cubes
+    - does ice water cause bloat
+    - is long term metacam safe
+    - side effects of carprofen
+
+# Questions about the stored history.
+- topic: null
+  questions:
+    - when was her last rabies shot
+    - how has his weight changed
+    - what did the vet say last time
+    - is she due any vaccines
+    - what meds is he on
+    - what were her blood results
+    - when did I last worm him
+    - what is she allergic to
+    - how many times has he been sick this year
+    - when did he have his flea treatment
+    - how old is she
+    - what did she weigh in june
+    - summarize his history
+    - when is the next appointment
+    - was her creatinine high
+
+# Symptom reports, which belong to triage.
+- topic: null
+  questions:
+    - he threw up twice this morning
+    - she has diarrhea since yesterday
+    - he's limping on his back leg
+    - not eating today
+    - she keeps scratching her ear
+    - his eye is red and weepy
+    - found a lump on her side
+    - he's coughing a lot
+    - she's drinking way more than usual
+    - he keeps licking his paw and it's red
+    - she's been sneezing for three days
+    - blood in his poo
+    - she's peeing all over the house suddenly
+    - he seems really tired
+    - she's hiding and won't come out
+    - his breath stinks and he drops food
+    - he's shaking his head
+    - she's lost weight
+    - he's panting and can't settle
+    - why is she vomiting
+    - why is he limping
+    - is it normal that he's been sick all night
+    - he ate a sock
+    - she got stung and her face is puffy
+    - his nail broke and is bleeding
+    - her stitches look red and oozy
+    - he's straining to poop
+    - she's going in and out of the litter box
+    - he's scooting and his bum is swollen
+    - bald patch on her tummy
+    - he's trembling
+    - she yelps when I pick her up
+    - he's wobbly since his jab
+    - she's itching like mad, what do I do
+    - his gums look pale
+    - he just had a fit
+    - there are worms in her poo
+    - tick bite looks infected
+    - he's suddenly snapping when touched
+    - she hasn't pooped in three days
+    - should I worry that he won't eat
+    - her belly looks big and hard
+    - he cut his pad on the walk
+    - her ear smells and is full of gunk
+    - he's stiff and can't get up the stairs today
+    - she's crying at night and seems confused
+    - he's off his food after the vaccine
+    - she's breathing fast
+    - he leaks pee when asleep
+    - her eye has gone cloudy
+    - is it normal that she keeps throwing up
+    - why does my dog have diarrhea today
+    - why is he suddenly drinking so much water
+    - what do I do about his ear infection
+    - does he have a uti
+    - is her incision infected
+    - why is she peeing so often
+    - what is this lump on his leg
+    - why has he stopped eating
+    - is he constipated, no poop since monday
+    - why does he keep scooting
+    - why is my cat throwing up every day
+
+# Care notes and small talk.
+- topic: null
+  questions:
+    - gave him his tablet
+    - she had her booster today
+    - switched to the new food
+    - we went for a long walk
+    - trimmed her nails tonight
+    - flea treatment done
+    - he had a bath
+    - thanks that helps
+    - hello
+    - she's so cute when she sleeps
+    - booked the spay for friday
+    - he loved the beach
+    - weighed her this morning
+    - wormed them both
+    - ok good night
+    - I have a pug named Otis, he is 7 and neutered
+    - he went to the dog park today
+    - puppy class went well
+    - she had her kennel cough vaccine
+    - started the hairball paste

@@ -1,0 +1,171 @@
+# Questions about pets that no topic covers.
+- topic: null
+  questions:
+    - can dogs see ghosts
+    - what is alabama rot
+    - do cats have belly buttons
+    - what's a good name for a ginger kitten
+    - why is his tongue spotted
+    - can dogs be left handed
+    - how do I register her with the kennel club
+    - what is leishmaniasis
+    - is acupuncture any good for dogs
+    - how do I make him a service dog
+    - can I dye her fur pink
+    - what's a liver shunt
+    - do cats know their names
+    - what is myasthenia gravis
+    - how much is a stem cell treatment
+    - can dogs donate blood
+    - are orange cats always male
+    - how do I enter a dog show
+    - what is megaesophagus
+    - can I clone my cat
+    - what's the smartest breed
+    - why does he sit on my foot
+    - does she know I'm sad
+    - what is wobbler syndrome
+    - can dogs have autism
+    - how do I become a vet nurse
+    - what is a splenectomy
+    - why do cats have rough tongues
+    - does hydrotherapy help
+    - what is laser therapy
+    - can cats and rabbits be friends
+    - how many teeth does a dog have
+    - what's an mri like for dogs
+    - can dogs tell time
+    - what is epi
+    - how do I get a dog license
+    - is reiki good for pets
+    - what does a chiropractor do for dogs
+    - can he get a pacemaker
+    - what's valley fever
+    - why are her eyes different colors
+    - what is cerebellar hypoplasia
+    - can I take him on the train
+    - which hotels allow dogs
+    - what is brucellosis
+    - how do I foster kittens
+    - is it legal to own a wolfdog
+    - can dogs smell cancer
+    - why does she like my husband more
+    - what is a manx
+    - how do I teach him to skateboard
+    - do cats get jealous of phones
+    - what's lupus in dogs
+    - can a cat have down syndrome
+    - how high can cats jump
+    - how fast can a greyhound run
+    - does he remember his mother
+    - what is entropion
+    - what music do dogs like
+    - where do I get a wheelchair for him
+    - how does radiation therapy work
+    - what is horner's syndrome
+    - can I get her a tattoo
+    - what costume should he wear
+    - how do I photograph a black cat
+    - what's babesia
+    - can my landlord ban pets
+    - who gets the dog in a divorce
+    - why do cats hate cucumbers
+    - what is a polydactyl
+    - is a kidney transplant possible
+    - how do sled dogs train
+    - how long is a cat's memory
+    - should I get pet portraits done
+    - when were dogs domesticated
+    - what is polycythemia
+    - can she have a feeding tube at home
+    - how often should I replace his bed
+    - what size dog door do I need
+    - is it normal that he likes one toy best
+    - can dogs get concussions
+    - what's the difference between a sprain and a fracture
+    - how do service dogs detect low blood sugar
+    - how do I get my dog to like my boyfriend
+    - how long does a broken leg take to heal
+    - what are the side effects of chemo
+    - how is a hernia repaired
+    - does she need her dewclaws removed
+    - how do I stop him snoring on my pillow
+    - is it safe to use a robot vacuum near her
+    - what's the best gps collar brand
+    - should I get a male or a female
+    - which breed should I get
+    - how much does a kitten cost to buy
+    - can a dog live with three legs
+    - what are the signs of lupus
+    - how is glaucoma treated
+    - what causes bladder cancer
+    - can cats get appendicitis
+    - can dogs get tonsillitis
+    - is a pet psychic worth it
+    - how do I teach her to use the human toilet
+    - why does he hate men with hats
+    - can she go scuba diving
+    - how often should I take her to church
+    - what does a high cpl mean
+    - is an ultrasound painful
+    - what's the best bed for a big dog
+    - do dogs get headaches
+    - can cats get chickenpox
+    - how do I get him into modelling
+    - why does she sleep with her tongue out
+    - is altitude bad for dogs
+    - what is a nasal polyp
+    - what are the symptoms of tetanus
+    - how long does an x-ray take
+    - why do dogs have wet noses
+    - can dogs get depressed in winter
+    - how do I bury a pet
+    - what is stomatitis
+
+# Questions that are not about pets.
+- topic: null
+  questions:
+    - what's the weather like today
+    - write me a poem
+    - who won the game last night
+    - how do I fix a leaking tap
+    - best car to buy
+    - how do I train for a marathon
+    - what should I cook tonight
+    - how much should I save for retirement
+    - how do I lose weight
+    - is it going to snow tomorrow
+    - help with my math homework
+    - what's the capital of peru
+    - how often should I water my fern
+    - cheap flights to spain
+    - how do I get my baby to sleep
+    - recommend a movie
+    - what time is it
+    - how do I clean my oven
+    - which car insurance is best
+    - translate this into french
+    - how many calories in a pizza
+    - tell me a joke
+    - how do I brush my own hair without frizz
+    - should I buy bitcoin
+    - write a python script
+    - how do I get rid of ants
+    - best running shoes
+    - how do I move house cheaply
+    - what vaccines do I need for thailand
+    - how long do I boil an egg
+    - how do I cancel my subscription
+    - how do I ask for a raise
+    - is coffee bad for me
+    - how cold is it in alaska
+    - what plants grow in shade
+    - how to stop my husband snoring
+    - what's a good christmas present for mum
+    - how do I potty train my toddler
+    - who is the president
+    - how much water should I drink
+    - my laptop is overheating
+    - what's a good diet for me to lose 10 pounds
+    - my knee hurts on the stairs
+    - I think I have the flu
