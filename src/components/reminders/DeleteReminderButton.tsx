@@ -28,7 +28,6 @@ export function DeleteReminderButton({ reminder }: { reminder: Reminder }) {
     <>
       <Button
         label={t('actions.delete')}
-        icon="trash-outline"
         variant="dangerText"
         onPress={() => setIsConfirming(true)}
       />

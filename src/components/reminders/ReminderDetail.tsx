@@ -29,7 +29,7 @@ import { ArchivedPetNotice } from './ReminderNotices';
 import { useMarkReminder } from './useMarkReminder';
 
 const CATEGORY_ICONS: Record<ReminderCategory, IconName> = {
-  medication: 'medkit',
+  medication: 'bandage',
   booster: 'shield-checkmark',
   checkup: 'calendar',
 };

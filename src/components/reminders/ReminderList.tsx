@@ -47,7 +47,7 @@ export function ReminderList({ pet, onAdd }: ReminderListProps) {
     })).filter(({ rows }) => rows.length > 0);
 
     if (sections.length === 0) {
-      const action = onAdd && { label: t('empty.action'), onPress: onAdd };
+      const action = onAdd && { label: t('empty.action'), icon: 'add' as const, onPress: onAdd };
       return (
         <EmptyState
           icon="alarm"

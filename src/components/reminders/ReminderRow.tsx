@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,7 @@ import { showErrorToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/design/tokens';
 import { isDue, type Reminder, type ReminderListRow } from '@/domain/reminders';
-import { formatRowStatus, formatTimeInSentence, joinDetails } from '@/domain/reminderTexts';
+import { formatRowStatus, formatTimeInSentence } from '@/domain/reminderTexts';
 import { useUndoCompletion } from '@/hooks/useReminderCompletion';
 
 import { useMarkReminder } from './useMarkReminder';
@@ -36,7 +37,7 @@ export function ReminderRow({ row, now, petName, isReadOnly }: ReminderRowProps)
 
   const showsLastGiven = category === 'medication' && !doneAt && !series.completed && lastGivenAt;
   const notes = [
-    joinDetails(petName, !doneAt && dose),
+    !doneAt && dose,
     showsLastGiven && t('status.lastGiven', { time: formatTimeInSentence(lastGivenAt) }),
     isWaitingForConnection && t('status.unsynced'),
   ].filter((note) => typeof note === 'string' && note !== '');
@@ -58,13 +59,16 @@ export function ReminderRow({ row, now, petName, isReadOnly }: ReminderRowProps)
       )}
       <Touchable onPress={() => router.push(`/reminders/${linkedId}`)} style={styles.link}>
         <Column gap="none" fill>
-          <Text
-            variant="bodyStrong"
-            color={doneAt ? 'textMuted' : 'text'}
-            style={!!doneAt && styles.completed}
-          >
-            {title}
-          </Text>
+          <Row gap="none" wrap style={styles.titleRow}>
+            <Text
+              variant="bodyStrong"
+              color={doneAt ? 'textMuted' : 'text'}
+              style={[styles.title, !!doneAt && styles.completed]}
+            >
+              {title}
+            </Text>
+            {petName ? <Badge tone="primary" label={petName} /> : null}
+          </Row>
           <Text
             variant={isOverdue ? 'captionStrong' : 'caption'}
             color={isOverdue ? 'danger' : 'textMuted'}
@@ -117,6 +121,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
+  titleRow: { columnGap: spacing.sm },
+  title: { flexShrink: 1 },
   completed: { textDecorationLine: 'line-through' },
   undo: {
     minWidth: sizes.touchTarget,

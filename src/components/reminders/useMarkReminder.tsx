@@ -39,6 +39,7 @@ export function useMarkReminder(series: ReminderSeries) {
         due: formatTimeInSentence(pending.dueAt),
       })}
       confirmLabel={t('early.confirm')}
+      isDestructive={pending.category === 'medication'}
       onConfirm={() => complete(earlyMark.isSkipped)}
       onCancel={() => setEarlyMark(null)}
     />
