@@ -14,7 +14,7 @@ from pawlantern.clinical.literature import load_publications
 from pawlantern.clinical.terms import TriageLevel
 
 PLAIN_TEXT_HEADINGS = {
-    SectionKind.FIRST_AID: "On the way:",
+    SectionKind.FIRST_AID: "Now and on the way:",
     SectionKind.NEXT_STEPS: "What to do now:",
     SectionKind.GO_NOW: "Go now if:",
     SectionKind.TELL_VET: "Tell the vet:",

@@ -25,7 +25,7 @@ export const chat = {
     wait: { title: 'Safe to wait', badge: 'Safe to wait', detail: 'Keep watch at home' },
   },
   sections: {
-    firstAid: 'On the way',
+    firstAid: 'Now and on the way',
     nextSteps: 'What to do now',
     goNow: 'Go now if',
     tellVet: 'Tell the vet',
@@ -33,6 +33,7 @@ export const chat = {
   triggerQuote: 'Because you said “{{quote}}”',
   sendChecklist: 'Yes, I see this',
   photoObservation: 'In the photo: {{observation}}',
+  emergencyAnswerTitle: 'From {{name}}’s chat',
   generalGuidance: 'General guidance',
   addOtherPet: 'Add your {{species}}',
   switchPet: 'Switch to {{name}}',
