@@ -100,7 +100,12 @@ def find_answer(text: str, context: PetContext) -> Answer | None:
         return breed_answer
     topic_match = find_topic_for_patient(text, context.patient)
     substances = find_asked_substances(text, context.patient.species)
-    if substances and (not topic_match or score_substances(substances) > topic_match.score):
+    # The general article on plants gives way to the verdict on a named one.
+    if substances and (
+        not topic_match
+        or topic_match.topic.id == "toxic-plants"
+        or score_substances(substances) > topic_match.score
+    ):
         return build_substance_answer(substances, context.patient)
     # The general article on blood tests gives way to the explanation of a named value.
     is_general = not topic_match or topic_match.topic.id == "blood-tests"

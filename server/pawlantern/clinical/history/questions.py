@@ -86,7 +86,7 @@ def _answer_vaccines(text: str, context: PetContext) -> Answer | None:
 
 
 def _answer_weight(text: str, context: PetContext) -> Answer | None:
-    if not re.search(r"weigh|heav(y|ier)|lighter|\b(kilos?|kgs?|pounds|lbs?)\b", text):
+    if not re.search(r"weigh|gained|heav(y|ier)|lighter|\b(kilos?|kgs?|pounds|lbs?)\b", text):
         return None
     if not context.weighings:
         if context.patient.weight_kg is None:

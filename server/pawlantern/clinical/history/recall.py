@@ -13,11 +13,13 @@ RECALL_FORMS = (
     rf"(?:has|did) {PET} (?:ever |already )?(?:had|have|get|been)\b"
     r".*\b(?:before|ever|yet|already|previously|in the past|this year|last year|vaccinated)\b",
     rf"has {PET} (?:ever\b|had {OWNED}\b)",
-    rf"has {PET} (?:lost|gained|put on)\b.*\b(?:weight|any)\b",
+    rf"has {PET} (?:lost|gained|put on)\b.*\b(?:weight|any|since)\b",
     rf"how (?:many times|often) (?:has|did|was) {PET}\b",
     rf"(?:what|which|how)(?: \w+){{0,2}} (?:was|were|did|has) (?:{PET}|{OWNED})\b",
     rf"what(?:s| is) {PET} (?:allergic|taking|on)\b",
     r"what(?:s| is| are) (?:his|her) (?:current |latest |last |known )?(?:weight|allerg)",
+    r"what(?:s| is) (?:his|her) \w+ status",
+    r"(?:can you )?recap\b",
     rf"(?:what|which) (?:med|pill|tablet|allerg|condition|breed|food)\w* (?:is|does) {PET} ?"
     r"(?:on|take|taking|have|allergic to|$)",
     rf"how (?:much does {PET} weigh|heavy is {PET}|old is {PET})(?: now| again)?$",

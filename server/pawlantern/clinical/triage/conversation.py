@@ -4,7 +4,7 @@ from dataclasses import replace
 from functools import cache
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind
-from pawlantern.clinical.care_topics.matching import compute_example_similarity
+from pawlantern.clinical.care_topics.matching import QUESTION_SENTENCE, compute_example_similarity
 from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.data_files import DataModel, load_entries
@@ -76,8 +76,10 @@ def find_care_answer(interpretation: Interpretation, context: PetContext) -> Ans
     if reading.is_long:
         return None
     is_harmless = interpretation.possible_emergency is None
-    is_question = (
-        interpretation.may_be_care_question and interpretation.topic not in OWN_REPLY_TOPICS
+    # "Is garlic ok" has no question mark and no pronoun.
+    is_bare_question = QUESTION_SENTENCE.match(reading.text) and not interpretation.reports_symptom
+    is_question = interpretation.topic not in OWN_REPLY_TOPICS and (
+        interpretation.may_be_care_question or is_bare_question
     )
     is_recall = (is_question and interpretation.topic == "history-question") or (
         is_harmless and is_recall_question(reading.text, context.patient)

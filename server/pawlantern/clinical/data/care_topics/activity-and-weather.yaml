@@ -56,6 +56,9 @@
   strong_match:
     - laser
     - exercis*, move more, more active + fat, lazy, overweight, get
+  direct_answers:
+    - asked: laser
+      text: Lasers are fine for short games if you end with a toy or treat to catch. Never aim at the eyes.
   openings:
     - Give {name} two or three short play sessions a day, plus places to climb, hide and scratch.
   facts:
@@ -207,6 +210,9 @@
   species: dog
   match:
     - swim*, lake, pool, beach, life jacket
+  direct_answers:
+    - asked: green, algae, scum
+      text: Keep {name} out of green or scummy water. Toxic algae can kill within hours.
   openings:
     - Swimming is good exercise, but not every dog can swim, so always supervise.
   facts:

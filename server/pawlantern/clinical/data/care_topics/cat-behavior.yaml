@@ -205,6 +205,7 @@
     - sleep* on my, sit* on my, follow* me, lick* me, stare* at me, boxes, show* _ belly + why
     - knead*, making biscuits, purr*, head butt*, headbutt*, slow blink*, chatter*, chirp*, knock* things, bring* _ mice, bring* _ birds, bring* _ dead, hunting, hunts
     - mak* biscuits, bump* _ head, rub* _ face, push* _ off + why
+    - knock*, push*, bat, bats, swat* + off the, off my, over + why
   strong_match:
     - knock*, push* + things off, stuff off + why
   direct_answers:
@@ -214,6 +215,8 @@
       text: Purring usually means contentment, but cats also purr to soothe themselves when stressed or in pain.
     - asked: bring*, gift, present
       text: Bringing home prey is normal hunting behavior. Don’t punish it.
+    - asked: knock*, push*
+      text: Knocking things off is normal play, and a good way to get attention. Put them away, and add more play.
   openings:
     - Kneading, purring, head bumps and slow blinks usually show contentment, and chattering, pouncing and bringing home prey come from the hunting instinct. All are normal.
   facts:
@@ -308,6 +311,7 @@
     - kill*, catch*, hunt*, eat* + bird, mice, mouse, wildlife, prey
   strong_match:
     - stop, reduce + kill* birds, catch* birds, hunting, kill* mice
+    - bring* + mice, birds, mouse, prey + stop
   openings:
     - Hunting is instinct rather than hunger or spite, so punishment won’t stop it.
   facts:

@@ -29,6 +29,9 @@
     - senior, elderly, geriatric, getting old*, old age, aging, ageing, older dog, older cat, old dog, old cat, slowing down
     - getting on, getting older + anything, what should, differently, change
     - now hes, now shes, now that hes, now that shes + watch*, look out, keep an eye, different*
+  direct_answers:
+    - asked: watch*, look out, keep an eye, $sign
+      text: Watch for changes in weight, thirst, appetite, movement and behavior, and don’t put them down to age.
   openings:
     - "Cats count as senior after 10 years, and dogs in the last quarter of their expected life: about 7 for giant breeds and 10 or 11 for small ones."
   facts:
@@ -187,6 +190,9 @@
   match:
     - $frequency, normal, healthy, colo* + poop, poo, stool, pee, wee, urinate
     - constipat*
+  direct_answers:
+    - asked: constipat*
+      text: Constipation shows as straining, small hard stools or none for two days. Straining can also be a blocked bladder, which is an emergency.
   openings:
     - Most pets pass a firm brown stool one to three times a day, and urinate two to five times. What matters is a change from {name}’s usual pattern.
   facts:

@@ -146,6 +146,11 @@
     - how long + hold _ bladder, hold _ pee, hold _ wee + adult, overnight, dogs
     - how long + without peeing, without weeing, without a wee, without a pee, without going, hold his, hold her
     - $frequency + let _ out, take _ out, toilet break, potty break
+    - $frequency + go out, taken out, go outside + pee, wee, potty, toilet
+  direct_answers:
+    - asked: $frequency
+      text: Take a young puppy out every hour or two, and after every sleep, meal and play session.
+      when: {under_age_months: 5}
   openings:
     - Adult dogs need a toilet break at least every six to eight hours. A puppy can wait about an hour per month of age.
   facts:

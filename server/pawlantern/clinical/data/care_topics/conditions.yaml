@@ -6,6 +6,8 @@
   direct_answers:
     - asked: good, normal, should, range + glucose, blood sugar
       text: Normal blood glucose is roughly 70 to 150 mg/dL (4 to 8 mmol/L). Your vet sets a higher target for a pet on insulin.
+    - asked: $food, eat
+      text: Feed the same measured meals at the same times each day, timed with insulin. Ask your vet which diet is best.
   openings:
     - Diabetes causes thirst, more urine and weight loss despite a good appetite. With treatment, most pets live well.
   facts:

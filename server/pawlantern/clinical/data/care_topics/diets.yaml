@@ -196,6 +196,7 @@
   match:
     - lose weight, lose _ weight, lose _ pounds, lose _ kg, lose _ lbs + $pet
     - losing weight safely, slim down, on a diet, weight loss food, weight loss plan, diet food, weight off, weight down + $pet
+    - lose, shift, drop + a kilo, a pound, kg, kilos, lbs, pounds + $pet
   strong_match:
     - diet, slim*, slimm*, shed, shift + fat, chubby, overweight, obese, chonk*, tubby, podgy, pounds, kilos + $pet
     - needs to lose, need to lose, has to lose, should lose + kilo, kg, pound, lb, weight, bit + $pet
@@ -212,7 +213,7 @@
   steps:
     - do: Ask your vet for a target weight, since calories are worked out from the ideal weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
-    - do: Weigh every meal, keep treats under 10% of calories, add daily walks or play, and weigh {name} every two to four weeks.
+    - do: Measure every meal, keep treats under 10% of calories, add daily walks or play, and weigh {name} every two to four weeks.
     - avoid: Never crash-diet a cat. An overweight cat that stops eating can develop fatty liver disease.
       sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}

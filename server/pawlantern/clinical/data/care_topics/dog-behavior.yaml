@@ -147,6 +147,13 @@
     - anxious, anxiety, nervous, stress, stressed, scared, fearful, afraid, terrified, frightened, shy, timid + $pet
     - calming, feliway, adaptil, thundershirt, skittish
     - nervous rescue, confidence
+  direct_answers:
+    - asked: $sign, tell
+      text: Stress shows as hiding, over-grooming, eating less, toileting outside the box or new aggression.
+      when: {species: cat}
+    - asked: $sign, tell
+      text: Stress shows as lip licking, yawning, panting, pacing, a tucked tail or hiding.
+      when: {species: dog}
   openings:
     - Give {name} a predictable routine, a safe retreat and the choice to move away from what is frightening.
   facts:
@@ -163,6 +170,10 @@
   species: dog
   match:
     - dog park, rough play, play fight*, playing or fighting, too rough
+    - daycare, day care
+  direct_answers:
+    - asked: daycare, day care
+      text: Daycare suits some sociable dogs, but every day can be exhausting. Build in rest days, and watch for reluctance or irritability.
   openings:
     - Dog parks and group play suit sociable, fully vaccinated dogs, but not every dog enjoys or needs them.
   facts:

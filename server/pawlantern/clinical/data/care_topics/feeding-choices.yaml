@@ -4,6 +4,10 @@
     - supermarket, store brand, own brand, cheap, budget, fresh + $food
     - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, best diet, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
     - best diet, by product, byproduct, aafco, complete and balanced, royal canin, purina
+    - food, kibble + quality, decent, any good
+  direct_answers:
+    - asked: by product, byproduct
+      text: By-products are nutritious organ meats, and not a sign of poor food.
   openings:
     - Choose a food labeled “complete and balanced” for {name}’s species and life stage. Price and marketing words say little about quality.
   facts:
@@ -75,6 +79,7 @@
     - only eats dry, only eat dry, only eats kibble, only eats wet, wont eat wet, wont eat dry
     - wet food, dry food, canned food, tinned food, only kibble, just kibble, only dry, kibble + better, bad, ok, enough, need, worse, good, healthier
     - cans, pouch*, tins + or, vs, versus + kibble, biscuits, dry
+    - wet food, dry food, canned food + should, kidney, true, urinary
   strong_match:
     - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
   direct_answers:

@@ -79,6 +79,12 @@
   strong_match:
     - human food, people food + what, which + can, safe
     - how many + treats, dreamies, temptations, churu, dental sticks
+    - fat off, fat from, fatty bits, the fat, gristle, drippings + steak, meat, roast, bacon, ham, chop, lamb, pork
+  direct_answers:
+    - asked: fat, fatty, gristle, drippings + steak, meat, roast, bacon, ham, chop, lamb, pork
+      text: Don’t give fat trimmings. They upset the stomach and can trigger pancreatitis.
+    - asked: human food, people food
+      text: Plain cooked meat, fish, egg and many vegetables are fine in small amounts.
   openings:
     - Keep treats and extras to about 10% of {name}’s daily calories, with the rest from a complete food.
   facts:
@@ -148,6 +154,8 @@
     - eat*, food, finishes + seconds, too quick
     - eat* _ fast, eat* _ quickly, slow feeder, slow _ down _ eating, gulp*, inhales, wolfs, scarf*, puzzle feeder
     - gobbl*, slow _ eating, hoover* _ food, bolts _ food
+  strong_match:
+    - eat* _ fast + bowl, slow
   openings:
     - Slow meals down, since gulping causes regurgitation and swallowed air.
   facts:

@@ -37,6 +37,8 @@
   direct_answers:
     - asked: free, awake, without, non, groomer
       text: Cleaning without anesthesia is only cosmetic. It can’t clean or examine below the gumline, where the disease is.
+    - asked: $frequency
+      text: Have the teeth checked every year. Many pets need a cleaning every one to two years, and small dogs more often.
   openings:
     - A proper dental cleaning needs anesthesia, so that the vet can take X-rays and clean below the gumline.
   facts:
@@ -108,6 +110,8 @@
   direct_answers:
     - asked: human shampoo, my shampoo, baby shampoo, our shampoo, dish soap, dawn, washing up liquid
       text: Use a pet shampoo instead. Human shampoo and dish soap dry and irritate a pet’s skin.
+    - asked: wipes
+      text: Use wipes made for pets, or a damp cloth. Baby wipes can hold ingredients that aren’t safe to lick.
   openings:
     - text: Most dogs need a bath only when dirty or smelly, about every one to three months.
       when: {species: dog}

@@ -110,6 +110,9 @@
   match:
     - blood test, blood work, bloodwork, bloods, blood panel, cbc, lab result, urinalysis, urine test
     - senior panel, wellness panel, senior screen*
+  direct_answers:
+    - asked: $frequency
+      text: Healthy adults benefit from a baseline, and seniors from blood and urine tests every 6 to 12 months.
   openings:
     - Routine blood and urine tests check the kidneys, liver, blood sugar and blood cells, and can find disease before it shows.
   facts:
@@ -165,6 +168,9 @@
   species: cat
   strong_match:
     - t4, thyroid, hyperthyroid*, thyroxine
+  direct_answers:
+    - asked: forever, for life, stop
+      text: Thyroid medicine is needed for life, unless the thyroid is cured by radioactive iodine or surgery.
   openings:
     - A high T4 usually means an overactive thyroid (hyperthyroidism). It is common in older cats and very treatable.
   facts:

@@ -86,6 +86,8 @@
   direct_answers:
     - asked: indoor*, inside, never goes out*, house cat
       text: Indoor pets can still get fleas, which come in on people and other animals.
+    - asked: collar
+      text: Store-bought flea collars often work poorly. Ask your vet which product works in your area.
   openings:
     - Use a vet-recommended flea product on every pet in the home, all year, including indoor ones.
   facts:
@@ -163,7 +165,7 @@
 - id: tick-removal
   strong_match:
     - get _ tick out, get _ tick off, take _ tick out, take _ tick off
-    - tick + remov*, pull*, get _ off, get _ out, take _ off, take _ out, found, attached, head, burn, vaseline, tweezers
+    - tick + remov*, pull*, get _ off, get _ out, take _ off, take _ out, find, found, attached, head, burn, vaseline, tweezers
   direct_answers:
     - asked: head, mouthpart
       text: A leftover mouthpart usually works its way out. Don’t dig for it, and see your vet if the spot gets infected.

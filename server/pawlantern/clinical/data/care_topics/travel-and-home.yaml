@@ -52,6 +52,7 @@
     - carrier, cat basket
     - scared, hates, afraid, terrified, stress*, nervous, anxious, fear + the vet, the vets, vet visit
     - vet trip, vet visit, appointment + stress*, calm*, easier, hate*
+    - vet + less scary, less stressful, less traumatic, freaks out at, panics at
   openings:
     - Make the carrier and the clinic predict good things, a little at a time.
   facts:
@@ -91,7 +92,6 @@
   match:
     - radio, tv, music, light + leave _ on, when im out, while im out
     - how long, hours, weekend, overnight, all day, days, full time + alone, leave him, leave her, be left, on his own, on her own, by himself, by herself, leave my cat, leave my dog
-    - daycare
     - hours + too long
   strong_match:
     - work full time, full time job, at work all day, work all day, long hours, 9 to 5, 9 5 + dog, cat, puppy, kitten, cruel, fair, him, her
@@ -129,6 +129,8 @@
   direct_answers:
     - asked: gps, track*, locat*, find
       text: A microchip isn’t a tracker. It holds only an ID number, which a vet or shelter reads with a scanner.
+    - asked: need, should, worth, have to
+      text: Every dog and cat should be microchipped, including indoor ones.
   openings:
     - A microchip is a safe, permanent ID the size of a grain of rice, given like a vaccine. It is not a GPS tracker.
   facts:
@@ -144,6 +146,11 @@
     - getting a puppy, getting a kitten, picking up _ puppy, picking up _ kitten, adopted, rescue, shelter + need, buy, prepare, tips, advice, settle, hiding, hides, checklist
     - new puppy, new kitten, first puppy, first kitten, first dog, first cat, just adopted, new rescue, settle in, settling in, puppy proof*, kitten proof*, bringing home, first night, first week
     - first time owner, first time cat, first time dog, bringing _ home
+    - first few nights, first few days
+  direct_answers:
+    - asked: night
+      text: Expect some crying at first. Let {name} sleep near you, keep things calm, and plan on a toilet trip or two.
+      when: {species: dog}
   openings:
     - Give a new pet a quiet room, a steady routine and time. Settling in can take weeks, and hiding at first is normal.
   steps:

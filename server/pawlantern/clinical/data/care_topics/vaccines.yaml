@@ -96,6 +96,9 @@
 - id: rabies
   strong_match:
     - rabies, rabid
+  direct_answers:
+    - asked: $frequency, how long + $vaccine
+      text: After the first-year booster, rabies vaccine is repeated every one to three years, depending on the product and local law.
   openings:
     - Rabies is always fatal once signs begin, and vaccination prevents it.
   facts:
@@ -127,6 +130,9 @@
   strong_match:
     - kennel cough, bordetella, canine flu, dog flu, canine influenza
     - $vaccine + boarding, kennels, daycare, day care
+  direct_answers:
+    - asked: need, necessary, worth, should + $vaccine, bordetella, thing
+      text: The kennel cough vaccine is advised for dogs that board, go to daycare or groomers, or mix with many other dogs.
   openings:
     - Kennel cough is a contagious airway infection with a harsh, honking cough.
   facts:
