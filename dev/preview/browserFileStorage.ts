@@ -18,6 +18,7 @@ export const browserFileStorage: FileStorage = {
   // A blob URI ends with the page, and a data URI does not.
   keepFile: async (file) => ({ ...file, uri: await toDataUri(await readBlob(file.uri)) }),
   deleteKeptFile: async () => undefined,
+  deletePickedFiles: async () => undefined,
 
   async createUploadBody({ uri, name }) {
     const body = new FormData();

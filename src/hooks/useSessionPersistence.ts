@@ -22,6 +22,7 @@ async function saveSession({ secureStorage, fileStorage }: PlatformServices, ses
 
 async function removeAccountData({ fileStorage }: PlatformServices, userId: string) {
   await deleteOutboxFiles(fileStorage).catch(logStorageError);
+  await fileStorage.deletePickedFiles().catch(logStorageError);
   await removeKeys(getAccountKey(userId, ''));
 }
 

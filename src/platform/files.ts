@@ -33,6 +33,8 @@ export interface FileStorage {
   /** Copies `file` out of the cache directory, which the system may empty at any time. */
   keepFile(file: LocalFile): Promise<LocalFile>;
   deleteKeptFile(file: LocalFile): Promise<void>;
+  /** Deletes the copies that the pickers and the camera have left in the cache directory. */
+  deletePickedFiles(): Promise<void>;
   /** Returns the multipart body that holds `file` in the field "file". */
   createUploadBody(file: LocalFile): Promise<FormData>;
 }

@@ -7,8 +7,9 @@ import type { Connectivity } from '@/platform/connectivity';
 export function observeDeviceState(connectivity: Connectivity): void {
   onlineManager.setEventListener((setOnline) => connectivity.subscribe(setOnline));
   focusManager.setEventListener((setFocused) => {
+    // iOS reports `inactive` under a system prompt, which is no reason to reconnect and refetch.
     const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
+      setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   });

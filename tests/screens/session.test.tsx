@@ -68,6 +68,15 @@ it('removes the token and the cache from the phone on sign-out', async () => {
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('account:'))).toEqual([]);
 });
 
+it('deletes the picked photos and documents on sign-out', async () => {
+  const app = await launchWithHistory();
+  const deletePickedFiles = jest.spyOn(app.services.fileStorage, 'deletePickedFiles');
+
+  await signOut();
+
+  expect(deletePickedFiles).toHaveBeenCalled();
+});
+
 it('shows the next account nothing of the previous one', async () => {
   await launchWithHistory();
   await signOut();

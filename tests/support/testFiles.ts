@@ -14,6 +14,7 @@ export const testFileStorage: FileStorage = {
   getSizeBytes: async () => 1000,
   keepFile: async (file) => file,
   deleteKeptFile: async () => undefined,
+  deletePickedFiles: async () => undefined,
   // The stand-in server reads the file's description instead of its bytes.
   createUploadBody: async (file) => JSON.stringify(file) as unknown as FormData,
 };

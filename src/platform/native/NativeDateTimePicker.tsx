@@ -1,9 +1,12 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { useTheme } from '@/design/theme';
 
 import type { DateTimePickerProps } from '../dateTimePicker';
+
+const isDialog = Platform.OS === 'android';
 
 /** A dialog on Android, and a wheel under the field on iOS. */
 export function NativeDateTimePicker({
@@ -16,7 +19,18 @@ export function NativeDateTimePicker({
   onClose,
 }: DateTimePickerProps) {
   const { scheme } = useTheme();
-  const isDialog = Platform.OS === 'android';
+
+  // On Android, a new callback resets the open dialog to `value`.
+  const callbacks = useRef({ onChange, onClose });
+  useEffect(() => {
+    callbacks.current = { onChange, onClose };
+  });
+  const closePicker = useCallback(() => callbacks.current.onClose(), []);
+  const changeValue = useCallback((_event: unknown, pickedValue: Date) => {
+    if (isDialog) callbacks.current.onClose();
+    callbacks.current.onChange(pickedValue);
+  }, []);
+
   return (
     <DateTimePicker
       accessibilityLabel={label}
@@ -26,11 +40,8 @@ export function NativeDateTimePicker({
       value={value}
       minimumDate={minimumDate}
       maximumDate={maximumDate}
-      onValueChange={(_event, pickedValue) => {
-        if (isDialog) onClose();
-        onChange(pickedValue);
-      }}
-      onDismiss={onClose}
+      onValueChange={changeValue}
+      onDismiss={closePicker}
     />
   );
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '../files';
+
+const PICKER_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export const nativeFileStorage: FileStorage = {
   getSizeBytes: async (uri) => new File(uri).size,
@@ -16,6 +18,13 @@ export const nativeFileStorage: FileStorage = {
   async deleteKeptFile({ uri }) {
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+
+  async deletePickedFiles() {
+    for (const name of PICKER_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 
   async createUploadBody({ uri, mimeType }) {
