@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
 import { OfflinePreloader } from '@/components/app/OfflinePreloader';
+import { EmergencyAnswerOpener } from '@/components/chat/EmergencyAnswerOpener';
 import { ReminderServices } from '@/components/reminders/ReminderServices';
 import { PendingDeletionDialog } from '@/components/settings/PendingDeletion';
 import { useDeletedPetCleanup } from '@/hooks/useDeletedPetCleanup';
@@ -21,6 +22,7 @@ export default function SignedInLayout() {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
+      <EmergencyAnswerOpener />
       <OfflinePreloader />
       <ReminderServices />
       <PendingDeletionDialog />

@@ -6,17 +6,14 @@ import { BackHeader } from '@/components/ui/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { WeightForm } from '@/components/weights/WeightForm';
 import { useSelectedPet } from '@/hooks/usePets';
+import { weightEntryParamsSchema } from '@/validation/weightFormSchema';
 
 /** Edits the entry that the parameters describe, or adds one when there are none. */
 export default function WeightScreen() {
   const { t } = useTranslation('timeline');
   const pet = useSelectedPet();
-  const { id, kg, measuredOn } = useLocalSearchParams<{
-    id?: string;
-    kg?: string;
-    measuredOn?: string;
-  }>();
-  const entry = id && kg && measuredOn ? { id, kg: Number(kg), measuredOn } : undefined;
+  const entry = weightEntryParamsSchema.safeParse(useLocalSearchParams()).data;
+
   if (pet) return <WeightForm pet={pet} entry={entry} />;
   return (
     <Screen header={<BackHeader title={t('weight.label')} />}>

@@ -1,15 +1,28 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import type { MessagePage } from '@/network/generated';
+import { trimMessages } from '@/query/messageCache';
 import { cursorPagination, flattenPages } from '@/query/pagination';
 import { queryKeys } from '@/query/queryKeys';
 import { fetchMessages } from '@/services/messageService';
+
+function selectMessages(data: InfiniteData<MessagePage>) {
+  return { messages: flattenPages(data), pageCount: data.pages.length };
+}
 
 /** The pet's stored messages, newest first. */
 export function useMessages(petId: string) {
   return useInfiniteQuery({
     ...cursorPagination,
     queryKey: queryKeys.messages(petId),
-    queryFn: ({ pageParam }) => fetchMessages(petId, pageParam),
-    select: flattenPages,
+    // Without `signal`, a cancelled refetch would still request each remaining page.
+    queryFn: ({ pageParam, signal }) => fetchMessages(petId, pageParam, signal),
+    select: selectMessages,
   });
+}
+
+export function useTrimMessagesOnUnmount(petId: string): void {
+  const queryClient = useQueryClient();
+  useEffect(() => () => trimMessages(queryClient, petId), [queryClient, petId]);
 }

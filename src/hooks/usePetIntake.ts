@@ -1,9 +1,13 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
+import { MAX_MESSAGE_LENGTH } from '@/config/limits';
+import { hasErrorCode } from '@/network/ApiError';
 import type { PetDraftOutput, PetDraftResponse, Species } from '@/network/generated';
 import { updatePetDraft } from '@/services/petService';
 import { resetPetIntake, usePetIntakeStore, type IntakeEntry } from '@/stores/petIntakeStore';
 
+import { useIsOnline } from './useIsOnline';
 import { useCreatePet } from './usePets';
 import { useSendMessage } from './useSendMessage';
 
@@ -42,12 +46,34 @@ function applyReply(reply: PetDraftResponse, sentTexts: string[]): void {
   });
 }
 
+/** The longest prefix of `texts` that fits in one request. */
+function takeBatch(texts: string[]): string[] {
+  const isTooLong = texts.length > 1 && texts.join('\n').length > MAX_MESSAGE_LENGTH;
+  return isTooLong ? takeBatch(texts.slice(0, -1)) : texts;
+}
+
+function applyFailure(error: Error, sentTexts: string[]): void {
+  const { entries, unreadTexts } = usePetIntakeStore.getState();
+  if (entries.length === 0) return;
+  // An invalid text would fail each later request that carried it.
+  const droppedCount = hasErrorCode(error, 'invalid_request') ? sentTexts.length : 0;
+  usePetIntakeStore.setState({ error, unreadTexts: unreadTexts.slice(droppedCount) });
+}
+
 /** Sends every unread text, so that one whose request failed goes out with the next. */
 async function runTurn(): Promise<void> {
-  const { draft, question, unreadTexts } = usePetIntakeStore.getState();
-  // An earlier turn already sent this turn's text.
-  if (question && unreadTexts.length === 0) return;
-  applyReply(await updatePetDraft({ text: unreadTexts.join('\n'), draft }), unreadTexts);
+  const { entries, draft, question, unreadTexts } = usePetIntakeStore.getState();
+  const isAnswered = question !== null && unreadTexts.length === 0;
+  if (isAnswered || entries.length === 0) return;
+
+  const texts = takeBatch(unreadTexts);
+  usePetIntakeStore.setState({ error: null });
+  try {
+    applyReply(await updatePetDraft({ text: texts.join('\n'), draft }), texts);
+  } catch (error) {
+    return applyFailure(error as Error, texts);
+  }
+  if (texts.length < unreadTexts.length) await runTurn();
 }
 
 function useIntakeTurn() {
@@ -60,7 +86,17 @@ function useIntakeTurn() {
 }
 
 export function useIntakeConversation() {
-  const { mutate, error } = useIntakeTurn();
+  const { mutate } = useIntakeTurn();
+  const error = usePetIntakeStore((state) => state.error);
+  const isOnline = useIsOnline();
+
+  const resendUnreachedTexts = useEffectEvent(() => {
+    if (hasErrorCode(error, 'network_unreachable')) mutate();
+  });
+  useEffect(() => {
+    if (isOnline) resendUnreachedTexts();
+  }, [isOnline]);
+
   return {
     isPending: useIsMutating({ mutationKey: TURN_MUTATION_KEY }) > 0,
     error,

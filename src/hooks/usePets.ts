@@ -9,6 +9,11 @@ export function usePets() {
   return useQuery({ queryKey: queryKeys.pets(), queryFn: fetchPets });
 }
 
+/** It is undefined while pets load and when the account has no pet `petId`. */
+export function usePet(petId: string | undefined): PetResponse | undefined {
+  return usePets().data?.find(({ id }) => id === petId);
+}
+
 /** The pet that the tabs show. It is undefined while pets load and when there is none. */
 export function useSelectedPet(): PetResponse | undefined {
   const { data: pets = [] } = usePets();

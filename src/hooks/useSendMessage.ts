@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { PendingMessage } from '@/domain/pendingMessage';
-import type { MessageCreation } from '@/network/generated';
+import type { MessageCreation, MessageResponse } from '@/network/generated';
 import type { LocalFile } from '@/platform/files';
 import { useOutbox } from '@/query/OutboxProvider';
 import { useOutboxStore } from '@/stores/outboxStore';
@@ -25,4 +25,17 @@ export function usePendingMessages(petId: string): PendingMessage[] {
   return useOutboxStore(
     useShallow(({ messages }) => messages.filter((message) => message.petId === petId)),
   );
+}
+
+/** Calls `listener` with each answer. `isLast` is false while its pet has another queued message. */
+export function useAnswerListener(listener: (answer: MessageResponse, isLast: boolean) => void) {
+  const outbox = useOutbox();
+  const reportAnswer = useEffectEvent((answer: MessageResponse) => {
+    const { messages } = useOutboxStore.getState();
+    const isFollowed = messages.some(
+      ({ petId, status }) => petId === answer.petId && status !== 'failed',
+    );
+    listener(answer, !isFollowed);
+  });
+  useEffect(() => outbox.subscribeToAnswers(reportAnswer), [outbox]);
 }

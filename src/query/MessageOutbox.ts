@@ -1,22 +1,16 @@
-import {
-  focusManager,
-  onlineManager,
-  type InfiniteData,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import type { PendingFile, PendingMessage } from '@/domain/pendingMessage';
 import { ApiError, hasErrorCode } from '@/network/ApiError';
-import type { MessageCreation, MessagePage, PetResponse } from '@/network/generated';
+import type { MessageCreation, MessageResponse, PetResponse } from '@/network/generated';
 import type { FileStorage, LocalFile } from '@/platform/files';
 import { uploadMedia } from '@/services/mediaService';
 import { postMessage } from '@/services/messageService';
 import { useOutboxStore } from '@/stores/outboxStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { storeMessages } from './messageCache';
+import { getCachedMessages, storeMessages, trimMessages } from './messageCache';
 import { loadOutbox, saveOutbox } from './outboxStorage';
-import { flattenPages } from './pagination';
 import { queryKeys } from './queryKeys';
 import { getRetryDelayMs } from './retryPolicy';
 
@@ -40,6 +34,7 @@ export class MessageOutbox {
   private readonly deliveries = new Map<string, { id: string; controller: AbortController }>();
   /** Serializes the restore and additions, so that copying files cannot reorder messages. */
   private additions = Promise.resolve();
+  private readonly answerListeners = new Set<(answer: MessageResponse) => void>();
   private retryCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isStarted = false;
@@ -74,7 +69,14 @@ export class MessageOutbox {
     };
   }
 
+  /** Calls `listener` with each answer, once its message has left the outbox. */
+  subscribeToAnswers(listener: (answer: MessageResponse) => void): () => void {
+    this.answerListeners.add(listener);
+    return () => void this.answerListeners.delete(listener);
+  }
+
   add(petId: string, body: MessageCreation, pickedFiles: LocalFile[]): void {
+    trimMessages(this.queryClient, petId);
     this.additions = this.additions.then(async () => {
       const files = await Promise.all(pickedFiles.map((file) => this.keepFile(file)));
       const sortTime = new Date().toISOString();
@@ -157,6 +159,7 @@ export class MessageOutbox {
     storeMessages(this.queryClient, petId, [assistantMessage, userMessage]);
     void this.queryClient.invalidateQueries({ queryKey: queryKeys.timeline(petId) });
     this.remove(message);
+    this.answerListeners.forEach((listener) => listener(assistantMessage));
   }
 
   private async uploadFiles({ body, files }: PendingMessage, signal: AbortSignal) {
@@ -197,7 +200,7 @@ export class MessageOutbox {
 
   private markFailed({ petId, body, sortTime }: PendingMessage, error: Error): void {
     // A timestamp from the server orders correctly even when the device's clock is wrong.
-    const [newestMessage] = this.getStoredMessages(petId);
+    const [newestMessage] = getCachedMessages(this.queryClient, petId);
     this.updateMessage(body.id, {
       status: 'failed',
       error,
@@ -211,18 +214,11 @@ export class MessageOutbox {
     const pets = this.queryClient.getQueryData<PetResponse[]>(queryKeys.pets());
     for (const message of getMessages().filter(({ status }) => status === 'failed')) {
       const isPetDeleted = pets?.every(({ id }) => id !== message.petId);
-      const isAnswered = this.getStoredMessages(message.petId).some(
+      const isAnswered = getCachedMessages(this.queryClient, message.petId).some(
         ({ replyToId }) => replyToId === message.body.id,
       );
       if (isPetDeleted || isAnswered) this.remove(message);
     }
-  }
-
-  private getStoredMessages(petId: string) {
-    const data = this.queryClient.getQueryData<InfiniteData<MessagePage>>(
-      queryKeys.messages(petId),
-    );
-    return data ? flattenPages(data) : [];
   }
 
   /** Changes the message in memory only. */

@@ -8,10 +8,11 @@ import {
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { getAccountKey, listKeys, removeKeys } from './accountStorage';
+import { RETAINED_PAGE_COUNT, takeFirstPages } from './pagination';
 
 /** Increment when a cached response changes shape. Rows of another version are discarded. */
 const CACHE_VERSION = '1';
-const MAX_PERSISTED_PAGE_COUNT = 4;
+
 // Android cannot read a row over 2 MB, and a UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_ROW_LENGTH = 600_000;
 
@@ -22,11 +23,10 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 }
 
 /** Serializes `query` with as many of its first pages as fit in a row. */
-function serializeQuery(query: PersistedQuery, pageCount = MAX_PERSISTED_PAGE_COUNT): string {
+function serializeQuery(query: PersistedQuery, pageCount = RETAINED_PAGE_COUNT): string {
   if (!isInfiniteData(query.state.data)) return JSON.stringify(query);
 
-  const { pages, pageParams } = query.state.data;
-  const data = { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+  const data = takeFirstPages(query.state.data, pageCount);
   const row = JSON.stringify({ ...query, state: { ...query.state, data } });
   return row.length > MAX_ROW_LENGTH && pageCount > 1 ? serializeQuery(query, pageCount - 1) : row;
 }

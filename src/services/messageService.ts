@@ -4,8 +4,13 @@ import type { CheckIn, MessageCreation, MessageExchange, MessagePage } from '@/n
 // The server gives up on an answer after 30 s. This leaves time for its error to arrive.
 const ANSWER_TIMEOUT_MS = 33_000;
 
-export async function fetchMessages(petId: string, cursor: string | null): Promise<MessagePage> {
-  return (await apiClient.get<MessagePage>(`/pets/${petId}/messages`, { params: { cursor } })).data;
+export async function fetchMessages(
+  petId: string,
+  cursor: string | null,
+  signal: AbortSignal,
+): Promise<MessagePage> {
+  const config = { params: { cursor }, signal };
+  return (await apiClient.get<MessagePage>(`/pets/${petId}/messages`, config)).data;
 }
 
 export async function postMessage(petId: string, body: MessageCreation): Promise<MessageExchange> {

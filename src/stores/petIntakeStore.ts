@@ -17,6 +17,8 @@ interface PetIntakeState {
   draft: PetDraftOutput | null;
   /** The owner's messages that the server has not answered yet. */
   unreadTexts: string[];
+  /** The failure of the latest request. */
+  error: Error | null;
   /** Messages that described a symptom, to be answered once the pet is saved. */
   symptomTexts: string[];
   /** The pet that was saved before its allergies and conditions were asked about. */
@@ -29,6 +31,7 @@ export const usePetIntakeStore = create<PetIntakeState>(() => ({
   question: null,
   draft: null,
   unreadTexts: [],
+  error: null,
   symptomTexts: [],
   healthQuestionPetId: null,
 }));
@@ -37,7 +40,8 @@ export function resetPetIntake(): void {
   usePetIntakeStore.setState(usePetIntakeStore.getInitialState());
 }
 
-export function closeHealthQuestion(): void {
+export function closeHealthQuestion(petId: string): void {
+  if (usePetIntakeStore.getState().healthQuestionPetId !== petId) return;
   usePetIntakeStore.setState({ healthQuestionPetId: null });
 }
 

@@ -14,3 +14,10 @@ export const weightFormSchema = z.object({
 });
 
 export type WeightFormValues = z.infer<typeof weightFormSchema>;
+
+/** The route parameters that describe an entry to edit. */
+export const weightEntryParamsSchema = z.object({
+  id: z.guid(),
+  kg: z.coerce.number().check(z.positive()),
+  measuredOn: z.iso.date(),
+});

@@ -4,7 +4,7 @@ import type { PetDraftResponse } from '@/network/generated';
 
 import { buildMessage, DEFAULT_ANSWER_TEXT } from '../../dev/standInServer/handlers/messages';
 import { buildPetDraft } from '../../dev/standInServer/handlers/pets';
-import { enterText, pressControl, sendChatText, TestApp } from '../support/TestApp';
+import { advanceTime, enterText, pressControl, sendChatText, TestApp } from '../support/TestApp';
 
 const MILO = buildPetDraft({ name: 'Milo', species: 'cat', ageEstimateMonths: 36, weightKg: 4.2 });
 
@@ -91,6 +91,86 @@ it('sends a message that failed together with the next one', async () => {
   expect(app.server.getRequests('POST /pet-drafts').at(-1)?.body).toMatchObject({
     text: 'Milo\na cat',
   });
+});
+
+it('offers a retry when the question after an edit fails', async () => {
+  const app = await openDraftForm();
+  app.server.failRoute('POST /pet-drafts');
+  await enterText('Breed', 'Siamese');
+  await pressControl('Done');
+  await screen.findByText(/Couldn’t answer right now/);
+
+  app.server.restoreRoute('POST /pet-drafts');
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Got it.')).toBeOnTheScreen();
+});
+
+it('still offers a retry after the owner leaves and returns', async () => {
+  const app = new TestApp();
+  app.signIn({ plan: 'family' });
+  app.addPet();
+  app.server.failRoute('POST /pet-drafts');
+  await app.launch('/add-pet');
+  await sendChatText('Milo');
+  await screen.findByText(/Couldn’t answer right now/);
+
+  await pressControl('Back');
+  await pressControl('Tools');
+  await pressControl(/Add Pet/i);
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('sends a message typed offline once the connection returns', async () => {
+  const app = await launchWithReplies({ draft: MILO });
+  await screen.findByLabelText('Message');
+  await app.setOnline(false);
+  await sendChatText('Milo, cat');
+  await advanceTime(100);
+
+  await app.setOnline(true);
+
+  expect(await screen.findByRole('button', { name: 'Save Milo' })).toBeOnTheScreen();
+});
+
+it('sends unread messages apart when together they exceed the length limit', async () => {
+  const app = await launchWithReplies({}, { draft: MILO });
+  const texts = ['a'.repeat(3000), 'b'.repeat(3000)] as const;
+  app.server.failRoute('POST /pet-drafts');
+  await sendChatText(texts[0]);
+  await screen.findByText(/Couldn’t answer right now/);
+
+  app.server.restoreRoute('POST /pet-drafts');
+  await sendChatText(texts[1]);
+
+  await screen.findByRole('button', { name: 'Save Milo' });
+  expect(app.server.getRequests('POST /pet-drafts').slice(1)).toMatchObject(
+    texts.map((text) => ({ body: { text } })),
+  );
+});
+
+it('does not repeat a message that the server rejected as invalid', async () => {
+  const app = await launchWithReplies({ draft: MILO });
+  app.server.failRoute('POST /pet-drafts', 422, 'invalid_request');
+  await sendChatText('Mi\0lo');
+  await screen.findByText(/aren’t valid/);
+
+  app.server.restoreRoute('POST /pet-drafts');
+  await sendChatText('Milo');
+
+  await screen.findByRole('button', { name: 'Save Milo' });
+  expect(app.server.getRequests('POST /pet-drafts').at(-1)?.body).toMatchObject({ text: 'Milo' });
+});
+
+it('asks about allergies after the answer to a kept symptom', async () => {
+  await launchWithReplies({ hasSymptom: true, draft: MILO });
+  await sendChatText('my cat Milo keeps sneezing');
+
+  await pressControl('Save Milo');
+
+  await screen.findByText(DEFAULT_ANSWER_TEXT);
+  expect(await screen.findByRole('button', { name: 'Add them' })).toBeOnTheScreen();
 });
 
 it('shows the emergency banner before any pet exists', async () => {

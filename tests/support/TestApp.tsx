@@ -63,8 +63,11 @@ export class TestApp {
   }
 }
 
+/** Advances in two steps, because `act` defers the render that may start the next timer. */
 export async function advanceTime(milliseconds: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+  const firstStepMs = Math.floor(milliseconds / 2);
+  await act(() => jest.advanceTimersByTimeAsync(firstStepMs));
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds - firstStepMs));
 }
 
 type Role = 'button' | 'tab' | 'radio' | 'checkbox' | 'link';

@@ -7,6 +7,7 @@ import { usePetForm } from '@/components/pets/usePetForm';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useUpdatePet } from '@/hooks/usePets';
 import type { PetResponse, PetUpdate } from '@/network/generated';
+import { closeHealthQuestion } from '@/stores/petIntakeStore';
 import type { PetFormOutput } from '@/validation/petFormSchema';
 
 /** Sending an untouched field would undo a change that was made elsewhere in the meantime. */
@@ -29,11 +30,17 @@ export function PetProfileForm({ pet, isHealthOnly }: PetProfileFormProps) {
   const [initialPet] = useState(pet);
   const updatePet = useUpdatePet(pet.id);
   const { control, handleSubmit, formState } = usePetForm(initialPet);
+
+  function saveFields(fields: PetFormOutput) {
+    updatePet.mutate(pickChangedFields(initialPet, fields), {
+      onSuccess: () => closeHealthQuestion(pet.id),
+    });
+  }
   return (
     <FormScreen
       title={isHealthOnly ? t('health.title', { name: pet.name }) : t('form.title')}
       submitLabel={t('common:actions.save')}
-      onSubmit={handleSubmit((fields) => updatePet.mutate(pickChangedFields(initialPet, fields)))}
+      onSubmit={handleSubmit(saveFields)}
       isSubmitting={updatePet.isPending}
       error={updatePet.error}
       hasUnsavedChanges={formState.isDirty}

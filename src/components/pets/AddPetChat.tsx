@@ -13,6 +13,7 @@ import { TypingIndicator } from '@/components/chat/TypingIndicator';
 import { EaseIn } from '@/components/ui/EaseIn';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { spacing } from '@/design/tokens';
 import {
   isSavable,
@@ -37,7 +38,9 @@ export function AddPetChat({ onSaved }: AddPetChatProps) {
   const { sendText, retry, isPending, error } = useIntakeConversation();
   const saveDraft = useSaveDraft();
   const scrollView = useRef<ScrollView>(null);
-  const isEmergency = entries.at(-1)?.type === 'emergency';
+  const lastEntry = entries.at(-1);
+  const isEmergency = lastEntry?.type === 'emergency';
+  useAnnouncement(isEmergency ? lastEntry.answer.text : question?.text);
 
   useEffect(() => {
     if (isEmergency) Keyboard.dismiss();
@@ -95,7 +98,7 @@ export function AddPetChat({ onSaved }: AddPetChatProps) {
             />
           </EaseIn>
         )}
-        {question && <Text aria-live="polite">{question.text}</Text>}
+        {question && <Text>{question.text}</Text>}
         {question?.followUp && <FollowUpOptions followUp={question.followUp} onSelect={sendText} />}
         {isPending && <TypingIndicator />}
         {error && <AnswerFailure error={error} onRetry={retry} />}

@@ -25,8 +25,12 @@ export function HealthQuestionCard({ pet }: { pet: PetResponse }) {
         </Column>
       </Row>
       <ChipRow>
-        <Chip label={t('health.add')} isSelected onPress={() => router.push('/pet-health')} />
-        <Chip label={t('health.none')} onPress={closeHealthQuestion} />
+        <Chip
+          label={t('health.add')}
+          isSelected
+          onPress={() => router.push(`/pets/${pet.id}/edit?section=health`)}
+        />
+        <Chip label={t('health.none')} onPress={() => closeHealthQuestion(pet.id)} />
       </ChipRow>
     </Card>
   );

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { BackHeader } from '@/components/ui/Headers';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
+import { DetailScreen } from '@/components/app/DetailScreen';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useAccount } from '@/hooks/useAccount';
 import type { UserResponse } from '@/network/generated';
@@ -18,10 +16,6 @@ export function AccountState({ title, children }: AccountStateProps) {
   const accountQuery = useAccount();
   if (accountQuery.data) return children(accountQuery.data);
   return (
-    <Screen header={<BackHeader title={title} />}>
-      <QueryState query={accountQuery} skeleton={<SkeletonRows rowCount={2} />}>
-        {() => null}
-      </QueryState>
-    </Screen>
+    <DetailScreen title={title} query={accountQuery} skeleton={<SkeletonRows rowCount={2} />} />
   );
 }

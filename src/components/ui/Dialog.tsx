@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
 
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -15,17 +17,17 @@ interface DialogProps {
 
 export function Dialog({ isOpen, title, onClose, children }: DialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   if (!isOpen) return null;
+  const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={styles.content}>
+    <QueuedModal transparent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={[styles.content, { paddingVertical }]}
+      >
         <View onAccessibilityEscape={onClose} style={styles.dialog}>
           <Text role="heading" variant="heading">
             {title}
@@ -33,13 +35,18 @@ export function Dialog({ isOpen, title, onClose, children }: DialogProps) {
           {children}
         </View>
       </ScrollView>
-    </Modal>
+    </QueuedModal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   dialog: {
     width: '100%',
     maxWidth: 352,

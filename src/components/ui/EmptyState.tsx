@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Tone } from '@/design/colors';
 import { spacing } from '@/design/tokens';
@@ -17,10 +17,14 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
-/** A centered explanation with one next action, in place of a screen's content. */
+/** A centered explanation with one next action, in place of content. Large text scrolls. */
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
-    <Column align="center" justify="center" gap="lg" style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <IconTile icon={icon} tone={tone} size={72} />
       <Column gap="sm" style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
@@ -31,12 +35,18 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
         </Text>
       </Column>
       {action && <Button style={styles.action} {...action} />}
-    </Column>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
   texts: { width: '100%', maxWidth: 320 },
   action: { minWidth: 200, maxWidth: '100%' },
 });

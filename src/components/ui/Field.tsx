@@ -5,6 +5,7 @@ import { radii, sizes, spacing } from '@/design/tokens';
 
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** The label, hint and error text around a form control. */
 export function Field({ label, hint, errorText, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(errorText);
   return (
     <Column style={{ gap: 6 }}>
       <Text variant="captionStrong">{label}</Text>

@@ -9,6 +9,7 @@ import { ChipRow } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_ICONS = {
   neutral: 'information-circle',
@@ -29,6 +30,7 @@ interface NoticeProps {
 
 export function Notice({ children, tone = 'primary', icon, actions }: NoticeProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' && typeof children === 'string' ? children : null);
   const { foreground, background } = toneColors[tone];
   return (
     <Row

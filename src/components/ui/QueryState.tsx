@@ -12,8 +12,10 @@ import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
-interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & { refetch: () => unknown };
+export interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'fetchStatus'> & {
+    refetch: () => Promise<unknown>;
+  };
   /** The content of the loading skeleton. Defaults to list rows. */
   skeleton?: ReactNode;
   /** Renders the data, or an `EmptyState` when it holds nothing. */

@@ -1,16 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -23,15 +14,16 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
 
+import { QueuedModal, runAfterModals } from './QueuedModal';
 import { Text } from './Text';
 
 const SLIDE_DURATION_MS = 220;
 const SLIDE_TIMING = { duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) };
-const MODAL_DISMISSAL_MS = 80;
+
 const CLOSE_DISTANCE = 100;
 const CLOSE_VELOCITY = 800;
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   /** Shown as the heading, and read by screen readers. */
@@ -76,61 +68,54 @@ function SheetModal({ isOpen, onClose, title, isTitleHidden = false, children }:
       })
       .onEnd(({ translationY, velocityY }) => {
         'worklet';
-        // The sheet returns first, because `onClose` may keep it open to confirm a discard.
-        offsetY.set(withTiming(0, SLIDE_TIMING));
-        if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) scheduleOnRN(onClose);
+        const isClosing = translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY;
+        offsetY.set(withTiming(isClosing ? windowHeight : 0, SLIDE_TIMING));
+        if (isClosing) scheduleOnRN(onClose);
       });
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <QueuedModal transparent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            role="button"
-            aria-label={t('actions.close')}
-            onPress={onClose}
-            style={[styles.dismissArea, { minHeight: insets.top + spacing.xxl }]}
-          />
-          <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-            <GestureDetector gesture={createDragGesture()}>
-              <View style={styles.header}>
-                <View style={styles.handle} />
-                {!isTitleHidden && (
-                  <Text role="heading" variant="heading">
-                    {title}
-                  </Text>
-                )}
+
+        <Pressable
+          role="button"
+          aria-label={t('actions.close')}
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: insets.top + spacing.xxl }]}
+        />
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+          <GestureDetector gesture={createDragGesture()}>
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              {!isTitleHidden && (
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+              )}
+            </View>
+          </GestureDetector>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+          >
+            {/* Dragging the content closes the sheet unless the content needs to scroll. */}
+            <GestureDetector
+              gesture={createDragGesture().enabled(contentHeight <= viewportHeight + 1)}
+            >
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+                {children}
               </View>
             </GestureDetector>
-            <ScrollView
-              bounces={false}
-              keyboardShouldPersistTaps="handled"
-              onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-              onContentSizeChange={(_width, height) => setContentHeight(height)}
-            >
-              {/* Dragging the content closes the sheet unless the content needs to scroll. */}
-              <GestureDetector
-                gesture={createDragGesture().enabled(contentHeight <= viewportHeight + 1)}
-              >
-                <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
-                  {children}
-                </View>
-              </GestureDetector>
-            </ScrollView>
-          </Animated.View>
-        </KeyboardAvoidingView>
+          </ScrollView>
+        </Animated.View>
       </GestureHandlerRootView>
-    </Modal>
+    </QueuedModal>
   );
 }
 
@@ -139,15 +124,12 @@ export function useSheet() {
   const [isOpen, setIsOpen] = useState(false);
   return {
     isOpen,
-    open: () => {
-      Keyboard.dismiss();
-      setIsOpen(true);
-    },
+    open: () => setIsOpen(true),
     close: () => setIsOpen(false),
     /** Runs `action` once the sheet is gone: iOS presents no picker or modal over a closing one. */
     closeAndRun: (action: () => void) => {
       setIsOpen(false);
-      setTimeout(action, SLIDE_DURATION_MS + MODAL_DISMISSAL_MS);
+      runAfterModals(action);
     },
   };
 }

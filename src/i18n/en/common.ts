@@ -32,6 +32,8 @@ export const common = {
     offlinePill: 'Offline · showing what’s saved',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your pet’s history is safe. If this may be an emergency, contact a vet.',
+    missingTitle: 'Nothing to show',
+    missingAction: 'Go back',
     notFoundTitle: 'This page doesn’t exist',
     notFoundMessage: 'The link may be out of date.',
     notFoundAction: 'Go to Pawlantern',

@@ -2,10 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailScreen } from '@/components/app/DetailScreen';
 import { ReminderForm } from '@/components/reminders/ReminderForm';
-import { BackHeader } from '@/components/ui/Headers';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
 import { useReminderSeries, useUpdateReminder } from '@/hooks/useReminders';
 import type { ReminderResponse } from '@/network/generated';
 import { getEditedValues } from '@/validation/reminderFormSchema';
@@ -15,11 +13,7 @@ export default function EditReminderScreen() {
   const { reminderId } = useLocalSearchParams<{ reminderId: string }>();
   const query = useReminderSeries(reminderId);
   if (query.data) return <EditForm initialReminder={query.data.current} />;
-  return (
-    <Screen header={<BackHeader title={t('form.editTitle')} />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <DetailScreen title={t('form.editTitle')} query={query} />;
 }
 
 function EditForm({ initialReminder }: { initialReminder: ReminderResponse }) {

@@ -1,20 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { DetailScreen } from '@/components/app/DetailScreen';
 import { ReminderDetail } from '@/components/reminders/ReminderDetail';
-import { BackHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
-import { QueryState } from '@/components/ui/QueryState';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { usePets } from '@/hooks/usePets';
+import { usePet } from '@/hooks/usePets';
 import { useReminderSeries } from '@/hooks/useReminders';
 
 export default function ReminderScreen() {
   const { t } = useTranslation('reminders');
   const { reminderId } = useLocalSearchParams<{ reminderId: string }>();
   const query = useReminderSeries(reminderId);
-  const { data: pets = [] } = usePets();
-  const pet = pets.find(({ id }) => id === query.data?.current.petId);
+  const pet = usePet(query.data?.current.petId);
   const pending = query.data?.pending;
 
   const editButton =
@@ -26,14 +23,8 @@ export default function ReminderScreen() {
       />
     ) : undefined;
   return (
-    <Screen header={<BackHeader title={t('detail.title')} actions={editButton} />}>
-      <QueryState query={query}>
-        {(series) => (
-          <ScreenScrollView onRefresh={query.refetch}>
-            <ReminderDetail series={series} pet={pet} />
-          </ScreenScrollView>
-        )}
-      </QueryState>
-    </Screen>
+    <DetailScreen title={t('detail.title')} actions={editButton} query={query}>
+      {(series) => <ReminderDetail series={series} pet={pet} />}
+    </DetailScreen>
   );
 }

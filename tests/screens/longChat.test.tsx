@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { StoredMessage } from '@/components/chat/StoredMessage';
+
+import { DEFAULT_ANSWER_TEXT } from '../../dev/standInServer/handlers/messages';
+import { LongChatApp, NEWEST_TEXT } from '../support/LongChatApp';
+import { advanceTime, enterText, pressControl, sendChatText } from '../support/TestApp';
+
+jest.mock('@/components/chat/StoredMessage', () => ({
+  StoredMessage: jest.fn(jest.requireActual('@/components/chat/StoredMessage').StoredMessage),
+}));
+
+// Milo's chat is refetched too.
+const EMPTY_CHAT_PAGE_COUNT = 1;
+
+async function openChat() {
+  const app = new LongChatApp(300);
+  await app.launch();
+  await screen.findByText(NEWEST_TEXT);
+  await advanceTime(1000);
+  return app;
+}
+
+async function countRefetchRequests(app: LongChatApp): Promise<number> {
+  await advanceTime(1000);
+  const earlierCount = app.pageRequestCount;
+  await app.reportMessageChange();
+  await advanceTime(1000);
+  return app.pageRequestCount - earlierCount;
+}
+
+it('re-renders no message row while the owner types', async () => {
+  await openChat();
+  const renderCount = jest.mocked(StoredMessage).mock.calls.length;
+
+  for (const text of ['S', 'She', 'She is limping']) await enterText('Message', text);
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(StoredMessage).toHaveBeenCalledTimes(renderCount);
+});
+
+it('refetches only the newest pages once the owner sends a message', async () => {
+  const app = await openChat();
+  await app.loadAllPages();
+
+  await sendChatText('She is limping');
+
+  await screen.findByText(DEFAULT_ANSWER_TEXT);
+  expect(await countRefetchRequests(app)).toBe(4 + EMPTY_CHAT_PAGE_COUNT);
+});
+
+it('refetches only the newest pages of a chat that the owner has left', async () => {
+  const app = await openChat();
+  await app.loadAllPages();
+
+  await pressControl('Luna, switch pet');
+  await pressControl(/Milo/, 'radio');
+
+  expect(await countRefetchRequests(app)).toBe(4 + EMPTY_CHAT_PAGE_COUNT);
+});
