@@ -8,7 +8,12 @@ from PIL import Image
 
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.live_check.schemas import FrameCommand
-from pawlantern.media.image_quality import ImageQuality, PhotoProblem, measure_image_quality
+from pawlantern.media.image_quality import (
+    ANALYSIS_SIDE,
+    ImageQuality,
+    PhotoProblem,
+    measure_image_quality,
+)
 
 MAX_FRAME_BYTES = 500 * 2**10
 MAX_FRAME_PIXELS = 2_500_000
@@ -38,7 +43,8 @@ def analyze_frame(command: FrameCommand) -> Frame:
         with Image.open(BytesIO(command.jpeg), formats=["JPEG"]) as image:
             if image.width * image.height > MAX_FRAME_PIXELS:
                 raise ApiError(ErrorCode.FILE_TOO_LARGE, too_large_message)
-            image.draft("L", image.size)
+            # Decoding in gray at a reduced size halves the time.
+            image.draft("L", (ANALYSIS_SIDE, ANALYSIS_SIDE))
             return Frame(command.jpeg, measure_image_quality(image), command.is_chosen)
     except (OSError, Image.DecompressionBombError) as error:
         raise ApiError(ErrorCode.FILE_UNREADABLE, "jpeg is not a readable JPEG image") from error

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from itertools import islice
 
 from pawlantern.clinical.answers import Answer, FollowUp, FollowUpKind, SectionKind
 from pawlantern.clinical.terms import TriageLevel
@@ -32,7 +33,7 @@ def summarize_answer(answer: Answer) -> str:
             first_statements.get(SectionKind.NEXT_STEPS),
         ]
     else:
-        details = [*first_statements.values()][:2]
+        details = [*islice(first_statements.values(), 2)]
     return " ".join(filter(None, [answer.text, *details]))
 
 
