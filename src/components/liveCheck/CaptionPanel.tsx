@@ -14,6 +14,7 @@ import { getErrorMessage } from '@/i18n/errorMessages';
 import type { AnswerContent } from '@/network/generated';
 
 import { OverlayChip } from './OverlayChip';
+import { useIsShortWindow } from './useIsShortWindow';
 
 // Longer captions use smaller type, so that the picture stays in view.
 const MAX_LARGE_CAPTION_LENGTH = 110;
@@ -40,6 +41,7 @@ export function CaptionPanel({ check, transcript, onSend }: CaptionPanelProps) {
     return error ? getErrorMessage(error) : t('thinking');
   }
   const caption = getCaption();
+  const isCompact = useIsShortWindow() || caption.length > MAX_LARGE_CAPTION_LENGTH;
 
   return (
     <Column gap="sm" style={styles.panel}>
@@ -51,11 +53,7 @@ export function CaptionPanel({ check, transcript, onSend }: CaptionPanelProps) {
             </Text>
           ) : null}
           {answer?.triage && <TriageBadge level={answer.triage} />}
-          <Text
-            aria-live="polite"
-            variant={caption.length > MAX_LARGE_CAPTION_LENGTH ? 'body' : 'lead'}
-            color="onHero"
-          >
+          <Text aria-live="polite" variant={isCompact ? 'body' : 'lead'} color="onHero">
             {caption}
           </Text>
           {answer && <ReplyOptions answer={answer} onSelect={onSend} />}
@@ -104,12 +102,13 @@ function ReplyOptions({
   answer: AnswerContent;
   onSelect: (label: string) => void;
 }) {
+  const isShortWindow = useIsShortWindow();
   if (!followUp) return null;
   const chips = followUp.options.map(({ label }) => (
     <OverlayChip key={label} label={label} onPress={() => onSelect(label)} />
   ));
-  // Every red flag has to be seen before "None of these", so only a long choice scrolls sideways.
-  if (followUp.kind === 'choice' && chips.length > MAX_WRAPPED_CHOICE_COUNT) {
+  // Every red flag has to be seen before "None of these", so only a choice scrolls sideways.
+  if (followUp.kind === 'choice' && (isShortWindow || chips.length > MAX_WRAPPED_CHOICE_COUNT)) {
     return (
       <ScrollView horizontal keyboardShouldPersistTaps="handled">
         <Row gap="sm">{chips}</Row>

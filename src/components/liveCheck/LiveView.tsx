@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Composer } from '@/components/chat/Composer';
@@ -21,6 +21,7 @@ import { FallbackNotice } from './FallbackNotice';
 import { LiveCamera } from './LiveCamera';
 import { StatusPill } from './StatusPill';
 import { useChosenPhoto } from './useChosenPhoto';
+import { useIsShortWindow } from './useIsShortWindow';
 import { CameraGuide, PhotoGuide } from './Viewfinder';
 import { CONTROL_SIZE, EndButton, MicrophoneButton, MuteButton } from './VoiceControls';
 
@@ -39,6 +40,8 @@ export function LiveView({ check, voice, petName, limitation }: LiveViewProps) {
   const [inputMode, setInputMode] = useState<'voice' | 'off' | 'typing'>('voice');
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useIsShortWindow();
   const photo = useChosenPhoto(check);
   // A screen that locks would end the check.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -66,6 +69,7 @@ export function LiveView({ check, voice, petName, limitation }: LiveViewProps) {
   const hasCamera = limitation !== 'cameraDenied' && !hasCameraFailed;
   const hasTorch = hasCamera && (reply?.allowsTorch ?? true);
   const isTyping = fallbackReason !== null || inputMode === 'typing';
+  const hasRoomForNotice = !isKeyboardOpen && !(isShortWindow && check.ownerText);
   const listeningState = voice.isSpeaking ? 'paused' : 'listening';
 
   return (
@@ -103,7 +107,7 @@ export function LiveView({ check, voice, petName, limitation }: LiveViewProps) {
               />
             )}
           </Row>
-          {fallbackReason && !check.ownerText && <FallbackNotice reason={fallbackReason} />}
+          {fallbackReason && hasRoomForNotice && <FallbackNotice reason={fallbackReason} />}
           <Column style={styles.viewfinder}>
             {hasCamera ? (
               <CameraGuide check={check} petName={petName} />

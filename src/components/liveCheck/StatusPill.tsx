@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/design/theme';
-import { radii, spacing } from '@/design/tokens';
+import { radii, sizes, spacing } from '@/design/tokens';
 
 function formatDuration(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -15,6 +15,7 @@ function formatDuration(seconds: number): string {
 export function StatusPill({ petName }: { petName: string }) {
   const { t } = useTranslation('liveCheck');
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < sizes.narrowWindow;
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
 
   useEffect(() => {
@@ -33,7 +34,7 @@ export function StatusPill({ petName }: { petName: string }) {
     <Row gap="xs" style={styles.pill}>
       <View style={styles.dot} />
       <Text {...textProps} role="heading" numberOfLines={1} style={styles.title}>
-        {t('status', { name: petName })}
+        {isNarrow ? petName : t('status', { name: petName })}
       </Text>
       <Text {...textProps} role="timer" style={styles.timer}>
         · {formatDuration(elapsedSeconds)}
@@ -58,5 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.recording,
   },
   title: { flexShrink: 1 },
-  timer: { fontVariant: ['tabular-nums'] },
+  timer: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 }));
