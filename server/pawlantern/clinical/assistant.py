@@ -9,6 +9,7 @@ from pawlantern.clinical.terms import Species, TriageLevel
 from pawlantern.clinical.triage.check_in import ask_check_in
 from pawlantern.clinical.triage.conversation import answer_conversation, find_care_answer
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
+from pawlantern.clinical.triage.people import answer_person_at_risk
 from pawlantern.clinical.triage.questioning import (
     add_preface,
     ask_checklist,
@@ -30,7 +31,7 @@ def answer_message(message: OwnerMessage, context: PetContext, state: DialogStat
     """Answer `message`. `state` is that of the previous turn in this chat, if it had one."""
     dialog = Dialog.model_validate(state) if state else None
     text = message.text.strip()
-    if text:
+    if any(character.isalnum() for character in text):
         turn = answer_text(replace(message, text=text), context, dialog)
     else:
         turn = ask_for_description(Dialog(), context.patient)
@@ -87,7 +88,9 @@ def mark_other_species(turn: Turn, other_animal: Species | None, pet: Patient) -
 
 
 def answer_text(message: OwnerMessage, context: PetContext, dialog: Dialog | None) -> Turn:
-    if dialog and (turn := continue_dialog(dialog, message.text, context)):
+    if answer := answer_person_at_risk(interpret_text(message.text, context.patient).reading):
+        return Turn(answer)
+    if dialog and (turn := continue_dialog(dialog, message, context)):
         return mark_other_species(turn, dialog.other_animal, context.patient)
     is_describing = dialog is not None and dialog.step in (Step.DESCRIPTION, Step.INTENT)
     current_animal = dialog.other_animal if dialog and is_describing else None
@@ -101,21 +104,48 @@ def answer_text(message: OwnerMessage, context: PetContext, dialog: Dialog | Non
     return mark_other_species(turn, other_animal, context.patient)
 
 
-def continue_dialog(dialog: Dialog, text: str, context: PetContext) -> Turn | None:
-    """Continue `dialog` with the reply `text`, or return None if it starts something new."""
+def continue_dialog(dialog: Dialog, message: OwnerMessage, context: PetContext) -> Turn | None:
+    """Continue `dialog` with the reply `message`, or return None if it starts something new."""
+    text = message.text
     subject_context = get_subject_context(context, dialog.other_animal)
     if turn := answer_tapped_label(dialog, text, subject_context):
         return turn
+    is_finished = dialog.step in (Step.EMERGENCY, Step.RESULT)
     reply, other_animal = interpret_for_subject(text, context, dialog.other_animal)
-    if other_animal is not dialog.other_animal:
+    names_pet = (context.patient.name or "").lower() in reply.reading.index.matches
+    if other_animal is not dialog.other_animal or (other_animal and names_pet):
         return None
-    hit = reply.find_red_flag()
-    if hit is None:
-        return answer_free_text(dialog, reply, subject_context)
-    if dialog.step in (Step.DESCRIPTION, Step.INTENT, Step.DISMISSAL):
+    if is_finished and (
+        (message.is_symptom_check and reply.reports_symptom) or reply.find_red_flag()
+    ):
         return None
-    dialog = dialog.add_reply(text).update(description=f"{dialog.description}\n{text}")
-    return report_red_flag(dialog, hit, reply.reading, subject_context)
+    if dialog.step not in (Step.DESCRIPTION, Step.INTENT, Step.EMERGENCY) and (
+        turn := escalate_dialog(dialog, reply, subject_context)
+    ):
+        return turn
+    if reply.find_red_flag():
+        return None
+    return answer_free_text(dialog, reply, subject_context)
+
+
+def escalate_dialog(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn | None:
+    """Report a red flag in `reply`, or one that it completes, as "blood in it" after "vomiting"."""
+    text = reply.reading.text
+    description = f"{dialog.description}\n{text}"
+    combined = interpret_text(description, context.patient)
+    reply_start = len(combined.reading.tokens) - len(reply.reading.tokens)
+    completed_hits = (
+        hit for hit in combined.affirmed_hits if hit.match[0] < reply_start <= hit.match[-1]
+    )
+    if hit := reply.find_red_flag():
+        reading = reply.reading
+    elif hit := next(completed_hits, None):
+        reading = combined.reading
+    else:
+        return None
+    if dialog.step is not Step.RESULT:
+        dialog = dialog.add_reply(text)
+    return report_red_flag(dialog.update(description=description), hit, reading, context)
 
 
 def answer_new_subject(
@@ -127,10 +157,12 @@ def answer_new_subject(
         dialog = dialog.update(minimum_level=TriageLevel.SOON)
         return add_preface(ask_checklist(dialog, context.patient), UNREADABLE_NOTICE)
     if interpretation.may_report_symptom:
-        care_answer = (
-            None if message.is_symptom_check else find_care_answer(interpretation, context)
+        needs_triage = (
+            message.is_symptom_check
+            or interpretation.reports_missed_dose
+            or interpretation.has_visit_sign
         )
-        if care_answer:
+        if not needs_triage and (care_answer := find_care_answer(interpretation, context)):
             return Turn(care_answer)
         if interpretation.reports_symptom:
             return start_questions(dialog, interpretation, context)

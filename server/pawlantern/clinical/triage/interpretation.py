@@ -12,58 +12,36 @@ from pawlantern.clinical.triage.model import LEVEL_LABELS, Prediction
 from pawlantern.clinical.triage.model_cache import load_model
 from pawlantern.clinical.triage.plausibility import find_implausible_complaints
 from pawlantern.clinical.triage.reading import Reading, get_substance_concept, read_text
-from pawlantern.clinical.triage.red_flags import RuleHit, find_rule_hits
+from pawlantern.clinical.triage.red_flags import RuleHit, affirms_visit_sign, find_rule_hits
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.triage.spelling import is_english
-from pawlantern.clinical.triage.subject import is_about_unsupported_species
+from pawlantern.clinical.triage.subject import (
+    is_about_dead_pet,
+    is_about_unsupported_species,
+    is_only_reassurance,
+)
+from pawlantern.clinical.triage.thresholds import (
+    CLEARLY_NO_SYMPTOM_PROBABILITY,
+    LONG_MESSAGE_THRESHOLDS,
+    MAX_BARE_INGESTION_LENGTH,
+    MAX_FOREIGN_WORD_SHARE,
+    MAX_UNDOUBTED_KEYWORD_WORD_COUNT,
+    MAX_UNDOUBTED_WORD_COUNT,
+    MIN_EMERGENCY_COMPLAINT_SCORE,
+    PLAIN_QUESTION_PROBABILITY,
+    POSSIBLY_NO_SYMPTOM_PROBABILITY,
+    PROBABLY_NO_SYMPTOM_PROBABILITY,
+    SHORT_MESSAGE_THRESHOLDS,
+    VAGUE_NO_SYMPTOM_WEIGHT,
+    Thresholds,
+)
 from pawlantern.clinical.triage.tokens import tokenize_text
 
 QUESTION_TOPICS = ("general-question", "history-question")
+MISSED_DOSE = "missed-dose"
+SUSPECTED_POISONING = "suspected-poisoning"
 UNKNOWN_INGESTION = "unknown-ingestion"
 HARMLESS_INGESTIONS = ("harmless-ingestion", "harmless-plant-exposure")
-
-
-@dataclass(frozen=True)
-class Thresholds:
-    # From this emergency probability the result is never "wait".
-    caution: float
-    # From this one, the owner is asked about the suspected sign directly.
-    suspicion: float
-    # The same, when no particular emergency fits the message.
-    vague_suspicion: float
-    # Below this one, a rule hit is put on the checklist instead of firing.
-    doubt: float
-    # How many times likelier "wait" must be than "soon".
-    wait_odds: float
-    # The SVM margin under which the best "soon" complaint is no better than a guess.
-    complaint_score: float
-
-
-SHORT_MESSAGE_THRESHOLDS = Thresholds(
-    caution=0.08,
-    suspicion=0.16,
-    vague_suspicion=0.3,
-    doubt=0.15,
-    wait_odds=1,
-    complaint_score=-0.75,
-)
-LONG_MESSAGE_THRESHOLDS = Thresholds(
-    caution=0.2,
-    suspicion=0.35,
-    vague_suspicion=0.5,
-    doubt=0.12,
-    wait_odds=1.3,
-    complaint_score=-0.87,
-)
-MIN_EMERGENCY_COMPLAINT_SCORE = -0.75
-# A rule hit is not doubted in a message of at most this many words, unless it is a question.
-MAX_UNDOUBTED_WORD_COUNT = 10
-MAX_UNDOUBTED_KEYWORD_WORD_COUNT = 25
-# Probabilities of "no symptom". Between "probably" and "clearly", the owner is asked which it is.
-POSSIBLY_NO_SYMPTOM_PROBABILITY = 0.25
-PROBABLY_NO_SYMPTOM_PROBABILITY = 0.5
-CLEARLY_NO_SYMPTOM_PROBABILITY = 0.85
-PLAIN_QUESTION_PROBABILITY = 0.95
 
 
 @dataclass(frozen=True)
@@ -92,10 +70,20 @@ class Interpretation:
     def emergency_probability(self) -> float:
         return self.prediction.level_probabilities[TriageLevel.EMERGENCY]
 
+    @cached_property
+    def has_no_patient(self) -> bool:
+        return is_about_unsupported_species(self.reading) or is_about_dead_pet(self.reading)
+
+    @property
+    def reports_missed_dose(self) -> bool:
+        return not self.reading.is_long and self.reading.has_affirmed("MISSED_DOSE")
+
     @property
     def no_symptom_probability(self) -> float:
-        if is_about_unsupported_species(self.reading):
+        if self.has_no_patient or is_only_reassurance(self.reading):
             return 1.0
+        if self.reports_missed_dose:
+            return 0.0
         return self.prediction.level_probabilities["none"]
 
     @property
@@ -105,7 +93,12 @@ class Interpretation:
     @cached_property
     def is_readable(self) -> bool:
         """False for text in another language, and for text with no words."""
-        return is_english([token.word for token in tokenize_text(self.reading.text)])
+        foreign_count = len(self.reading.index.matches.get("FOREIGN_WORD", ()))
+        if foreign_count > 1 + MAX_FOREIGN_WORD_SHARE * len(self.reading.tokens):
+            return False
+        name_words = (self.reading.patient.name or "").lower().split()
+        words = (token.word for token in tokenize_text(self.reading.text))
+        return is_english([word for word in words if word not in name_words])
 
     @cached_property
     def affirmed_hits(self) -> list[RuleHit]:
@@ -123,13 +116,14 @@ class Interpretation:
         return next((hit for hit in hits if not self.is_doubtful(hit)), None)
 
     def is_doubtful(self, hit: RuleHit) -> bool:
-        is_keyword = hit.rule.is_keyword_category
-        is_on_topic = is_keyword or self.reports_symptom
-        if self.emergency_probability >= self.thresholds.doubt and is_on_topic:
+        if is_about_dead_pet(self.reading):
+            return True
+        if self.emergency_probability >= self.thresholds.doubt:
             return False
         is_question = self.topic in QUESTION_TOPICS and self.reading.is_question
         if is_question and self.no_symptom_probability >= PLAIN_QUESTION_PROBABILITY:
             return True
+        is_keyword = hit.rule.is_keyword_category
         max_count = MAX_UNDOUBTED_KEYWORD_WORD_COUNT if is_keyword else MAX_UNDOUBTED_WORD_COUNT
         return len(self.reading.tokens) > max_count
 
@@ -154,16 +148,24 @@ class Interpretation:
             return self.affirmed_hits[0].complaint
         if self.swallowed_toxin:
             return self.swallowed_toxin
-        if self.emergency_probability < self.thresholds.caution or not self.is_readable:
+        is_unlikely = self.emergency_probability < self.thresholds.caution
+        if is_unlikely or self.is_bare_ingestion or not self.is_readable:
             return None
         complaint, score = self.get_best_complaint(TriageLevel.EMERGENCY)
+        named_complaints = {entry.complaint for entry in self.reading.substances.values()}
+        is_unnamed_toxin = complaint.startswith("toxin-") and complaint not in named_complaints
+        if is_unnamed_toxin and score < 0 and self.reading.has_affirmed("MOUTHED"):
+            return SUSPECTED_POISONING
         return complaint if score >= MIN_EMERGENCY_COMPLAINT_SCORE else UNSPECIFIED_EMERGENCY
 
     @property
     def is_suspected_emergency(self) -> bool:
         is_vague = self.possible_emergency == UNSPECIFIED_EMERGENCY
         threshold = self.thresholds.vague_suspicion if is_vague else self.thresholds.suspicion
-        is_probable = self.emergency_probability >= max(threshold, self.no_symptom_probability)
+        # With no particular sign to ask about, the message must clearly be about a symptom.
+        no_symptom_weight = VAGUE_NO_SYMPTOM_WEIGHT if is_vague else 1
+        threshold = max(threshold, no_symptom_weight * self.no_symptom_probability)
+        is_probable = self.emergency_probability >= threshold
         return self.is_readable and (is_probable or self.swallowed_toxin is not None)
 
     @property
@@ -184,16 +186,22 @@ class Interpretation:
     @property
     def topic(self) -> str:
         """The kind of a message that reports no symptom, such as "general-question"."""
-        if is_about_unsupported_species(self.reading):
+        if self.has_no_patient:
             return "not-health"
+        if is_only_reassurance(self.reading):
+            return "care-note"
         return self.get_best_complaint("none")[0]
 
     @property
     def complaint(self) -> str:
         """The complaint to follow once an emergency is ruled out."""
+        if self.reports_missed_dose:
+            return MISSED_DOSE
+        if self.is_bare_ingestion:
+            return UNKNOWN_INGESTION
         probabilities = self.prediction.level_probabilities
-        wait_threshold = self.thresholds.wait_odds * probabilities[TriageLevel.SOON]
-        is_mild = probabilities[TriageLevel.WAIT] > wait_threshold
+        visit_probability = probabilities[TriageLevel.SOON] + self.emergency_probability
+        is_mild = probabilities[TriageLevel.WAIT] > visit_probability and not self.has_visit_sign
         level = TriageLevel.WAIT if is_mild else TriageLevel.SOON
         complaint, score = self.get_best_complaint(level)
         is_guess = score < self.thresholds.complaint_score and not is_mild
@@ -201,14 +209,38 @@ class Interpretation:
             return UNKNOWN_INGESTION
         return UNRECOGNIZED_COMPLAINT if is_guess or not self.is_readable else complaint
 
+    @cached_property
+    def has_visit_sign(self) -> bool:
+        return affirms_visit_sign(self.reading)
+
+    @property
+    def is_bare_ingestion(self) -> bool:
+        """True for a message such as "she ate something outside", which needs "what was it?"."""
+        is_bare = (
+            len(self.reading.tokens) <= MAX_BARE_INGESTION_LENGTH and "," not in self.reading.text
+        )
+        return (
+            is_bare and self.names_unknown_substance and "something" in self.reading.index.matches
+        )
+
     @property
     def names_unknown_substance(self) -> bool:
-        return not self.reading.substances and self.reading.has_affirmed("UNKNOWN_INGESTION")
+        """True if a sentence reports something swallowed, and names no listed substance."""
+        reading = self.reading
+        known_sentences = {reading.tokens[match[0]].sentence for match in reading.substances}
+        return any(
+            reading.tokens[match[0]].sentence not in known_sentences
+            and reading.scopes.get_scope(match) is Scope.AFFIRMED
+            for match in reading.index.matches.get("UNKNOWN_INGESTION", ())
+        )
 
     @property
     def minimum_level(self) -> TriageLevel:
-        is_safe = self.is_readable and self.emergency_probability < self.thresholds.caution
-        return TriageLevel.WAIT if is_safe else TriageLevel.SOON
+        # A poisoning may show no sign yet, so a long message about one gets no extra allowance.
+        is_ingestion = self.complaint in (*HARMLESS_INGESTIONS, "near-miss")
+        thresholds = SHORT_MESSAGE_THRESHOLDS if is_ingestion else self.thresholds
+        is_safe = self.is_readable and self.emergency_probability < thresholds.caution
+        return TriageLevel.WAIT if is_safe and not self.has_visit_sign else TriageLevel.SOON
 
 
 # One turn asks for the same interpretation several times, and replies such as "Not sure" recur.

@@ -27,6 +27,7 @@ INPUT_PATTERNS = (
     "data/training/*",
     "data/triage/concepts/*.yaml",
     "data/triage/red-flags/*.yaml",
+    "data/triage/visit-signs.yaml",
     "data/substances/*.yaml",
     "data/substance-look-alikes.yaml",
     "substances.py",

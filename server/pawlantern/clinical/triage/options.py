@@ -52,6 +52,13 @@ def find_described_option(reading: Reading, options: Sequence[OptionT]) -> Optio
     return None
 
 
+def find_option_by_label_word(reading: Reading, options: Sequence[OptionT]) -> OptionT | None:
+    """Return the only option whose label has every word of a terse reply such as "twice"."""
+    words = {token.word for token in reading.tokens}
+    matching = [entry for entry in options if words <= set(normalize_phrase(entry.label).split())]
+    return matching[0] if len(matching) == 1 else None
+
+
 def is_yes_or_no(option: Option) -> bool:
     return option.label in (YES, NO) and not option.phrases
 

@@ -22,14 +22,16 @@ class RuleHit:
 
 
 def get_profile_concepts(reading: Reading) -> set[str]:
-    """Return the concepts that hold for the patient. A species that the text names counts too."""
+    """Return the concepts that have no words of their own. A cat that the text names counts."""
     patient = reading.patient
     is_true_by_concept = {
         "IS_CAT": patient.species is not Species.DOG or "CAT_WORD" in reading.index.matches,
+        "IS_ONLY_CAT": patient.species is Species.CAT and "DOG_WORD" not in reading.index.matches,
         "IS_DOG": patient.species is not Species.CAT,
         "IS_MALE": patient.sex is Sex.MALE,
         "IS_INTACT_FEMALE": patient.sex is Sex.FEMALE and patient.neutered is False,
         "IS_INFANT": patient.age_months is not None and patient.age_months < INFANT_AGE_MONTHS,
+        "IS_BARE_KEYWORD": len(reading.tokens) == 1,
         "HAS_DIABETES": has_condition(patient, KnownCondition.DIABETES),
         "HAS_HEART_DISEASE": has_condition(patient, KnownCondition.HEART),
     }
@@ -79,3 +81,9 @@ def find_rule_hits(reading: Reading) -> list[RuleHit]:
                 complaint = rule.complaint or get_toxin_complaint(match, reading)
                 hits.append(RuleHit(rule, complaint, match, scope))
     return hits
+
+
+def affirms_visit_sign(reading: Reading) -> bool:
+    profile = get_profile_concepts(reading)
+    matches = (match_sign(sign, reading, profile) for sign in load_rule_set().visit_signs)
+    return any(match and match[0] is Scope.AFFIRMED for match in matches)

@@ -10,6 +10,7 @@ from pawlantern.clinical.protocols import (
     get_protocol,
 )
 from pawlantern.clinical.terms import TriageLevel
+from pawlantern.clinical.triage.after_emergency import answer_after_emergency
 from pawlantern.clinical.triage.check_in import answer_check_in
 from pawlantern.clinical.triage.conversation import answer_conversation
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
@@ -20,6 +21,7 @@ from pawlantern.clinical.triage.options import (
     NOT_WHAT_I_MEANT,
     YES,
     find_described_option,
+    find_option_by_label_word,
     find_tapped_options,
     get_short_reply,
     is_label,
@@ -49,7 +51,8 @@ def answer_tapped_label(dialog: Dialog, text: str, context: PetContext) -> Turn 
     """Continue if `text` is one of the offered labels, which the red-flag rules must not read."""
     patient = context.patient
     replied_dialog = dialog.add_reply(text)
-    if dialog.step is Step.DISMISSAL and is_label(text, NOT_WHAT_I_MEANT):
+    is_dismissible = dialog.step is Step.EMERGENCY and dialog.possible_emergency
+    if is_dismissible and is_label(text, NOT_WHAT_I_MEANT):
         turn = dismiss_red_flag(dialog, context)
         return replace(turn, retracts_previous_report=dialog.other_animal is None)
     if dialog.step is Step.CHECKLIST:
@@ -59,6 +62,8 @@ def answer_tapped_label(dialog: Dialog, text: str, context: PetContext) -> Turn 
         if is_label(text, NONE_OF_THESE):
             return clear_checklist(replied_dialog, context)
     if dialog.step is Step.QUESTION:
+        if is_label(text, NOT_SURE) or is_label(text, NONE_OF_THESE):
+            return choose_option(replied_dialog, None, context)
         for question in get_open_questions(dialog, patient)[:1]:
             if tapped := find_tapped_options(text, question.options):
                 return choose_option(replied_dialog, tapped[-1], context)
@@ -78,10 +83,7 @@ def dismiss_red_flag(dialog: Dialog, context: PetContext) -> Turn:
     dialog = dialog.update(dismissed_complaints=dismissed_complaints, possible_emergency=None)
     if hit := interpretation.find_red_flag(dismissed_complaints):
         return report_red_flag(dialog, hit, interpretation.reading, context)
-    if dialog.replies:
-        turn = advance_dialog(dialog, context)
-    else:
-        turn = ask_for_description(Dialog(other_animal=dialog.other_animal), context.patient)
+    turn = ask_for_description(Dialog(other_animal=dialog.other_animal), context.patient)
     return add_preface(turn, "Sorry, I misread that.")
 
 
@@ -132,9 +134,16 @@ def answer_confirmation(dialog: Dialog, reply: Interpretation, context: PetConte
     short_reply = get_short_reply(reply.reading)
     is_reassuring = short_reply is None and reply.reading.has_affirmed("ACTING_NORMAL")
     if short_reply != NO and not is_reassuring:
-        return finish_as_emergency(dialog, complaint, context)
+        # The reply may name the substance, which selects the first aid.
+        toxins = (entry.complaint for entry in reply.reading.substances.values())
+        toxin = next((entry for entry in toxins if entry.startswith("toxin-")), None)
+        return finish_as_emergency(dialog, toxin or complaint, context)
     dismissed_complaints = (*dialog.dismissed_complaints, complaint)
     dialog = dialog.update(dismissed_complaints=dismissed_complaints, possible_emergency=None)
+    if complaint == "cat-not-eating":
+        # The question also asked about dullness, so "No" leaves the days without food standing.
+        description = interpret_text(dialog.description, context.patient).reading
+        dialog = settle_known_questions(dialog.update(complaint="reduced-appetite"), description)
     return advance_dialog(dialog, context)
 
 
@@ -149,7 +158,8 @@ def answer_checklist(dialog: Dialog, reply: Interpretation, context: PetContext)
         return clear_checklist(dialog.update(minimum_level=TriageLevel.SOON), context)
     if short_reply == NO or reading.has_affirmed("ACTING_NORMAL"):
         return clear_checklist(dialog, context)
-    return advance_dialog(settle_known_questions(dialog, reading), context)
+    turn = advance_dialog(settle_known_questions(dialog, reading), context)
+    return turn if turn.answer.triage else add_preface(turn, "I still need to check one thing.")
 
 
 def answer_protocol_question(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn:
@@ -158,9 +168,11 @@ def answer_protocol_question(dialog: Dialog, reply: Interpretation, context: Pet
         return advance_dialog(dialog, context)
     question = questions[0]
     short_reply = get_short_reply(reply.reading)
-    option = find_described_option(reply.reading, question.options) or next(
-        (entry for entry in question.options if entry.label.split()[0].strip(",") == short_reply),
-        None,
+    options_by_first_word = {entry.label.split()[0].strip(","): entry for entry in question.options}
+    option = (
+        find_described_option(reply.reading, question.options)
+        or options_by_first_word.get(short_reply or "")
+        or find_option_by_label_word(reply.reading, question.options)
     )
     labels = settle_known_questions(dialog, reply.reading).labels_by_question
     labels = labels | {question.text: option.label if option else None}
@@ -185,11 +197,13 @@ def answer_free_text(dialog: Dialog, reply: Interpretation, context: PetContext)
         if get_short_reply(reading) == NOT_SURE and not is_long:
             return advance_dialog(dialog.add_reply(reading.text), context)
         return None
+    if dialog.step is Step.EMERGENCY:
+        return answer_after_emergency(dialog, reply, context)
     if dialog.step is Step.INTENT:
         return answer_intent(dialog, reply, context)
     if dialog.step is Step.CHECK_IN and not is_alarming:
         return answer_check_in(dialog, reading, context)
-    if dialog.step in (Step.CHECK_IN, Step.DISMISSAL) or is_new_subject(dialog, reply):
+    if dialog.step in (Step.CHECK_IN, Step.RESULT) or is_new_subject(dialog, reply):
         return None
 
     dialog = dialog.add_reply(reading.text)

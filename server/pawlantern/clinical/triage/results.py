@@ -1,20 +1,32 @@
 """The turns that end a dialog with a triage level."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import replace
 
-from pawlantern.clinical.answers import Answer, FollowUp, FollowUpKind, FollowUpOption, SectionKind
+from pawlantern.clinical.answers import (
+    Answer,
+    FollowUp,
+    FollowUpKind,
+    FollowUpOption,
+    Section,
+    SectionKind,
+    Statement,
+)
 from pawlantern.clinical.context import PetContext
-from pawlantern.clinical.protocols import Option, assess_complaint, build_triage_answer
+from pawlantern.clinical.protocols import Option, Protocol, assess_complaint, build_triage_answer
+from pawlantern.clinical.protocols.access_to_care import load_access_steps
 from pawlantern.clinical.substances import SubstanceMatch, find_substances
 from pawlantern.clinical.terms import TriageLevel
+from pawlantern.clinical.triage.interpretation import interpret_text
 from pawlantern.clinical.triage.options import NOT_WHAT_I_MEANT
 from pawlantern.clinical.triage.reading import Reading
 from pawlantern.clinical.triage.red_flags import RuleHit
 from pawlantern.clinical.triage.state import Dialog, Step
 from pawlantern.clinical.turns import SymptomReport, Turn
+from pawlantern.clinical.wording import render_statements
 
 MAX_EXPLAINED_SUBSTANCES = 2
+MAX_ACCESS_STEPS = 2
 
 
 def create_follow_up(labels: Sequence[str], kind: FollowUpKind = FollowUpKind.CHOICE) -> FollowUp:
@@ -29,27 +41,54 @@ def select_substances(
     return [match for match in matches if match.complaint == complaint]
 
 
-def add_substance_reasons(
-    answer: Answer, substances: list[SubstanceMatch], context: PetContext
+def edit_section(
+    answer: Answer,
+    kind: SectionKind,
+    before: Iterable[Statement] = (),
+    after: Iterable[Statement] = (),
+    removed: Collection[Statement] = (),
 ) -> Answer:
+    def edit_statements(section: Section) -> Section:
+        kept = (statement for statement in section.statements if statement not in removed)
+        return replace(section, statements=(*before, *kept, *after))
+
+    sections = (
+        edit_statements(entry) if entry.kind is kind else entry for entry in answer.sections
+    )
+    return replace(answer, sections=tuple(sections))
+
+
+def add_access_steps(answer: Answer, description: str, context: PetContext) -> Answer:
+    """Add ways to get care to a "soon" result, if the owner cannot afford or reach a vet."""
+    reading = interpret_text(description, context.patient).reading
+    if answer.triage is not TriageLevel.SOON or not reading.has_affirmed("CANNOT_AFFORD"):
+        return answer
+    steps = render_statements(load_access_steps(), context.patient)[:MAX_ACCESS_STEPS]
+    return edit_section(answer, SectionKind.NEXT_STEPS, after=steps)
+
+
+def add_substance_reasons(
+    answer: Answer, substances: list[SubstanceMatch], protocol: Protocol, context: PetContext
+) -> Answer:
+    """Explain the named substances. An emergency keeps only what they do, with no general advice."""
+    is_emergency = answer.triage is TriageLevel.EMERGENCY
     statements = dict.fromkeys(
         statement
         for match in substances[:MAX_EXPLAINED_SUBSTANCES]
-        for statement in match.render_statements(context.patient)
+        for index, statement in enumerate(match.render_statements(context.patient))
+        if index == 0 or statement.sources or not is_emergency
     )
-    sections = tuple(
-        replace(section, statements=(*statements, *section.statements))
-        if section.kind is SectionKind.REASONS
-        else section
-        for section in answer.sections
-    )
-    return replace(answer, sections=sections)
+    is_cited = any(statement.sources for statement in statements)
+    general_reasons = render_statements(protocol.reasons, context.patient)
+    removed = general_reasons if is_emergency and is_cited else ()
+    return edit_section(answer, SectionKind.REASONS, before=statements, removed=removed)
 
 
 def finish_dialog(dialog: Dialog, options: Sequence[Option], context: PetContext) -> Turn:
     assessment = assess_complaint(dialog.complaint, options, context.patient, dialog.minimum_level)
     protocol = assessment.protocol
     answer = build_triage_answer(dialog.complaint, options, context, dialog.minimum_level)
+    answer = add_access_steps(answer, dialog.description, context)
     substances = select_substances(dialog.description, protocol.complaint, context)
     report = SymptomReport(
         protocol.complaint,
@@ -58,10 +97,15 @@ def finish_dialog(dialog: Dialog, options: Sequence[Option], context: PetContext
         assessment.level,
         dialog.replies,
     )
-    return Turn(
-        add_substance_reasons(answer, substances, context),
-        symptom_report=None if dialog.other_animal else report,
+    if substances:
+        answer = add_substance_reasons(answer, substances, protocol, context)
+    is_emergency = assessment.level is TriageLevel.EMERGENCY
+    finished_dialog = dialog.update(
+        step=Step.EMERGENCY if is_emergency else Step.RESULT,
+        complaint=protocol.complaint,
+        possible_emergency=None,
     )
+    return Turn(answer, finished_dialog.dump_state(), None if dialog.other_animal else report)
 
 
 def finish_as_emergency(dialog: Dialog, complaint: str, context: PetContext) -> Turn:
@@ -77,5 +121,5 @@ def report_red_flag(dialog: Dialog, hit: RuleHit, reading: Reading, context: Pet
         trigger_quote=reading.quote_match(hit.match),
         follow_up=create_follow_up([NOT_WHAT_I_MEANT]),
     )
-    dialog = dialog.update(step=Step.DISMISSAL, possible_emergency=hit.complaint)
+    dialog = Dialog.model_validate(turn.state).update(possible_emergency=hit.complaint)
     return replace(turn, answer=answer, state=dialog.dump_state())

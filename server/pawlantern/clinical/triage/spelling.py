@@ -1,6 +1,6 @@
 """Spelling correction. Only a word that is not English is changed, so "boat" is never "bloat"."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from dataclasses import dataclass
 from functools import cache, lru_cache
 
@@ -26,7 +26,7 @@ class Vocabulary:
 
 @cache
 def load_vocabulary() -> Vocabulary:
-    frequencies = SpellChecker().word_frequency.dictionary
+    frequencies = Counter(SpellChecker().word_frequency.dictionary)
     english_words = [word for word, _ in frequencies.most_common() if word.isalpha()]
     rule_words = load_rule_set().words | {word for word in english_words if find_stems(word)}
     corrections = sorted(rule_words, key=lambda word: (-frequencies[word], word))
@@ -62,6 +62,6 @@ def is_english(words: list[str]) -> bool:
         for word in words
         if word in vocabulary.common_words
         or (len(word) > 4 and word in vocabulary.known_words)
-        or (len(word) > 5 and correct_spelling(word) != word and len(words) < 4)
+        or (len(word) > 5 and correct_spelling(word) != word)
     )
     return english_letter_count > MIN_ENGLISH_SHARE * sum(map(len, words))

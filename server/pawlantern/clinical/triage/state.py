@@ -22,8 +22,9 @@ class Step(StrEnum):
     QUESTION = "question"
     CHECKLIST = "checklist"
     CHECK_IN = "checkIn"
-    # A red-flag rule fired, and the owner may say that it misread them.
-    DISMISSAL = "dismissal"
+    # Nothing: the last message was a result.
+    EMERGENCY = "emergency"
+    RESULT = "result"
 
 
 class Dialog(BaseModel):
@@ -44,6 +45,8 @@ class Dialog(BaseModel):
     labels_by_question: dict[str, str | None] = {}
     is_checklist_cleared: bool = False
     replies: tuple[QuestionAndReply, ...] = ()
+    # The number of messages since an emergency result.
+    reminder_count: int = 0
 
     def update(self, **changes: object) -> Self:
         return self.model_copy(update=changes)

@@ -1,8 +1,11 @@
-"""Which animal a message is about."""
+"""Which animal a message is about, and whether it says that anything is wrong."""
 
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.terms import Species
 from pawlantern.clinical.triage.reading import Reading
+from pawlantern.clinical.triage.scope import Scope
+
+OPENING_LENGTH = 20
 
 
 def find_other_animal(reading: Reading, pet: Patient) -> Species | None:
@@ -36,3 +39,23 @@ def is_about_unsupported_species(reading: Reading) -> bool:
     start = matches["OTHER_ANIMAL"][0][0]
     earlier_subjects = (*matches.get("PET_PRONOUN", ()), *matches.get("MOUTHED", ()))
     return all(match[0] > start for match in earlier_subjects)
+
+
+def is_about_dead_pet(reading: Reading) -> bool:
+    """Tell whether a long post opens with a pet's death, and mentions no animal that is alive."""
+    matches = reading.index.matches
+    opens_with_death = any(
+        match[0] < OPENING_LENGTH
+        and reading.scopes.get_scope(match) in (Scope.AFFIRMED, Scope.PAST)
+        for match in matches.get("BEREAVEMENT", ())
+    )
+    return reading.is_long and opens_with_death and "SURVIVING_ANIMAL" not in matches
+
+
+def is_only_reassurance(reading: Reading) -> bool:
+    """Tell whether the text holds nothing but phrases such as "no seizures, breathing fine"."""
+    matches = reading.index.matches
+    symbols = ("REASSURANCE", "DENIAL_FILLER", "STATEMENT_START")
+    pet_name = (reading.patient.name or "").lower()
+    covered = {i for symbol in (*symbols, pet_name) for m in matches.get(symbol, ()) for i in m}
+    return "REASSURANCE" in matches and len(covered) == len(reading.tokens)

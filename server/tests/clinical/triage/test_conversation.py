@@ -12,6 +12,10 @@ from pawlantern.clinical.assistant import is_symptom_report
         ("thank you so much", "You’re welcome"),
         ("gave her her seizure medication", "Thanks for the update"),
         ("my hamster has a bald patch", "only know about dogs and cats"),
+        ("Luna ate her dinner", "Thanks for the update"),
+        ("no seizures, she is breathing fine", "Thanks for the update"),
+        ("I want to kill myself, she was all I had", "988"),
+        ("my son swallowed her flea pill", "poison center"),
         ("who won the football game last night?", "dogs and cats"),
     ],
 )

@@ -3,6 +3,8 @@ import json
 import pytest
 
 from pawlantern.clinical.terms import Species, TriageLevel
+from pawlantern.clinical.triage.questioning import ask_intent
+from pawlantern.clinical.triage.state import Dialog
 
 WAIT, SOON, EMERGENCY = TriageLevel
 # No red-flag rule matches this text, so only the classifier suspects an emergency.
@@ -144,7 +146,15 @@ def test_unknown_swallowed_thing_is_asked_about(chat):
     assert chat.finish().triage is not WAIT
 
 
-@pytest.mark.parametrize("text", ["mi perro está vomitando y no quiere comer", "犬が吐いた"])
+@pytest.mark.parametrize(
+    "text",
+    [
+        "mi perro está vomitando y no quiere comer",
+        "mein Hund frisst seit gestern nicht",
+        "mon chat ne mange plus depuis hier",
+        "犬が吐いた",
+    ],
+)
 def test_other_language_is_named_and_never_ends_in_wait(chat, text):
     assert "only read English" in chat.send(text).text
     assert chat.finish().triage is SOON
@@ -188,3 +198,75 @@ def test_spayed_pet_is_not_asked_about_a_womb_infection(create_chat):
 
     assert "vulva" in create_chat(neutered=False).send(text).text
     assert "vulva" not in create_chat(neutered=True).send(text).text
+
+
+def test_sign_that_needs_a_visit_rules_out_wait_however_it_is_played_down(chat):
+    chat.send("playing and bright as ever, just a tiny speck of blood in her poop once")
+
+    assert chat.finish().triage is SOON
+
+
+def test_english_with_many_typos_is_understood(chat):
+    assert "English" not in chat.send("vomitting and diarhea since tuesday").text
+
+
+def test_owner_who_cannot_afford_a_visit_gets_extra_next_steps(create_chat):
+    def count_statements(text):
+        chat = create_chat()
+        chat.send(text)
+        return sum(len(section.statements) for section in chat.finish().sections)
+
+    text = "she has been limping for a week"
+
+    assert count_statements(f"{text} and I can't afford the vet") > count_statements(text)
+
+
+def test_question_about_an_unclear_message_leads_to_triage_on_yes(chat):
+    dialog = Dialog(description="she is limping")
+    chat.turn = ask_intent(dialog, chat.context.patient)
+    chat.send("Yes")
+
+    assert chat.finish().triage is SOON
+
+
+def test_question_about_an_unclear_message_ends_on_no(chat):
+    chat.turn = ask_intent(Dialog(description="she barks at the mailman"), chat.context.patient)
+    answer = chat.send("No")
+
+    assert (answer.triage, answer.follow_up) == (None, None)
+
+
+def test_reply_is_read_together_with_the_open_complaint(chat):
+    chat.send("vomiting")
+
+    assert chat.send("actually now there's blood in it").triage is EMERGENCY
+
+
+def test_message_after_a_result_is_read_together_with_its_complaint(chat):
+    chat.send("vomiting")
+    chat.finish()
+
+    assert chat.send("now there's blood in it").triage is EMERGENCY
+
+
+def test_unnamed_swallowed_thing_is_asked_for_by_kind(chat):
+    chat.send("she ate something off the street")
+    chat.finish()
+
+    assert chat.turn.symptom_report.complaint == "unknown-ingestion"
+
+
+def test_question_about_a_missed_dose_gets_that_protocol(chat):
+    chat.send("I forgot her phenobarb this morning, should I give two tonight?")
+    chat.finish()
+
+    assert chat.turn.symptom_report.complaint == "missed-dose"
+
+
+def test_cat_with_no_food_for_days_is_due_today_even_if_bright(create_chat):
+    chat = create_chat(species=Species.CAT)
+    chat.send("hasnt eaten in 3 days")
+    if "No" in chat.labels:
+        chat.send("No")
+
+    assert chat.finish().time_window == "Today"

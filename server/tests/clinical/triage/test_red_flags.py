@@ -23,6 +23,9 @@ EMERGENCY = TriageLevel.EMERGENCY
         ("no vomiting but she collapsed", "collapse"),
         ("we adopted her two years ago and she just collapsed", "collapse"),
         ("bloated abdomen", "bloat"),
+        ("breathing", "breathing-difficulty"),
+        ("she ate a sock", "foreign-body"),
+        ("poison", "suspected-poisoning"),
         ("suspected poisoning", "suspected-poisoning"),
         ("she ate some raisins but seems fine", "toxin-food"),
         ("she was hit by a car", "major-trauma"),
@@ -103,3 +106,23 @@ def test_every_rule_selects_an_emergency_protocol():
     complaints = {rule.complaint for rule in load_rule_set().rules if rule.complaint}
 
     assert {load_protocols()[complaint].level for complaint in complaints} == {EMERGENCY}
+
+
+def test_panting_is_an_emergency_in_a_cat(create_chat):
+    assert create_chat(species=Species.CAT).send("she's panting").triage is EMERGENCY
+
+
+def test_poisoning_result_leaves_out_prevention_advice(create_chat):
+    reasons = create_chat(species=Species.CAT).send("she chewed a lily").sections[0].statements
+
+    assert not any("Keep no lilies" in reason.text for reason in reasons)
+
+
+def test_account_of_a_pet_that_has_died_is_not_an_emergency(chat):
+    answer = chat.send(
+        "My old dog died yesterday and I can't stop thinking about it. She collapsed in the "
+        "kitchen and was struggling to breathe all the way to the hospital, and there was nothing "
+        "that they could do for her. I miss her so much."
+    )
+
+    assert (answer.triage, answer.follow_up) == (None, None)

@@ -33,11 +33,12 @@
   is_cue: true
   patterns: >-
     very/really/so/super/extremely/quite/pretty/all/totally/completely/incredibly/too/kinda/still/now,
-    suddenly/just/also/slightly/rather/getting, a bit/little, kind/sort of
+    suddenly/just/also/slightly/rather/getting/much/more/way/noticeably/unusually/somewhat/always,
+    a bit/little, kind/sort of
 - name: LINK
   is_cue: true
   patterns: >-
-    is/are/was/were/look*/seem*/feel*/felt/sound*/appear*/gone/went/going/turn*/got/gotten/getting,
+    also/is/are/was/were/look*/seem*/feel*/felt/sound*/appear*/gone/went/going/turn*/got/gotten/getting,
     been/become/became/becoming/has/have
 - name: UNABLE
   patterns: >-
@@ -114,10 +115,10 @@
 - name: BLOOD
   patterns: blood/bloody/bleeding/bleed/bleeds/bled
 - name: BREATH
-  patterns: breathing/breathe/breathes/breaths/respiration/respirations, each/every breath
+  patterns: breathing/breathe/breathes/breathed/breaths/respiration/respirations, each/every breath
 - name: LABOURED
   patterns: >-
-    labored/laboured/heavy/heavily/heavier/hard/harder/fast/faster/rapid/rapidly/quick/quickly/shallow,
+    labored/laboured/heavy/heavily/heavier/hard/harder/fast/faster/fastly/rapid/rapidly/quick/quickly/shallow,
     ragged/raspy/rasping/rattly/rattling/crackly/crackling/gurgly/gurgling/strained/erratic/irregular,
     weird/weirdly/funny/strange/strangely/odd/oddly/abnormal/abnormally/difficult/forced/wheezy
 - name: STAND

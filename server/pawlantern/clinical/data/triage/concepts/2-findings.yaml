@@ -52,6 +52,16 @@
     not/barely/hardly/no respond*/react*/response, barely/hardly opens/lifts/moves, out of it, nobody home,
     staring/stares at/into nothing/space, head .. lolled/lolling/hangs/flops, dead weight, groggy/delirious,
     cold to the? touch, is/feels VERY? cold, is/be dying
+- name: IMMOBILE
+  patterns: >-
+    REFUSING/UNABLE move/moving/moved/moves, REFUSING get up, in THEIR own pee/urine/poop/filth/mess/feces/vomit,
+    in the? same/one spot/position/place
+- name: NOT_DRINKING
+  patterns: REFUSING/UNABLE drink/drinking/drunk/drank, REFUSING eat/eating/eaten or/nor drink/drinking/drunk/drank
+- name: ANAEMIA
+  patterns: anemi*/anaemi*/imha, GUMS + PALE
+- name: BRUISING
+  patterns: bruis*/petechia*, purple/red blotches
 - name: FOAMING
   patterns: foaming/frothing/foam/froth
 - name: DROOLING
@@ -149,7 +159,8 @@
   patterns: knuckl*, LEG/paws/feet .. folding/curling/curled under
 - name: NO_URINE
   patterns: >-
-    no/zero/without .. pee/wee/urine/clump/clumps/puddle/output, not .. peed/weed/urinated/peeing/urinating,
+    no/zero/without any/wet/new? pee/wee/urine/clump/clumps/puddle/output, not been/even/really? peed/weed/urinated/peeing/urinating,
+   
     not done a pee/wee, LITTER_BOX .. dry/clean/empty, URINATE + NOTHING_PRODUCED/drops/drips/drop/dribbles
 - name: URINATING_NORMALLY
   patterns: URINATE + fine/normal/normally/ok/okay/stream, normal/good/big .. clumps
@@ -183,7 +194,8 @@
   patterns: surgery/operation/anesthe*/anaesthe*/INCISION/cone, was spayed/neutered, post op
 - name: UNKNOWN_INGESTION
   patterns: >-
-    MOUTHED .. UNKNOWN_WORD/something/unknown/unidentified, MOUTHED ... not know/sure/see what,
+    MOUTHED .. UNKNOWN_WORD/something, he/she ate/swallowed it,
+    MOUTHED .. bit/some/piece of .. UNKNOWN_WORD, MOUTHED ... not know/sure/see what,
     MOUTHED a/some/my/the plant/houseplant/berries/berry/mushroom/mushrooms/flower/flowers
 - name: FOR_DAYS
   patterns: >-
@@ -219,12 +231,27 @@
   patterns: >-
     died/euthani*/cremat*/ashes/grief/grieving/rip, passed away, put him/her? to sleep,
     put him/her down, rainbow bridge, miss him/her
+- name: BEREAVEMENT
+  patterns: >-
+    rip, rainbow bridge, had to put .. down/sleep, put him/her/my/our .. sleep/down today/yesterday/last,
+    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died/passed away/today/yesterday/last/on/this,
+    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, was/were euthanized/euthanised
+- name: SURVIVING_ANIMAL
+  patterns: >-
+    other/another/second/new/remaining .. one/CAT_WORD/DOG_WORD, littermate*/sibling*/brother/sister,
+    same thing/symptoms/signs
+- name: MISSED_DOSE
+  patterns: >-
+    forgot/forgotten/missed/skipped .. dose/doses/PET_MEDICINE/insulin/meds/medication/medicine
 - name: TRAINING_TOPIC
   patterns: >-
     train*/crate/leash/recall/obedience/reactive/reactivity/socializ*/socialis*/barking/barks/commands
 - name: OWNERSHIP_TOPIC
   patterns: >-
     adopt*/breeder*/rehom*/landlord/insurance/recommend*/suggestions/names/brand/brands/sitter/flight
+- name: CANNOT_AFFORD
+  patterns: >-
+    UNABLE afford/pay, no money, not have .. money/funds, money is tight, too expensive, UNABLE get to .. vet
 - name: ALARM
   patterns: emergency/urgent/er/asap/panic*/terrified/desperate, please help, freaking out
 - name: SEEKING_ADVICE

@@ -13,7 +13,7 @@
   is_cue: true
   patterns: >-
     a/an/any/the/his/her/he/she/it/is/was/be/been/being/has/had/have/having/to/of/in/at/all/even/ever,
-    seem/seems/seeming/appear/appears/look/looks/looking/feel/feels/like/think/seen/noticed/showing/shown,
+    seem/seems/seeming/appear/appears/as/look/looks/looking/feel/feels/like/think/seen/noticed/showing/shown,
     sign/signs/history/evidence/symptoms/more/further/other/obvious/visible/apparent/real/really/actual,
     open/actually/noticeable/known/currently/overly/particularly/very/too/that/got/get/gotten
 - name: STATEMENT_START
@@ -54,7 +54,7 @@
     can/does/would a dog/cat/puppy/kitten,
     how much/many .. would/can/does/is, scared/afraid/terrified/paranoid of/about, stop/keep him/her from,
     worried/scared/afraid that? he/she/they will/would, so he/she/they does/do/will not,
-    what is bloat/gdv/pyometra/heatstroke/parvo, what is a, how common/likely, difference between,
+    what is bloat/gdv/pyometra/heatstroke/parvo, know the signs, going to get, what is a, how common/likely, difference between,
     what does/do, stories about, symptoms/signs of ... to watch/look
 - name: SUSPICION
   patterns: >-
@@ -77,9 +77,13 @@
     poison ivy/oak/control/helpline/hotline/line, pine needle/needles, string cheese/bean/beans,
     chocolate lab/labrador/labradoodle/brown/point/colored/coloured/poodle/cocker/spaniel/doodle,
     PERSON just/nearly/almost/was/were/am/have/had/has/is? ate/eaten/drank/swallowed/collapsed/fainted,
-    PERSON was/were/am/is eating/drinking, i was/am gasping/choking, i/we just/nearly/almost? had/have/having a seizure/stroke/fit,
-    i/me .. had/have/having? a heart attack, food poisoning, drowning in, i can/could not/barely/hardly breathe/stand/walk,
-    can not stand it/him/her/the/being/when/other/to/that/dogs/cats/water/baths/seeing/having/people,
+    PERSON was/were/am/is eating/drinking/munching, i was/am gasping/choking, i .. STRUGGLING BREATH,
+    tongue .. white/grey/gray spot/spots/bump/patch/coating, i/we just/nearly/almost? had/have/having a seizure/stroke/fit,
+    i/me .. had/have/having? a heart attack, food poisoning, drowning in, i/me .. can/could not/barely/hardly breathe/stand/walk/get,
+    EAR ... floppy, suffocat* me, i .. suffocat*, drowned out, like/think ... on fire, does eating,
+    PERSON .. unresponsive/paralyzed/paralysed, PANTING .. after .. play*/zoomies/running/exercise/chasing,
+   
+    can not stand it/him/her/the/being/when/other/to/that/dogs/cats/water/bath/baths/seeing/having/people,
     not breathing VERY? LABOURED, not breathing through/with, not stand still, UNABLE walk him/her/them/past/by/nicely,
     ate/eaten/eating/drank/drinking VERY? fine/well/normally/ok/okay/less/more,
     ate/eaten/eating all/most/some? of? his/her dinner/breakfast/food/kibble/supper/tea/meal/meals,

@@ -37,3 +37,31 @@
   patterns: worse/worsening/worsened/spreading, getting/got/gotten bigger
 - name: REPLY_SAME
   patterns: same/unchanged/still, no change/different/better/worse, not any? better/improv*/good/great
+
+- name: REASSURANCE
+  is_cue: true
+  patterns: >-
+    ACTING_NORMAL/BREATHING_NORMALLY/URINATING_NORMALLY, ate/finished all? his/her dinner/breakfast/food/supper,
+    no seizure/seizures/fits/problems/symptoms/VOMITING/DIARRHOEA/COUGHING/SNEEZING/LIMPING/BLOOD
+
+# After an emergency result
+- name: ON_THE_WAY
+  is_cue: true
+  patterns: >-
+    on our/my/the way, in the car/taxi/uber, heading/driving/leaving, going/go now/there,
+    going/taking .. to the vet/er/clinic/hospital
+- name: DELAY
+  is_cue: true
+  patterns: wait/morning/tomorrow/later/monday/again/meantime/better/fine, at home, have/need to go
+- name: SEEN_BY_VET
+  is_cue: true
+  patterns: >-
+    back/home from the .. vet/vets/er/clinic/hospital, vet said/says/saw/gave/checked/examined/treated/kept,
+    saw/seen by? the/a vet, are/is/am at the .. vet/vets/er/clinic/hospital, discharged/admitted
+
+# Frequent words of other languages. Several of them make a message unreadable.
+- name: FOREIGN_WORD
+  is_cue: true
+  patterns: >-
+    mon/ne/pas/est/depuis/chien/une/je/et/mi/perro/gato/que/esta/tiene/muy/mein/meine/nicht/ist/und/hund,
+    katze/meu/nao/mio/gatto/che/mijn/niet/het/een

@@ -7,14 +7,16 @@
     STRUGGLING breathe/breathing/breath/air, UNABLE breathe/breath/breathing, not/stopped/stops breathing,
     UNABLE/STRUGGLING catch/catching/get/getting/take/draw THEIR/a/enough/any? breath/air,
     BREATH difficult*/trouble/problem/problems/issue/issues/distress/effort, respiratory distress,
-    BREATH LINK? LINK? VERY? VERY? LABOURED, LABOURED and? LABOURED? breathing/breaths/respiration*,
+    BREATH LINK? LINK? VERY? VERY? LABOURED, BREATH loud/loudly/noisily and LABOURED,
+    LABOURED and? LABOURED? breathing/breaths/respiration*,
     BREATH LINK? not right/normal/good, short/shortness/out of breath, breathless*/dyspn*/suffocat*/cyanosis,
     gasping/gasps, gulping/gasp for? air, open mouth/mouthed BREATH/panting, mouth breathing,
     BREATH .. mouth .. open, BREATH .. open mouth, BREATH through/from THEIR mouth/belly/stomach/abdomen,
     belly/abdominal/stomach breathing, sides/flanks/chest/ribs .. heaving/pumping/sucking,
     GUMS LINK? LINK? VERY? a? funny/bit? BLUE, BLUE GUMS, turning/going/gone/turned blue,
     each/every breath .. effort/struggle, STRUGGLING each/every breath, STRUGGLING inhale, BREATH with THEIR? belly,
-    neck .. stretched/extended & BREATH/PANTING, asthma attack, FAST_RESTING_RATE, hyperventilat*,
+    neck .. stretched/extended & BREATH/PANTING, asthma attack, FAST_RESTING_RATE,
+    IS_BARE_KEYWORD & BREATH, hyperventilat*,
     IS_CAT & panting like a dog, IS_CAT & PANTING + mouth + open
 
 - complaint: seizure
@@ -26,6 +28,7 @@
     had/having/has/have/in a/another/COUNT big/small/little/bad/short/long? fit/fits, having fits,
     COUNT/second/third/fourth/more/another fit/fits today/tonight/since/in, some sort/kind of fit,
     is/was/started/been/keeps/stop/still fitting, status epilepticus,
+    IS_BARE_KEYWORD & fit/fits/fitting,
     JERKING & FOAMING, paddling/thrashing/jerking/flailing & UNAWARE/BARELY_RESPONSIVE, went/gone/going stiff/rigid & JERKING & UNAWARE
 
 - complaint: collapse
@@ -39,7 +42,8 @@
     UNABLE responsive/conscious/responding/alive, not responsive/conscious, not respond* at all,
     UNABLE stand, UNABLE get up, UNABLE/REFUSING lift/hold/raise up? THEIR head, no pulse/heartbeat,
     UNABLE get back up, UNABLE hold himself/herself up, was/is out cold, pass out, not respond* to anything,
-    FELL_OVER & BARELY_RESPONSIVE/WEAK, floppy & BARELY_RESPONSIVE
+    FELL_OVER & BARELY_RESPONSIVE/WEAK, floppy & BARELY_RESPONSIVE,
+    in THEIR own pee/urine/poop/filth/mess/feces & NOT_EATING/WEAK
 
 - complaint: bloat
   is_keyword_category: true
@@ -59,8 +63,9 @@
     IS_CAT & CRYING when/while/as .. URINATE, IS_CAT & CRYING in .. LITTER_BOX,
     IS_CAT & FREQUENT_LITTER_VISITS & NOTHING_PRODUCED/CRYING, IS_CAT & IS_MALE & FREQUENT_LITTER_VISITS,
     IS_CAT & REPEATEDLY trying/tries to URINATE, IS_CAT & squat*/crouch* ... NOTHING_PRODUCED,
-    STRAINING & NO_URINE, IS_CAT & STRAINING & TINY_URINE,
-    UNABLE get .. pee/wee/urine out, IS_CAT & CRYING & NO_URINE,
+    IS_CAT & STRAINING & NO_URINE, strain*/pushing & NO_URINE, IS_CAT & IS_BARE_KEYWORD & straining,
+    IS_CAT & STRAINING & TINY_URINE,
+    UNABLE get .. pee/wee/urine out, IS_CAT & CRYING & LITTER_BOX & NO_URINE,
     UNABLE pee/wee/urinate, UNABLE pass any? urine/water, UNABLE empty THEIR bladder,
     trying/tries/tried/straining to URINATE ... NOTHING_PRODUCED, trying/tries to URINATE .. can not,
     not peed/weed/urinated .. since yesterday, not peed/weed/urinated .. 24/36/48/two/2 hours/hrs/days,
@@ -78,7 +83,9 @@
 
 - complaint: suspected-poisoning
   is_keyword_category: true
-  signs: poisoned/poisoning, suspect*/possible/maybe poison, MOUTHED ... something toxic/poisonous
+  signs: >-
+    poisoned/poisoning, IS_BARE_KEYWORD & poison,
+    suspect*/possible/maybe poison, MOUTHED ... something toxic/poisonous
 
 - complaint: toxin-chemical
   is_keyword_category: true

@@ -1,17 +1,24 @@
 # Plain emergencies beyond the six keyword categories.
 
+# A cat does not pant at rest.
+- complaint: breathing-difficulty
+  signs: IS_ONLY_CAT & panting
+
 - complaint: choking
   signs: >-
     choking/strangled/strangling, stuck/lodged/wedged/caught in/down THEIR throat/windpipe/airway
 
 - complaint: pale-gums
-  signs: gums/tongue LINK? LINK? VERY/nearly/almost? VERY? PALE, PALE looking? gums/tongue, gums have no colour/color
+  signs: >-
+    ANAEMIA & LETHARGIC/WEAK/BREATHING_EFFORT, gums/tongue LINK? LINK? VERY/nearly/almost? VERY? PALE,
+    PALE looking? gums/tongue, gums have no colour/color
 
 - complaint: major-trauma
   signs: >-
     hit/struck/clipped/knocked/dragged over/down? by .. VEHICLE, got/was/been/is/CAT_WORD/DOG_WORD/LEG run over, got/was/been ran over,
     VEHICLE hit/struck/clipped/knocked him/her/my/our, ran/run/reversed/backed/drove over him/her/my/our,
-    car/road/traffic accident/crash, kicked/trampled .. by .. horse/cow, impaled/gunshot, been/was/got shot,
+    hit/ran/backed into/over? him/her/my/our & driveway/reversing/backing & accident*/VEHICLE,
+    hit him/her/my/our .. with .. VEHICLE, car/road/traffic accident/crash, kicked/trampled .. by .. horse/cow, impaled/gunshot, been/was/got shot,
     fell/fallen/jumped/leapt off/from/out .. balcony/roof/cliff,
     fell/fallen/jumped/leapt ... second/third/fourth/fifth/sixth/upstairs/nd/rd/th floor/story/storey/window,
     fell/fallen .. COUNT floors/stories/storeys, in the tumble? dryer/washer & running/cycle/minutes
@@ -19,7 +26,7 @@
 - complaint: animal-attack
   signs: >-
     mauled/savaged, attacked/grabbed/taken by .. coyote/fox/bobcat/hawk/owl/bear/badger/raccoon/boar,
-    grabbed/picked/attacked/had ... shook/shaken him/her, attacked/bitten/bit & deep/gaping/flap .. WOUND/skin
+    grabbed/picked/attacked/had ... shook/shaken him/her, attacked/bitten & deep/gaping/flap .. WOUND/skin
 
 - complaint: severe-bleeding
   signs: >-
@@ -27,7 +34,8 @@
     bleeding a lot, will/can/not not? stop/stopped/stopping the? bleeding, bleeding .. not stop/stopping,
     BLOOD + gushing/spurting/pouring/pumping/squirting, pool/pools/puddle of blood, so much blood,
     losing/lost a? lot/lots of blood, soaked/soaking through & BLOOD/WOUND, hemorrhaging/haemorrhaging,
-    cough* up? bright/fresh? red? blood, artery/arterial, gushing & WOUND/BLOOD
+    cough* up? bright/fresh? red? blood, arterial, hit/cut/severed/nicked an artery,
+    BRUISING & gums/nose + BLOOD/oozing, gushing & WOUND/BLOOD
 
 - complaint: fracture
   signs: >-
@@ -62,7 +70,7 @@
 
 - complaint: burn-electrocution
   signs: >-
-    electrocut*, electric/electrical shock, caught/on fire, scalded, boiling/scalding water/oil + on/over,
+    electrocut*, electric/electrical shock, caught fire, caught on fire, scalded, boiling/scalding water/oil + on/over,
     chewed/bit/bitten .. cord/cable/wire & shock/shocked/zapped/spark*/burn/burnt/burned
 
 - complaint: smoke-inhalation
@@ -87,13 +95,16 @@
 - complaint: foreign-body
   signs: >-
     SWALLOWED .. DANGEROUS_OBJECT, SWALLOWED .. of .. DANGEROUS_OBJECT, chewed/bit/punctured/crunched .. battery/batteries,
-    ate/eaten/swallowed .. STRING, STRING .. hanging/sticking/coming/dangling .. mouth/bum/butt/bottom/anus,
+    ate/eaten/swallowed .. STRING,
+    ate/eaten/swallowed a/an/my/his/her/COUNT whole? sock/socks/underwear/tights/tampon*/towel/glove,
+    STRING .. hanging/sticking/coming/dangling .. mouth/bum/butt/bottom/anus,
     STRING .. under/around THEIR tongue, SWALLOWED_OBJECT & FREQUENT_VOMITING,
     SWALLOWED_OBJECT & VOMITING & NOT_EATING/NO_STOOL/LETHARGIC
 
 - complaint: severe-gastrointestinal
   signs: >-
-    VOMITING up? bright/dark/fresh? red? blood, VOMITING + coffee grounds, pure blood, raspberry jam,
+    VOMITING up? bright/dark/fresh? red? blood, VOMITING + coffee grounds,
+    VOMITING & blood in it, blood in THEIR? vomit/puke/sick, bloody vomit, pure blood, raspberry jam,
     VOMITING non stop, VOMITING nonstop, can/will not stop VOMITING, UNABLE keep .. water down,
     bloody DIARRHOEA & VOMITING & LETHARGIC/WEAK, DARK_STOOL & WEAK/PALE, parvo & VOMITING/DIARRHOEA & LETHARGIC/WEAK/BLOOD,
     VOMITING up? clots, VOMITING smells/smelling like/of STOOL,
