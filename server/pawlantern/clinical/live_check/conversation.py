@@ -100,6 +100,8 @@ class LiveConversation:
     def accept_turn(self, turn: Turn) -> Reply:
         """Make `turn` the current one, and word it for the caption and the voice."""
         dialog = Dialog.model_validate(turn.state) if turn.state else None
+        if dialog and dialog.step is Step.RESULT:
+            dialog = None
         is_about_pet = turn.answer.other_species is None
         sentences = [self._take_observation(turn.answer)]
         if dialog and is_about_pet and not is_urgent(turn):
