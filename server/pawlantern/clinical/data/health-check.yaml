@@ -169,7 +169,7 @@
       complaint: itchy-skin
       when: {species: cat}
       note:
-        text: Most cats that lick their fur off turn out to have a medical cause of itching.
+        text: In one study, most cats that licked their fur off had a medical cause of itching.
         sources: [waisglass-2006-overgrooming]
     - id: fleas
       text: Can you see fleas, or black specks in the fur?

@@ -16,6 +16,8 @@
     - do: Film the cough, and keep {name} away from smoke and sprays.
     - do: Use a harness, keep walks gentle and stay away from other dogs.
       when: { species: dog }
+    - call: Go now if {they} breathes with an open mouth.
+      when: { species: cat }
     - avoid: Don’t give human cough medicine.
   red_flags: [breathing, collapse, choking]
   questions:
@@ -37,7 +39,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { conditions: [heart] }
@@ -77,7 +79,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 2 }
@@ -107,7 +109,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 4 }
@@ -123,7 +125,9 @@
     - text: Reverse sneezing usually lasts seconds, and healthy dogs do it now and then.
       sources: [talavera-2022-reverse-sneezing]
       when: { species: dog }
-    - text: Crouching and hacking is different. That’s a cough, which in cats can mean asthma.
+    - text: Crouching and hacking is different. That’s a cough.
+      when: { species: cat }
+    - text: In cats, a cough can mean asthma.
       sources: [grotheer-2019-feline-asthma]
       when: { species: cat }
   steps:
@@ -146,11 +150,15 @@
   level: wait
   related: [heatstroke]
   reasons:
-    - Panting or tiredness that eases within about 15 minutes of rest is normal after play.
+    - Panting or tiredness that eases soon after resting is normal after play.
+    - text: A dog’s panting should settle within about 15 minutes.
+      when: { species: dog }
     - text: Exercise is the main trigger of heat illness in dogs, so go easy on warm days.
       sources: [hall-2022-heat-illness-surveillance]
       when: { species: dog }
-    - text: A cat’s panting should stop within a couple of minutes. Labored breathing needs prompt care.
+    - text: A cat’s panting should stop within a couple of minutes.
+      when: { species: cat }
+    - text: Labored breathing in a cat needs prompt care.
       sources: [swift-2009-cat-dyspnoea]
       when: { species: cat }
   steps:

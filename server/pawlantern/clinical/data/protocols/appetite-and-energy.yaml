@@ -51,10 +51,10 @@
       when: { species: cat }
   steps:
     - do: Offer small, slightly warmed meals, and note how much {name} eats and drinks.
+    - call: If {they} eats nothing for 24 hours, see a vet that day.
     - avoid: Don’t force food.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
-      when: { species: dog }
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [vomiting, bloat, cat-fasting, womb]
   questions:
     - text: Is {name} eating anything at all?
@@ -130,7 +130,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
     - text: Was {name} in heat in the last 4 months?
       when: { sex: female, neutered: false }
@@ -159,9 +159,10 @@
   steps:
     - do: Keep {name} warm and calm, and film the shaking for the vet.
     - do: Check for anything chewed or missing, and for any new flea product.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
-      when: { species: cat }
+    - call: If {they} is nursing or about to give birth, go now. Shaking can mean dangerously low calcium.
+      when: { sex: female, neutered: false, min_age_months: 6 }
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [poison, seizure, balance]
   questions:
     - text: Does it stop once {name} is warm and relaxed?
@@ -169,7 +170,13 @@
         - label: Yes, and all else is normal
           complaint: stress-mild
         - label: No, it keeps going
+          step:
+            call: Shaking that won’t stop can be poisoning, so call now, even out of hours.
   modifiers:
+    - when: { under_age_months: 4 }
+      reason: At {their} age, shaking can be low blood sugar.
+      step:
+        do: Offer a meal now. If {they} is wobbly or drowsy, rub a little honey or syrup on the gums and go.
     - when: { conditions: [diabetes] }
       complaint: diabetic-crisis
 
@@ -183,7 +190,7 @@
     - text: Low blood sugar doesn’t always give clear warning signs.
       sources: [whitley-1997-insulin-overdose]
   steps:
-    - call: Call your vet before the next insulin dose. Don’t give it, skip it or change it on your own.
+    - call: Call your vet before the next insulin dose, or an emergency clinic if they’re closed. Don’t give it until you’ve spoken to one.
     - do: Offer a favorite food, and check the blood sugar if you have a meter.
     - do: Keep honey or syrup handy. If {they} gets wobbly, rub a little on the gums and go.
   red_flags: [low-sugar, seizure]

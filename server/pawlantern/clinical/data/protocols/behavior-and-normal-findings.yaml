@@ -28,7 +28,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: senior-confusion
@@ -127,7 +127,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: normal-anatomy
@@ -179,7 +179,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: healthy-senior

@@ -9,6 +9,8 @@
       sources: [marks-2011-enteropathogenic-bacteria]
   steps:
     - do: Feed small, plain meals and offer plenty of water.
+    - call: If {they} hasn’t finished {their} first vaccines, call your vet today, as it could be parvovirus.
+      when: { under_age_months: 6 }
     - avoid: Skip treats, scraps and human diarrhea medicine.
   book_if:
     call: Book a visit if it lasts more than 2 days, or {name} goes off food.
@@ -29,7 +31,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 3 }
@@ -65,7 +67,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 6 }
@@ -103,7 +105,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 6 }
@@ -122,9 +124,8 @@
   steps:
     - do: Add water to meals or feed wet food, and encourage gentle exercise.
     - avoid: Don’t give a human laxative or enema. Some are dangerous to pets.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
-      when: { species: dog }
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [no-urine, vomiting, bloat]
   questions:
     - text: Is {name} peeing normally?
@@ -167,7 +168,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: anal-glands
@@ -176,7 +177,8 @@
   window: 3 days
   related: [parasites]
   reasons:
-    - text: Scooting, licking or a fishy smell can mean blocked anal glands. A vet can usually empty them by hand.
+    - Scooting, licking or a fishy smell can mean blocked anal glands.
+    - text: A vet can usually empty them by hand.
       sources: [corbee-2022-anal-sac-disease]
   steps:
     - do: Keep the area clean with warm water, and limit licking.
@@ -215,7 +217,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 4 }

@@ -28,12 +28,13 @@
   sign: Choking
   confirmation_question: Does something seem stuck in {name}’s throat, with gagging, gasping or pawing at the mouth?
   reasons:
-    - text: A blocked airway can’t wait. Even once it clears, fluid can build up in the lungs over the next few hours.
+    - text: Even once a blocked airway clears, fluid can build up in the lungs hours later.
       sources: [drobatz-1995-noncardiogenic-pulmonary-oedema]
   steps:
-    - do: If {name} can cough or breathe, keep {them} calm and go straight to the vet.
-    - do: If {they} can’t breathe, open the mouth and pull out the object only if you can see and grip it. Take care not to be bitten.
-    - do: If it’s still stuck, give 5 firm blows between the shoulder blades, then 5 quick thrusts in and up just behind the ribs. Check the mouth and repeat.
+    - do: If {name} can cough or breathe, go straight to the vet.
+    - do: If {they} can’t breathe, open the mouth and remove the object only if you can see and grip it. Beware of bites.
+    - do: If it’s still stuck, give 5 firm blows between the shoulder blades, then 5 quick thrusts in and up just behind the ribs. Be gentler with small pets. Check the mouth and repeat.
+    - do: If {they} passes out, alternate 30 chest pushes with 2 breaths into the nose.
     - avoid: Don’t reach blindly down the throat or pull on a string.
     - call: Have someone phone the vet and drive while you keep trying.
   tell_vet:
@@ -49,7 +50,7 @@
     - text: Collapse or fainting can come from the heart, so it needs checking even if {name} seems to recover.
       sources: [miller-1999-dog-syncope, ferasin-2022-cat-syncope]
   steps:
-    - do: "Only if {name} is unconscious and not breathing: lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat."
+    - do: "Only if {name} is unconscious, with no breaths or just the odd gasp: lay {them} on one side and push behind the elbow, or on the widest part of a large dog’s chest. Push a third to halfway down, 30 times, twice a second. Close the mouth, give 2 breaths into the nose and repeat."
     - call: Phone ahead so the clinic is ready.
     - do: Keep {them} lying flat with the neck straight, and carry {them} on a blanket.
     - avoid: Don’t try to make {them} eat or drink.
@@ -64,6 +65,10 @@
         do: Rub a little honey or syrup on {their} gums now, and give no more insulin.
     - when: { conditions: [addisons] }
       reason: With Addison’s disease, this could be an adrenal crisis.
+    - when: { under_age_months: 6 }
+      reason: At {their} age, this could be low blood sugar.
+      step:
+        do: If {they} is breathing, rub a little honey or syrup on {their} gums.
 
 - complaint: cardiac-crisis
   title: Heart trouble
@@ -151,7 +156,7 @@
   steps:
     - do: Move {name} into shade, soak {them} from the neck down with cold water and fan {them}.
       sources: [hall-2023-heatstroke-cooling]
-    - call: Phone the vet while you cool {them}, then drive with the air conditioning on.
+    - call: Phone the vet while you cool {them}, then drive with the air conditioning on. Stop cooling if {they} shivers.
     - avoid: Don’t wrap {them} in wet towels or force {them} to drink.
   tell_vet:
     - How long {they} was hot, and how you cooled {them}.
@@ -187,7 +192,7 @@
     - text: After a near-drowning, breathing trouble is the main threat to life.
       sources: [heffner-2008-drowning]
   steps:
-    - do: "Only if {name} is unconscious and not breathing: lay {them} on one side. Push on the chest 30 times, twice a second, then close the mouth and give 2 breaths into the nose. Repeat."
+    - do: "Only if {name} is unconscious, with no breaths or just the odd gasp: lay {them} on one side and push behind the elbow, or on the widest part of a large dog’s chest. Push a third to halfway down, 30 times, twice a second. Close the mouth, give 2 breaths into the nose and repeat."
     - do: Pat {them} dry and wrap {them} in warm blankets.
     - avoid: Don’t rub hard, or use a heating pad, hair dryer or hot bath.
     - call: Phone ahead so the clinic is ready.

@@ -5,7 +5,7 @@
   sign: A seizure
   confirmation_question: Has {name} had a seizure, with stiffness, jerking or paddling while not responding to you?
   reasons:
-    - text: Most seizures end within 2 to 3 minutes.
+    - text: Most epileptic seizures end within 2 to 3 minutes.
       sources: [berendt-2015-epilepsy-definitions]
     - text: A long seizure, or several close together, can be life-threatening and gets harder to stop.
       sources: [charalambous-2023-seizure-emergencies]
@@ -25,6 +25,10 @@
       reason:
         text: With diabetes, this could be low blood sugar from insulin.
         sources: [whitley-1997-insulin-overdose]
+      step:
+        do: Once the jerking stops, rub a little honey or syrup on {their} gums. Give no more insulin.
+    - when: { under_age_months: 6 }
+      reason: At {their} age, this could be low blood sugar.
       step:
         do: Once the jerking stops, rub a little honey or syrup on {their} gums.
 
@@ -83,7 +87,8 @@
   sign: Swollen belly or dry retching
   confirmation_question: Is {name}’s belly swollen or tight, or is {they} retching with nothing coming up?
   reasons:
-    - text: A swollen belly or dry retching can mean a twisted stomach. It fills with air fast, and shock often follows.
+    - A swollen belly or dry retching can mean a twisted stomach.
+    - text: The stomach fills with air fast, and shock often follows.
       sources: [evans-2010-gastric-dilatation-volvulus]
     - text: In cats, it can also mean fluid in the belly or a blocked bladder.
       when: { species: cat }
@@ -107,8 +112,8 @@
     - call: Phone ahead and say that {name} may be blocked. Don’t wait for morning.
     - do: Lift {them} gently, keeping your hands off the belly.
     - avoid: Don’t press on the bladder.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
     - When {they} last passed a normal amount, and any blood or vomiting.
   modifiers:
@@ -172,8 +177,8 @@
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Move {name} slowly, in a carrier or on a blanket. Any pet in pain may bite.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
     - Where it seems to hurt, when it started, and any fall or injury.
 
@@ -210,8 +215,8 @@
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} warm and quiet, with water within reach.
     - avoid: Don’t force food or water.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
     - When {they} last ate a full meal and last peed, and any weight loss.
 
@@ -235,7 +240,7 @@
   title: Difficult birth
   level: emergency
   sign: Trouble giving birth
-  confirmation_question: Has {name} pushed for 30 minutes with no birth, gone 2 hours between births, or become weak or shaky?
+  confirmation_question: Has {name} pushed for 30 minutes with no birth, gone 2 hours between births, passed green fluid before the first birth, or become weak or shaky?
   reasons:
     - Trouble during or just after a birth puts both the mother and her litter at risk.
     - text: About half of dogs seen for a difficult birth have a cesarean.

@@ -30,8 +30,8 @@
     - call: Phone ahead so the clinic is ready.
     - do: Carry {name} in a carrier or on a blanket. Cover any wound with a clean, damp cloth.
     - avoid: Don’t straighten or splint it.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
     - How and when it happened.
 
@@ -60,10 +60,11 @@
   sign: Attacked, shaken or deeply bitten
   confirmation_question: Was {name} shaken by another animal, or bitten deeply or on the neck, chest or belly?
   reasons:
-    - text: Bites can do far more damage than shows on the skin. A chest bite can injure a pet that’s breathing normally.
+    - Bites can do far more damage than shows on the skin.
+    - text: A chest bite can injure a pet that’s breathing normally.
       sources: [cabon-2015-chest-bite-wounds]
   steps:
-    - do: Press a clean cloth on any bleeding, and cover a chest or belly wound.
+    - do: Press a clean cloth on any bleeding, and loosely cover a chest or belly wound.
     - do: Carry {name} gently, keeping the back straight. Any hurt pet may bite.
     - avoid: Don’t probe the wounds or give painkillers.
     - call: Phone ahead so the clinic is ready.
@@ -131,7 +132,7 @@
   confirmation_question: Has a wound split open, or is tissue poking out of {name}’s body and staying out?
   reasons:
     - Exposed tissue dries out and is easily damaged or infected.
-    - text: Infection in a surgical wound can make a pet seriously ill.
+    - text: Infection in a surgical wound can make a pet ill, and needs treatment.
       sources: [nelson-2011-surgical-site-infections]
   steps:
     - do: Cover it with a clean cloth dampened with saline or water.

@@ -120,7 +120,7 @@
     - Chemicals and baits can do serious harm before any signs show, and some antidotes only work in the first hours.
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
-    - do: If it’s on the fur, put on gloves and wash it off with dish soap and lukewarm water.
+    - do: If it’s on the fur, put on gloves and wash it off with dish soap and lukewarm water. If it’s in an eye, rinse with plain water for 15 minutes.
     - avoid: Don’t try to make {them} vomit. Some chemicals burn on the way back up.
   tell_vet:
     - What it was, how much is missing and when it happened.
@@ -139,7 +139,7 @@
       sources: [amissah-2022-cannabis]
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
-    - do: Keep {name} warm and quiet, away from stairs.
+    - do: Keep {name} quiet and away from stairs. Some drugs cause overheating, so cover {them} only if {they} feels cold.
     - avoid: Don’t try to make {them} vomit, and give no home remedies.
   tell_vet:
     - Exactly what it was, how much and when. The vet only wants to help. Bring the packet, as edibles can also contain chocolate or xylitol.
@@ -162,6 +162,7 @@
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: For a toad, wipe the gums and tongue with a wet cloth, with the head pointing down.
     - do: For algae or a flea product, wash the coat with dish soap and lukewarm water. Remove any tick.
-    - avoid: Don’t hose the mouth or try to make {them} vomit.
+    - do: If {they} is shaking, weak or having a seizure, skip the washing and go.
+    - avoid: Don’t hose the mouth, give food or water, or try to make {them} vomit.
   tell_vet:
     - What it was and when it happened. Bring the packet, the tick or a photo.

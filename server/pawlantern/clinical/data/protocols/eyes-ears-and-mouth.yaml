@@ -5,7 +5,8 @@
   window: 2 days
   related: [eye-ear-normal, mild-balance-hearing]
   reasons:
-    - text: A smelly or itchy ear may be inflamed, which is common and often painful.
+    - A smelly or itchy ear may be inflamed.
+    - text: Ear inflammation is common and often painful.
       sources: [oneill-2021-otitis-externa]
     - text: In cats, a waxy ear doesn’t always mean mites, so it needs a look before any treatment.
       sources: [tyler-2019-ear-mites]

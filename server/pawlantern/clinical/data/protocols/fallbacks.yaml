@@ -8,8 +8,8 @@
   steps:
     - call: Call your vet and describe what you’re seeing. They may want to see {name} sooner.
     - do: Take a photo or a short video, and note any change in eating, drinking or toileting.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [breathing, collapse, seizure, bloat, no-urine]
   questions:
     - text: How is {name} otherwise?
@@ -20,7 +20,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: unknown-ingestion
@@ -61,7 +61,7 @@
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} calm and still, and carry {them} if you can.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
     - What you saw, and when it started.

@@ -22,12 +22,12 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { species: dog, conditions: [pancreatitis] }
       reason:
-        text: Fatty food can set off pancreatitis, so call your vet if {they} vomits or seems sore.
+        text: Fatty food may set off pancreatitis, so call your vet if {they} vomits or seems sore.
         sources: [lem-2008-diet-pancreatitis]
 
 - complaint: harmless-plant-exposure
@@ -56,7 +56,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: near-miss
@@ -67,6 +67,10 @@
     - If {name} swallowed none of it, or only a harmless trace, there’s nothing to treat.
   steps:
     - do: Check that none is missing, and put it out of reach.
+    - call: Call a vet now if it was even a lick of antifreeze, or of a lily or its pollen.
+      when: { species: cat }
+    - call: Call a vet now if it was even a lick of antifreeze.
+      when: { species: dog }
     - do: Keep an eye on {them} today. With toxic foods, spotting signs early greatly improves the outlook.
       sources: [cortinovis-2016-toxic-foods]
   book_if:

@@ -61,7 +61,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { conditions: [epilepsy, diabetes, heart, addisons] }
@@ -143,7 +143,7 @@
   steps:
     - do: Write down what has changed and since when. Ask the vet to check weight and diet too.
       sources: [cline-2021-aaha-nutrition-guidelines]
-    - avoid: Keep giving medicine as prescribed, and don’t change a dose yourself.
+    - avoid: Don’t stop a medicine or change a dose yourself.
   red_flags: [breathing, collapse, vomiting]
   questions:
     - text: How is {name} otherwise?
@@ -154,7 +154,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { conditions: [heart] }

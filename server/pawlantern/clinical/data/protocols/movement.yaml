@@ -8,8 +8,8 @@
   steps:
     - do: Check the paw for thorns, cuts or a torn nail.
     - do: Rest {name} for 2 days, with no running, jumping or stairs.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   book_if:
     call: Book a visit if it’s no better in 2 days, gets worse or comes back.
   red_flags: [fracture, paralysis, trauma]
@@ -47,8 +47,8 @@
   steps:
     - do: Rest {name}, with no running, jumping or stairs.
     - do: Check the paw for thorns, cuts or a torn nail, and film the limp.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [fracture, paralysis, trauma]
   questions:
     - text: Is {name} putting weight on the leg?
@@ -67,7 +67,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { species: cat }
@@ -89,8 +89,8 @@
       when: { species: cat }
   steps:
     - do: Keep activity gentle, and add rugs, ramps and a soft bed.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [paralysis, pain]
   questions:
     - text: How did it start?

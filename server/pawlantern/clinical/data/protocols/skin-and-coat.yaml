@@ -81,7 +81,7 @@
   related: [itchy-skin]
   reasons:
     - Bald patches can come from parasites, allergies, hormones or ringworm.
-    - text: Cats that lick their fur off usually have a medical cause, not just stress.
+    - text: In one study, most cats that licked their fur off had a medical cause, not just stress.
       sources: [waisglass-2006-overgrooming]
       when: { species: cat }
   steps:
@@ -118,7 +118,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
 
 - complaint: lump

@@ -32,7 +32,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { species: cat }
@@ -88,8 +88,8 @@
   steps:
     - do: Take a photo, and note the date of any heat, mating or birth.
     - avoid: Don’t squeeze the area, and stop any licking.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [womb, no-urine, fever]
   questions:
     - text: How is {name} otherwise?
@@ -100,7 +100,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
     - text: Is {name} pregnant or nursing?
       when: { sex: female, neutered: false }

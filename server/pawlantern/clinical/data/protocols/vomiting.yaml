@@ -13,6 +13,8 @@
       when: { species: cat }
   steps:
     - do: Offer small drinks, then a small plain meal after 2 to 3 hours.
+    - call: If {they} hasn’t finished {their} first vaccines, call your vet today, as it could be parvovirus.
+      when: { under_age_months: 6 }
     - avoid: Skip treats, scraps and any human medicine.
   book_if:
     call: Book a visit if it happens again tomorrow, or {name} goes off food.
@@ -38,7 +40,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 3 }
@@ -92,7 +94,7 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]
   modifiers:
     - when: { under_age_months: 6 }
@@ -138,5 +140,5 @@
           phrases: [not eating, won't eat, off his food, off her food, lethargic]
           window: today
           reason:
-            text: This shouldn’t wait, as being quiet or off food can be a sign of pain or illness.
+            text: Being quiet or off food can be a sign of pain or illness.
             sources: [camps-2019-medical-behaviour]

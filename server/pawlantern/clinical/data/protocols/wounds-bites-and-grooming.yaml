@@ -11,10 +11,10 @@
       when: { species: cat }
   steps:
     - do: Bathe it gently with saline or lukewarm water, and stop any licking.
+    - call: If a bat or other wild animal could have caused it, wear gloves and call now about rabies.
     - avoid: Don’t squeeze it or use peroxide.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
-      when: { species: dog }
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [fever, bleeding]
 
 - complaint: minor-scrape
@@ -50,8 +50,8 @@
     - do: If it bleeds, press on it for 5 to 10 minutes with cornstarch or a clean cloth.
     - do: Keep it clean and dry, and stop any licking.
     - avoid: Don’t pull it off.
-    - avoid: Don’t give human painkillers. Dogs and cats tolerate very little ibuprofen.
-      sources: [dunayer-2004-ibuprofen]
+    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
+      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [bleeding, fracture]
 
 - complaint: insect-bite-mild
