@@ -30,7 +30,7 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row' },
+  container: { maxWidth: '100%', flexDirection: 'row' },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',
