@@ -221,3 +221,17 @@ FRAGMENTS = ["born", "named", "kg", "0", "99999", "years", "1/1/", "allergic to"
 @given(st.lists(st.lists(st.sampled_from(FRAGMENTS) | st.text()).map(" ".join), min_size=1))
 def test_any_messages_give_a_valid_draft_and_a_reply(texts):
     assert send_messages(*texts).reply_text
+
+
+@pytest.mark.parametrize(
+    ("text", "field_name", "expected"),
+    [
+        ("Lady Grey, scottish fold", "breed", "Scottish Fold"),
+        ("everyone thinks Nova is a husky but she's a samoyed", "breed", "Samoyed"),
+        ("Rex, boxer, 30kg no wait 32kg", "weight_kg", 32),
+        ("Mittens, cat, dont know her age or if she's fixed", "neutered", None),
+        ("They call him Moose", "sex", Sex.MALE),
+    ],
+)
+def test_nearby_words_do_not_change_a_field(text, field_name, expected):
+    assert getattr(send_messages(text).draft, field_name) == expected

@@ -21,6 +21,11 @@ from pawlantern.clinical.terms import Species
 MIXED_BREED = "Mixed breed"
 MIX = r"\b(?:mix(?:ed)?(?:[ -]?breed)?|cross(?:[ -]?bre[ae]?d)?|mutt|mongrel|heinz(?: 57)?)\b"
 MIX_AFTER_BREED = r"\| ?(?:x|cross|mix)\b|\b(?:half|part|mostly|x) ?\|"
+# Precedes a breed that is denied, that the pet is mistaken for, or that an earlier pet was.
+OTHER_BREED_PREFIX = (
+    r"\b(?:not|mistaken for|(?:old|last|previous) (?:dog|cat) was"
+    r"|(?:everyone|people) thinks? \w+(?:'s| is)) (?:an? )?$"
+)
 MIN_MISSPELLING_LENGTH = 7
 
 
@@ -29,7 +34,7 @@ def read_breeds(reader: MessageReader) -> list[Breed]:
     correct_breed_spelling(reader)
     breeds: list[Breed] = []
     for match in reversed(find_breed_matches(reader.text)):
-        is_denied = re.search(r"\bnot (?:an? )?$", reader.text[: match.start], re.IGNORECASE)
+        is_denied = re.search(OTHER_BREED_PREFIX, reader.text[: match.start], re.IGNORECASE)
         reader.replace_span(match.start, match.end)
         if not is_denied:
             breeds.insert(0, match.breed)
@@ -43,8 +48,12 @@ def read_breeds(reader: MessageReader) -> list[Breed]:
 def correct_breed_spelling(reader: MessageReader) -> None:
     """Replace each word, or pair of words, that is one or two edits from a long breed name."""
     for pattern in (r"\b(?=([a-z]+ [a-z]+)\b)", r"\b(?=([a-z]+)\b)"):
+        exact_matches = find_breed_matches(reader.text)
         for match in reversed(list(re.finditer(pattern, reader.text, re.IGNORECASE))):
             start, end = match.span(1)
+            # "Scottish" in "Scottish Fold" is not a misspelled "Scottie".
+            if any(exact.start <= start and end <= exact.end for exact in exact_matches):
+                continue
             # A name such as Collin or Maltey usually opens the message.
             is_opening_word = start == 0 and " " not in match[1] and end < len(reader.text)
             if reader.text[start:end] == match[1] and not is_opening_word:

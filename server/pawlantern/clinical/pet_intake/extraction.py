@@ -44,10 +44,10 @@ class Extraction:
         original_reader = MessageReader(self.reader.text)
 
         self.reader.correct_keywords()
+        inferred_sex = traits.infer_sex(self.reader)
         leading_name = name.read_descriptive_name(self.reader) if self.is_name_expected else None
         introduced_name = name.read_introduced_name(self.reader)
         self.reader.normalize_numbers()
-        inferred_sex = traits.infer_sex(self.reader)
         self.read_unknowns()
         self.read_health()
         self.read_traits()

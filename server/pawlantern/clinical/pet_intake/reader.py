@@ -39,6 +39,8 @@ REWRITES = (
     (r"\b(?<!\d )year and a half", "1.5 years"),
     (r"(\d)[ -]?ish\b", r"\1"),
     (r"(\d)-(?=[a-z])", r"\1 "),
+    # A number that the owner corrects at once, as in "30kg no wait 32kg".
+    (r"(?<![\d.])\d+(?:\.\d+)? ?[a-z]{0,6}[ ,.]+(?:no,? wait|sorry|i mean)[ ,]+(?=\d)", ""),
 )
 
 

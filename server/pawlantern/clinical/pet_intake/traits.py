@@ -28,7 +28,7 @@ NEUTERED = (
 TESTICLES = r"(?:balls|bits|nuts|testicles|plums|(?:crown |family )?jewels)"
 FILLER = r"(?:(?:yet|been|be|being|get|gets|getting|got|gotten|had|have|him|her|to|is|ever) ){0,4}"
 NEUTER_UNSURE = (
-    rf"{UNSURE} (?:if|whether|about|on)\b[^,.;|]{{0,25}}?{NEUTERED}"
+    rf"{UNSURE} (?:(?:\w+ ){{1,3}}or )?(?:if|whether|about|on)\b[^,.;|]{{0,25}}?{NEUTERED}"
     rf"|{NEUTERED}(?: status)?[ :?=-]+{UNSURE}(?! (?:of|what|how|about|on))"
     rf"|\b(?:might|may|could) (?:not )?(?:be|have been) {NEUTERED}"
 )
@@ -52,7 +52,7 @@ def read_species(reader: MessageReader) -> Species | None:
     """Return the species that is named first, leaving out other pets and denials."""
     any_species = f"(?:{get_pattern('dog')}|{get_pattern('cat')})"
     reader.consume_all(
-        r"\b(?:not|like|with|hates|loves|chases|of|other|thinks s?he'?s|thinks s?he is) "
+        r"\b(?:not|like|with|hates|loves|chases|of|(?<!add my )(?<!add our )other|thinks s?he'?s|thinks s?he is) "
         rf"(?:(?:an?|our|my|the|other|\d+) )*{any_species}"
     )
     first_match = reader.find(any_species)

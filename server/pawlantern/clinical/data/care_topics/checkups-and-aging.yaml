@@ -145,7 +145,7 @@
       text: A cat’s normal temperature at the vet is about 100 to 102.5 °F (37.8 to 39.2 °C), and can be lower at rest at home.
       when: {species: cat}
   openings:
-    - Only a thermometer can tell you about fever. A warm or dry nose doesn’t mean illness.
+    - Only a thermometer can tell you about fever. A warm or dry nose doesn’t mean illness. Appetite, energy and behavior are better guides.
   facts:
     - text: A normal rectal temperature for an adult dog is 37.7 to 39.5 °C (99.9 to 103.1 °F).
       sources: [dorn-2024-temperature-dogs]

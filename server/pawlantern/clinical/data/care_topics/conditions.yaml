@@ -33,7 +33,7 @@
     - asked: how long, life expectancy, live
       text: Many pets live well for years with early kidney disease. The outlook depends on the stage.
     - asked: $food, eat, eating
-      text: A prescription kidney diet, lower in phosphorus, is the treatment with the best evidence.
+      text: A prescription kidney diet, lower in phosphorus and moderate in protein, is the treatment with the best evidence.
   openings:
     - Chronic kidney disease is common in older pets. It can’t be cured, but it can often be slowed.
   facts:
@@ -91,6 +91,7 @@
   species: dog
   match:
     - dachshund, sausage dog, doxie, corgi + back, spine, jump*, ramp, stairs, lift*
+    - protect*, look after + his back, her back, spine
   strong_match:
     - ivdd, slipped disc, disc disease, back problem, herniated disc
   openings:

@@ -142,6 +142,7 @@
   facts:
     - text: The usual culprits are beef, dairy, chicken and wheat in dogs, and beef, fish and chicken in cats.
       sources: [mueller-2016-food-allergens]
+    - Mail-in hair and saliva tests can’t diagnose an allergy.
     - text: Blood tests for food allergy are unreliable.
       sources: [mueller-2017-food-allergy-tests]
   steps:

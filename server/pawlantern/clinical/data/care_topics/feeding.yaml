@@ -66,7 +66,7 @@
     - text: Puppies, toy breeds, diabetic dogs and breeds prone to bloat should not be fed just once a day.
       when: {species: dog, min_age_months: 12}
   steps:
-    - do: Measure the day’s food. A bowl that is always topped up makes weight gain easy and a lost appetite hard to notice.
+    - do: Measure the day’s food, going by the pack’s guide and {name}’s body shape. A bowl that is always topped up makes weight gain easy and a lost appetite hard to notice.
 
 - id: treats
   estimate: treats

@@ -21,7 +21,7 @@
       sources: [mcnamara-2018-deworming]
     - Don’t wait to see worms before treating.
   steps:
-    - do: Use a product that your vet recommends, dosed for {name}’s species and current weight.
+    - do: Use a product that your vet recommends, dosed for {name}’s species and current weight. A hunter needs one that covers tapeworms too.
     - do: Pick up stools promptly and wash your hands.
 
 - id: tapeworm

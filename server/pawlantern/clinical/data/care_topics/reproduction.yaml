@@ -50,7 +50,7 @@
     - one litter, a litter first, litter before, have a litter, have puppies, have kittens, breed her, breed him, breed from, breeding her, stud + should, better, first, before, want, thinking, good
     - have babies, being a mum, being a mom, breeding from, breed from + let, once, miss, thinking, should
   openings:
-    - There is no health or emotional benefit in having a litter before being spayed.
+    - There is no health or emotional benefit in having a litter before being spayed. Spaying prevents pregnancy and womb infection.
   facts:
     - text: Having had kittens did not change a cat’s risk of mammary cancer, while early spaying was linked to a far lower one.
       sources: [overley-2005-spaying-cats]
@@ -67,7 +67,7 @@
     - $neuter + calm*, personality, behavio*, fat, gain weight, weight gain, aggress*, change
     - $neuter + chill*, mellow*, lazy, settle
   openings:
-    - Neutering reduces hormone-driven behavior such as roaming, marking and mounting. It doesn’t change personality, or cure fear or excitability.
+    - Neutering reduces hormone-driven behavior such as roaming, marking and mounting. It doesn’t change personality, cure fear or excitability, or replace training and exercise.
   facts:
     - text: Neutered dogs need fewer calories.
       sources: [bermingham-2014-dog-energy-requirements]
@@ -157,7 +157,7 @@
       sources: [holst-2015-dystocia-cats]
       when: {species: cat}
   steps:
-    - do: Change gradually to a complete puppy or kitten food, and set up a quiet nest. Don’t add calcium.
+    - do: Change gradually to a complete puppy or kitten food, feed more in the last weeks, and set up a quiet nest. Don’t add calcium.
     - call: Ask your vet before any medicine, vaccine or flea product. After an unplanned mating, call soon to discuss options.
   go_now:
     - She strains for 30 minutes with no birth, over two hours pass between births, or there is heavy bleeding, green discharge before the first birth, or tremors.
