@@ -49,6 +49,16 @@ def test_positive_infection_test_is_not_an_allergy(read_allergies):
         ("No known drug allergies. Food allergies: fish.", ["fish"]),
         ("Adverse reactions: carprofen - vomiting", ["carprofen"]),
         ("Diagnosis: food allergy (chicken)", ["chicken"]),
+        ("Allergies: chicken (suspected), penicillin", ["penicillin"]),
+        ("Allergies: No known drug allergies; chicken", ["chicken"]),
+        ("Allergies: chicken, beef,\nwheat", ["chicken", "beef", "wheat"]),
+        ("Allergies: Chicken; muzzle needed", ["chicken"]),
+        ("Does your pet have any allergies?     Yes, lamb", ["lamb"]),
+        ("No known allergies other than penicillin.", ["penicillin"]),
+        ("She has no other problems and is allergic to co-amoxiclav.", ["co-amoxiclav"]),
+        ("He is allergic to beef, and a chicken allergy is suspected.", ["beef"]),
+        ("Avoid chicken because she is allergic to it.", ["chicken"]),
+        ("Allergy testing was positive for chicken and beef.", ["chicken", "beef"]),
     ],
 )
 def test_stated_allergy_is_found(read_allergies, statement, expected):
@@ -73,7 +83,76 @@ def test_stated_allergy_is_found(read_allergies, statement, expected):
         "The owner's son is allergic to peanuts.",
         "Feed boiled chicken and rice.",
         "Verdantis Allergy Services",
+        "Suspected allergies: beef",
+        "Allergies:\nCurrent Medications",
+        "Allergy: testing recommended",
+        "Food allergy? Consider a trial",
+        "Beef allergy is common in dogs.",
+        "Contraindications: hypersensitivity to meloxicam.",
     ],
 )
 def test_denied_or_general_statement_is_not_an_allergy(read_allergies, statement):
     assert read_allergies(f"Patient: Juno\n{statement}") == []
+
+
+def test_allergies_in_a_form_are_read_from_under_their_labels(read_allergies):
+    assert read_allergies("""
+        Patient     Drug allergies     Food allergies
+        Koda        Penicillin         None known
+    """) == ["penicillin"]
+
+
+def test_allergy_table_skips_a_suspected_allergen(read_allergies):
+    assert read_allergies("""
+        Patient: Juno
+        Allergies
+        Allergen     Reaction       Status
+        Zeniquin     Hives          Confirmed
+        Pork         Soft stool     Suspected
+    """) == ["zeniquin"]
+
+
+def test_panels_side_by_side_keep_their_own_verdicts(read_allergies):
+    assert read_allergies("""
+        Allergy panel
+        Food     Score     Result     Environmental     Score     Result
+        Beef     212       POS        Oak               41        NEG
+        Duck     88        BL         Storage mite      505       POS
+    """) == ["beef", "storage mite"]
+
+
+def test_column_after_the_allergen_is_the_result_whatever_its_label(read_allergies):
+    assert read_allergies("Allergen     Reaction\nLamb         +++\nRice         0") == ["lamb"]
+
+
+@pytest.mark.parametrize(
+    "table",
+    [
+        "Positive     Borderline     Negative\nBeef         Egg            Lamb",
+        "Allergen     Negative     Positive\nBeef                      X\nLamb         X",
+        "Positive: beef\nNegative: lamb",
+    ],
+)
+def test_allergen_under_a_positive_heading_is_an_allergy(read_allergies, table):
+    assert read_allergies(f"Allergy test summary\n{table}") == ["beef"]
+
+
+def test_key_that_wraps_decides_the_panel(read_allergies):
+    assert read_allergies("""
+        Allergen     Result     Reference
+        Birch        2.84       < 0.35
+        Flea         0.41       < 0.35
+        Results of 0.70 or more are
+        positive.
+    """) == ["birch"]
+
+
+def test_allergy_in_the_history_does_not_make_an_allergy_panel(read_allergies):
+    assert (
+        read_allergies("""
+        History: diarrhea, possible food allergy
+        Organism          Result
+        Campylobacter     Detected
+    """)
+        == []
+    )

@@ -57,3 +57,8 @@ def test_collection_date_is_preferred_to_the_report_date(read_page):
 
 def test_future_date_is_not_the_record_date(read_page):
     assert read_page("Oak Vets\nDate: 14 March 2031").record_date is None
+
+
+def test_practice_name_does_not_label_the_date_below_it(read_page):
+    reading = read_page("Oak Veterinary Surgery\n18 May 2026\nAlfie was examined on 14 May 2026.")
+    assert reading.record_date == date(2026, 5, 14)

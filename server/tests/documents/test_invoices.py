@@ -59,3 +59,24 @@ def test_estimate_gives_no_vaccines(read_page):
 def test_grocery_receipt_is_not_an_invoice(read_page):
     reading = read_page("Fernley's Market\nHOT DOG BUNS     2.99\nTOTAL            2.99")
     assert (reading.type, reading.items) == (DocumentType.OTHER, ())
+
+
+def test_payment_by_an_unknown_method_is_not_a_charge(read_page):
+    reading = read_page(
+        "Oak Vets receipt\nExam     5.00\nNails     3.00\nTotal     8.00\nTwint     8.00"
+    )
+    assert [item.name for item in reading.items] == ["Exam", "Nails"]
+
+
+def test_due_date_in_a_note_belongs_to_the_line_above(read_page):
+    reading = read_page("""
+        Oak Vets invoice     Date: 2026-05-12
+        Rabies Vaccine       $64.00
+        Lot 18821, next due 2029-05-12
+    """)
+    assert reading.vaccines[0].due_on == date(2029, 5, 12)
+
+
+def test_discharge_note_that_mentions_a_price_is_not_an_invoice(read_page):
+    reading = read_page("Discharge Summary\nPatient: Koda\nThe recheck costs $240.00.")
+    assert reading.type is DocumentType.OTHER

@@ -87,3 +87,22 @@ def test_unit_from_ocr_gets_its_standard_spelling(read_result, row, expected):
 
 def test_glucose_in_a_urinalysis_is_urine_glucose(read_result):
     assert read_result("Urinalysis\nGlucose    Negative").analyte_id == "urine_glucose"
+
+
+def test_labeled_results_side_by_side_are_separate_items(read_page):
+    reading = read_page("Urinalysis\nUSG: 1.018     Bacteria: Moderate rods")
+    assert [item.value for item in reading.items] == ["1.018", "Moderate rods"]
+
+
+def test_point_groups_thousands_in_a_report_with_decimal_commas(read_page):
+    reading = read_page("""
+        Test        Result     Unit       Range
+        ALT         1.240      U/l        10 - 125
+        Glucose     5,8        mmol/l     3,9 - 8,0
+    """)
+    assert reading.items[0].value == "1240"
+
+
+def test_row_with_an_illegible_value_is_kept_and_marked(read_page):
+    (item,) = read_page("Lab results\nBUN     Se     7-25     mg/dL", confidence=95).items
+    assert item.review_reason is ReviewReason.UNCLEAR_TEXT

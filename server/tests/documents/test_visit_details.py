@@ -48,3 +48,11 @@ def test_medication_has_its_strength_and_not_its_directions(read_page):
            Give 1/2 tablet (125 mg) by mouth every 12 hours.
     """)
     assert [(i.name, i.value, i.unit) for i in reading.items] == [("Metronidazole", "250", "mg")]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Banjo - Canine - 22.4kg", "Vet bill for Finn (Spaniel, 22.4 kg)", "Wt (3/14/26): 22.4 kg"],
+)
+def test_weight_is_found_after_a_breed_or_a_date(read_page, text):
+    assert read_page(f"Oak Vets\n{text}").weight_kg == 22.4

@@ -18,7 +18,7 @@ DENIAL = compile_words(
     r"|geen|aucune"
 )
 SUSPICION = compile_words(
-    r"may|might|could|possibl[ey]|suspect\w*|suspicio\w+|rul(?:ed?|ing) out|r/o|unlikely|query"
+    r"may|might|could|possibl[ey]|suspect\w*|suspicio\w+|rul(?:ed?|ing)-? outs?|r/o|unlikely|query"
     r"|differentials?|ddx|unconfirmed|not (?:yet |been )*(?:confirmed|proven)|borderline|equivocal"
     r"|probabl[ey]|likely|presum\w+|pending|excluded|refuted|disproved|resolved|thinks|wonders"
 )
@@ -30,7 +30,8 @@ _OTHER_LABEL = compile_words(
     r"|owner|patient|pet|client|breed|sex|weight|species|age|dob|date|diagnos\w+|history|plan"
     r"|alerts?|colou?r|microchip|^(?:\w+ )?medications?|problems?|conditions?|notes?|instructions"
     r"|exam\w*|vitals|clinician|veterinarian|insurance|allerg\w+|test\w*|recommended|discussed"
-    r"|severity|status|^vaccinations|current|substance"
+    r"|severity|status|muzzle|bites?|caution|nervous|aggressive|diabetic|anxious|"
+    r"^vaccinations|current|substance"
 )
 _TRAILING_REMARK = re.compile(
     r"\s(?:[-–—]|in|on|at|as|since|with|which|so|but|after|that|per|was|is|has|confirmed|causes?"
@@ -56,6 +57,7 @@ def is_other_label(text: str) -> bool:
 
 def split_allergen_names(text: str) -> Iterator[str]:
     """Yield the lower-case names in a list such as "Penicillin (hives), beef; no others"."""
+    text = re.sub(r"(?i)^yes\b\W*", "", text)
     first_sentence = re.split(r"\.(?:\s|$)", re.sub(r"\([^)]*\)?", _replace_remark, text))[0]
     for clause in first_sentence.split(")")[0].lower().replace("n/a", "none").split(";"):
         if DENIAL.search(clause):

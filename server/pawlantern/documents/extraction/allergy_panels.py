@@ -12,6 +12,7 @@ _PANEL_WORDS = compile_words(
     r"s?[il]g[e]|allergens?|intradermal|allerg\w+ (?:\w+ )?(?:panel|test\w*|screen\w*|profile"
     r"|report|results?|lab\w*)|food (?:panel|sensitivity)"
 )
+_HISTORY = compile_words(r"^(?:history|comments?|notes?)|consider|recommend\w*")
 _NEGATIVE = compile_words(r"neg(?:ative)?|not?n?e?-? (?:detected|reacti\w+)|absent|normal|none")
 _BORDERLINE = compile_words(r"borderline|equivocal|doubtful|indeterminate|bl|bdl|equiv")
 _POSITIVE = compile_words(
@@ -37,7 +38,9 @@ _MAX_CLASS = 6
 
 
 def mentions_allergy_test(text: str) -> bool:
-    return bool(_PANEL_WORDS.search(text))
+    """Look within each cell, and not in the history that another kind of test may quote."""
+    cells = re.split(r"\n|  ", text)
+    return any(_PANEL_WORDS.search(cell) and not _HISTORY.search(cell) for cell in cells)
 
 
 def is_allergy_panel(results: Sequence[LabResult], text: str) -> bool:
@@ -47,9 +50,8 @@ def is_allergy_panel(results: Sequence[LabResult], text: str) -> bool:
 
 def interpret_panel(results: Sequence[LabResult], text: str) -> tuple[list[Item], list[Allergy]]:
     """Return the panel's items, flagged, and an allergy for each positive one."""
-    key_lines = [
-        line for line in text.splitlines() if not any(line.startswith(r.item.name) for r in results)
-    ]
+    lines = re.sub(r"\n(?=[a-z]{2})", " ", text).splitlines()
+    key_lines = [line for line in lines if not any(line.startswith(r.item.name) for r in results)]
     limit = _find_positive_limit("\n".join(key_lines))
     is_blood_panel = "intradermal" not in text.lower()
     items, allergies = [], {}

@@ -29,7 +29,9 @@ _PREMISES_WORDS = compile_words(
     r"|\w*praktijk|clinique|cl[íi]nica|cabinet|dierenarts\w*|vetcare|petcare|health|wellness|er|emergency"
     r"|dentistry|dermatology|cardiology|oncology|medicine"
 )
-_LABORATORY_WORDS = compile_words(r"labs?|labor\w*|diagnostics?|pathology|idexx|antech|insurance")
+_LABORATORY_WORDS = compile_words(
+    r"labs?|labor\w*|diagnostics?|pathology|idexx|antech|insurance|college|school"
+)
 _NOT_A_NAME = compile_words(
     r"invoice|receipt|certificate|records?|reports?|results?|instructions|summary|history|card"
     r"|statement|estimate|passport|panel|profile|exam\w*|fee|consult\w*|signature|stamp|please"
@@ -45,6 +47,7 @@ _PREFIX = re.compile(
 )
 _SEPARATOR = re.compile(
     r"\s*(?:[,|•·!(]|\s[-–—*+]\s|\s(?:at |on )?(?=[\d(])|\s(?=to |today|for (?:your|an?) )"
+    r"|\s(?=#\d)|\s(?=[A-Z]\w+: [\d(])"
     r"|\b(?:Tel|Phone|Ph)\b|\.\s*$)\s*"
 )
 _MAX_NAME_WORD_COUNT = 8

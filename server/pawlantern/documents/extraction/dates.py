@@ -64,14 +64,14 @@ _ROLE_LABELS = {
         r"visit(?:ed)?|(?:date )?coll(?:ect(?:ed|ion))?|sampled?|sampling|drawn?|taken|seen|service"
         r"|exam(?:ined|ination)?|consult(?:ation)?|admi(?:t|tted|ssion)|presented|appointment"
         r"|(?<!veterinary\s)(?<!vet\s)surgery"
-        r"|treat(?:ed|ment)|procedure|dos|test(?:ed)? date|tested|entnahme\w*|afname\w*"
+        r"|treat(?:ed|ment)|procedure|dos|test(?:ed)? date|tested|\w*entnahme\w*|afname\w*"
     ),
     DateRole.RECEIVED: compile_words(
         r"received|rec'?v?d|rcvd|receipt|submitted|ordered|order date"
     ),
     DateRole.ISSUED: compile_words(
         r"reported|report date|date of (?:report|result)|result(?:ed| date)|completed|finali[sz]ed"
-        r"|issued?|signed|paid|payment|as of|statement date|released"
+        r"|issued?|signed|paid|payment|as of|statement date|released|befunddatum"
     ),
     DateRole.PLAIN: compile_words(
         r"(?:invoice )?dated?|tax point|\w*datum|fecha|run|discharged?|dispensed|filled|prescribed"

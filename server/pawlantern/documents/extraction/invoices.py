@@ -58,7 +58,8 @@ class _Header:
 def find_invoice_lines(rows: Sequence[Row]) -> list[InvoiceLine]:
     currency = infer_currency(join_text(rows))
     header = _find_header(rows)
-    lines, totals = [], []
+    lines: list[InvoiceLine] = []
+    totals: list[Decimal] = []
     for row_index in range(header.row_index + 1 if header else 0, len(rows)):
         row = rows[row_index]
         found = _find_line_total(row, header)
@@ -160,7 +161,9 @@ def _find_continuation(rows: Sequence[Row], row_index: int, cell: Cell) -> str |
         return None
     below = rows[row_index + 1]
     first = below.cells[0]
-    is_aligned = len(below.cells) == 1 and abs(first.left - cell.left) < cell.height
+    # A line number can share the name's cell.
+    offset = min(abs(first.left - word.left) for word in cell.words[:2])
+    is_aligned = len(below.cells) == 1 and offset < cell.height
     is_near = below.measure_line_distance(rows[row_index]) < _MAX_WRAP_DISTANCE
     is_full = len(cell.text) >= _MIN_WRAPPED_LENGTH and first.height > 0.9 * cell.height
     is_fragment = (is_full or re.match(r"[a-z(\d]", first.text)) and not split_amount(first)

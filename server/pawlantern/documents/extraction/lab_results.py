@@ -7,7 +7,12 @@ from itertools import zip_longest
 
 from pawlantern.clinical.lab_values import find_analyte
 from pawlantern.documents.extraction.date_formats import find_printed_dates, infer_date_order
-from pawlantern.documents.extraction.patterns import clean_name, compile_words, count_letters
+from pawlantern.documents.extraction.patterns import (
+    clean_name,
+    compile_words,
+    count_letters,
+    is_check_mark,
+)
 from pawlantern.documents.extraction.result_checks import check_result
 from pawlantern.documents.extraction.result_columns import Column, Header, parse_header
 from pawlantern.documents.extraction.result_tokens import (
@@ -17,6 +22,7 @@ from pawlantern.documents.extraction.result_tokens import (
     contains_value,
     normalize_number,
     parse_number,
+    regroup_thousands,
     split_name,
     tokenize_cells,
 )
@@ -38,6 +44,8 @@ _NOT_A_TEST = compile_words(
 _URINE_HEADING = compile_words(r"urin\w+|sediment|dipstick")
 _BLOOD_HEADING = compile_words(r"\w*chemistry|h\w{1,2}matology|cbc|blood count|endocrin\w+|serum")
 _OCR_NAMES = {"ci": "Cl", "c1": "Cl", "cl": "Cl", "k": "K", "kk": "K", "ph": "pH", "14": "T4"}
+_OCR_ALLERGEN_NAMES = {"ege": "Egg", "com": "Corn"}
+_PHONE_NUMBER = re.compile(r"\(\d{3}\) ?\d{3}-\d{4}|\d{3}-\d{3}-\d{4}")
 
 
 @dataclass(frozen=True)
@@ -59,7 +67,9 @@ def find_lab_results(rows: Sequence[Row]) -> list[LabResult]:
     results: list[LabResult] = []
     header: Header | None = None
     is_urine = False
-    for row_index, row in enumerate(rows):
+    for row_index, row in enumerate(regroup_thousands(rows)):
+        if _PHONE_NUMBER.search(row.text):
+            continue
         if row_index and _MAX_TABLE_GAP < row.measure_line_distance(rows[row_index - 1]) < 1e6:
             header = None
         new_header = parse_header(row, order)
@@ -83,7 +93,7 @@ def _parse_row(row: Row, header: Header | None, is_urine: bool) -> Iterator[LabR
         printed_name, value_cells = split_name(cells)
         name = clean_name(printed_name)
         if cells[0].is_from_ocr:
-            name = _OCR_NAMES.get(name.lower(), name)
+            name = (_OCR_NAMES | _OCR_ALLERGEN_NAMES).get(name.lower(), name)
         is_name = count_letters(name) and len(name.split()) <= _MAX_NAME_WORD_COUNT
         is_sentence = len(cells[0].words) > _MAX_NAME_WORD_COUNT + 2
         is_scribble = len(cells) == 1 and cells[0].is_unclear and not find_analyte(name)
@@ -203,7 +213,7 @@ def _choose_value(tokens: Sequence[Token], columns: dict[Token, Column | None]) 
         return next(iter(candidates[is_reference:]), None)
     words = [t for t in tokens if columns[t] is Column.RESULT and t.kind is TokenKind.OTHER]
     if words and words[0] is tokens[0] and not words[0].cell.is_unclear:
-        return words[0]
+        return None if is_check_mark(words[0].cell) else words[0]
     return None
 
 

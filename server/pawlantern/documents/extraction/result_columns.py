@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from pawlantern.documents.extraction.date_formats import DateOrder, find_printed_dates
-from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.patterns import clean_name, compile_words
 from pawlantern.documents.extraction.units import match_unit
 from pawlantern.documents.layout import Cell, Row
 
@@ -39,6 +39,7 @@ _COLUMN_LABELS = {
     Column.HIGH: compile_words(r"high|upper|max"),
     Column.NAME: compile_words(
         r"tests?|analytes?|parameters?|allergens?|assay|name|item|foods?|antigen|bepaling"
+        r"|organisms?|parasites?|pathogens?|untersuchung"
     ),
 }
 _SUBJECT_LABEL = compile_words(r"(?:(?:food )?allergen|analyte|parameter|food|antigen)s?")
@@ -89,7 +90,7 @@ def _assume_result_column(
     row: Row, columns: list[tuple[Column, Cell]]
 ) -> list[tuple[Column, Cell]]:
     """Take the column after "Allergen" or "Analyte" as the result, whatever its label."""
-    if len(row.cells) < 2 or not _SUBJECT_LABEL.fullmatch(row.cells[0].text):
+    if len(row.cells) < 2 or not _SUBJECT_LABEL.fullmatch(clean_name(row.cells[0].text)):
         return columns
     label = row.cells[1]
     if _classify_label(label) not in (None, Column.INTERPRETATION) and not _find_unit(label):

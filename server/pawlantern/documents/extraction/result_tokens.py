@@ -2,13 +2,13 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import Enum, auto
 
 from pawlantern.documents.extraction.date_formats import find_printed_dates
 from pawlantern.documents.extraction.patterns import DIGIT_LOOKALIKES
 from pawlantern.documents.extraction.units import match_unit
-from pawlantern.documents.layout import Cell
+from pawlantern.documents.layout import Cell, Row, Word, join_text
 
 
 class TokenKind(Enum):
@@ -89,6 +89,21 @@ def normalize_number(text: str) -> str:
     """Write a number with a decimal point and no grouping. "1,052" is read as a decimal."""
     *groups, last = re.split(r"[.,]", text.replace(" ", ""))
     return f"{''.join(groups) or '0'}.{last}" if groups else last
+
+
+def regroup_thousands(rows: Sequence[Row]) -> Sequence[Row]:
+    """Rewrite "1.240" as "1,240" in a document whose decimal mark is the comma."""
+    marks = re.findall(r"(?<![\d.,])\d+([.,])\d\d?(?![\d.,])", join_text(rows))
+    if marks.count(",") <= 2 * marks.count(".") + 1:
+        return rows
+    return [
+        replace(row, cells=tuple(Cell(tuple(map(_regroup_word, c.words))) for c in row.cells))
+        for row in rows
+    ]
+
+
+def _regroup_word(word: Word) -> Word:
+    return replace(word, text=re.sub(r"^([1-9]\d{0,2})\.(\d{3})$", r"\1,\2", word.text))
 
 
 def _join_split_ranges(cells: Sequence[Cell]) -> list[Cell]:

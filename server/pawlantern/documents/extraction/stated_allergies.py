@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from itertools import pairwise
+from itertools import chain, pairwise
 
 from pawlantern.documents.extraction.allergen_names import (
     DENIAL,
@@ -16,7 +16,7 @@ from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import Allergy
 
 _FIELD_LABEL = re.compile(
-    r"(?:^|(?<=[.:|] )|(?=[\w /&()]{0,40}:)\b)"
+    r"(?:^|(?<=[.:|] )|(?=[\w /&()]{0,40}[:?])\b)"
     r"(?:(?:known|confirmed|drug|food|medication|alerts?|warnings?|and|or)[ /&]*)*"
     r"(?:allerg(?:ies|y|ie[ëe]?n)|alergias|adverse (?:drug )?reactions?|sensitivities"
     r"|(?:known|confirmed) allergens?)"
@@ -38,12 +38,27 @@ _NAMED_ALLERGY = re.compile(
     r"(?! (?:panel|test|screen|diet|to\b))",
     re.IGNORECASE,
 )
+# These phrases also describe other things, so the name must be a known allergen.
+_KNOWN_NAMES = rf"(?P<names>(?:{KNOWN_ALLERGEN}(?:,? and |, ))*{KNOWN_ALLERGEN})\b"
+_INDIRECT_MENTIONS = [
+    re.compile(pattern, re.IGNORECASE)
+    for pattern in (
+        rf"\b(?:previous|prior|severe|history of) reactions? to {_KNOWN_NAMES}",
+        rf"\ballergy (?:test\w*|panel) (?:was|is|came back) positive (?:for|to) {_KNOWN_NAMES}",
+    )
+]
+_REASON_TO_AVOID = re.compile(
+    rf"\b(?:avoid|not (?:give|feed|use)|no) {_KNOWN_NAMES}"
+    r"\W+(?:(?:because|as|since) )?(?:s?he is )?allergic(?: to (?:it|them))?\W*$",
+    re.IGNORECASE,
+)
 _LIST_ENTRY = re.compile(rf"(?:[-•*·+«»e]|\d[.)]) |(?={KNOWN_ALLERGEN}\b)", re.IGNORECASE)
 _TABLE_HEADER = compile_words(r"^(?:allergen|substance|agent|drug|item)s?$")
 _GENERAL_STATEMENT = compile_words(
     r"if|whether|unless|can|watch|monitor|signs of|risk|common\w*|some|many|pets|dogs|cats|animals"
     r"|patients|people|persons?|anyone|owner(?:['’]s \w+)? (?:is|has)|son|daughter|child|husband"
     r"|wife|partner|littermate|sibling|housemate|in case|test(?:ed|ing)? for|check for|such as"
+    r"|contra-?indicat\w+"
 )
 _CLAUSE_BOUNDARY = re.compile(
     r"  |\b(?:but|however|although|though|because|while)\b|\b(?:as|since) (?=s?he\b)"
@@ -66,6 +81,9 @@ def _iterate_field_values(rows: Sequence[Row]) -> Iterator[str]:
             for label in _FIELD_LABEL.finditer(cell.text):
                 phrase = re.split(r"[.:;,]", cell.text[: label.start()])[-1].split()[-2:]
                 if re.search(r"(?i)\bno\b", " ".join(phrase)) or any(map(SUSPICION.search, phrase)):
+                    continue
+                # "Any allergies?" is a form's question, and "Food allergy?" is a vet's doubt.
+                if "?" in label[0] and not re.search(r"(?i)\b(?:any|known|have)\b", cell.text):
                     continue
                 if cell.text[label.end() :].strip():
                     value = _join_wrapped_list(rows, row_index, cell)[label.end() :].strip()
@@ -120,7 +138,7 @@ def _iterate_entries_below(
 
 
 def _is_label(cell: Cell) -> bool:
-    name = re.split(r"[,(;]| [-–] ", cell.text)[0].strip()
+    name = re.split(r"[,(;]| [-–] ", re.sub(r"(?i)^yes\W+", "", cell.text))[0].strip()
     return cell.text.endswith(":") or (is_other_label(name) and not DENIAL.search(name))
 
 
@@ -132,13 +150,15 @@ def _iterate_sentence_mentions(rows: Sequence[Row]) -> Iterator[str]:
     for sentence in re.split(r"(?<=[.;!?])\s|\n", _unwrap_lines(rows)):
         if _GENERAL_STATEMENT.match(sentence):
             continue
+        yield from (match["names"] for match in _REASON_TO_AVOID.finditer(sentence))
         for clause in _CLAUSE_BOUNDARY.split(sentence):
             for match in _ALLERGIC_TO.finditer(clause):
                 if re.match(r"other than|except|apart from", match["names"]):
                     yield f"none {match['names']}"
                 elif _is_finding(clause[: match.start()], clause[match.end() :]):
                     yield match["names"]
-            for match in _NAMED_ALLERGY.finditer(clause):
+            patterns = (_NAMED_ALLERGY, *_INDIRECT_MENTIONS)
+            for match in chain.from_iterable(pattern.finditer(clause) for pattern in patterns):
                 if _is_finding(clause[: match.start()], clause[match.end() :]):
                     yield match["names"]
 

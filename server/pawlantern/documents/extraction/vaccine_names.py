@@ -19,7 +19,7 @@ _DISEASES = {
     ),
     "leptospirosis": compile_words(r"lepto\w*|l[24](?!\d)|dhlp+|lmulti"),
     "bordetella": compile_words(
-        r"bordetella|kennel cough|canine cough|kc|bb|bronchi-?\w+|c5(?!\d)"
+        r"bordetella|kennel cough|canine cough|kc|bb|bronchi-?(?:shield|cine)|c5(?!\d)"
     ),
     "lyme": compile_words(r"lyme|borreli\w+|crlyme"),
     "influenza": compile_words(r"influenza|civ|h3n[28]|canine flu"),

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import date
 
 from pawlantern.documents.extraction.date_formats import find_printed_dates
@@ -32,7 +32,7 @@ from pawlantern.documents.reading import ReviewReason, Vaccine
 
 _DECLINED = compile_words(r"declined|deferred|refused|not given")
 _CERTIFIED = compile_words(
-    r"(?:were|was|been) (?:given|administered|vaccinated)|date (?:of vaccination|vaccinated)"
+    r"(?:were|was|been|and) (?:given|administered|vaccinated)|date (?:of vaccination|vaccinated)"
     r"|vaccination date:|date (?:given|administered):"
 )
 _OTHER_CARE = compile_words(
@@ -75,14 +75,15 @@ def find_listed_vaccines(
         return [build_vaccine(*dose) for dose in doses]
     entries = _find_entries(rows, mentions)
     _share_visit_date(rows, mentions, entries, today)
+    _share_heading_dates(rows, mentions, entries)
     vaccines = []
     for entry in entries:
         given, due = entry.pair_dates(today)
         if entry.name and given:
             # One row can hold a whole course, whose due date follows its last dose.
             course = [m for m in entry.dates if m.role is DateRole.GIVEN and m.value <= today]
-            course = [m for m in course if m.row_index == given.row_index] or [given]
-            *earlier, given = sorted(course, key=lambda mention: mention.value)
+            course = list(dict.fromkeys(m for m in course if m.row_index == given.row_index))
+            *earlier, given = sorted(course or [given], key=lambda mention: mention.value)
             vaccines += [build_vaccine(entry.name, dose, None) for dose in earlier]
             due = due if due and due.value > given.value else None
             vaccine = build_vaccine(entry.name, given, due)
@@ -108,14 +109,34 @@ def build_vaccine(name: str, given: DateMention, due: DateMention | None) -> Vac
 def _share_visit_date(
     rows: Sequence[Row], mentions: Sequence[DateMention], entries: Sequence[_Entry], today: date
 ) -> None:
-    """Give a certificate's one date to the doses that it lists with only their due dates."""
-    doses = [entry for entry in entries if entry.name and entry.dates]
+    """Give a certificate's one date, and its one due date, to the doses that it lists."""
+    start = next((index for index, row in enumerate(rows) if _CERTIFIED.search(row.text)), None)
     visit = choose_record_date(mentions, today)
-    has_own_date = any(m.role not in FUTURE_ROLES for entry in doses for m in entry.dates)
-    if visit is None or has_own_date or not any(_CERTIFIED.search(row.text) for row in rows[:12]):
+    if start is None or visit is None or _is_rabies_certificate(rows):
         return
-    for entry in doses:
-        entry.dates.append(visit)
+    doses = [entry for entry in entries if entry.name and entry.row_index > start]
+    if any(m.role not in FUTURE_ROLES and m is not visit for dose in doses for m in dose.dates):
+        return
+    due_dates = [mention for mention in mentions if mention.role is DateRole.DUE]
+    is_shared = len(due_dates) == 1 and not identify_diseases(rows[due_dates[0].row_index].text)
+    for dose in doses:
+        if dose.dates or is_shared:
+            dose.dates += [visit, *due_dates] if is_shared else [visit]
+
+
+def _share_heading_dates(
+    rows: Sequence[Row], mentions: Sequence[DateMention], entries: Sequence[_Entry]
+) -> None:
+    """In a history with one dated heading a visit, give each dose the date of its heading."""
+    headings = [m for m in mentions if rows[m.row_index].text == m.cell.text]
+    doses = [entry for entry in entries if entry.name]
+    if len(headings) < 2 or not doses or headings[0].row_index != doses[0].row_index - 1:
+        return
+    for dose in doses:
+        own_dates = [m for m in dose.dates if m not in headings]
+        if all(m.role in FUTURE_ROLES for m in own_dates):
+            heading = [m for m in headings if m.row_index < dose.row_index][-1]
+            dose.dates = [replace(heading, role=DateRole.GIVEN), *own_dates]
 
 
 def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[_Entry]:

@@ -111,4 +111,6 @@ def _get_reminder_text(
         end = min((edge for edge in edges if edge > left), default=float("inf"))
         return " ".join(word.text for word in words if left <= word.left < end)
     start = max((edge for edge in edges if edge < left), default=float("-inf"))
-    return " ".join(word.text for word in words if start < word.left < left)
+    text = " ".join(word.text for word in words if start < word.left < left)
+    # A row of "Rabies | last given | due" has one name for both dates.
+    return text if count_letters(text) else rows[mention.row_index].text

@@ -16,7 +16,7 @@ _LABEL = compile_words(r"(?:body )?weight|weigh(?:s|ed|ing)|wt|wgt|bw|gewicht|po
 _OTHER_WEIGHT = re.compile(r"(?:ideal|target|goal|previous|prior|net|birth)\W*$", re.IGNORECASE)
 _UNIT = r"(?P<unit>kgs?|kilo\w*|[l1I|]bs?|pounds?|#|g)(?![a-z])"
 _WEIGHT = re.compile(
-    rf"(?P<number>\d{{1,4}}?(?:[.,]\d{{1,3}}?)?)\s*(?:{_UNIT}(?:\W*(?P<ounces>\d+)\s*oz)?|$)",
+    rf"(?P<number>\d{{1,4}}?(?:[.,]\d{{1,3}}?)?)[\s-]*(?:{_UNIT}(?:\W*(?P<ounces>\d+)\s*oz)?|$)",
     re.IGNORECASE,
 )
 _LABEL_SUFFIX = re.compile(
@@ -66,13 +66,14 @@ def _iterate_candidates(rows: Sequence[Row]) -> Iterator[tuple[Cell, int, str | 
                     for neighbor in filter(None, (*row.cells[cell_index + 1 :][:1], below)):
                         yield neighbor, 0, suffix["unit"]
     for above, row in pairwise([rows[0], *rows]):
-        is_named_pet = re.fullmatch(r"\w+ \(\D+, [\d.,]+ ?\w+\)", row.text)
+        is_named_pet = re.search(r"[A-Z]\w+ \([A-Z]\D+, [\d.,]+ ?\w+[,)]", row.text)
         if (is_named_pet or _SIGNALMENT.search(f"{above.text} {row.text}")) and not _PRODUCT.search(
             row.text
         ):
             for cell in row.cells:
                 for match in re.finditer(
-                    r"(?:^|[,(|•·/;] ?|(?<!\d)\s[-–] |\ban? )(\d[\d.,]* ?(?:kg|[l1I]b))", cell.text
+                    r"(?:^|[,(|•·/;] ?|(?<!\d)\s[-–] |\ban? )(\d[\d.,]*[ -]?(?:kg|[l1I]b|pound))",
+                    cell.text,
                 ):
                     yield cell, match.start(1), None
 

@@ -18,9 +18,9 @@ _MIN_PAPER_AREA_SHARE = 0.15
 _SIDE_SAMPLE_OFFSET = 14
 _MIN_SIDE_CONTRAST = 0.08
 _MAX_SKEW_DEGREES = 45
-# (angle step in degrees, convergence step, strip width in glyphs). The first passes score narrow
-# strips, because across a whole table a wrong angle can align one row with the next.
-_SEARCH_PASSES = ((0.8, 0.03, 16), (0.2, 0.008, 24), (0.05, 0.003, 1000))
+# (angle step in degrees, convergence step, steps each way, strip width in glyphs). The first passes
+# score narrow strips, because across a whole table a wrong angle can align one row with the next.
+_SEARCH_PASSES = ((0.8, 0.03, 7, 16), (0.2, 0.008, 4, 24), (0.05, 0.003, 4, 1000))
 
 
 def get_centers(glyphs: Boxes) -> Points:
@@ -92,11 +92,12 @@ def compute_leveling(centers: Points, glyph_size: float) -> Transform:
     points = centers - middle
     extent = max(float(np.abs(points).max()), glyph_size)
     angle, convergence = _estimate_line_angle(points, glyph_size), 0.0
-    for angle_step, convergence_step, strip_width in _SEARCH_PASSES:
+    for angle_step, convergence_step, step_count, strip_width in _SEARCH_PASSES:
+        steps = sorted(range(-step_count, step_count + 1), key=abs)
         candidates = [
             (angle + angle_index * angle_step, convergence + index * convergence_step)
-            for angle_index in sorted(range(-8, 9), key=abs)
-            for index in sorted(range(-6, 7), key=abs)
+            for angle_index in steps
+            for index in steps
         ]
         along_lines = transform_points(points, _build_transform(angle, 0))[:, 0]
         strips = ((along_lines - along_lines.min()) / (strip_width * glyph_size)).astype(int)

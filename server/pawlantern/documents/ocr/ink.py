@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 
 # 8-bit grayscale. OpenCV's annotations do not carry the element type.
 Pixels = NDArray[Any]
-# One row of (left, top, width, height, area) per connected component.
+# One row of (left, top, width, height) per connected component, in some followed by its area.
 Boxes = NDArray[Any]
 
 INK_LEVEL = 175
@@ -34,7 +34,10 @@ def mask_ink(flattened: Pixels) -> Pixels:
 
 def find_glyphs(flattened: Pixels) -> Boxes:
     """Return the boxes of the marks that have the size and shape of a character."""
-    boxes = cv2.connectedComponentsWithStats(mask_ink(flattened))[2][1:]
+    # Tracing outlines is several times faster than labeling every pixel of a sparse page.
+    contours = cv2.findContours(mask_ink(flattened), cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)[0]
+    outlines = [contour for contour in contours if cv2.contourArea(contour, oriented=True) <= 0]
+    boxes = np.array([cv2.boundingRect(outline) for outline in outlines], int).reshape(-1, 4)
     long_side, short_side = boxes[:, 2:4].max(axis=1), boxes[:, 2:4].min(axis=1)
     is_glyph = (
         (long_side >= _MIN_GLYPH_SIDE)
