@@ -15,7 +15,12 @@ from pawlantern.clinical.assistant import warm_up
 from pawlantern.core.error_handlers import install_error_handlers
 from pawlantern.core.errors import ErrorResponse
 from pawlantern.core.health_router import router as health_router
-from pawlantern.core.middleware import BodyLimitMiddleware, RequestLogMiddleware
+from pawlantern.core.middleware import (
+    BodyLimitMiddleware,
+    NoStoreMiddleware,
+    RequestLogMiddleware,
+    SocketErrorMiddleware,
+)
 from pawlantern.events.router import router as events_router
 from pawlantern.health_checks.router import router as health_checks_router
 from pawlantern.live_check.router import router as live_check_router
@@ -87,6 +92,8 @@ def create_api() -> FastAPI:
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, upload_path="/media", max_upload_bytes=MAX_FILE_BYTES)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(SocketErrorMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     return app
 
 

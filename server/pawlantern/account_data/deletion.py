@@ -3,6 +3,7 @@
 from contextlib import suppress
 from datetime import datetime
 from functools import partial
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, select, update
 
@@ -42,7 +43,7 @@ async def purge_account(transaction: Transaction, user: User) -> None:
 
 
 async def purge_due_accounts(services: Services) -> None:
-    """One transaction an account, so that an interrupted run leaves each whole or gone."""
+    """One transaction per account, so that each purge is atomic."""
     while True:
         async with open_transaction(services) as transaction:
             user = await transaction.session.scalar(
@@ -58,7 +59,7 @@ async def purge_due_accounts(services: Services) -> None:
 
 
 async def send_deletion_emails(services: Services) -> None:
-    """Send the confirmations that an SMTP outage held up."""
+    """Send the confirmations that an SMTP outage delayed."""
     async with open_transaction(services) as transaction:
         users = list(
             await transaction.session.scalars(select(User).where(User.is_deletion_email_due))
@@ -70,11 +71,12 @@ async def send_deletion_emails(services: Services) -> None:
 async def _send_deletion_email(services: Services, user: User) -> None:
     if user.purge_at is None:
         return
+    purge_time = max(user.purge_at, services.clock()).astimezone(ZoneInfo(user.time_zone))
     body = (
         "We’ve received the request to delete your Pawlantern account, and have signed you out "
         "on every device.\n\n"
-        f"Your account, with all of your pets’ history and files, will be erased for good on "
-        f"{format_date(max(user.purge_at, services.clock()).date())}.\n\n"
+        "Your account, with all of your pets’ history and files, will be permanently erased on "
+        f"{format_date(purge_time.date())}.\n\n"
         "Changed your mind, or didn’t ask for this? Sign in before then and choose to keep "
         "your account."
     )

@@ -29,6 +29,7 @@ Each .json file lists one kind of entry. An entry's petId is the id of a pet in 
 The files folder has every photo and document as it was uploaded, named by its id in media.json.
 Weights are in kilograms, and times that end in Z are in UTC.
 """
+MISSING_FILES_TEXT = "These files were deleted during the export, or could not be found:"
 
 
 def _list_exported_tables(caller: Caller) -> list[tuple[Table, ColumnElement[bool]]]:
@@ -63,10 +64,16 @@ async def write_export(caller: Caller, output_file: IO[bytes]) -> None:
         uploads = await caller.session.execute(
             select(Media.id, Media.mime).where(Media.owner_id == caller.user.id)
         )
+        missing_names = []
         for media_id, mime in uploads:
             path = caller.services.media_storage.get_path(caller.user.id, media_id)
             entry_name = f"files/{media_id}.{FILE_EXTENSIONS[mime]}"
-            await asyncio.to_thread(archive.write, path, entry_name, ZIP_STORED)
+            try:
+                await asyncio.to_thread(archive.write, path, entry_name, ZIP_STORED)
+            except FileNotFoundError:
+                missing_names.append(entry_name)
+        if missing_names:
+            archive.writestr("missing-files.txt", "\n".join([MISSING_FILES_TEXT, *missing_names]))
 
 
 async def _write_rows(

@@ -33,7 +33,6 @@ async def export_account(
     headers = {
         "Content-Length": str(archive.tell()),
         "Content-Disposition": f'attachment; filename="pawlantern-{caller.today}.zip"',
-        "Cache-Control": "no-store",
     }
     archive.seek(0)
     chunks = iter(partial(archive.read, CHUNK_BYTES), b"")

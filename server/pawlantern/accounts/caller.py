@@ -17,6 +17,7 @@ from pawlantern.accounts.sessions import authenticate_token
 from pawlantern.billing.entitlements import Entitlements, get_entitlements
 from pawlantern.clinical.terms import WeightUnit
 from pawlantern.core.dependencies import TransactionDependency
+from pawlantern.core.errors import NotFoundError
 from pawlantern.core.time_zones import is_time_zone
 from pawlantern.core.transactions import Transaction, open_transaction
 from pawlantern.events.schemas import Resource
@@ -110,5 +111,7 @@ async def open_caller_transaction(
 
 async def load_job_caller(transaction: Transaction, user_id: UUID) -> Caller:
     """Build the caller for a background job that acts for the user `user_id`."""
-    user = await transaction.session.get_one(User, user_id)
+    user = await transaction.session.get(User, user_id)
+    if user is None:
+        raise NotFoundError("user", user_id)
     return Caller(transaction, user, ZoneInfo(user.time_zone))

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from pawlantern.accounts.models import User, UserSession
@@ -64,7 +64,13 @@ async def authenticate_token(transaction: Transaction, token: str) -> tuple[User
     user, user_session = row
     renewed_expiry = transaction.now + SESSION_LIFETIME
     if renewed_expiry - user_session.expires_at > SESSION_RENEWAL_INTERVAL:
-        user_session.expires_at = renewed_expiry
+        # Skipped while another request renews it, because that request may be a slow export.
+        unlocked_id = select(UserSession.id).where(UserSession.id == user_session.id)
+        await transaction.session.execute(
+            update(UserSession)
+            .where(UserSession.id.in_(unlocked_id.with_for_update(skip_locked=True)))
+            .values(expires_at=renewed_expiry)
+        )
     return user, user_session
 
 

@@ -14,7 +14,7 @@ from pawlantern.core.transactions import Transaction
 from pawlantern.events.schemas import Resource
 from pawlantern.pets.access import needs_active_pet_choice
 from pawlantern.pets.models import ArchiveReason, Pet, PetStatus
-from pawlantern.pets.service import archive_pet, list_pets, lock_pets
+from pawlantern.pets.service import archive_pet, list_pets, lock_active_pet_count
 
 TRIAL_LENGTH = timedelta(days=7)
 ENDING_NOTICE_PERIOD = timedelta(days=3)
@@ -84,7 +84,7 @@ async def redeem_receipt(caller: Caller, receipt: str) -> None:
 
 async def choose_active_pet(caller: Caller, chosen_pet: Pet) -> None:
     """Archive the other active pets. Does nothing unless a downgrade has required the choice."""
-    await lock_pets(caller)
+    await lock_active_pet_count(caller)
     if not await needs_active_pet_choice(caller):
         return
     chosen_pet.archive_reason = None

@@ -18,6 +18,7 @@ from pawlantern.chat.schemas import (
 from pawlantern.core.dependencies import ServicesDependency
 from pawlantern.core.pagination import PageRequestDependency
 from pawlantern.pets.access import (
+    LockedPetDependency,
     PetDependency,
     PetIdPath,
     get_history_row,
@@ -52,7 +53,7 @@ async def send_message(
 
 
 @router.post("/pets/{petId}/check-in")
-async def request_check_in(pet: PetDependency, caller: CallerDependency) -> CheckIn:
+async def request_check_in(pet: LockedPetDependency, caller: CallerDependency) -> CheckIn:
     """Called when the chat opens. Adds a "How is the pet doing?" message if one is due."""
     is_active = pet.status is PetStatus.ACTIVE and not await needs_active_pet_choice(caller)
     message = await symptoms.add_check_in_if_due(caller, pet) if is_active else None

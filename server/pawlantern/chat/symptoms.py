@@ -89,7 +89,6 @@ async def add_check_in_if_due(caller: Caller, pet: Pet) -> Message | None:
         .where(match_visible_history(caller, SymptomEntry, pet))
         .order_by(SymptomEntry.created_at.desc())
         .limit(1)
-        .with_for_update()
     )
     if (
         entry is None

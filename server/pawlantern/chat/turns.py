@@ -23,7 +23,7 @@ from pawlantern.language_model.answers import refine_turn
 from pawlantern.language_model.images import load_model_images
 from pawlantern.media.models import Media
 from pawlantern.media.service import attach_media
-from pawlantern.pets.access import get_history_row, get_pet, require_writable
+from pawlantern.pets.access import get_history_row, lock_pet, require_writable
 from pawlantern.pets.models import Pet
 from pawlantern.records.chat_attachments import file_attachments, is_sent_as_document
 from pawlantern.records.explanation import explain_record
@@ -45,6 +45,8 @@ class PendingAnswer:
     context: PetContext
     photos: list[Media]
     turn: Turn
+    # True when the model has nothing to add, or must not delay the answer.
+    is_final: bool
 
 
 async def send_message(
@@ -52,21 +54,21 @@ async def send_message(
 ) -> MessageExchange:
     """Answer `creation`. Sent again, it returns the stored answer or makes the missing one."""
     async with open_caller_transaction(services, credentials) as caller:
-        pet = await get_pet(caller, pet_id)
+        pet = await lock_pet(caller, pet_id)
         user_message, is_new = await _save_user_message(caller, pet, creation)
         if not is_new and (answer := await caller.session.scalar(_select_answer(user_message))):
             return await _build_exchange(caller, user_message, answer)
         pending = await _prepare_answer(caller, pet, user_message, creation.record_id, is_new)
 
     turn = pending.turn
-    if services.language_model is not None and (user_message.text or pending.photos):
+    if services.language_model is not None and not pending.is_final:
         images = await load_model_images(services, pending.photos)
         turn = await refine_turn(
             services.language_model, pending.owner_message, pending.context, turn, images
         )
 
     async with open_caller_transaction(services, credentials) as caller:
-        answer = await _save_answer(caller, await get_pet(caller, pet_id), pending, turn)
+        answer = await _save_answer(caller, await lock_pet(caller, pet_id), pending, turn)
         return await _build_exchange(caller, user_message, answer)
 
 
@@ -102,7 +104,7 @@ async def _save_user_message(
 async def _prepare_answer(
     caller: Caller, pet: Pet, user_message: Message, record_id: UUID | None, is_new: bool
 ) -> PendingAnswer:
-    attachments = [await attach_media(caller, pet, key) for key in user_message.attachment_ids]
+    attachments, attachment_errors = await _attach_uploads(caller, pet, user_message)
     photos = [media for media in attachments if not is_sent_as_document(media, user_message.tool)]
     model = caller.services.language_model
     owner_message = OwnerMessage(
@@ -117,18 +119,44 @@ async def _prepare_answer(
         owner_message, context, previous_answer.dialog_state if previous_answer else None
     )
 
+    is_final = is_urgent(turn) or not (user_message.text or photos)
     if not is_urgent(turn):
         await require_writable(caller, pet)
         await caller.services.rate_limiter.enforce_limit(MESSAGE_LIMIT, "messages", caller.user.id)
+        # A stored message is answered even if the owner has since deleted an attachment.
+        if attachment_errors and is_new:
+            raise attachment_errors[0]
         if record_id is not None:
-            record, record_pet = await get_history_row(caller, Record, record_id)
-            turn = Turn(explain_record(record_pet, record))
+            turn, is_final = Turn(await _answer_record_question(caller, pet, record_id)), True
         elif len(photos) < len(attachments) and _is_only_a_caption(turn, user_message):
             turn = Turn(Answer(f"I’ve saved that to {pet.name}’s records, and I’m reading it now."))
     if is_new:
         await file_attachments(caller, pet, attachments, user_message.tool)
     previous_answer_id = previous_answer.id if previous_answer else None
-    return PendingAnswer(user_message, previous_answer_id, owner_message, context, photos, turn)
+    return PendingAnswer(
+        user_message, previous_answer_id, owner_message, context, photos, turn, is_final
+    )
+
+
+async def _attach_uploads(
+    caller: Caller, pet: Pet, user_message: Message
+) -> tuple[list[Media], list[ApiError]]:
+    """Keep the usable attachments. Errors are returned, so that none withholds an emergency."""
+    attachments, errors = [], []
+    for media_id in user_message.attachment_ids:
+        try:
+            attachments.append(await attach_media(caller, pet, media_id))
+        except ApiError as error:
+            errors.append(error)
+    user_message.attachment_ids = [media.id for media in attachments]
+    return attachments, errors
+
+
+async def _answer_record_question(caller: Caller, pet: Pet, record_id: UUID) -> Answer:
+    record, _ = await get_history_row(caller, Record, record_id)
+    if record.pet_id != pet.id:
+        raise NotFoundError("record", record_id)
+    return explain_record(pet, record)
 
 
 def _is_only_a_caption(turn: Turn, user_message: Message) -> bool:

@@ -1,11 +1,13 @@
-"""ASGI middleware that applies to every HTTP request."""
+"""ASGI middleware that applies to every request."""
 
+from contextlib import suppress
 from time import perf_counter
 from uuid import uuid4
 
 import structlog
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette.status import WS_1011_INTERNAL_ERROR
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from pawlantern.core.error_handlers import build_error_response, convert_unexpected_error
@@ -49,6 +51,40 @@ class RequestLogMiddleware:
                 duration_ms=round((perf_counter() - start_time) * 1000, 1),
             )
         return None
+
+
+class SocketErrorMiddleware:
+    """Logs a WebSocket's unexpected exception, because uvicorn's log would include its message."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "websocket":
+            return await self.app(scope, receive, send)
+        try:
+            await self.app(scope, receive, send)
+        except Exception as error:
+            logger.error("socket_failed", exc_info=error)
+            # Either error means that the socket is already closed.
+            with suppress(RuntimeError, OSError):
+                await send({"type": "websocket.close", "code": WS_1011_INTERNAL_ERROR})
+        return None
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, which sign-out does not clear."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)
 
 
 class BodyLimitMiddleware:

@@ -34,8 +34,8 @@ class Page(Schema, Generic[ItemT]):
 
 
 class PageRequest(Schema):
-    cursor: str | None = None
-    limit: int = 30
+    cursor: str | None
+    limit: int
 
 
 async def read_page_request(

@@ -8,7 +8,7 @@ import structlog
 from pydantic import BaseModel, Field
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement
-from pawlantern.clinical.context import Patient, PetContext, RecordSource
+from pawlantern.clinical.context import PetContext, RecordSource
 from pawlantern.clinical.conversation import (
     apply_emergency_override,
     finish_turn,
@@ -16,14 +16,11 @@ from pawlantern.clinical.conversation import (
 )
 from pawlantern.clinical.literature import load_publications
 from pawlantern.clinical.nutrition.chat_advice import answer_food_question
-from pawlantern.clinical.protocols import (
-    UNRECOGNIZED_COMPLAINT,
-    UNSPECIFIED_EMERGENCY,
-    build_triage_answer,
-    get_protocol,
-)
+from pawlantern.clinical.protocols import UNSPECIFIED_EMERGENCY, load_protocols
 from pawlantern.clinical.terms import TriageLevel
-from pawlantern.clinical.turns import OwnerMessage, SymptomReport, Turn
+from pawlantern.clinical.triage.results import finish_as_emergency, finish_dialog
+from pawlantern.clinical.triage.state import Dialog, get_subject_context
+from pawlantern.clinical.turns import OwnerMessage, Turn
 from pawlantern.core.schema import StorableText
 from pawlantern.language_model.client import LanguageModel
 from pawlantern.language_model.safety import is_safe_text
@@ -36,6 +33,7 @@ You assist the owner of a dog or cat, in calm and plain US English. A rule-based
 drafted an answer (`draft`) to `ownerMessage`, knowing the pet's profile and history (`pet`).
 - level: your own triage of the pet now: "emergency", "soon" or "wait". Use null when the \
 message reports no current problem. Never go below the draft's level.
+- emergency_id: with level "emergency", the id in `emergencies` that fits best. Otherwise null.
 - statements: up to four short sentences that explain the situation or answer the question for \
 this pet, and relate it to the history where that helps. Leave the list empty for a greeting or \
 anything that is not about a dog's or cat's health. In source_ids cite only ids from `sources`, \
@@ -54,6 +52,7 @@ class ModelStatement(BaseModel):
 
 class ModelAnswer(BaseModel):
     level: TriageLevel | None
+    emergency_id: str | None = None
     statements: Annotated[list[ModelStatement], Field(max_length=6)]
     photo_observation: Sentence | None
 
@@ -72,10 +71,12 @@ async def refine_turn(
     is_triage = turn.state is not None or turn.answer.triage is not None
     if not is_triage and answer_food_question(message.text, context) is not None:
         return turn
-    sources = retrieve_sources(message.text, turn.answer, context)
+    dialog = _get_dialog(turn, message)
+    sources = retrieve_sources(dialog.description, turn.answer, context)
     data = {
         "ownerMessage": message.text,
-        "reportedSymptom": turn.symptom_report,
+        "reportedSymptom": {"description": dialog.description, "replies": dialog.replies},
+        "emergencies": _list_emergencies(),
         "pet": context,
         "draft": turn.answer,
         "sources": {key: _describe_source(source) for key, source in sources.items()},
@@ -85,7 +86,8 @@ async def refine_turn(
         return turn
     if not (jpeg_images and model.has_vision):
         output.photo_observation = None
-    turn = _raise_level(turn, output.level, message, context)
+    if raised_turn := _raise_level(turn, dialog, output, context):
+        turn = finish_turn(raised_turn, message, context)
     if _is_usable(output, turn.answer, sources):
         turn = replace(turn, answer=_reword_answer(turn.answer, output, sources))
     return apply_emergency_override(turn, message, context)
@@ -97,28 +99,44 @@ def _describe_source(source: str | RecordSource) -> str:
     return load_publications()[source].summary
 
 
+def _list_emergencies() -> dict[str, str]:
+    """Return the title of each emergency protocol by its complaint."""
+    return {
+        complaint: protocol.title
+        for complaint, protocol in load_protocols().items()
+        if protocol.level is TriageLevel.EMERGENCY
+    }
+
+
+def _get_dialog(turn: Turn, message: OwnerMessage) -> Dialog:
+    """Return what the owner has reported so far, of which `message` may be only the last reply."""
+    if report := turn.symptom_report:
+        return Dialog(
+            description=report.description, complaint=report.complaint, replies=report.replies
+        )
+    dialog = Dialog.model_validate(turn.state or {"other_animal": turn.answer.other_species})
+    return dialog.update(description=dialog.description or message.text)
+
+
 def _raise_level(
-    turn: Turn, level: TriageLevel | None, message: OwnerMessage, context: PetContext
-) -> Turn:
-    """Rebuild the result from its protocol at a higher level. Only an emergency ends a dialog."""
-    current_level = turn.answer.triage
-    is_emergency = level is TriageLevel.EMERGENCY
-    is_raised = is_emergency or (level is TriageLevel.SOON and current_level is TriageLevel.WAIT)
-    if level is None or not is_raised:
-        return turn
-    report = turn.symptom_report
-    complaint = report.complaint if report else UNRECOGNIZED_COMPLAINT
-    if is_emergency:
-        complaint = UNSPECIFIED_EMERGENCY
-    other_species = turn.answer.other_species
-    if other_species is not None:
-        other_context = PetContext(Patient(species=other_species), context.today)
-        answer = build_triage_answer(complaint, [], other_context, level)
-        return Turn(replace(answer, other_species=other_species))
-    report = report or SymptomReport(complaint, get_protocol(complaint).title, message.text, level)
-    answer = build_triage_answer(complaint, [], context, level)
-    raised_turn = replace(turn, answer=answer, state=None, symptom_report=report)
-    return finish_turn(raised_turn, message, context)
+    turn: Turn, dialog: Dialog, output: ModelAnswer, context: PetContext
+) -> Turn | None:
+    """Rebuild the result if the model's level is higher. Only an emergency ends a dialog."""
+    subject_context = get_subject_context(context, dialog.other_animal)
+    if output.level is TriageLevel.EMERGENCY:
+        # The most specific first aid: the model's choice, else what the engine was ruling out.
+        complaints = filter(None, (output.emergency_id, dialog.possible_emergency))
+        complaint = next(filter(_list_emergencies().get, complaints), UNSPECIFIED_EMERGENCY)
+        raised_turn = finish_as_emergency(dialog, complaint, subject_context)
+    elif output.level is TriageLevel.SOON and turn.answer.triage is TriageLevel.WAIT:
+        raised_turn = finish_dialog(dialog.update(minimum_level=output.level), (), subject_context)
+    else:
+        return None
+    return replace(
+        raised_turn,
+        answer=replace(raised_turn.answer, other_species=turn.answer.other_species),
+        retracts_previous_report=turn.retracts_previous_report,
+    )
 
 
 def _is_usable(output: ModelAnswer, answer: Answer, sources: dict[str, str | RecordSource]) -> bool:

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Annotated
 from uuid import UUID
 
@@ -44,7 +45,9 @@ async def upload_media(file: UploadFile, caller: CallerDependency) -> MediaRef:
 @router.get("/{mediaId}", response_class=FileResponse)
 async def download_original(media: MediaDependency, services: ServicesDependency) -> FileResponse:
     path = services.media_storage.get_path(media.owner_id, media.id)
-    return FileResponse(path, media_type=media.mime, headers=FILE_HEADERS)
+    # Raises OSError for a missing file, which is reported as a storage outage.
+    stat_result = await asyncio.to_thread(path.stat)
+    return FileResponse(path, media_type=media.mime, headers=FILE_HEADERS, stat_result=stat_result)
 
 
 @router.get("/{mediaId}/thumbnail", response_class=FileResponse)

@@ -19,7 +19,6 @@ from pawlantern.operator_console.operators import find_session_operator
 CONSOLE_PATH = "/operator"
 COOKIE_NAME = "pawlantern_operator"
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'self'; img-src 'self'; font-src 'self'; "
         "form-action 'self'; frame-ancestors 'none'; base-uri 'none'"

@@ -31,18 +31,20 @@ async def sign_in_operator(
     transaction = visit.transaction
     limiter = transaction.services.rate_limiter
     username = username.strip().lower()
-    is_allowed = await limiter.count_request(
-        ATTEMPTS_PER_CLIENT_LIMIT, "operator sign-ins per client", client_address
-    ) and await limiter.count_request(
-        ATTEMPTS_PER_USERNAME_LIMIT, "operator sign-ins per username", username
+    counters = (
+        (ATTEMPTS_PER_CLIENT_LIMIT, "operator sign-ins per client", client_address),
+        (ATTEMPTS_PER_USERNAME_LIMIT, "operator sign-ins per username", username),
     )
-    if not is_allowed:
-        error = "Too many attempts. Try again in 15 minutes."
-        return visit.render_page("sign_in.html", 429, username=username, error=error)
+    for counter in counters:
+        if not await limiter.count_request(*counter):
+            error = "Too many attempts. Try again in 15 minutes."
+            return visit.render_page("sign_in.html", 429, username=username, error=error)
     operator = await operators.check_password(transaction.session, username, password)
     if operator is None:
         error = "That username and password don’t match."
         return visit.render_page("sign_in.html", 400, username=username, error=error)
+    for counter in counters:
+        await limiter.reset_count(*counter)
     visit.cookie = await operators.start_operator_session(transaction, operator)
     record_action(transaction, operator, AuditAction.SIGN_IN)
     return visit.redirect_to("")

@@ -22,6 +22,23 @@ async def get_pet(caller: CallerDependency, pet_id: PetIdPath) -> Pet:
     return pet
 
 
+async def lock_pet(caller: CallerDependency, pet_id: PetIdPath) -> Pet:
+    """Return the pet's current state, and make other writes to it wait until the commit.
+
+    Every write locks the pet before any of its rows. That single order rules out deadlocks, lost
+    updates, and rows or files that are added while the pet is being deleted.
+    """
+    pet = await caller.session.scalar(
+        select(Pet)
+        .where(Pet.id == pet_id, Pet.owner_id == caller.user.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if pet is None:
+        raise NotFoundError("pet", pet_id)
+    return pet
+
+
 async def count_active_pets(caller: Caller) -> int:
     is_active = Pet.archive_reason.is_(None)
     statement = select(func.count()).where(Pet.owner_id == caller.user.id, is_active)
@@ -43,12 +60,13 @@ async def require_writable(caller: Caller, pet: Pet) -> None:
 
 
 async def get_writable_pet(caller: CallerDependency, pet_id: PetIdPath) -> Pet:
-    pet = await get_pet(caller, pet_id)
+    pet = await lock_pet(caller, pet_id)
     await require_writable(caller, pet)
     return pet
 
 
 PetDependency = Annotated[Pet, Depends(get_pet)]
+LockedPetDependency = Annotated[Pet, Depends(lock_pet)]
 WritablePetDependency = Annotated[Pet, Depends(get_writable_pet)]
 
 
@@ -62,6 +80,8 @@ async def get_pet_row(
         .where(model.id == row_id, Pet.owner_id == caller.user.id)
     )
     if for_update:
+        if pet_id := await caller.session.scalar(statement.with_only_columns(Pet.id)):
+            await lock_pet(caller, pet_id)
         statement = statement.with_for_update(of=model).execution_options(populate_existing=True)
     result = (await caller.session.execute(statement)).one_or_none()
     if result is None:

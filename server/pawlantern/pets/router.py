@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from pawlantern.accounts.caller import CallerDependency
 from pawlantern.pets import service
-from pawlantern.pets.access import PetDependency, WritablePetDependency
+from pawlantern.pets.access import LockedPetDependency, PetDependency, WritablePetDependency
 from pawlantern.pets.models import ArchiveReason
 from pawlantern.pets.schemas import PetCreation, PetResponse, PetUpdate, build_pet_response
 
@@ -33,7 +33,7 @@ async def update_pet(
 
 
 @router.post("/{petId}/archive")
-async def archive_pet(pet: PetDependency, caller: CallerDependency) -> PetResponse:
+async def archive_pet(pet: LockedPetDependency, caller: CallerDependency) -> PetResponse:
     service.archive_pet(caller, pet, ArchiveReason.OWNER)
     return build_pet_response(pet, caller.today)
 
@@ -45,5 +45,5 @@ async def restore_pet(pet: PetDependency, caller: CallerDependency) -> PetRespon
 
 
 @router.delete("/{petId}", status_code=204)
-async def delete_pet(pet: PetDependency, caller: CallerDependency) -> None:
+async def delete_pet(pet: LockedPetDependency, caller: CallerDependency) -> None:
     await service.delete_pet(caller, pet)

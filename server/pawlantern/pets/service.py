@@ -9,7 +9,7 @@ from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.events.schemas import Resource
 from pawlantern.media.models import Media
 from pawlantern.media.service import attach_photo, delete_media
-from pawlantern.pets.access import count_active_pets
+from pawlantern.pets.access import count_active_pets, lock_pet
 from pawlantern.pets.models import ArchiveReason, Pet, PetStatus
 from pawlantern.pets.schemas import OptionalPetFields, PetCreation, PetUpdate
 from pawlantern.weights.service import add_weight
@@ -21,7 +21,8 @@ async def list_pets(caller: Caller) -> list[Pet]:
 
 
 async def create_pet(caller: Caller, creation: PetCreation) -> Pet:
-    await _reserve_pet_capacity(caller)
+    await lock_active_pet_count(caller)
+    await _require_pet_capacity(caller)
     pet = Pet(owner_id=caller.user.id, created_at=caller.now)
     _apply_fields(caller, pet, creation, set(PetCreation.model_fields) - {"weight_kg"})
     caller.session.add(pet)
@@ -48,8 +49,10 @@ def archive_pet(caller: Caller, pet: Pet, reason: ArchiveReason) -> None:
 
 
 async def restore_pet(caller: Caller, pet: Pet) -> None:
+    await lock_active_pet_count(caller)
+    pet = await lock_pet(caller, pet.id)
     if pet.status is PetStatus.ARCHIVED:
-        await _reserve_pet_capacity(caller)
+        await _require_pet_capacity(caller)
         pet.archive_reason = None
         caller.publish_change(Resource.PETS, Resource.REMINDERS, pet_id=pet.id)
 
@@ -61,15 +64,14 @@ async def delete_pet(caller: Caller, pet: Pet) -> None:
     caller.publish_change(*Resource, pet_id=pet.id)
 
 
-async def lock_pets(caller: Caller) -> None:
+async def lock_active_pet_count(caller: Caller) -> None:
     """Serialize the transactions that change how many of the caller's pets are active."""
     await caller.session.execute(
         select(User.id).where(User.id == caller.user.id).with_for_update(key_share=True)
     )
 
 
-async def _reserve_pet_capacity(caller: Caller) -> None:
-    await lock_pets(caller)
+async def _require_pet_capacity(caller: Caller) -> None:
     caller.entitlements.require_pet_capacity(await count_active_pets(caller))
 
 
@@ -78,6 +80,9 @@ def _apply_fields(
 ) -> None:
     if fields.birth_date is not None and fields.birth_date > caller.today:
         raise ApiError(ErrorCode.DATE_IN_FUTURE, f"birthDate {fields.birth_date} is in the future")
+    if pet.birth_date is None and fields.age_estimate_months == pet.get_age_months(caller.today):
+        # Dating an unchanged estimate again would discard the days since the last whole month.
+        field_names = field_names - {"age_estimate_months"}
     for field_name, value in fields.model_dump(include=field_names).items():
         setattr(pet, field_name, value)
     pet.sex = pet.sex or Sex.UNKNOWN

@@ -86,6 +86,8 @@ async def answer_profile_offer(
 async def _is_new_weight(caller: Caller, pet: Pet, record: Record) -> bool:
     if record.weight_kg is None or not is_plausible_weight(record.weight_kg, pet.species):
         return False
+    if record.listed_on > caller.today:
+        return False
     is_stored = exists().where(
         WeightEntry.pet_id == pet.id,
         WeightEntry.measured_on == record.listed_on,

@@ -65,13 +65,15 @@ def explain_record(pet: Pet, record: Record) -> Answer:
 
 def _describe_allergies(pet: Pet, record: Record) -> list[str]:
     allergies = findings.get_allergies(record)
-    names = join_words([allergy.name for allergy in allergies])
-    if any(allergy.is_from_blood_panel for allergy in allergies):
-        return [
-            f"{pet.name} tested positive for {names}. A blood test alone can’t confirm a food "
-            "allergy: only a diet trial with your vet can."
-        ]
-    return [f"It lists an allergy to {names}."] if allergies else []
+    sentences = []
+    if stated_names := [item.name for item in allergies if not item.is_from_blood_panel]:
+        sentences.append(f"It lists an allergy to {join_words(stated_names)}.")
+    if tested_names := [item.name for item in allergies if item.is_from_blood_panel]:
+        sentences.append(
+            f"{pet.name} tested positive for {join_words(tested_names)}. A blood test alone can’t "
+            "confirm a food allergy: only a diet trial with your vet can."
+        )
+    return sentences
 
 
 def _describe_contents(record: Record) -> list[str]:

@@ -1,6 +1,7 @@
 """Background reading of records. Only the worker imports this module, which loads OpenCV."""
 
 import asyncio
+from contextlib import suppress
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from sqlalchemy import ColumnElement, select, update
 from pawlantern.accounts.caller import Caller, load_job_caller
 from pawlantern.chat.messages import add_assistant_message
 from pawlantern.chat.models import Tool
+from pawlantern.core.errors import NotFoundError
 from pawlantern.core.transactions import Transaction, open_transaction
 from pawlantern.documents.errors import DocumentError
 from pawlantern.documents.reader import read_document
@@ -17,6 +19,7 @@ from pawlantern.documents.reading import DocumentReading, DocumentType
 from pawlantern.language_model.images import load_model_images
 from pawlantern.language_model.records import complete_reading
 from pawlantern.media.models import Media
+from pawlantern.pets.access import get_pet_row, lock_pet
 from pawlantern.pets.models import Pet
 from pawlantern.records.explanation import build_record_card, explain_record
 from pawlantern.records.models import ParseFailure, ParseStatus, Record
@@ -27,7 +30,7 @@ logger = structlog.get_logger()
 
 PARSE_LEASE = timedelta(seconds=30)
 LEASE_RENEWAL_INTERVAL_SECONDS = 10
-# Stops a file that kills its worker from doing so for good.
+# Bounds the retries of a file that crashes its worker.
 MAX_PARSE_ATTEMPTS = 3
 
 
@@ -53,27 +56,30 @@ async def parse_record(services: Services, record_id: UUID) -> None:
         finally:
             lease_renewal.cancel()
 
-    async with open_transaction(services) as transaction:
-        # None when the owner deleted the record during the reading.
-        record = await transaction.session.get(Record, record_id, with_for_update=True)
-        if record is not None and record.parse_status is ParseStatus.PENDING:
-            await _store_result(await load_job_caller(transaction, media.owner_id), record, result)
+    # The owner may have deleted the record, the pet or the account during the reading.
+    with suppress(NotFoundError):
+        async with open_transaction(services) as transaction:
+            caller = await load_job_caller(transaction, media.owner_id)
+            record, pet = await get_pet_row(caller, Record, record_id, for_update=True)
+            if record.parse_status is ParseStatus.PENDING:
+                await _store_result(caller, pet, record, result)
 
 
 async def file_photo_if_document(services: Services, media_id: UUID) -> None:
     async with open_transaction(services) as transaction:
         media = await transaction.session.get(Media, media_id)
-    if media is None:
-        return
-    result = await _read_media(services, media, services.clock().date())
+        if media is None or media.pet_id is None:
+            return
+        today = (await load_job_caller(transaction, media.owner_id)).today
+    result = await _read_media(services, media, today)
     if isinstance(result, ParseFailure) or not _is_veterinary_document(result):
         return
-    async with open_transaction(services) as transaction:
-        pet = await transaction.session.get(Pet, media.pet_id)
-        if pet is not None:
+    with suppress(NotFoundError):
+        async with open_transaction(services) as transaction:
             caller = await load_job_caller(transaction, media.owner_id)
+            pet = await lock_pet(caller, media.pet_id)
             record = await create_record(caller, pet, media_id, is_from_chat=True)
-            await _store_result(caller, record, result)
+            await _store_result(caller, pet, record, result)
 
 
 async def requeue_pending_records(services: Services) -> None:
@@ -130,7 +136,7 @@ async def _read_record(
 
 
 async def _store_result(
-    caller: Caller, record: Record, result: DocumentReading | ParseFailure
+    caller: Caller, pet: Pet, record: Record, result: DocumentReading | ParseFailure
 ) -> None:
     record.parse_lease_expires_at = None
     if isinstance(result, ParseFailure):
@@ -142,7 +148,6 @@ async def _store_result(
     await save_record(caller, record)
     if record.is_chat_reply_due:
         record.is_chat_reply_due = False
-        pet = await caller.session.get_one(Pet, record.pet_id)
         answer = explain_record(pet, record)
         card = build_record_card(record)
         await add_assistant_message(caller, pet, answer, tool=Tool.RECORD, card=card)

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from pawlantern.accounts.caller import Caller
+from pawlantern.chat.messages import delete_card_messages
 from pawlantern.events.schemas import Resource
 from pawlantern.media.models import Media
 from pawlantern.media.service import attach_media, delete_media
@@ -44,7 +45,7 @@ async def create_record(
 
 
 async def save_record(caller: Caller, record: Record) -> None:
-    """Bring the derived columns and the timeline in line with the record's fields."""
+    """Update the derived columns and the timeline entry from the record's fields."""
     record.listed_on = record.record_date or caller.get_local_date(record.created_at)
     names = [entry["name"] for entry in (*record.items, *record.vaccines, *record.allergies)]
     record.field_text = " ".join([record.title, record.clinic or "", *names])
@@ -71,8 +72,7 @@ def retry_parsing(caller: Caller, record: Record) -> None:
 
 async def delete_record(caller: Caller, record: Record) -> None:
     await delete_timeline_entry(caller, record)
+    await delete_card_messages(caller, record)
     # The foreign key cascades to the record.
     await delete_media(caller.transaction, Media.id == record.media_id)
-    caller.publish_change(
-        Resource.RECORDS, Resource.MESSAGES, Resource.REMINDERS, pet_id=record.pet_id
-    )
+    caller.publish_change(Resource.RECORDS, Resource.REMINDERS, pet_id=record.pet_id)

@@ -110,3 +110,10 @@ async def test_deleted_pet_is_in_no_table(add_full_account, take_snapshot):
     snapshot_text = str(await take_snapshot())
     assert ids["petId"] not in snapshot_text
     assert ids["mediaId"] not in snapshot_text
+
+
+async def test_confirmation_dates_the_purge_in_the_owners_time_zone(owner, services, clock):
+    clock.advance_time(hours=14)
+    await owner.request_json("PUT", "/me/time-zone", {"timeZone": "America/Los_Angeles"})
+    await owner.post_json("/account/deletion")
+    assert "Jan 24, 2027" in services.mailer.sent_emails[0].body

@@ -38,3 +38,9 @@ async def test_rows_across_batches_form_one_json_list(owner, pet, monkeypatch):
     await owner.send_message(pet, "hello")
     messages = json.loads((await download_export(owner))["messages.json"])
     assert [message["role"] for message in messages] == ["user", "assistant"]
+
+
+async def test_export_names_a_file_that_is_missing_from_the_disk(owner, services):
+    media = await owner.upload_file(build_jpeg())
+    services.media_storage.delete_files(owner.user["id"], media["id"])
+    assert media["id"] in (await download_export(owner))["missing-files.txt"].decode()

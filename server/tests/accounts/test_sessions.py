@@ -1,3 +1,8 @@
+import asyncio
+
+from pawlantern.accounts.caller import open_caller_transaction, read_credentials
+
+
 async def test_sign_out_revokes_the_token(owner):
     await owner.post_json("/auth/sign-out")
     assert await owner.request_error_code("GET", "/me") == "unauthenticated"
@@ -24,3 +29,14 @@ async def test_use_renews_the_session(owner, clock):
 async def test_profile_update_changes_only_the_sent_fields(owner):
     user = await owner.request_json("PATCH", "/me", {"vetPhone": "+1 (555) 010-0000"})
     assert user == owner.user | {"vetPhone": "+1 (555) 010-0000"}
+
+
+async def test_request_does_not_wait_for_another_that_renews_the_session(owner, services, clock):
+    clock.advance_time(days=8)
+    credentials = read_credentials(owner.token, {})
+    async with open_caller_transaction(services, credentials) as slow_caller:
+        await slow_caller.session.flush()
+        request = asyncio.create_task(owner.get_json("/me"))
+        _, blocked_requests = await asyncio.wait([request], timeout=10)
+    await request
+    assert not blocked_requests

@@ -111,3 +111,9 @@ async def test_worse_after_a_check_in_is_triaged_again(owner, pet, clock):
     clock.advance_time(days=1)
     await request_check_in(owner, pet)
     assert (await owner.run_symptom_check(pet, "Worse"))["triage"] == "soon"
+
+
+async def test_pet_name_is_not_read_as_a_template(owner):
+    pet = await owner.create_pet(name="A$$AP $allergies", allergies=["beef"])
+    history_text = get_history_text(await owner.run_symptom_check(pet, SINGLE_VOMIT))
+    assert history_text.startswith("A$$AP $allergies has a recorded allergy to beef")

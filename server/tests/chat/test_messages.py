@@ -4,7 +4,8 @@ from uuid import uuid4
 import pytest
 from limits import RateLimitItemPerHour
 
-from tests.support.files import build_jpeg
+from dev.sample_documents import build_pdf
+from tests.support.files import ALLERGY_NOTE, build_jpeg
 
 SEIZURE = "my dog is having a seizure"
 
@@ -111,3 +112,29 @@ async def test_free_plan_hides_messages_outside_its_window(owner, pet, clock, ch
     await change_plan("free")
     clock.advance_time(days=31)
     assert await owner.list_messages(pet) == []
+
+
+async def test_unknown_attachment_refuses_an_ordinary_message(owner, pet):
+    body = build_body("hello") | {"attachmentIds": [str(uuid4())]}
+    assert (
+        await owner.request_error_code("POST", f"/pets/{pet['id']}/messages", body) == "not_found"
+    )
+
+
+async def test_unknown_attachment_never_withholds_an_emergency(owner, pet):
+    answer = await owner.send_message(pet, SEIZURE, attachmentIds=[str(uuid4())])
+    assert answer["triage"] == "emergency"
+
+
+async def test_emergency_is_stored_without_another_pets_attachment(owner, pet):
+    photo = await owner.upload_file(build_jpeg())
+    await owner.send_message(await owner.create_pet(), "", attachmentIds=[photo["id"]])
+    await owner.send_message(pet, SEIZURE, attachmentIds=[photo["id"]])
+    assert [message["attachments"] for message in await owner.list_messages(pet)] == [[], []]
+
+
+async def test_question_about_another_pets_record_is_not_found(owner, add_record):
+    record = await add_record(build_pdf(*ALLERGY_NOTE))
+    path = f"/pets/{(await owner.create_pet())['id']}/messages"
+    body = build_body("What does this record mean?") | {"recordId": record["id"]}
+    assert await owner.request_error_code("POST", path, body) == "not_found"

@@ -66,3 +66,13 @@ async def test_request_log_holds_the_request_id_and_no_user_data(owner, pet, cap
     log = capsys.readouterr().out
     assert response.headers["X-Request-Id"] in log
     assert not any(secret in log for secret in ("private", owner.token, owner.user["email"]))
+
+
+async def test_file_missing_from_the_disk_gives_a_typed_error(owner, services):
+    media = await owner.upload_file(build_jpeg())
+    services.media_storage.delete_files(owner.user["id"], media["id"])
+    assert await owner.request_error_code("GET", media["path"]) == "service_unavailable"
+
+
+async def test_json_response_is_not_cacheable(owner):
+    assert (await owner.send_request("GET", "/me")).headers["Cache-Control"] == "no-store"

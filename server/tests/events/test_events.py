@@ -1,8 +1,11 @@
 import json
 from contextlib import asynccontextmanager
+from unittest.mock import patch
 
 import pytest
 from websockets import ConnectionClosed, connect
+
+from pawlantern.core.logging import configure_logging
 
 
 @asynccontextmanager
@@ -51,3 +54,12 @@ async def test_late_token_does_not_sign_the_owner_out(socket_url, monkeypatch):
 async def test_redis_outage_asks_the_client_to_reconnect_later(owner, socket_url):
     async with open_events(socket_url, owner.token) as socket:
         assert await read_close_code(socket) == 1013
+
+
+async def test_socket_failure_is_logged_without_its_message(owner, socket_url, capsys):
+    configure_logging()
+    with patch("pawlantern.events.router.authenticate_socket", side_effect=KeyError("private")):
+        async with open_events(socket_url, owner.token) as socket:
+            assert await read_close_code(socket) == 1011
+    log = capsys.readouterr().out
+    assert ("KeyError" in log, "private" in log) == (True, False)

@@ -1,3 +1,4 @@
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -20,11 +21,10 @@ OLLAMA_FIELDS = {
 
 @pytest.fixture
 def script_answer(scripted_model):
-    def set_answer(level, text=MODEL_TEXT, source_ids=(), photo_observation=None):
+    def set_answer(level, text=MODEL_TEXT, source_ids=(), **fields):
         statements = [{"text": text, "source_ids": source_ids}]
-        scripted_model.set_output(
-            level=level, statements=statements, photo_observation=photo_observation
-        )
+        output = {"level": level, "statements": statements, "photo_observation": None}
+        scripted_model.set_output(**output | fields)
 
     return set_answer
 
@@ -145,3 +145,54 @@ async def test_model_cannot_call_an_allergen_safe(owner, script_answer):
     pet = await owner.create_pet(allergies=["chicken"])
     answer = await owner.send_message(pet, "Can she eat chicken?")
     assert "safe choice" not in answer["text"]
+
+
+@pytest.mark.usefixtures("scripted_model")
+async def test_emergency_never_waits_for_a_photo_to_render(owner, pet):
+    media = await owner.upload_file(build_jpeg())
+    with patch("pawlantern.language_model.images.render_page_image") as render_page_image:
+        await owner.send_message(pet, "she has collapsed", attachmentIds=[media["id"]])
+    render_page_image.assert_not_called()
+
+
+async def test_raised_emergency_has_the_first_aid_that_the_model_names(owner, pet, script_answer):
+    script_answer("emergency", emergency_id="suspected-poisoning")
+    assert (await owner.send_message(pet, SINGLE_VOMIT))["offersPoisonLine"]
+
+
+async def test_invented_emergency_id_is_still_an_emergency(owner, pet, script_answer):
+    script_answer("emergency", emergency_id="invented")
+    assert (await owner.send_message(pet, EAR_PROBLEM))["triage"] == "emergency"
+
+
+async def test_emergency_raised_in_a_dialog_keeps_the_description(owner, pet, script_answer):
+    await owner.send_message(pet, "vomiting")
+    script_answer("emergency")
+    await owner.send_message(pet, "Not sure")
+    [entry] = await owner.list_timeline(pet)
+    assert (await owner.get_json(f"/symptoms/{entry['id']}"))["description"] == "vomiting"
+
+
+async def test_model_receives_the_description_with_a_reply(owner, pet, scripted_model):
+    await owner.send_message(pet, "vomiting")
+    await owner.send_message(pet, "Not sure")
+    assert scripted_model.get_last_data()["reportedSymptom"]["description"] == "vomiting"
+
+
+@pytest.mark.usefixtures("stall_model")
+async def test_retry_is_answered_after_its_attachment_was_deleted(owner, pet, services):
+    media = await owner.upload_file(build_pdf(*ALLERGY_NOTE))
+    path = f"/pets/{pet['id']}/messages"
+    body = {"id": str(uuid4()), "text": EAR_PROBLEM, "attachmentIds": [media["id"]]}
+    await owner.request_error_code("POST", path, body)
+    [record] = (await owner.get_json(f"/pets/{pet['id']}/records"))["items"]
+    await owner.request_json("DELETE", f"/records/{record['id']}")
+    services.language_model = None
+    assert (await owner.post_json(path, body))["assistantMessage"]["followUp"]
+
+
+@pytest.mark.usefixtures("stall_model")
+async def test_question_about_a_record_is_answered_without_the_model(owner, pet, add_record):
+    record = await add_record(build_pdf(*ALLERGY_NOTE))
+    answer = await owner.send_message(pet, "What does this record mean?", recordId=record["id"])
+    assert "allergy to chicken" in answer["text"]

@@ -120,3 +120,10 @@ async def test_granted_plan_takes_effect(console, sign_in):
     owner = await sign_in("free")
     await submit_form(console, "/plans", email=owner.user["email"], plan="family", period="yearly")
     assert (await owner.get_json("/me"))["plan"] == "family"
+
+
+async def test_successful_sign_ins_do_not_reach_the_limit(client, username):
+    for _ in range(11):
+        client.cookies.clear()
+        page = await submit_form(client, "/sign-in", username=username, password=PASSWORD)
+    assert page.status_code == 200

@@ -80,3 +80,11 @@ async def test_deleting_a_pet_deletes_its_files(owner, pet, add_record, media_di
     await owner.send_request("GET", f"{record['fileRef']['path']}/thumbnail")
     await owner.request_json("DELETE", f"/pets/{pet['id']}")
     assert [path for path in media_directory.rglob("*") if path.is_file()] == []
+
+
+async def test_saving_an_unchanged_age_estimate_does_not_stop_aging(owner, clock):
+    path = f"/pets/{(await owner.create_pet(ageEstimateMonths=2))['id']}"
+    clock.advance_time(days=25)
+    await owner.request_json("PATCH", path, {"ageEstimateMonths": 2})
+    clock.advance_time(days=10)
+    assert (await owner.get_json(path))["ageMonths"] == 3

@@ -135,3 +135,12 @@ async def test_chat_photo_is_filed_only_if_it_is_a_document(
     await owner.send_message(pet, "", attachmentIds=[media["id"]])
     await file_photo_if_document(services, UUID(media["id"]))
     assert len((await owner.get_json(f"/pets/{pet['id']}/records"))["items"]) == expected_count
+
+
+async def test_deleted_record_leaves_no_reading_in_the_chat(owner, pet, services):
+    media = await owner.upload_file(build_pdf(*ALLERGY_NOTE))
+    await owner.send_message(pet, "", attachmentIds=[media["id"]])
+    [record] = (await owner.get_json(f"/pets/{pet['id']}/records"))["items"]
+    await parse_record(services, UUID(record["id"]))
+    await owner.request_json("DELETE", f"/records/{record['id']}")
+    assert "chicken" not in str(await owner.list_messages(pet))

@@ -2,7 +2,7 @@ import pytest
 
 from dev.sample_documents import build_lab_report, build_pdf
 from pawlantern.records.findings import parse_number
-from tests.support.files import ALLERGY_NOTE
+from tests.support.files import ALLERGY_NOTE, DOCUMENT_FIXTURES
 
 
 @pytest.fixture
@@ -99,3 +99,19 @@ async def test_record_outside_the_free_window_is_refused(owner, allergy_record, 
     clock.advance_time(days=31)
     code = await owner.request_error_code("GET", f"/records/{allergy_record['id']}")
     assert code == "outside_history_window"
+
+
+async def test_future_record_date_does_not_block_the_offered_allergy(owner, pet, allergy_record):
+    path = f"/records/{allergy_record['id']}"
+    await owner.request_json("PATCH", path, {"recordDate": "2027-12-12"})
+    answer = {"acceptsAllergies": True, "acceptsWeight": True}
+    await owner.post_json(f"{path}/profile-offer", answer)
+    assert (await owner.get_json(f"/pets/{pet['id']}"))["allergies"] == ["chicken"]
+
+
+async def test_allergy_typed_into_a_panel_is_not_called_a_test_result(owner, pet, add_record):
+    panel = await add_record((DOCUMENT_FIXTURES / "allergy-panel.png").read_bytes())
+    body = {"allergies": [*panel["allergies"], "penicillin"]}
+    await owner.request_json("PATCH", f"/records/{panel['id']}", body)
+    answer = await owner.send_message(pet, "What does this record mean?", recordId=panel["id"])
+    assert "It lists an allergy to penicillin." in answer["text"]

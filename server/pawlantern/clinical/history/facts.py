@@ -39,7 +39,8 @@ def describe_medication(medication: Medication) -> str:
     dose = f" ({medication.dose})" if medication.dose else ""
     if medication.last_given_on is None:
         return f"{medication.name}{dose} has no dose marked as given yet."
-    return f"{medication.name}{dose} was last marked given {format_date(medication.last_given_on)}."
+    last_given_on = format_date(medication.last_given_on)
+    return f"{medication.name}{dose} was last marked as given on {last_given_on}."
 
 
 def get_weight_change_ratio(earlier: Weighing, latest: Weighing) -> float:

@@ -4,7 +4,6 @@ import re
 from dataclasses import replace
 from datetime import date, timedelta
 from functools import cache
-from string import Template as StringTemplate
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement
 from pawlantern.clinical.context import PetContext
@@ -22,7 +21,7 @@ RAISING_DAY_COUNT = 3
 WEIGHT_TREND_PERIOD = timedelta(days=365)
 CHECK_RELEVANCE_PERIOD = timedelta(days=90)
 NOTABLE_WEIGHT_LOSS_RATIO = -0.05
-# More would push the advice off the screen. The most telling links come first.
+# More would push the advice off the screen. Links are ordered by relevance.
 MAX_LINK_COUNT = 4
 
 
@@ -114,7 +113,7 @@ def _link_recurrence(
         if _list_recent_dates(group, context, timedelta()):
             return Statement("You also told me about this earlier today.")
         return None
-    is_this_month = f"{first_on:%B}" == f"{context.today:%B}"
+    is_this_month = first_on.month == context.today.month
     since = format_date(first_on) if is_this_month else f"{first_on:%B}"
     text = f"This is {{name}}’s {format_ordinal(earlier_count + 1)} {group.noun} since {since}."
     if is_raised:
@@ -131,8 +130,10 @@ def _link_allergies(group: ComplaintGroup, context: PetContext) -> Statement | N
         return None
     sentences = []
     if names:
-        note = StringTemplate(fill_placeholders(group.allergy_note, context.patient))
-        sentences.append(note.safe_substitute(allergies=join_words(names)))
+        # Split first, so that neither the pet's name nor an allergy is read as a template.
+        before, after = group.allergy_note.split("$allergies")
+        parts = (fill_placeholders(part, context.patient) for part in (before, after))
+        sentences.append(join_words(names).join(parts))
     if tested:
         subject = fill_placeholders("{name}", context.patient)
         sentences.append(
