@@ -253,6 +253,20 @@ describe('form', () => {
     expect(await screen.findByRole('heading', { name: 'Worming tablet' })).toBeOnTheScreen();
   });
 
+  it('retries a failed save with the same id', async () => {
+    const { app } = createReminderApp();
+    app.server.failRoute('POST /reminders');
+    await app.launch('/reminders/new?title=Insulin&date=2090-01-31');
+
+    await pressControl('Save reminder');
+    await advanceTime(100);
+    await pressControl('Save reminder');
+
+    const [first, second] = app.server.getRequests('POST /reminders');
+    expect(first).toMatchObject({ body: { id: expect.any(String) as string } });
+    expect(second?.body).toEqual(first?.body);
+  });
+
   it('makes a second time of day repeat daily', async () => {
     const { app } = createReminderApp();
     await app.launch('/reminders/new?title=Insulin&date=2090-01-31');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { BackHeader } from '@/components/ui/Headers';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { usePets, useSelectedPet } from '@/hooks/usePets';
 import { useCreateReminder } from '@/hooks/useReminders';
+import type { ReminderFields } from '@/network/generated';
 import { getNewValues, type ReminderPrefill } from '@/validation/reminderFormSchema';
 
 /** `origin: 'chat'` leaves a card in the pet's chat. */
@@ -21,6 +23,13 @@ export default function NewReminderScreen() {
   const selectedPet = useSelectedPet();
   const creation = useCreateReminder();
   const [openedAt] = useState(() => new Date());
+
+  function saveReminder(fields: ReminderFields, chosenPetId: string) {
+    // A retry reuses the id, because the server may have saved the attempt whose response was lost.
+    const previous = creation.variables;
+    const id = previous?.petId === chosenPetId ? previous.id : randomUUID();
+    creation.mutate({ ...fields, id, petId: chosenPetId, addsChatCard: origin === 'chat' });
+  }
 
   const activePets = pets.filter(({ status }) => status === 'active');
   const pet = activePets.find(({ id }) => id === (petId ?? selectedPet?.id)) ?? activePets[0];
@@ -42,9 +51,7 @@ export default function NewReminderScreen() {
       defaultValues={getNewValues(pet.id, prefill, openedAt)}
       pets={activePets}
       saveState={creation}
-      onSave={(fields, chosenPetId) =>
-        creation.mutate({ ...fields, petId: chosenPetId, addsChatCard: origin === 'chat' })
-      }
+      onSave={saveReminder}
     />
   );
 }

@@ -76,8 +76,9 @@ export const reminderHandlers: Handlers = {
   'GET /reminders/:reminderId': requireReminder,
 
   'POST /reminders': ({ state, body }: StandInRequest<ReminderCreation>) => {
-    const { addsChatCard, ...fields } = body;
-    const reminder = buildReminder(fields);
+    const { addsChatCard, id: clientId, ...fields } = body;
+    const id = clientId ?? createId();
+    const reminder = buildReminder({ ...fields, id, seriesId: id });
     state.reminders.push(reminder);
     if (addsChatCard) {
       const card = { kind: 'reminder' as const, id: reminder.id, title: body.title, detail: null };

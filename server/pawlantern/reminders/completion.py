@@ -1,6 +1,4 @@
-"""Marking a reminder done or skipped, and undoing that. The caller holds the row's lock."""
-
-from sqlalchemy import select
+"""Marking a reminder done or skipped, and undoing that. The caller holds the pet's lock."""
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.core.errors import ApiError, ErrorCode
@@ -9,6 +7,7 @@ from pawlantern.pets.models import Pet
 from pawlantern.reminders.models import Reminder, ReminderCategory
 from pawlantern.reminders.responses import build_reminder_response
 from pawlantern.reminders.schemas import CompletionResult, ReminderCompletion
+from pawlantern.reminders.service import find_successor
 from pawlantern.timeline.models import TimelineKind
 from pawlantern.timeline.service import delete_timeline_entry, save_timeline_entry
 
@@ -31,7 +30,7 @@ async def complete_reminder(
 ) -> CompletionResult:
     if reminder.done_at is None:
         await _mark_done(caller, reminder, completion)
-    successor = await _get_successor(caller, reminder)
+    successor = await find_successor(caller, reminder)
     return CompletionResult(
         completed_reminder=build_reminder_response(pet, reminder, caller.now),
         next_reminder=build_reminder_response(pet, successor, caller.now) if successor else None,
@@ -42,7 +41,7 @@ async def complete_reminder(
 async def undo_completion(caller: Caller, reminder: Reminder) -> None:
     if reminder.done_at is None:
         return
-    successor = await _get_successor(caller, reminder)
+    successor = await find_successor(caller, reminder)
     if successor is not None:
         if successor.done_at is not None:
             message = f"the occurrence after reminder {reminder.id} is already done"
@@ -63,7 +62,9 @@ async def _mark_done(caller: Caller, reminder: Reminder, completion: ReminderCom
     reminder.is_skipped = completion.is_skipped
     # The history window counts from when an entry joined the timeline.
     reminder.created_at = caller.now
-    next_local_time = reminder.schedule.find_next_local_time(reminder.due_at, done_at)
+    next_local_time = reminder.schedule.find_next_local_time(
+        reminder.due_at, done_at, is_skipped=completion.is_skipped
+    )
     if next_local_time is not None:
         successor = Reminder(
             pet_id=reminder.pet_id,
@@ -85,12 +86,6 @@ async def _mark_done(caller: Caller, reminder: Reminder, completion: ReminderCom
         detail="Skipped" if completion.is_skipped else outcome,
     )
     caller.publish_change(Resource.REMINDERS, pet_id=reminder.pet_id)
-
-
-async def _get_successor(caller: Caller, reminder: Reminder) -> Reminder | None:
-    return await caller.session.scalar(
-        select(Reminder).where(Reminder.previous_id == reminder.id).with_for_update()
-    )
 
 
 def _copy_fields(source: Reminder, target: Reminder) -> None:

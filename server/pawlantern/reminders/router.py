@@ -56,9 +56,7 @@ async def list_reminders(
 @router.post("/reminders", status_code=201)
 async def create_reminder(body: ReminderCreation, caller: CallerDependency) -> ReminderResponse:
     pet = await get_writable_pet(caller, body.pet_id)
-    reminder = await service.create_reminder(caller, pet, body)
-    if body.adds_chat_card:
-        await service.add_reminder_card(caller, pet, reminder)
+    reminder = await service.save_creation(caller, pet, body)
     return build_reminder_response(pet, reminder, caller.now)
 
 

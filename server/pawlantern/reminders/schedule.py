@@ -62,12 +62,14 @@ class Schedule:
                     previous_instant = instant
                     yield local_time
 
-    def find_next_local_time(self, due_at: datetime, done_at: datetime) -> datetime | None:
+    def find_next_local_time(
+        self, due_at: datetime, done_at: datetime, *, is_skipped: bool = False
+    ) -> datetime | None:
         """Return the occurrence after a completion. Occurrences missed meanwhile are dropped."""
         local_times = self.iterate_local_times(max(due_at, done_at) + timedelta.resolution)
         next_local_time = next(local_times, None)
-        if next_local_time is None:
-            return None
+        if next_local_time is None or is_skipped:
+            return next_local_time
         time_to_next = convert_to_instant(next_local_time, self.time_zone) - done_at
         latest_due = next(self.iterate_local_times(done_at - time_to_next))
         is_next_the_nearest = latest_due == next_local_time and done_at > due_at

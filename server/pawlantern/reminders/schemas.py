@@ -41,6 +41,9 @@ class ReminderFields(Schema):
 
 
 class ReminderCreation(ReminderFields):
+    id: UUID | None = Field(
+        default=None, description="Chosen by the client. Sending it again adds no second reminder."
+    )
     pet_id: UUID
     adds_chat_card: bool = False
 

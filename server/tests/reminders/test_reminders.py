@@ -1,4 +1,5 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
@@ -152,3 +153,77 @@ async def test_booster_is_proposed_once(owner, pet, add_record, is_accepted):
     await add_record(build_vaccine_card(RABIES_DOSE))
     assert await owner.get_json("/booster-proposals") == []
     assert len(await owner.get_json("/reminders")) == int(is_accepted)
+
+
+async def test_retried_creation_gives_one_reminder_and_one_card(owner, pet, add_reminder):
+    reminder_id = str(uuid4())
+    await asyncio.gather(*(add_reminder(id=reminder_id, addsChatCard=True) for _ in range(3)))
+    assert [reminder["id"] for reminder in await owner.get_json("/reminders")] == [reminder_id]
+    assert len(await owner.list_messages(pet)) == 1
+
+
+async def test_retried_creation_saves_corrected_fields(owner, add_reminder):
+    await add_reminder(id=(await add_reminder())["id"], title="Flea tablet")
+    assert [reminder["title"] for reminder in await owner.get_json("/reminders")] == ["Flea tablet"]
+
+
+async def test_retried_creation_leaves_a_done_reminder_done(owner, add_reminder):
+    reminder = await add_reminder()
+    await mark_done(owner, reminder)
+    assert (await add_reminder(id=reminder["id"]))["status"] == "done"
+
+
+async def test_reminder_id_of_another_user_is_not_found(add_reminder, sign_in):
+    stranger = await sign_in()
+    body = await add_reminder() | {"petId": (await stranger.create_pet())["id"]}
+    assert await stranger.request_error_code("POST", "/reminders", body) == "not_found"
+
+
+@pytest.mark.parametrize(
+    ("times_of_day", "expected_due_at"),
+    [
+        (["09:00", "21:00"], "2027-01-10T21:00:00Z"),
+        (["08:00", "20:00"], "2027-01-10T20:00:00Z"),
+        (["13:00", "21:00"], "2027-01-10T21:00:00Z"),
+        (["09:00", "15:00", "21:00"], "2027-01-10T15:00:00Z"),
+        (["09:00"], "2027-01-11T09:00:00Z"),
+    ],
+    ids=["unchanged", "both moved", "given dose moved", "dose added", "pending dose removed"],
+)
+@pytest.mark.parametrize("due_at", ["2027-01-10T00:00:00Z", "2027-01-10T21:00:00Z"])
+async def test_edit_after_the_morning_dose_neither_repeats_nor_skips_a_dose(
+    owner, add_reminder, due_at, times_of_day, expected_due_at
+):
+    morning = await add_reminder(timesOfDay=["09:00", "21:00"])
+    evening = (await mark_done(owner, morning))["nextReminder"]
+    body = evening | {"dueAt": due_at, "timesOfDay": times_of_day}
+    edited = await owner.request_json("PUT", f"/reminders/{evening['id']}", body)
+    assert edited["dueAt"] == expected_due_at
+
+
+async def test_edit_keeps_an_overdue_dose_whose_time_moves(owner, add_reminder):
+    overdue = await add_reminder(timesOfDay=["09:00", "21:00"])
+    body = overdue | {"dueAt": "2027-01-10T12:00:00Z", "timesOfDay": ["08:30", "20:30"]}
+    edited = await owner.request_json("PUT", f"/reminders/{overdue['id']}", body)
+    assert edited["dueAt"] == "2027-01-10T08:30:00Z"
+
+
+async def test_skipping_an_overdue_dose_keeps_the_imminent_one(owner, add_reminder):
+    overdue = await add_reminder(timesOfDay=["09:00", "13:00"])
+    result = await mark_done(owner, overdue, isSkipped=True)
+    assert result["nextReminder"]["dueAt"] == "2027-01-10T13:00:00Z"
+
+
+async def test_undo_across_a_deleted_occurrence_leaves_one_pending(owner, add_reminder):
+    first = await add_reminder()
+    second = (await mark_done(owner, first))["nextReminder"]
+    await mark_done(owner, second)
+    await owner.request_json("DELETE", f"/reminders/{second['id']}")
+    await owner.post_json(f"/reminders/{first['id']}/undo")
+    assert await list_statuses(owner) == [("2027-01-10", "pending")]
+
+
+async def test_deleted_reminder_leaves_no_card(owner, pet, add_reminder):
+    reminder = await add_reminder(addsChatCard=True)
+    await owner.request_json("DELETE", f"/reminders/{reminder['id']}")
+    assert await owner.list_messages(pet) == []
