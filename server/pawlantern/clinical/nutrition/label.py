@@ -39,7 +39,8 @@ NUMBER_SIGN = re.compile(r"\bno\.? ?(?=\d)", re.I)
 DELIMITER = re.compile(r"([()\[\]{}]|[,;:•·|\n]|\.(?!\d))")
 LEAD_IN = re.compile(
     r"^(?:(?:and|or less|less than|of which|of|with|including|includes?|incl|min|minimum|from|as"
-    r"|(?:may )?contains?(?: traces of)?|(?:naturally )?preserved (?:with|by))\b\s*)+",
+    r"|consist(?:s|ing)|compris(?:es|ing)|(?:may )?contains?(?: traces of)?"
+    r"|(?:naturally )?preserved (?:with|by))\b\s*)+",
     re.I,
 )
 PURPOSE = re.compile(

@@ -23,6 +23,7 @@ from pawlantern.clinical.triage.spelling import load_vocabulary
 
 MAX_PHRASE_WORD_COUNT = 5
 MIN_CORRECTED_LENGTH = 4
+MIN_LENGTH_FOR_FIRST_LETTER_EDIT = 7
 MIN_LENGTH_FOR_TWO_EDITS = 8
 NEGATION_RANGE = 60
 PHRASE_BOUNDARY = re.compile(r"[,;.?!]")
@@ -94,7 +95,16 @@ def correct_word(key: str, written: str) -> str:
         key, list(table_words), scorer=OSA.distance, score_cutoff=max_edit_count
     )
     # One additive number is never a misspelling of another.
-    return nearest[0] if nearest and nearest[0].isalpha() else key
+    is_accepted = nearest and nearest[0].isalpha() and is_plausible_correction(key, nearest[0])
+    return nearest[0] if nearest and is_accepted else key
+
+
+def is_plausible_correction(key: str, table_word: str) -> bool:
+    """A short word with another first letter is another food, unless that would hide a poison."""
+    meaning = index_phrases().get((table_word,))
+    is_toxic = isinstance(meaning, Ingredient) and meaning.group.is_toxic
+    keeps_first_letter = key[0] in table_word[:2]
+    return keeps_first_letter or is_toxic or len(key) >= MIN_LENGTH_FOR_FIRST_LETTER_EDIT
 
 
 def match_longest_phrase(text: str, words: list[Word]) -> tuple[Meaning | None, int]:
@@ -168,8 +178,8 @@ def identify_ingredient(name: str) -> Identity:
 
 def is_fully_explained(name: str, phrases: list[Phrase]) -> bool:
     """Whether each unknown word is only a variety, as in "naked oats", or a place of origin."""
-    place = PLACE_OF_ORIGIN.search(name)
-    place_start = place.start() if place and place.start() > 0 else len(name)
+    origin = PLACE_OF_ORIGIN.search(name)
+    origin_index = origin.start() if origin and origin.start() > 0 else len(name)
     foods = [phrase for phrase in phrases if isinstance(phrase.meaning, Ingredient)]
 
     def is_variety(word: Phrase) -> bool:
@@ -180,7 +190,7 @@ def is_fully_explained(name: str, phrases: list[Phrase]) -> bool:
         )
 
     return all(
-        phrase.start >= place_start or is_variety(phrase)
+        phrase.start >= origin_index or is_variety(phrase)
         for phrase in phrases
         if phrase.meaning is None
     )

@@ -101,12 +101,14 @@ def test_blood_panel_conflict_cites_its_record(build_context, record):
     assert (reason.text, reason.sources) == ("Luna tested positive for chicken.", (record,))
 
 
-@pytest.mark.parametrize("name", ["garlic oil", "raisens", "birch sugar", "cocoa", "yew berry"])
+@pytest.mark.parametrize(
+    "name", ["garlic oil", "raisens", "qarlic", "birch sugar", "cocoa", "yew berry"]
+)
 def test_poison_makes_the_food_toxic(build_context, name):
     assert assess_food(f"rice, {name}", build_context()).verdict == "toxic"
 
 
-@pytest.mark.parametrize("name", ["zorblax extract", "glorp pea", "glorp oil", "鶏肉"])
+@pytest.mark.parametrize("name", ["zorblax extract", "glorp pea", "glorp oil", "鶏肉", "kasa"])
 def test_unknown_ingredient_is_a_caution(build_context, name):
     rated = rate_name(name, build_context())
     assert (rated.rating, rated.item.identity.is_recognized) == ("caution", False)

@@ -4,10 +4,10 @@
 - names: meat, muscle, breast, thigh, wing, leg, fillet, filet, loin, flesh, trim, trimming, mince, jerky, protein meal
   groups: {meat: null, seafood: null, other: null}
   alone: animal protein
-- names: liver, heart, kidney, lung, spleen, gizzard, offal, organ, stomach, tongue, pancreas, thymus, brain, viscera, intestine, blood, plasma, hemoglobin, haemoglobin, udder
+- names: liver, heart, kidney, lung, spleen, gizzard, offal, organ, stomach, tongue, pancreas, thymus, brain, viscera, intestine, blood, plasma, hemoglobin, haemoglobin, udder, sweetbread
   groups: {meat: organ, seafood: organ}
   alone: animal protein
-- names: bone, bonemeal, cartilage, collagen, gelatin, gelatine, neck, carcass, frame, trachea, tendon, marrow, ear, feet, foot, hide, pizzle, crackling, greaves
+- names: bone, bonemeal, cartilage, collagen, gelatin, gelatine, neck, carcass, frame, trachea, tendon, marrow, ear, feet, foot, hide, pizzle, crackling, greaves, casing, horn, antler, hoof, hooves, snout, esophagus, gullet
   groups: {meat: connective-tissue, seafood: connective-tissue}
   alone: animal protein
 - names: by product, byproduct, co product, derivative

@@ -15,7 +15,7 @@
   ingredients:
     - chicken, hen, capon, broiler, poussin, poulet, chick, chickin, chkn
     - turkey
-    - duck, duckling
+    - duck, duckling, mallard, muscovy
     - goose, geese
     - quail
     - pheasant
@@ -26,7 +26,7 @@
     - emu
     - beef, bovine, cow, cattle, ox, veal, calf, angus, wagyu, steak, oxtail, brisket, sirloin
     - bison, buffalo, water buffalo
-    - lamb, mutton, sheep, ovine
+    - lamb, mutton, hogget, ewe, sheep, ovine
     - goat
     - pork, pig, porcine, swine, hog
     - pork: wild boar, boar
@@ -52,7 +52,7 @@
     - tuna, skipjack, albacore, bonito, yellowfin
     - herring, kipper
     - sardine, pilchard
-    - anchovy
+    - anchovy, shirasu, niboshi
     - mackerel
     - menhaden
     - sprat
@@ -72,13 +72,13 @@
     - bass, seabass, barramundi
     - bream, seabream, snapper
     - rockfish, redfish, monkfish
-    - mahi mahi, mullet, kahawai, trevally
+    - mahi mahi, mullet, kahawai, trevally, hamachi, yellowtail, amberjack, butterfish
     - eel
     - sturgeon
     - shark
     - shrimp, prawn
     - crab
-    - lobster, crayfish, crawfish, langoustine
+    - lobster, crayfish, crawfish, langoustine, scampi
     - krill
     - mussel, green lipped mussel, perna canaliculus
     - clam
@@ -184,7 +184,8 @@
     - dairy: casein, caseinate, sodium caseinate, calcium caseinate, milk protein
     - dairy: cheese, cheddar, mozzarella, parmesan, cottage cheese, cream cheese, curd, ricotta, feta, brie, romano, quark, goat cheese, yak cheese
     - dairy: yogurt, yoghurt, kefir
-    - dairy: colostrum, bovine colostrum
+    - dairy: colostrum
+    - dairy + beef: bovine colostrum
 - id: milk
   rating: caution
   reason: Many adult pets digest lactose poorly, so it can loosen stools.

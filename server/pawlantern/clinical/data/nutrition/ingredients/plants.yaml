@@ -12,7 +12,7 @@
     - wheat: spelt, farro, emmer, einkorn, kamut, khorasan
     - wheat: bulgur, couscous, semolina, farina, freekeh
     - wheat + rye: triticale
-    - corn, maize, sweetcorn, cornmeal, polenta, hominy, grits, popcorn
+    - corn, maize, sweetcorn, cornmeal, polenta, masa, masa harina, hominy, grits, popcorn
     # OCR often reads "corn" as "com".
     - corn: com meal, ground com, grain com, yellow com
     - sorghum, grain sorghum, milo
@@ -30,9 +30,9 @@
     - *diabetic-cat
     - {concern: diabetes, rating: caution, reason: Refined starch raises blood sugar quickly.}
   ingredients:
-    - rice, white rice, brewers rice, rice milk
+    - rice, white rice, basmati, arborio, brewers rice, rice milk
     - corn: cornstarch, cornflour, com starch
-    - potato
+    - potato, russet
     - sweet potato, yam, kumara
     - tapioca, cassava, manioc, yuca
     - arrowroot
@@ -71,7 +71,7 @@
   ingredients:
     - carrot
     - pumpkin, pumpkin butter
-    - squash, butternut, butternut squash, acorn squash
+    - squash, butternut, butternut squash, acorn squash, kabocha
     - zucchini, courgette
     - green bean, string bean
     - broccoli
@@ -86,6 +86,7 @@
     - watercress, cress
     - asparagus
     - artichoke, artichoke heart, jerusalem artichoke
+    - tiger nut, tigernut, chufa
     - parsnip
     - turnip, swede, rutabaga
     - radish
@@ -97,6 +98,8 @@
     - alfalfa, lucerne
     - barley grass
     - wheat: wheatgrass, wheat grass
+    - wheat + oat + barley: cat grass
+    - duckweed, water lentil
     - mushroom, shiitake, reishi, maitake, cordyceps, chaga, turkey tail, lions mane, oyster mushroom
     - seaweed, kelp, ascophyllum nodosum, wakame, nori, dulse, bladderwrack, lithothamnium
     - algae, microalgae, algal, spirulina, chlorella, schizochytrium
@@ -118,12 +121,13 @@
   rating: good
   reason: A fruit that adds fiber and antioxidants.
   ingredients:
-    - apple, crab apple, apple butter, applesauce
+    - apple, granny smith, crab apple, apple butter, applesauce
     - pear
     - banana, plantain
     - blueberry, bilberry, huckleberry
     - cranberry, lingonberry, cowberry
     - raspberry
+    - salmonberry
     - blackberry
     - strawberry
     - blackcurrant, black currant, redcurrant, red currant
@@ -175,7 +179,7 @@
     - {concern: pancreatitis, species: dog, rating: caution, reason: Fatty food may bring on pancreatitis., sources: [lem-2008-diet-pancreatitis]}
     - {concern: overweight, rating: caution, reason: "This is dense in calories, so keep portions small."}
   ingredients:
-    - peanut, groundnut, peanut butter, arachis
+    - peanut, groundnut, monkey nut, peanut butter, arachis
     - almond, almond butter, almond milk
     - cashew, cashew butter
     - hazelnut
@@ -231,6 +235,7 @@
     - nettle
     - licorice, liquorice
     - marigold, calendula, tagetes, tagetes erecta
+    - cornflower
     - yucca, yucca schidigera, mojave yucca, schidigera
     - quillaja
     - milk thistle, silymarin
