@@ -12,6 +12,8 @@
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} cool and calm, in whatever position is easiest. Take off any collar.
     - avoid: Handle {them} as little as you can, and put nothing in {their} mouth.
+    - &cpr
+      do: "Only if {name} is unconscious, with no breaths or just the odd gasp: lay {them} on one side and push behind the elbow, or on the widest part of a large dog’s chest. Push a third to halfway down, 30 times, twice a second. Close the mouth, give 2 breaths into the nose and repeat."
   tell_vet:
     - When it started, and any cough, injury or time in the heat.
   modifiers:
@@ -50,7 +52,7 @@
     - text: Collapse or fainting can come from the heart, so it needs checking even if {name} seems to recover.
       sources: [miller-1999-dog-syncope, ferasin-2022-cat-syncope]
   steps:
-    - do: "Only if {name} is unconscious, with no breaths or just the odd gasp: lay {them} on one side and push behind the elbow, or on the widest part of a large dog’s chest. Push a third to halfway down, 30 times, twice a second. Close the mouth, give 2 breaths into the nose and repeat."
+    - *cpr
     - call: Phone ahead so the clinic is ready.
     - do: Keep {them} lying flat with the neck straight, and carry {them} on a blanket.
     - avoid: Don’t try to make {them} eat or drink.
@@ -192,7 +194,7 @@
     - text: After a near-drowning, breathing trouble is the main threat to life.
       sources: [heffner-2008-drowning]
   steps:
-    - do: "Only if {name} is unconscious, with no breaths or just the odd gasp: lay {them} on one side and push behind the elbow, or on the widest part of a large dog’s chest. Push a third to halfway down, 30 times, twice a second. Close the mouth, give 2 breaths into the nose and repeat."
+    - *cpr
     - do: Pat {them} dry and wrap {them} in warm blankets.
     - avoid: Don’t rub hard, or use a heating pad, hair dryer or hot bath.
     - call: Phone ahead so the clinic is ready.
