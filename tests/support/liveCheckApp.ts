@@ -9,24 +9,8 @@ import type {
 
 import { advanceTime, TestApp } from './TestApp';
 import { FakeSpeech } from '../../dev/FakeSpeech';
+import { buildMessage } from '../../dev/standInServer/handlers/messages';
 import { StandInSocket } from '../../dev/standInServer/StandInSocket';
-
-const EMPTY_ANSWER: AnswerContent = {
-  text: '',
-  leadText: '',
-  photoObservation: null,
-  sections: [],
-  citations: [],
-  triage: null,
-  timeWindow: null,
-  followUp: null,
-  triggerQuote: null,
-  isGeneralGuidance: false,
-  offersEmergencyVet: false,
-  offersPoisonLine: false,
-  otherSpecies: null,
-  profileSuggestions: [],
-};
 
 /** Long enough for the stand-in voice to finish and the microphone to open. */
 export async function waitForMicrophone(): Promise<void> {
@@ -78,7 +62,7 @@ export class LiveCheckApp extends TestApp {
       speech: caption,
       aim: null,
       allowsTorch: true,
-      answer: { ...EMPTY_ANSWER, ...answer },
+      answer: buildMessage({ petId: '', ...answer }),
       ...fields,
     });
   }
