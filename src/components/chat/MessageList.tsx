@@ -41,7 +41,7 @@ export function MessageList({ pet, rows, isLoadingOlder, onStartReached }: Messa
   useEffect(() => presentNewAnswer(), [newRow?.key]);
 
   return (
-    <View style={styles.container} onLayout={followLastRow}>
+    <View style={[styles.container, { borderColor: colors.border }]} onLayout={followLastRow}>
       <FlashList
         ref={list}
         data={rows}
@@ -70,6 +70,6 @@ export function MessageList({ pet, rows, isLoadingOlder, onStartReached }: Messa
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth },
   spinner: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
 });

@@ -61,6 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.heroSurface,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
