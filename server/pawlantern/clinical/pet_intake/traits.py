@@ -52,7 +52,8 @@ def read_species(reader: MessageReader) -> Species | None:
     """Return the species that is named first, leaving out other pets and denials."""
     any_species = f"(?:{get_pattern('dog')}|{get_pattern('cat')})"
     reader.consume_all(
-        r"\b(?:not|like|with|hates|loves|chases|of|(?<!add my )(?<!add our )other|thinks s?he'?s|thinks s?he is) "
+        r"\b(?:not|like|with|hates|loves|chases|of|(?<!add my )(?<!add our )other"
+        r"|thinks s?he'?s|thinks s?he is) "
         rf"(?:(?:an?|our|my|the|other|\d+) )*{any_species}"
     )
     first_match = reader.find(any_species)
