@@ -156,3 +156,8 @@ def test_allergy_in_the_history_does_not_make_an_allergy_panel(read_allergies):
     """)
         == []
     )
+
+
+def test_unit_in_a_header_is_read_without_the_words_before_it(read_page):
+    (item,) = read_page("Allergen     IgE kU/L\nBeef         0.12", confidence=95).items
+    assert item.unit == "kU/L"

@@ -80,3 +80,13 @@ def test_due_date_in_a_note_belongs_to_the_line_above(read_page):
 def test_discharge_note_that_mentions_a_price_is_not_an_invoice(read_page):
     reading = read_page("Discharge Summary\nPatient: Koda\nThe recheck costs $240.00.")
     assert reading.type is DocumentType.OTHER
+
+
+def test_running_balance_is_not_the_line_total(read_page):
+    reading = read_page("""
+        Oak Vets
+        Transaction     Debit      Balance
+        Exam            165.00     165.00
+        Injection       48.20      213.20
+    """)
+    assert [item.value for item in reading.items] == ["165.00", "48.20"]

@@ -106,3 +106,8 @@ def test_point_groups_thousands_in_a_report_with_decimal_commas(read_page):
 def test_row_with_an_illegible_value_is_kept_and_marked(read_page):
     (item,) = read_page("Lab results\nBUN     Se     7-25     mg/dL", confidence=95).items
     assert item.review_reason is ReviewReason.UNCLEAR_TEXT
+
+
+def test_negative_result_keeps_its_sign(read_page):
+    (item,) = read_page("Lab results\nBase Excess     -8.2     mmol/L     -4 to 4").items
+    assert (item.value, item.range_low, item.flag) == ("-8.2", -4, "low")

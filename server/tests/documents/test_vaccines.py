@@ -117,3 +117,11 @@ def test_overdue_status_does_not_label_the_date_beside_it(read_doses):
 
 def test_bronchitis_is_not_a_vaccine(read_doses):
     assert read_doses("Patient: Juno\nBronchitis     9 Apr 2026") == []
+
+
+def test_card_with_a_column_for_each_vaccine_gives_each_dose(read_doses):
+    assert read_doses("""
+        Vaccine        Tricat          FeLV
+        Date given     19 Feb 2026     20 Feb 2026
+        Next due       19 Feb 2029     20 Feb 2027
+    """) == ["Tricat 2026-02-19 2029-02-19", "FeLV 2026-02-20 2027-02-20"]

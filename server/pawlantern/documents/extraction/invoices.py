@@ -13,10 +13,12 @@ from pawlantern.documents.reading import Item, ReviewReason
 
 _DESCRIPTION_LABEL = compile_words(
     r"description|details?|(?:item|service|product|treatment|procedure)s?(?! (?:code|no|date|#))"
-    r"|particulars|omschrijving|leistung|bezeichnung|beschreibung|d[ée]signation|concepto"
+    r"|particulars|transaction"
+    r"|omschrijving|leistung|bezeichnung|beschreibung|d[ée]signation|concepto"
 )
 _TOTAL_LABEL = compile_words(
-    r"total|totaal|amount|amt|ext(?:ended)?|gross|charges?|bedrag|betrag|gesamt|summe|montant|importe"
+    r"total|totaal|amount|amt|ext(?:ended)?|gross|charges?|debit"
+    r"|bedrag|betrag|gesamt|summe|montant|importe"
 )
 _PRICE_LABEL = compile_words(r"price|cost|fees?|net|prijs|preis|prix|qty|quantity")
 _SUMMARY = compile_words(

@@ -15,12 +15,17 @@ from pawlantern.documents.extraction.patterns import (
 )
 from pawlantern.documents.extraction.result_checks import check_result
 from pawlantern.documents.extraction.result_columns import Column, Header, parse_header
+from pawlantern.documents.extraction.result_fields import (
+    find_class,
+    find_range,
+    format_value,
+    parse_flag,
+    parse_range,
+)
 from pawlantern.documents.extraction.result_tokens import (
-    NUMBER,
     Token,
     TokenKind,
     contains_value,
-    normalize_number,
     parse_number,
     regroup_thousands,
     split_name,
@@ -28,7 +33,7 @@ from pawlantern.documents.extraction.result_tokens import (
 )
 from pawlantern.documents.extraction.units import correct_unit_prefix
 from pawlantern.documents.layout import Cell, Row, join_text
-from pawlantern.documents.reading import Item, ResultFlag, ReviewReason
+from pawlantern.documents.reading import Item, ReviewReason
 
 _VALUE_KINDS = (TokenKind.NUMBER, TokenKind.GRADE, TokenKind.WORD, TokenKind.RANGE)
 _MAX_NAME_WORD_COUNT = 6
@@ -153,7 +158,7 @@ def _build_result(
         return None
     others = [t for t in tokens if t is not value and columns[t] is not Column.PREVIOUS]
     unit = next((token.text for token in tokens if token.kind is TokenKind.UNIT), None)
-    printed_range = _find_range(others, columns)
+    printed_range = find_range(others, columns)
     interpretation = " ".join(
         token.text
         for token in (value, *others)
@@ -170,19 +175,21 @@ def _build_result(
     analyte_id = analyte.id if analyte else None
     if unit and value.cell.is_from_ocr and value.kind is TokenKind.NUMBER:
         unit = correct_unit_prefix(unit, analyte_id, parse_number(value.text))
-    low, high = _parse_range(printed_range, analyte_id)
+    low, high = parse_range(printed_range, analyte_id)
+    may_be_negative = value.cell.is_from_ocr and value.cell.text.startswith("-")
+    is_unclear = misread or may_be_negative or value.cell.is_unclear
     item = Item(
         name=name,
-        value=_format_value(_extend_description(value, tokens, cells), analyte_id),
+        value=format_value(_extend_description(value, tokens, cells), analyte_id),
         unit=unit or (header.unit if header and value.kind is TokenKind.NUMBER else None),
         range_low=low,
         range_high=high,
-        flag=_parse_flag(others),
+        flag=parse_flag(others),
         analyte_id=analyte_id,
-        review_reason=ReviewReason.UNCLEAR_TEXT if misread or value.cell.is_unclear else None,
+        review_reason=ReviewReason.UNCLEAR_TEXT if is_unclear else None,
     )
     item = check_result(item, printed_range, is_from_ocr=value.cell.is_from_ocr)
-    return LabResult(item, interpretation, _find_class(tokens, columns))
+    return LabResult(item, interpretation, find_class(tokens, columns))
 
 
 def _find_misread_value(name: str, tokens: Sequence[Token]) -> Token | None:
@@ -238,55 +245,3 @@ def _is_verdict(interpretation: str) -> bool:
     return bool(
         re.search(r"(?i)positive|negative|borderline|equivocal|detected|seen", interpretation)
     )
-
-
-def _find_range(tokens: Sequence[Token], columns: dict[Token, Column | None]) -> str:
-    for token in tokens:
-        is_limit = token.text[0] in "<≤>≥" and columns[token] in (Column.RANGE, None)
-        if token.kind is TokenKind.RANGE or is_limit:
-            return token.text
-    limits = [
-        token.text
-        for token in tokens
-        if token.kind is TokenKind.NUMBER
-        and columns[token] in (Column.LOW, Column.HIGH, Column.RANGE)
-    ]
-    return "-".join(limits) if len(limits) == 2 else ""
-
-
-def _parse_range(text: str, analyte_id: str | None) -> tuple[float | None, float | None]:
-    numbers = [parse_number(_ungroup(number, analyte_id)) for number in re.findall(NUMBER, text)]
-    if len(numbers) == 2 and numbers[0] <= numbers[1]:
-        return numbers[0], numbers[1]
-    if len(numbers) == 1:
-        return (None, numbers[0]) if text[0] in "<≤" else (numbers[0], None)
-    return None, None
-
-
-def _format_value(token: Token, analyte_id: str | None) -> str:
-    if token.kind is TokenKind.NUMBER:
-        return normalize_number(_ungroup(token.text, analyte_id))
-    if token.kind is TokenKind.RANGE:
-        return "-".join(map(normalize_number, re.findall(NUMBER, token.text)))
-    return re.sub(r"(?i)(?<=[a-z])(?=seen$|detected$)", " ", token.text)
-
-
-def _ungroup(text: str, analyte_id: str | None) -> str:
-    """Read "1,250" as thousands, except for specific gravity, which has three decimals."""
-    is_grouped = re.fullmatch(r"[<>]?[1-9]\d{0,2}(?:,\d{3})+", text)
-    return text.replace(",", "") if is_grouped and analyte_id != "urine_specific_gravity" else text
-
-
-def _parse_flag(tokens: Sequence[Token]) -> ResultFlag | None:
-    flag = next((token.text for token in tokens if token.kind is TokenKind.FLAG), None)
-    if flag is None:
-        return None
-    return ResultFlag.LOW if flag[0] in "Ll↓▼" else ResultFlag.HIGH
-
-
-def _find_class(tokens: Sequence[Token], columns: dict[Token, Column | None]) -> int | None:
-    for index, token in enumerate(tokens):
-        follows_label = index > 0 and tokens[index - 1].text.lower() == "class"
-        if re.fullmatch(r"[0-6]", token.text) and (follows_label or columns[token] is Column.CLASS):
-            return int(token.text)
-    return None

@@ -4,7 +4,7 @@ import re
 
 from pawlantern.documents.reading import Item, ResultFlag, ReviewReason
 
-_PLAIN_NUMBER = re.compile(r"\d+(?:\.\d+)?")
+_PLAIN_NUMBER = re.compile(r"-?\d+(?:\.\d+)?")
 _MAX_PLAUSIBLE_RANGE_MULTIPLE = 5
 
 

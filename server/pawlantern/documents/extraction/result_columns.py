@@ -111,6 +111,6 @@ def _is_dated(cell: Cell) -> bool:
 def _find_unit(cell: Cell) -> str | None:
     if re.match(r"[<>]?\d", cell.text):
         return None
-    parts = (*re.split(r"[(,]", cell.text), cell.words[-1].text)
+    parts = (cell.words[-1].text, *re.split(r"[(,]", cell.text))
     units = (match_unit(part, is_from_ocr=cell.is_from_ocr) for part in parts)
     return next(filter(None, units), None)

@@ -40,9 +40,9 @@ _QUALITATIVE_WORDS = (
 _TOKEN_PATTERNS = {
     kind: re.compile(pattern, re.IGNORECASE)
     for kind, pattern in {
-        TokenKind.RANGE: rf"{NUMBER}\s*(?:[-–—−~=]+\.?|to|\.\.)\s*{NUMBER}",
+        TokenKind.RANGE: rf"-?{NUMBER}\s*(?:[-–—−~=]+\.?|to|\.\.)\s*{NUMBER}",
         TokenKind.GRADE: r"[1-4]\+|\+{1,4}(?!\S)|1:\d+",
-        TokenKind.NUMBER: rf"(?:[<>≤≥]=?\s*)?{NUMBER}(?!\d*\S{{0,2}}\d/)",
+        TokenKind.NUMBER: rf"(?:[<>≤≥]=?\s*|-)?{NUMBER}(?!\d*\S{{0,2}}\d/)",
         TokenKind.WORD: rf"(?:{_QUALITATIVE_WORDS})(?![a-z])",
         TokenKind.FLAG: r"(?:(?:very\s*)?high|low|hi|lo|hh?|ll?|elevated|[↑↓▲▼])(?![a-z/])",
     }.items()
@@ -122,9 +122,12 @@ def _join_split_ranges(cells: Sequence[Cell]) -> list[Cell]:
 
 def _tokenize_cell(cell: Cell) -> Iterator[Token]:
     text = _repair_digits(cell.text) if cell.is_from_ocr else cell.text
+    text = text.replace("−", "-")
+    # In OCR output a leading dash is more often a speck than a minus sign.
+    is_negative = not cell.is_from_ocr and re.match(r"-\d", text)
     position = 0
     while position < len(text):
-        if filler := _FILLER.match(text, position):
+        if (position or not is_negative) and (filler := _FILLER.match(text, position)):
             position = filler.end()
             continue
         kind, value, end = _match_token(text, position, cell.is_from_ocr)

@@ -25,7 +25,13 @@ _LABEL_SUFFIX = re.compile(
     r"|presentation|discharge|stable|recorded|approximately)*",
     re.IGNORECASE,
 )
-_SIGNALMENT = compile_words(r"canine|feline|dog|cat|neutered|spayed|male|female|patient|pet|animal")
+_SIGNALMENT = compile_words(
+    r"canine|feline|dog|cat|neutered|spayed|male|female|patient|pet|animal"
+    r"|kat|hond|katze|hund|chat|chien|gato|perro"
+)
+_UNLABELED_WEIGHT = re.compile(
+    r"(?:^|[,(|•·/;] ?|(?<!\d)\s[-–] |\) |\ban? )(\d[\d.,]*[ -]?(?i:kg|[l1I]b|pound))"
+)
 _PRODUCT = re.compile(
     r"\d\s*-\s*\d[\d.]*\s*(?:kg|lb)|\d\.\d\d$|\b(?:up to|over|under)", re.IGNORECASE
 )
@@ -71,10 +77,7 @@ def _iterate_candidates(rows: Sequence[Row]) -> Iterator[tuple[Cell, int, str | 
             row.text
         ):
             for cell in row.cells:
-                for match in re.finditer(
-                    r"(?:^|[,(|•·/;] ?|(?<!\d)\s[-–] |\ban? )(\d[\d.,]*[ -]?(?:kg|[l1I]b|pound))",
-                    cell.text,
-                ):
+                for match in _UNLABELED_WEIGHT.finditer(cell.text):
                     yield cell, match.start(1), None
 
 
