@@ -11,7 +11,7 @@ export const billing = {
     nutrition: 'Nutrition comes with Solo and Family.',
     history: 'History older than 30 days comes with Solo and Family.',
     petLimit: 'Your plan covers one pet. Family covers them all.',
-    plans: 'Symptom checks are always free.',
+    plans: 'Symptom checks are free on every plan.',
   },
   benefits: {
     healthCheck: 'Monthly 360° health checks',

@@ -56,7 +56,7 @@ def find_missing_field(draft: PetDraft) -> IntakeField | None:
 
 def choose_opening(previous_draft: PetDraft, draft: PetDraft) -> str:
     if draft.name and not previous_draft.name:
-        return "Nice to meet you, {name}! "
+        return "Lovely to meet {name}. "
     if draft == previous_draft:
         return "I didn’t catch that. " if draft.asked_field else ""
     if draft.asked_field in draft.skipped_fields and draft.asked_field not in REQUIRED_FIELDS:
