@@ -215,7 +215,7 @@
   openings:
     - Sight and hearing often fade with age, and most pets adapt well. A bluish haze in both eyes can be harmless aging, but only a vet can tell it from cataracts or glaucoma.
   facts:
-    - text: Cataracts are very common in diabetic dogs.
+    - text: In one study, nearly all diabetic dogs seen by eye specialists had cataracts.
       sources: [cantero-2023-diabetic-cataract]
       when: {species: dog}
     - text: Decline shouldn’t be put down to age alone.

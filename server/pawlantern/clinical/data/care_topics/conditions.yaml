@@ -20,7 +20,7 @@
       sources: [bennett-2006-low-carbohydrate-diabetes]
       when: {species: cat}
   steps:
-    - call: See your vet about those signs. Keep meals and insulin regular, and never change a dose without advice.
+    - call: See your vet about those signs. Keep meals and insulin regular, and never change the dose or the food without advice.
   go_now:
     - A diabetic pet is weak, wobbly, vomiting or having a seizure. If {they} can swallow, rub syrup on the gums on the way.
 

@@ -142,7 +142,7 @@
   openings:
     - Choose toys that are too big to swallow, and throw them out once they fray or crack.
   facts:
-    - text: Swallowed strands, like those of a rope or string toy, are the most dangerous kind of gut blockage.
+    - text: Swallowed strands, like those of a rope or string toy, are more dangerous than compact objects.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
   steps:
     - do: Supervise play with ropes, strings, squeakers and stuffing, and put them away afterward.

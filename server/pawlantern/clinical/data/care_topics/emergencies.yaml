@@ -39,7 +39,7 @@
       sources: [khan-2014-tea-tree-oil]
     - call: See a vet the same day for a bite, puncture or gaping wound, or for swelling or pus.
   go_now:
-    - Bleeding doesn’t stop after five minutes of firm pressure.
+    - Bleeding doesn’t stop after 10 minutes of firm pressure.
 
 - id: poisoning-signs
   match:
@@ -186,7 +186,7 @@
   openings:
     - Swallowed socks, toys, bones and string can block or cut the gut.
   facts:
-    - text: String-like objects are the most dangerous, especially for cats, and delay raises the risk of death.
+    - text: String-like objects are more dangerous than compact ones, especially for cats, and delay raises the risk of death.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
   steps:
     - do: Put string toys and small objects away when you aren’t watching.

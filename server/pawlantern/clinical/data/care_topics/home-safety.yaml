@@ -153,7 +153,7 @@
     - A chewed cord can burn or electrocute, so unplug cords, hide them or cover them with tubing.
   steps:
     - do: Offer safe chew toys and more play instead, and don’t punish.
-    - call: A new habit can be a sign of illness, such as mouth pain, so mention it to your vet.
+    - call: A new habit can be a sign of pain or illness, so mention it to your vet.
       sources: [camps-2019-medical-behaviour]
   go_now:
     - "{name} has bitten a live cord, even if {they} seems fine, or has swallowed a piece."

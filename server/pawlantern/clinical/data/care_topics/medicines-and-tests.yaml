@@ -270,7 +270,7 @@
       sources: [taylor-2022-medicating-cats]
       when: {species: cat}
   steps:
-    - call: Call the same day if it is insulin, a steroid, or a seizure or heart medicine.
+    - call: Call right away, even out of hours, if it is insulin, a steroid, or a seizure or heart medicine.
     - do: A medication reminder here can help you keep track.
 
 - id: giving-drops

@@ -222,7 +222,7 @@
   openings:
     - Mites cause intense itching and spread between pets, but other problems look much the same.
   facts:
-    - text: A waxy ear doesn’t necessarily mean mites. Yeast is far more common.
+    - text: A waxy ear doesn’t necessarily mean mites. In one study, yeast was far more common.
       sources: [tyler-2019-ear-mites]
       when: {species: cat}
     - text: Vets use skin samples to tell parasites from allergies.

@@ -152,6 +152,8 @@
     - text: Raw animal foods can carry Salmonella and other germs that infect pets and the people they live with.
       sources: [davies-2019-raw-diets]
     - One stolen bite rarely causes more than an upset stomach, but cook it before you offer it.
+    - text: Raw salmon or trout from the Pacific Northwest is the exception. It can be fatal to dogs, so call a vet.
+      when: {species: dog}
   substances: ["raw chicken, raw meat, raw beef, raw mince, raw pork, raw turkey, raw lamb, raw liver, raw steak", raw egg, "raw fish, raw salmon, raw tuna, raw shrimp, raw prawn, sushi"]
 - id: grains
   kind: food
@@ -244,7 +246,7 @@
   dog: harmless
   cat: harmless
   statements:
-    - A lick of honey is safe for a healthy adult. It is all sugar, so skip it for a very young, overweight or diabetic pet.
+    - A lick of honey is safe for a healthy adult. It is all sugar, so don’t give it as a treat to a very young, overweight or diabetic pet.
   substances: [honey]
 - id: spices
   kind: food

@@ -166,7 +166,7 @@
   complaint: foreign-body
   statements:
     - If swallowed, this can block, pierce or damage the gut, and may need surgery.
-  substances: ["corn cobs, corn cob, corncob, corn on the cob", "magnets, magnet", "water beads, water bead, orbeez", "skewers, skewer, kebab stick, toothpick", "fish hooks, fish hook, fishing hook, fishhook", "sewing needles, sewing needle, razor blade", "pennies, a penny", "fruit pits, peach pit, peach stone, avocado pit, avocado stone, mango pit, mango stone, mango seed, plum stone, plum pit, nectarine stone"]
+  substances: ["corn cobs, corn cob, corncob, corn on the cob", "magnets, magnet", "water beads, water bead, orbeez", "skewers, skewer, kebab stick, toothpick", "fish hooks, fish hook, fishing hook, fishhook", "sewing needles, sewing needle, razor blade", "pennies, a penny", "fruit pits, peach pit, peach stone, avocado pit, avocado stone, mango pit, mango stone, mango seed, plum stone, plum pit, apricot pit, apricot stone, nectarine stone"]
 - id: cooked-bones
   kind: object
   dog: caution

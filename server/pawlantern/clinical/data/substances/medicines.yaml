@@ -10,7 +10,7 @@
     - text: No dose of acetaminophen (paracetamol) is safe for a cat.
       sources: [richardson-2000-paracetamol-ibuprofen]
       when: {species: cat}
-    - Never give acetaminophen unless a vet has prescribed it.
+    - Never give acetaminophen on your own. Ask a vet for pain relief made for pets.
   substances:
     - acetaminophen, paracetamol, tylenol, panadol, calpol, paracetemol, acetominophen, tylenal
     - combination painkillers, excedrin, co codamol, cocodamol, midol, percocet, vicodin, norco
@@ -153,7 +153,15 @@
   complaint: toxin-medication
   statements:
     - Vets prescribe this for pets, but the dose is set for one animal. Too much, or another pet’s or person’s supply, can be dangerous.
-  substances: ["gabapentin, neurontin, pregabalin, lyrica", trazodone, tramadol, "fluoxetine, prozac", "amitriptyline, mirtazapine", "diazepam, valium, alprazolam", "prednisone, prednisolone", "phenobarbital, phenobarb, epiphen, levetiracetam, keppra", "levothyroxine, synthroid, thyforon", "methimazole, felimazole, thyronorm", "insulin, vetsulin, caninsulin, prozinc, lantus", "pimobendan, vetmedin", "furosemide, lasix", "amlodipine, benazepril, enalapril, atenolol", "oclacitinib, apoquel", "trilostane, vetoryl", "amoxicillin, clavamox, synulox, doxycycline, metronidazole, cephalexin", "ivermectin, horse wormer"]
+  substances: ["gabapentin, neurontin, pregabalin, lyrica", trazodone, tramadol, "fluoxetine, prozac", "amitriptyline, mirtazapine", "diazepam, valium, alprazolam", "prednisone, prednisolone", "phenobarbital, phenobarb, epiphen, levetiracetam, keppra", "levothyroxine, synthroid, thyforon", "methimazole, felimazole, thyronorm", "insulin, vetsulin, caninsulin, prozinc, lantus", "pimobendan, vetmedin", "furosemide, lasix", "amlodipine, benazepril, enalapril, atenolol", "oclacitinib, apoquel", "trilostane, vetoryl", "amoxicillin, clavamox, synulox, doxycycline, metronidazole, cephalexin", ivermectin]
+- id: livestock-wormers
+  kind: medicine
+  dog: toxic
+  cat: toxic
+  complaint: toxin-medication
+  statements:
+    - Wormers for horses and livestock are so concentrated that a spilled blob can cause blindness, tremors or a coma.
+  substances: ["horse wormer, horse dewormer, horse worming paste, ivermectin paste, sheep drench"]
 - id: cannabis
   kind: chemical
   dog: toxic

@@ -45,7 +45,7 @@
   complaint: toxin-plant
   statements:
     - This plant is toxic. Chewing it can cause severe vomiting, tremors, seizures or organ damage.
-  substances: ["autumn crocus, colchicum", "castor beans, castor bean, castor oil plant", "hemlock, water hemlock, water dropwort", "deadly nightshade, nightshade, belladonna", "angel’s trumpet, brugmansia, datura, jimsonweed", "brunfelsia, yesterday today and tomorrow, yesterday today tomorrow", laburnum, "rosary peas, rosary pea", "flame lilies, flame lily, gloriosa", "conkers, conker, horse chestnut, buckeye", chinaberry, wisteria, lantana, "cherry laurel"]
+  substances: ["autumn crocus, colchicum", "castor beans, castor bean, castor oil plant", "hemlock, water hemlock, water dropwort", "deadly nightshade, nightshade, belladonna", "angel’s trumpet, brugmansia, datura, jimsonweed", "brunfelsia, yesterday today and tomorrow, yesterday today tomorrow", laburnum, "rosary peas, rosary pea", "flame lilies, flame lily, gloriosa", "conkers, conker, horse chestnut, buckeye", chinaberry, wisteria, lantana, "cherry laurel", "heavenly bamboo, sacred bamboo, nandina", "apricot kernels, apricot kernel"]
 - id: bulbs
   kind: plant
   dog: toxic
@@ -69,7 +69,7 @@
   complaint: toxin-plant
   statements:
     - This plant is mildly toxic. A nibble usually causes no more than drooling, vomiting or diarrhea, but a larger amount needs a vet.
-  substances: ["poinsettias, poinsettia, pointsettia, poinsetta", "holly, holly berry", mistletoe, "aloe, aloe vera", "snake plants, snake plant, sansevieria, mother in laws tongue", "English ivy, ivy", "jade plants, jade plant", "dracaena, dragon tree, corn plant, lucky bamboo", yucca, "ficus, rubber plant, weeping fig, fiddle leaf fig", "hydrangeas, hydrangea", "chrysanthemums, chrysanthemum", "geraniums, geranium", "carnations, carnation", "hostas, hosta", "peonies, peony", "dahlias, dahlia", "irises, iris plant, iris bulb, gladiolus", lavender, eucalyptus, "baby’s breath, gypsophila", "buttercups, buttercup", "crocuses, crocus, snowdrop", "asparagus ferns, asparagus fern", "string of pearls", "tradescantia, inch plant", "bird of paradise", "Peruvian lilies, peruvian lily, alstroemeria", "Christmas trees, christmas tree, pine needle", "acorns, acorn", "boxwood, privet", "morning glory", "clematis", "croton"]
+  substances: ["poinsettias, poinsettia, pointsettia, poinsetta", "holly, holly berry", mistletoe, "aloe, aloe vera", "snake plants, snake plant, sansevieria, mother in laws tongue", "English ivy, ivy", "jade plants, jade plant", "dracaena, dragon tree, corn plant, lucky bamboo", yucca, "ficus, rubber plant, weeping fig, fiddle leaf fig", "hydrangeas, hydrangea", "chrysanthemums, chrysanthemum", "geraniums, geranium", "carnations, carnation", "hostas, hosta", "peonies, peony", "dahlias, dahlia", "irises, iris plant, iris bulb, gladiolus", lavender, eucalyptus, "baby’s breath, gypsophila", "buttercups, buttercup", "crocuses, crocus, snowdrop", "asparagus ferns, asparagus fern", "string of pearls", "tradescantia, inch plant", "bird of paradise", "Peruvian lilies, peruvian lily, alstroemeria", "Christmas trees, christmas tree, pine needle", "acorns, acorn", "boxwood, privet", "morning glory", "clematis", "croton", "sweet pea plants, sweet pea plant, sweet pea flower, sweet pea seed"]
 - id: unidentified-plants
   kind: plant
   dog: caution

@@ -39,7 +39,7 @@
     - sago
     - wheat: bread, toast, breadcrumb, rusk, cracker, bagel, pretzel, crouton
     - wheat: pasta, noodle, spaghetti, macaroni
-    - wheat + dairy: pizza, mac and cheese
+    - wheat + dairy: mac and cheese
     - rice: rice noodle, rice cake, rice cracker
     - maltodextrin, dextrin
 - id: plant-protein
@@ -327,3 +327,4 @@
   reason: Unnamed seasoning can include onion or garlic, so ask the maker.
   ingredients:
     - spice, seasoning, bouillon, stock cube
+    - wheat + dairy: pizza

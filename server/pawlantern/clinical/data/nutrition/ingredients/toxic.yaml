@@ -13,7 +13,7 @@
 - id: grape
   rating: avoid
   is_toxic: true
-  reason: Grapes and their dried forms are toxic, and no amount is known to be safe.
+  reason: Grapes and their dried forms are toxic to pets.
   sources: [cortinovis-2016-toxic-foods]
   ingredients:
     - grape, vine fruit
