@@ -59,7 +59,7 @@ export function ReminderRow({ row, now, petName, isReadOnly }: ReminderRowProps)
       )}
       <Touchable onPress={() => router.push(`/reminders/${linkedId}`)} style={styles.link}>
         <Column gap="none" fill>
-          <Row gap="none" wrap style={styles.titleRow}>
+          <Row gap="none" wrap>
             <Text
               variant="bodyStrong"
               color={doneAt ? 'textMuted' : 'text'}
@@ -121,8 +121,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  titleRow: { columnGap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginRight: spacing.sm },
   completed: { textDecorationLine: 'line-through' },
   undo: {
     minWidth: sizes.touchTarget,
