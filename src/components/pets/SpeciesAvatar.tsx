@@ -4,7 +4,7 @@ import type { Species } from '@/network/generated';
 
 export function SpeciesAvatar({ species, size }: { species: Species; size: number }) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 48 48" style={{ flexShrink: 0 }}>
       {species === 'dog' ? <DogFace /> : <CatFace />}
     </Svg>
   );
