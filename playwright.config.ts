@@ -38,6 +38,7 @@ export default defineConfig({
     baseURL: previewUrl,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       // Without a `chromium` on PATH, Playwright uses the browser that it installed.
@@ -45,6 +46,17 @@ export default defineConfig({
       args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
     },
   },
+  projects: [
+    { name: 'flows', testIgnore: 'e2e/screens/**' },
+    {
+      name: 'screens',
+      testDir: 'e2e/screens',
+      // Each test walks through many screens.
+      timeout: 360_000,
+      // Without motion, a screen is complete as soon as it is rendered.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
+  ],
   webServer: [
     ...(externalApiUrl ? [] : [apiServer]),
     ...(externalPreviewUrl ? [] : [previewServer]),

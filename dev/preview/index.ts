@@ -15,6 +15,7 @@ import { browserMaps } from './browserMaps';
 import { browserPush } from './browserPush';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSpeech } from './browserSpeech';
+import './previewControls';
 
 registerApp({
   // The end-to-end tests store the address of their own API under this key.

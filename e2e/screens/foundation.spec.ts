@@ -1,5 +1,6 @@
 import { createEmailAddress, expect, selectTool, sendChatText, test } from '../support/fixtures';
-import { inspectScreen } from '../support/screenshots';
+import { setOnline } from '../support/network';
+import { inspectScreen, SMALL_PHONE } from '../support/screenshots';
 
 test.use({ locale: 'en-CA' });
 
@@ -18,7 +19,7 @@ test('sign-in screens', async ({ page }) => {
   await inspectScreen(page, 'code');
 });
 
-test('emergency and disclaimer screens', async ({ page }) => {
+test('signed-out emergency and disclaimer screens', async ({ page }) => {
   await page.goto('/emergency');
   await expect(page.getByText('Get to a vet now')).toBeVisible();
   await inspectScreen(page, 'emergency');
@@ -41,7 +42,11 @@ test('add-pet screens', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Edit Milo’s details' }).click();
   await inspectScreen(page, 'edit-draft');
 
+  await page.getByRole('textbox', { name: 'Breed' }).fill('Siamese');
   await page.getByRole('button', { name: 'Back' }).click();
+  await inspectScreen(page, 'discard-changes');
+
+  await page.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('button', { name: 'Save Milo' }).click();
   await expect(page.getByText('How is Milo today?')).toBeVisible();
   await inspectScreen(page, 'chat-empty');
@@ -64,21 +69,33 @@ test.describe('with a pet', () => {
     for (let index = 1; await citation.isHidden(); index += 1) {
       await expect(neutralOption).toBeVisible();
       await inspectScreen(page, `question-${index}`);
+      const answer = page.waitForResponse((response) => response.request().method() === 'POST');
       await neutralOption.click();
+      await answer;
       await expect(neutralOption.or(citation)).toBeVisible();
     }
     await inspectScreen(page, 'triage');
 
     await citation.click();
     await inspectScreen(page, 'citation');
+
+    await page.keyboard.press('Escape');
+    await page.getByRole('button', { name: 'Remind me' }).click();
+    await expect(page.getByRole('heading', { name: 'New reminder' })).toBeVisible();
+    await inspectScreen(page, 'remind-me');
   });
 
-  test('emergency and offline chat', async ({ page, context }) => {
+  test('emergency and offline chat', async ({ page }) => {
+    await page.getByRole('button', { name: 'How much should I feed Luna?' }).click();
+    await expect(page.getByRole('button', { name: /^Source 1/ })).toBeVisible();
+    await inspectScreen(page, 'care-answer');
+
+    await page.setViewportSize(SMALL_PHONE);
     await sendChatText(page, 'belly is hard as a drum and she keeps trying to throw up');
-    await expect(page.getByText('Take Luna to a vet now')).toBeVisible();
+    await expect(page.getByText('Emergency', { exact: true })).toBeInViewport({ ratio: 1 });
     await inspectScreen(page, 'chat-emergency');
 
-    await context.setOffline(true);
+    await setOnline(page, false);
     await sendChatText(page, 'We are on our way');
     await inspectScreen(page, 'chat-offline');
   });
@@ -99,9 +116,6 @@ test.describe('with a pet', () => {
     );
     await sendChatText(page, 'He keeps sneezing');
     await expect(page.getByText('Couldn’t answer right now')).toBeVisible();
-    await inspectScreen(page, 'chat-error');
-
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await inspectScreen(page, 'settings');
+    await inspectScreen(page, 'chat-answer-failed');
   });
 });

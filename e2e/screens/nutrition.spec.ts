@@ -6,7 +6,6 @@ const LABEL =
   'with mixed tocopherols), minerals (zinc sulfate, ferrous sulfate), vitamins (biotin, niacin)';
 
 test('nutrition screens', async ({ page, owner }) => {
-  test.slow();
   await owner.signIn('solo');
   await owner.addPet({ allergies: ['Chicken'], weightKg: 11.5 });
   await page.goto('/');

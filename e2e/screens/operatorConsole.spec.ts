@@ -11,7 +11,6 @@ const VIEWPORTS = [
 ];
 
 test('operator console pages', async ({ page, owner }) => {
-  test.slow();
   async function inspectPage(name: string) {
     await inspectScreen(page, `console-${name}`, VIEWPORTS);
   }

@@ -1,11 +1,14 @@
-import { expect, selectTool, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { inspectScreen } from '../support/screenshots';
 
 test('paywall screens', async ({ page, owner }) => {
   await owner.signIn('free');
   await owner.addPet();
   await page.goto('/');
-  await selectTool(page, '360° Check');
+  await page.getByRole('button', { name: 'Tools' }).click();
+  await inspectScreen(page, 'tools-locked');
+
+  await page.getByRole('button', { name: '360° Check' }).click();
   await expect(page.getByRole('button', { name: 'Start 7-day free trial' })).toBeVisible();
   await inspectScreen(page, 'paywall');
 
@@ -22,6 +25,35 @@ test('paywall screens', async ({ page, owner }) => {
   await page.getByRole('button', { name: /^Get Solo/ }).click();
   await expect(page.getByText(/The store couldn’t finish/)).toBeVisible();
   await inspectScreen(page, 'paywall-failed');
+
+  await page.evaluate(() => {
+    previewControls.billing.purchase = async () => ({ status: 'cancelled' });
+  });
+  await page.getByRole('button', { name: /^Get Solo/ }).click();
+  await expect(page.getByText(/Purchase canceled/)).toBeVisible();
+  await inspectScreen(page, 'paywall-cancelled');
+
+  await page.evaluate(() => {
+    previewControls.billing.purchase = () => new Promise(() => undefined);
+  });
+  await page.getByRole('button', { name: /^Get Solo/ }).click();
+  await expect(page.getByRole('button', { name: 'Confirming…' })).toBeVisible();
+  await inspectScreen(page, 'paywall-pending');
+});
+
+test('the free plan without a store', async ({ page, owner }) => {
+  await owner.signIn('free');
+  await owner.addPet();
+  await page.goto('/subscription');
+  await expect(page.getByText('With Premium')).toBeVisible();
+  await inspectScreen(page, 'subscription-free');
+
+  await page.evaluate(() => {
+    previewControls.billing.getPlans = async () => [];
+  });
+  await page.getByRole('button', { name: 'See plans' }).click();
+  await expect(page.getByText(/can’t be bought in this version/)).toBeVisible();
+  await inspectScreen(page, 'paywall-no-store');
 });
 
 test('downgrade screens', async ({ page, owner }) => {

@@ -12,14 +12,15 @@ export function createEmailAddress(): string {
   return `owner-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** A new account, with direct API access for arranging and checking its data. */
+/** An account, by default a new one, with direct API access for arranging and checking its data. */
 export class Owner {
-  readonly email = createEmailAddress();
+  readonly email: string;
   private readonly page: Page;
   private readonly request: APIRequestContext;
   private token = '';
 
-  constructor(page: Page, request: APIRequestContext) {
+  constructor(page: Page, request: APIRequestContext, email = createEmailAddress()) {
+    this.email = email;
     this.page = page;
     this.request = request;
   }

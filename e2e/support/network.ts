@@ -26,3 +26,17 @@ export async function setOnline(page: Page, isOnline: boolean): Promise<void> {
     dispatchEvent(new Event(value ? 'online' : 'offline'));
   }, isOnline);
 }
+
+/** Leaves every API request whose path matches `pathPattern` unanswered. */
+export async function stallRequests(page: Page, pathPattern: RegExp): Promise<void> {
+  await page.route(matchApiPath(pathPattern), () => undefined);
+}
+
+/** Answers every API request whose path matches `pathPattern` with status 503. */
+export async function failRequests(page: Page, pathPattern: RegExp): Promise<void> {
+  await page.route(matchApiPath(pathPattern), (route) => route.fulfill({ status: 503 }));
+}
+
+function matchApiPath(pathPattern: RegExp) {
+  return (url: URL) => url.origin === apiUrl && pathPattern.test(url.pathname);
+}

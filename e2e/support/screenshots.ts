@@ -1,12 +1,21 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 430, height: 932 },
-  { width: 390, height: 844 },
-];
-const ANIMATION_DURATION_MS = 400;
+import type { PreviewControls } from '../../dev/preview/previewControls';
+
+declare global {
+  var previewControls: PreviewControls;
+}
+
+type Theme = 'dark' | 'light';
+
+export const SMALL_PHONE = { width: 320, height: 568 };
+
+const VIEWPORTS = [SMALL_PHONE, { width: 430, height: 932 }, { width: 390, height: 844 }];
+// Lists measure their rows and scroll over several frames after a resize.
+const LAYOUT_DELAY_MS = 250;
+
+const softExpect = expect.configure({ soft: true });
 
 /**
  * Checks the current screen with axe in both themes. With SCREENSHOT_DIRECTORY set, it also saves
@@ -18,24 +27,36 @@ export async function inspectScreen(
   viewports = VIEWPORTS,
 ): Promise<void> {
   const directory = process.env.SCREENSHOT_DIRECTORY;
-  // In a browser, a screen misses a theme change that arrives before its effects have run.
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
+  for (const theme of ['dark', 'light'] as const) {
+    await setTheme(page, theme);
+    // Polling keeps a toast or a dialog that is still fading from failing the contrast rule.
+    await softExpect.poll(() => findSeriousViolations(page), `${name}, ${theme}`).toEqual([]);
     for (const viewport of directory ? viewports : []) {
       await page.setViewportSize(viewport);
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: `${directory}/${name}-${colorScheme}-${viewport.width}.png` });
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: `${directory}/${name}-${theme}-${viewport.width}.png` });
     }
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    expect.soft(await findSeriousViolations(page), `${name}, ${colorScheme}`).toEqual([]);
   }
 }
 
+/**
+ * The operator console follows the media query. The app takes its own theme setting, because
+ * react-native-web's `useColorScheme` misses a change that arrives during a render.
+ */
+async function setTheme(page: Page, theme: Theme): Promise<void> {
+  await page.emulateMedia({ colorScheme: theme });
+  await page.evaluate((value) => globalThis.previewControls?.setTheme(value), theme);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  // This rule is about hardware keyboards in a browser. A phone scrolls by touch.
-  const axe = new AxeBuilder({ page }).disableRules('scrollable-region-focusable');
-  const { violations } = await axe.analyze();
+  const { violations } = await new AxeBuilder({ page })
+    // The pages have no frames, and this mode opens no second tab for each run.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    // This rule is about hardware keyboards in a browser. A phone scrolls by touch.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));

@@ -1,0 +1,15 @@
+import { usePreferenceStore } from '@/stores/preferenceStore';
+
+import { fakeBilling } from '../billing/fakeBilling';
+import { browserPush } from './browserPush';
+
+/** Lets the browser's console or a test change the theme, the store and the push permission. */
+const previewControls = {
+  billing: fakeBilling,
+  push: browserPush,
+  setTheme: usePreferenceStore.getState().setTheme,
+};
+
+export type PreviewControls = typeof previewControls;
+
+Object.assign(globalThis, { previewControls });
