@@ -14,6 +14,10 @@ export function usePet(petId: string | undefined): PetResponse | undefined {
   return usePets().data?.find(({ id }) => id === petId);
 }
 
+export function useActivePets(): PetResponse[] {
+  return usePets().data?.filter(({ status }) => status === 'active') ?? [];
+}
+
 /** The pet that the tabs show. It is undefined while pets load and when there is none. */
 export function useSelectedPet(): PetResponse | undefined {
   const { data: pets = [] } = usePets();

@@ -18,6 +18,7 @@ export const queryKeys = {
   weights: (petId: string) => ['timeline', petId, 'weights'] as const,
   healthCheck: (checkId: string) => ['timeline', 'healthCheck', checkId] as const,
   healthCheckDraft: (petId: string) => ['healthCheckDraft', petId] as const,
+  unsavedSteps: (petId: string) => ['unsavedSteps', petId] as const,
   symptom: (symptomId: string) => ['timeline', 'symptom', symptomId] as const,
   nutritionScans: (petId: string) => ['timeline', petId, 'nutritionScans'] as const,
   nutritionScan: (scanId: string | undefined) => ['timeline', 'nutritionScan', scanId] as const,

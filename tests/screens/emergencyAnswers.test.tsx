@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { LiveCheckApp } from '../support/liveCheckApp';
 import { advanceTime, pressControl, sendChatText, TestApp } from '../support/TestApp';
 
 const BANNER_TEXT = 'Take Luna to a vet now';
@@ -69,4 +70,17 @@ it('stays in the chat when the answer is its last message', async () => {
 
   await screen.findByText(BANNER_TEXT);
   expect(screen).toHavePathname('/');
+});
+
+it('keeps an emergency on screen that arrives while a Live Check is ending', async () => {
+  const app = new LiveCheckApp();
+  await app.startCheck();
+  await app.speakText('she is having a seizure', false);
+  await pressControl(/^End/);
+
+  await app.receiveReply({}, { triage: 'emergency' });
+  await app.receiveEvent({ type: 'ended', hasSummary: true });
+  await advanceTime(100);
+
+  expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { Plan } from '@/network/generated';
 
@@ -114,6 +115,19 @@ describe('the steps', () => {
     expect(app.server.state.draftSteps.noseMouth?.answers).toEqual({ noseMouthSore: true });
   });
 
+  it('keep an answer given offline across a restart', async () => {
+    const app = await launchCheck();
+    await app.setOnline(false);
+    await pressControl('Yes: Is it sore?', 'radio');
+    await app.restart();
+    await app.setOnline(true);
+
+    await pressControl('Tools');
+    await pressControl(/360° Check/);
+
+    expect(await screen.findByRole('radio', { name: 'Yes: Is it sore?' })).toBeChecked();
+  });
+
   it('can be finished again after a failure', async () => {
     const app = await launchCheck();
     app.server.failRoute(FINISH_ROUTE);
@@ -152,6 +166,16 @@ describe('a red flag', () => {
     await pressControl('No to the rest');
     await pressControl('Next');
     expect(screen.getByRole('button', { name: 'Find emergency vet' })).toBeOnTheScreen();
+  });
+
+  (Platform.OS === 'android' ? it : it.skip)('closes on the back key, to its step', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchCheck();
+    await pressControl('Yes: Is it urgent?', 'radio');
+
+    await act(async () => addListener.mock.lastCall?.[1]({} as never));
+
+    expect(screen.getByText(/Step 1 of 6/)).toBeOnTheScreen();
   });
 
   it('can be taken back', async () => {

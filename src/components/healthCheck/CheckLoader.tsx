@@ -9,7 +9,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { radii } from '@/design/tokens';
-import { useHealthCheckDraft } from '@/hooks/useHealthChecks';
+import { useHealthCheckDraft } from '@/hooks/useHealthCheckDraft';
 import type { PetResponse } from '@/network/generated';
 
 import { GuidedCheck } from './GuidedCheck';

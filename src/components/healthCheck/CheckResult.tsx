@@ -12,7 +12,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { formatFullDate } from '@/domain/dates';
 import { useDeleteHealthCheck } from '@/hooks/useHealthChecks';
-import { usePets } from '@/hooks/usePets';
+import { usePet } from '@/hooks/usePets';
 import { useIsPetWritable } from '@/hooks/useSubscription';
 import type { HealthCheckResponse } from '@/network/generated';
 
@@ -23,7 +23,7 @@ import { ScoreCard } from './ScoreCard';
 
 export function CheckResult({ check }: { check: HealthCheckResponse }) {
   const { t } = useTranslation(['healthCheck', 'chat', 'common']);
-  const pet = usePets().data?.find(({ id }) => id === check.petId);
+  const pet = usePet(check.petId);
   const isWritable = useIsPetWritable(pet);
   const deleteCheck = useDeleteHealthCheck(check);
   const { areas, citations, comparison, emergencyAnswer, isComparisonHidden } = check;

@@ -20,7 +20,8 @@ import {
   isStepStarted,
   listUnansweredQuestions,
 } from '@/domain/healthCheck';
-import { useDraftEditor, usePhotoReview } from '@/hooks/useHealthChecks';
+import { useDraftEditor } from '@/hooks/useHealthCheckDraft';
+import { usePhotoReview } from '@/hooks/useHealthChecks';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { HealthCheckStep, PetResponse, StepQuestion } from '@/network/generated';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
-import type { DraftEditor } from '@/hooks/useHealthChecks';
+import type { DraftEditor } from '@/hooks/useHealthCheckDraft';
 
 interface RestartButtonProps {
   restart: DraftEditor['restart'];

@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { LightStatusBar } from '@/components/ui/LightStatusBar';
+import { QueuedModal } from '@/components/ui/QueuedModal';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/design/theme';
@@ -40,13 +41,7 @@ export function StepCamera({ hint, hasTorch, onCapture, onUnavailable, onClose }
   });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={hint}
-      onRequestClose={onClose}
-    >
+    <QueuedModal animationType="fade" aria-label={hint} onRequestClose={onClose}>
       <LightStatusBar />
       <View style={styles.screen}>
         <CameraView
@@ -93,7 +88,7 @@ export function StepCamera({ hint, hasTorch, onCapture, onUnavailable, onClose }
           </Column>
         </Column>
       </View>
-    </Modal>
+    </QueuedModal>
   );
 }
 

@@ -68,7 +68,8 @@ function RunningCheck({
   const check = useLiveCheck(pet.id);
   const { phase, endReason, reply, hasSummary } = check;
   const voice = useSpokenReply(phase === 'live' ? reply : null);
-  const isFinished = phase === 'ended' && endReason === 'finished';
+  const isEmergency = reply?.answer.triage === 'emergency';
+  const isFinished = phase === 'ended' && endReason === 'finished' && !isEmergency;
 
   useEffect(() => {
     if (!isFinished) return;
@@ -76,7 +77,7 @@ function RunningCheck({
     router.dismissTo('/');
   }, [isFinished, hasSummary, pet.name, t]);
 
-  if (reply?.answer.triage === 'emergency') {
+  if (isEmergency) {
     return <EmergencyView answer={reply.answer} check={check} voice={voice} petName={pet.name} />;
   }
   if (phase === 'ended' && endReason && endReason !== 'finished') {
