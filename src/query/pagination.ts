@@ -6,7 +6,7 @@ export interface Page<Item> {
 }
 
 /** The number of a list's pages that stay cached once the owner no longer reads it. */
-export const RETAINED_PAGE_COUNT = 4;
+export const RETAINED_PAGE_COUNT = 2;
 
 /** The `useInfiniteQuery` options for the API's keyset pagination. */
 export const cursorPagination = {

@@ -46,7 +46,7 @@ it('refetches only the newest pages once the owner sends a message', async () =>
   await sendChatText('She is limping');
 
   await screen.findByText(DEFAULT_ANSWER_TEXT);
-  expect(await countRefetchRequests(app)).toBe(4 + EMPTY_CHAT_PAGE_COUNT);
+  expect(await countRefetchRequests(app)).toBe(2 + EMPTY_CHAT_PAGE_COUNT);
 });
 
 it('refetches only the newest pages of a chat that the owner has left', async () => {
@@ -56,5 +56,5 @@ it('refetches only the newest pages of a chat that the owner has left', async ()
   await pressControl('Luna, switch pet');
   await pressControl(/Milo/, 'radio');
 
-  expect(await countRefetchRequests(app)).toBe(4 + EMPTY_CHAT_PAGE_COUNT);
+  expect(await countRefetchRequests(app)).toBe(2 + EMPTY_CHAT_PAGE_COUNT);
 });
