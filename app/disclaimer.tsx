@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { PointList } from '@/components/settings/PointList';
 import { Card } from '@/components/ui/Card';
 import { BackHeader } from '@/components/ui/Headers';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Logo } from '@/components/ui/Logo';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -28,17 +27,7 @@ export default function DisclaimerScreen() {
           </Text>
           <Text color="onHeroMuted">{t('summary')}</Text>
         </Card>
-        <ListGroup>
-          {POINTS.map(({ key, icon, tone }) => (
-            <ListRow
-              key={key}
-              icon={icon}
-              iconTone={tone}
-              title={t(`points.${key}.title`)}
-              subtitle={t(`points.${key}.text`)}
-            />
-          ))}
-        </ListGroup>
+        <PointList points={POINTS} getText={(path) => t(path)} />
       </ScreenScrollView>
     </Screen>
   );

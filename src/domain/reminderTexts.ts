@@ -4,12 +4,9 @@ import { i18n } from '@/i18n';
 
 import { formatDayAndTime, formatRelativeDay, formatTime, parseDate } from './dates';
 import { isDue, type Reminder, type ReminderListRow } from './reminders';
+import { capitalizeText, joinDetails } from './text';
 
 const t = i18n.getFixedT(null, 'reminders');
-
-export function joinDetails(...details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** Reads the API's "08:30:00" as that time on a day without a daylight saving change. */
 export function parseTimeOfDay(timeOfDay: string): Date {
@@ -44,7 +41,7 @@ export function formatSchedule({ repeat, interval, timesOfDay }: Reminder): stri
     repeat: t(`repeat.${repeat}`, { count: interval }),
     times: timesOfDay.map((time) => formatTime(parseTimeOfDay(time))).join(', '),
   });
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }
 
 export function getOutcome({ isSkipped, category }: Reminder): 'skipped' | 'given' | 'done' {

@@ -17,7 +17,7 @@ import {
 
 import { useNotificationPermission } from './useNotificationPermission';
 import { useNow } from './useNow';
-import { usePets } from './usePets';
+import { useActivePets } from './usePets';
 import { useQueuedCompletions } from './useReminderCompletion';
 
 /**
@@ -53,9 +53,8 @@ export function useReminderSeries(id: string) {
 /** Counts only what the owner can mark, which excludes archived pets. */
 export function useDueReminderCount(): number {
   const { data: reminders = [] } = useReminders();
-  const { data: pets = [] } = usePets();
+  const activePetIds = useActivePets().map(({ id }) => id);
   const now = useNow();
-  const activePetIds = pets.filter(({ status }) => status === 'active').map(({ id }) => id);
   return reminders.filter((item) => activePetIds.includes(item.petId) && isDue(item, now)).length;
 }
 
@@ -82,11 +81,11 @@ export function useUpdateReminder(id: string) {
   });
 }
 
-export function useDeleteReminder() {
+export function useDeleteReminder({ id, petId }: Reminder) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ id }: Reminder) => deleteReminder(id),
-    onSuccess: (_, { id, petId }) => {
+    mutationFn: () => deleteReminder(id),
+    onSuccess: () => {
       queryClient.removeQueries({ queryKey: queryKeys.reminder(id) });
       updateReminderList(queryClient, petId, (items) => items.filter((item) => item.id !== id));
     },

@@ -13,8 +13,6 @@ import {
 } from '@/services/subscriptionService';
 import { selectPet } from '@/stores/selectedPetStore';
 
-import { usePets } from './usePets';
-
 export function useSubscription() {
   return useQuery({ queryKey: queryKeys.subscription(), queryFn: fetchSubscription });
 }
@@ -22,11 +20,6 @@ export function useSubscription() {
 /** True once the plan is known to be free. Until then, the server alone enforces the plan. */
 export function useIsPremiumLocked(): boolean {
   return useSubscription().data?.isPremium === false;
-}
-
-/** The pets that count toward the plan's limit. */
-export function useActivePets(): PetResponse[] {
-  return usePets().data?.filter((pet) => pet.status === 'active') ?? [];
 }
 
 /** False for an archived pet, and for every pet until one is chosen after a downgrade. */

@@ -51,11 +51,11 @@ export class MessageOutbox {
     this.additions = loadOutbox(this.userId)
       .then((messages) => this.setMessages(messages))
       .catch(logStorageError)
-      .then(() => this.flush());
+      .then(() => this.flushQueue());
 
     const subscriptions = [
-      onlineManager.subscribe(() => this.flush()),
-      focusManager.subscribe(() => this.flush()),
+      onlineManager.subscribe(() => this.flushQueue()),
+      focusManager.subscribe(() => this.flushQueue()),
       this.queryClient.getQueryCache().subscribe(({ type }) => {
         if (type === 'updated') this.removeObsoleteFailures();
       }),
@@ -80,7 +80,7 @@ export class MessageOutbox {
     this.additions = this.additions.then(async () => {
       const files = await Promise.all(pickedFiles.map((file) => this.keepFile(file)));
       const sortTime = new Date().toISOString();
-      this.enqueue({ petId, body, files, sortTime, status: 'queued', error: null });
+      this.enqueueMessage({ petId, body, files, sortTime, status: 'queued', error: null });
     });
   }
 
@@ -89,7 +89,7 @@ export class MessageOutbox {
     // The server deletes an upload that no message has used for a week.
     const hasExpiredUploads = hasErrorCode(error, 'not_found');
     const retriedFiles = hasExpiredUploads ? files.map(({ mediaId, ...file }) => file) : files;
-    this.enqueue({ ...message, files: retriedFiles, status: 'queued', error: null });
+    this.enqueueMessage({ ...message, files: retriedFiles, status: 'queued', error: null });
   }
 
   retryWithoutFiles(message: PendingMessage): void {
@@ -110,27 +110,27 @@ export class MessageOutbox {
     return this.isStarted && useSessionStore.getState().session?.userId === this.userId;
   }
 
-  private enqueue(message: PendingMessage): void {
+  private enqueueMessage(message: PendingMessage): void {
     this.setMessages([...getMessages().filter(({ body }) => body.id !== message.body.id), message]);
-    this.flush();
+    this.flushQueue();
   }
 
   /** Starts the oldest queued message of each pet that has no delivery in progress. */
-  private flush(): void {
+  private flushQueue(): void {
     if (!this.isActive || !onlineManager.isOnline()) return;
     for (const message of getMessages()) {
       if (message.status === 'queued' && !this.deliveries.has(message.petId)) {
-        void this.deliver(message);
+        void this.deliverMessage(message);
       }
     }
   }
 
-  private async deliver(message: PendingMessage): Promise<void> {
+  private async deliverMessage(message: PendingMessage): Promise<void> {
     const { petId, body } = message;
     const controller = new AbortController();
     this.deliveries.set(petId, { id: body.id, controller });
     try {
-      await this.send(message, controller.signal);
+      await this.sendMessage(message, controller.signal);
       this.retryCount = 0;
     } catch (error) {
       if (hasErrorCode(error, 'network_unreachable', 'service_unavailable')) {
@@ -142,15 +142,15 @@ export class MessageOutbox {
     } finally {
       this.deliveries.delete(petId);
     }
-    this.flush();
+    this.flushQueue();
   }
 
-  private async send(message: PendingMessage, signal: AbortSignal): Promise<void> {
+  private async sendMessage(message: PendingMessage, signal: AbortSignal): Promise<void> {
     const { petId, body, files, error } = message;
     const mediaIds = files.length > 0 ? await this.uploadFiles(message, signal) : [];
     // An automatic retry keeps saying that the message is unread, instead of showing typing dots.
     this.updateMessage(body.id, { status: error ? 'queued' : 'sending' });
-    await this.save();
+    await this.saveMessages();
     if (signal.aborted || !this.isActive) return;
 
     const attachmentIds = [...(body.attachmentIds ?? []), ...mediaIds];
@@ -174,7 +174,7 @@ export class MessageOutbox {
       this.updateMessage(body.id, {
         files: files.map((item, i) => ({ ...item, mediaId: mediaIds[i] ?? item.mediaId })),
       });
-      await this.save();
+      await this.saveMessages();
     }
     return mediaIds;
   }
@@ -194,7 +194,7 @@ export class MessageOutbox {
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
     if (!this.isActive) return;
-    this.retryTimer = setTimeout(() => this.flush(), getRetryDelayMs(this.retryCount));
+    this.retryTimer = setTimeout(() => this.flushQueue(), getRetryDelayMs(this.retryCount));
     this.retryCount += 1;
   }
 
@@ -206,7 +206,7 @@ export class MessageOutbox {
       error,
       sortTime: newestMessage?.createdAt ?? sortTime,
     });
-    void this.save();
+    void this.saveMessages();
   }
 
   /** Removes each failed message whose answer arrived after all, or whose pet was deleted. */
@@ -233,10 +233,10 @@ export class MessageOutbox {
   private setMessages(messages: PendingMessage[]): void {
     if (!this.isActive) return;
     useOutboxStore.setState({ messages });
-    void this.save();
+    void this.saveMessages();
   }
 
-  private async save(): Promise<void> {
+  private async saveMessages(): Promise<void> {
     if (this.isActive) await saveOutbox(this.userId, getMessages()).catch(logStorageError);
   }
 

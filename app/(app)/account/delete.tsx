@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportRow } from '@/components/settings/ExportRow';
+import { PointList } from '@/components/settings/PointList';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { BackHeader } from '@/components/ui/Headers';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -32,17 +32,7 @@ export default function DeleteAccountScreen() {
     <Screen header={<BackHeader title={t('title')} />}>
       <ScreenScrollView>
         <SectionLabel>{t('whatHappens')}</SectionLabel>
-        <ListGroup>
-          {STAGES.map(({ key, icon, tone }) => (
-            <ListRow
-              key={key}
-              icon={icon}
-              iconTone={tone}
-              title={t(`points.${key}.title`)}
-              subtitle={t(`points.${key}.text`)}
-            />
-          ))}
-        </ListGroup>
+        <PointList points={STAGES} getText={(path) => t(path)} />
         {willRenew && <Notice tone="warning">{t('renewal')}</Notice>}
         <SectionLabel>{t('keepCopy')}</SectionLabel>
         <ListGroup>

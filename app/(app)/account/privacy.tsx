@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { PointList } from '@/components/settings/PointList';
 import { Card } from '@/components/ui/Card';
 import { BackHeader } from '@/components/ui/Headers';
 import { IconTile } from '@/components/ui/IconTile';
-import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 
@@ -31,16 +30,7 @@ export default function PrivacyScreen() {
           </Text>
           <Text color="onHeroMuted">{t('summary')}</Text>
         </Card>
-        <ListGroup>
-          {POINTS.map(({ key, icon }) => (
-            <ListRow
-              key={key}
-              icon={icon}
-              title={t(`points.${key}.title`)}
-              subtitle={t(`points.${key}.text`)}
-            />
-          ))}
-        </ListGroup>
+        <PointList points={POINTS} getText={(path) => t(path)} />
       </ScreenScrollView>
     </Screen>
   );

@@ -8,7 +8,7 @@ import { ReminderForm } from '@/components/reminders/ReminderForm';
 import { ArchivedPetNotice } from '@/components/reminders/ReminderNotices';
 import { BackHeader } from '@/components/ui/Headers';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { usePets, useSelectedPet } from '@/hooks/usePets';
+import { useActivePets, useSelectedPet } from '@/hooks/usePets';
 import { useCreateReminder } from '@/hooks/useReminders';
 import type { ReminderFields } from '@/network/generated';
 import { getNewValues, type ReminderPrefill } from '@/validation/reminderFormSchema';
@@ -19,7 +19,7 @@ type Params = ReminderPrefill & { petId?: string; origin?: 'chat' };
 export default function NewReminderScreen() {
   const { t } = useTranslation('reminders');
   const { petId, origin, ...prefill } = useLocalSearchParams<Params>();
-  const { data: pets = [] } = usePets();
+  const activePets = useActivePets();
   const selectedPet = useSelectedPet();
   const creation = useCreateReminder();
   const [openedAt] = useState(() => new Date());
@@ -31,7 +31,6 @@ export default function NewReminderScreen() {
     creation.mutate({ ...fields, id, petId: chosenPetId, addsChatCard: origin === 'chat' });
   }
 
-  const activePets = pets.filter(({ status }) => status === 'active');
   const pet = activePets.find(({ id }) => id === (petId ?? selectedPet?.id)) ?? activePets[0];
   if (!pet) {
     return (

@@ -1,6 +1,6 @@
 import { useAccount } from '@/hooks/useAccount';
 import { useMessages } from '@/hooks/useMessages';
-import { usePets } from '@/hooks/usePets';
+import { useActivePets } from '@/hooks/usePets';
 import { usePrefetchRecords, useRecords } from '@/hooks/useRecords';
 import { useTimeline } from '@/hooks/useTimeline';
 import { useWeights } from '@/hooks/useWeights';
@@ -10,9 +10,7 @@ const MAX_PRELOADED_PET_COUNT = 5;
 /** Keeps each active pet's history cached, so that a tab that was never opened works offline. */
 export function OfflinePreloader() {
   useAccount();
-  const { data: pets = [] } = usePets();
-  return pets
-    .filter(({ status }) => status === 'active')
+  return useActivePets()
     .slice(0, MAX_PRELOADED_PET_COUNT)
     .map(({ id }) => <PetPreloader key={id} petId={id} />);
 }

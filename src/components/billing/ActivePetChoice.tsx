@@ -14,7 +14,8 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { formatPetSummary } from '@/domain/pets';
-import { useActivePets, useChooseActivePet } from '@/hooks/useSubscription';
+import { useActivePets } from '@/hooks/usePets';
+import { useChooseActivePet } from '@/hooks/useSubscription';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import type { PetResponse } from '@/network/generated';
 

@@ -6,8 +6,8 @@ import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/design/tokens';
 import { formatShortDate } from '@/domain/dates';
 import { formatPlanStatus } from '@/domain/subscription';
-import { useSelectedPet } from '@/hooks/usePets';
-import { useActivePets, useIsPetWritable, useSubscription } from '@/hooks/useSubscription';
+import { useActivePets, useSelectedPet } from '@/hooks/usePets';
+import { useIsPetWritable, useSubscription } from '@/hooks/useSubscription';
 import { dismissPlanNotice, usePlanNoticeStore } from '@/stores/planNoticeStore';
 
 import { openPaywall } from './usePremiumGate';

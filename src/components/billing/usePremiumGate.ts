@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import type { PaywallReason } from '@/domain/subscription';
-import { useActivePets, useIsPremiumLocked, useSubscription } from '@/hooks/useSubscription';
+import { useActivePets } from '@/hooks/usePets';
+import { useIsPremiumLocked, useSubscription } from '@/hooks/useSubscription';
 import { setPendingAction } from '@/stores/paywallStore';
 
 /** `onGranted` runs after the paywall has closed, if the new plan covers `reason`. */

@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatPetAge, formatPetSex } from '@/domain/pets';
-import { joinDetails } from '@/domain/reminderTexts';
+import { joinDetails } from '@/domain/text';
 import { formatWeight } from '@/domain/weight';
 import { usePets, useSelectedPet } from '@/hooks/usePets';
 import { useReminders } from '@/hooks/useReminders';

@@ -6,7 +6,7 @@ import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Text } from '@/components/ui/Text';
 import { formatShortDate } from '@/domain/dates';
 import { useDeleteNutritionScan } from '@/hooks/useNutritionScans';
-import { usePets } from '@/hooks/usePets';
+import { usePet } from '@/hooks/usePets';
 import type { NutritionScanResponse } from '@/network/generated';
 import { selectPet } from '@/stores/selectedPetStore';
 
@@ -15,7 +15,7 @@ import { VerdictCard } from './VerdictCard';
 
 export function ScanResult({ scan }: { scan: NutritionScanResponse }) {
   const { t } = useTranslation(['nutrition', 'common']);
-  const pet = usePets().data?.find(({ id }) => id === scan.petId);
+  const pet = usePet(scan.petId);
   const deletion = useDeleteNutritionScan(scan);
 
   function openForm(params: { fromScanId?: string }) {

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
+import { joinDetails } from '@/domain/text';
 import type { NutritionScanResponse, PetResponse } from '@/network/generated';
 
 import { RATING_APPEARANCE, RATINGS } from './ratingAppearance';
@@ -34,7 +35,7 @@ export function VerdictCard({ scan, pet }: VerdictCardProps) {
             {scan.headline}
           </Text>
           <Text variant="caption" color="textMuted">
-            {[scan.productName, ingredientCount].filter(Boolean).join(' · ')}
+            {joinDetails(scan.productName, ingredientCount)}
           </Text>
         </Column>
       </Row>

@@ -32,7 +32,7 @@ export function PetStatusActions({ pet }: { pet: PetResponse }) {
     deletePet.reset();
   }
 
-  function restore() {
+  function submitRestoration() {
     restorePet.mutate(undefined, {
       onSuccess: () => showToast(t('restore.done', { name })),
       onError: showErrorToast,
@@ -56,7 +56,7 @@ export function PetStatusActions({ pet }: { pet: PetResponse }) {
             title={t('restore.action', { name })}
             subtitle={t('restore.hint')}
             isDisabled={restorePet.isPending}
-            onPress={() => runWithPlan('petLimit', restore)}
+            onPress={() => runWithPlan('petLimit', submitRestoration)}
           />
         )}
         {pet.archiveReason === 'downgrade' && (

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/design/tokens';
 import { formatRange, getTestName } from '@/domain/labResults';
+import { joinDetails } from '@/domain/text';
 import type { RecordItem, RecordResponse } from '@/network/generated';
 
 import { LabResultSheet } from './LabResultSheet';
@@ -42,7 +43,7 @@ function LabResultRow({ item, onPress }: { item: RecordItem; onPress: () => void
   const { t } = useTranslation('records');
   const { width, fontScale } = useWindowDimensions();
   const range = formatRange(item);
-  const caption = [item.flag && t(`flags.${item.flag}`), item.unit].filter(Boolean).join(' · ');
+  const caption = joinDetails(item.flag && t(`flags.${item.flag}`), item.unit);
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <View style={styles.name}>

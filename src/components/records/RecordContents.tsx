@@ -8,6 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { formatFullDate } from '@/domain/dates';
 import { formatAmount, formatItemValue } from '@/domain/records';
+import { capitalizeText } from '@/domain/text';
 import { formatWeight } from '@/domain/weight';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import type { RecordResponse, RecordVaccine } from '@/network/generated';
@@ -61,7 +62,7 @@ function Allergies({ record: { allergies, isAllergyBloodTest } }: RecordProps) {
             key={name}
             icon="warning"
             iconTone="danger"
-            title={name.charAt(0).toUpperCase() + name.slice(1)}
+            title={capitalizeText(name)}
             subtitle={isAllergyBloodTest ? t('testedPositive') : undefined}
           />
         ))}

@@ -1,12 +1,9 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { navigateBack } from '@/components/ui/Headers';
+import { DeleteButton } from '@/components/ui/DeleteButton';
 import { Notice } from '@/components/ui/Notice';
-import { showToast } from '@/components/ui/Toast';
 import { summarizeFlaggedResults } from '@/domain/labResults';
 import { useDeleteRecord } from '@/hooks/useRecords';
 import { useSendMessage } from '@/hooks/useSendMessage';
@@ -27,6 +24,7 @@ interface RecordDetailProps {
 export function RecordDetail({ record, pet }: RecordDetailProps) {
   const { t } = useTranslation(['records', 'chat']);
   const sendMessage = useSendMessage();
+  const deletion = useDeleteRecord(record);
   const isEditable = pet?.status === 'active';
   const hasContent = record.parseStatus === 'parsed' || record.detail !== null;
   const summary =
@@ -62,40 +60,15 @@ export function RecordDetail({ record, pet }: RecordDetailProps) {
           onPress={askAboutRecord}
         />
       )}
-      {isEditable && <DeleteRecordButton record={record} />}
-    </>
-  );
-}
-
-function DeleteRecordButton({ record }: { record: RecordResponse }) {
-  const { t } = useTranslation(['records', 'common']);
-  const deleteRecord = useDeleteRecord(record);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function leaveScreen() {
-    setIsConfirming(false);
-    navigateBack();
-    showToast(t('delete.done'));
-  }
-
-  return (
-    <>
-      <Button
-        label={t('delete.action')}
-        variant="dangerText"
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title={t('delete.title')}
-        message={t('delete.message')}
-        confirmLabel={t('common:actions.delete')}
-        isDestructive
-        isPending={deleteRecord.isPending}
-        error={deleteRecord.error}
-        onConfirm={() => deleteRecord.mutate(undefined, { onSuccess: leaveScreen })}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isEditable && (
+        <DeleteButton
+          label={t('delete.action')}
+          title={t('delete.title')}
+          message={t('delete.message')}
+          doneText={t('delete.done')}
+          deletion={deletion}
+        />
+      )}
     </>
   );
 }

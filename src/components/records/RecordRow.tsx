@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTheme } from '@/design/theme';
 import { formatShortDate } from '@/domain/dates';
+import { joinDetails } from '@/domain/text';
 import type { RecordSummary } from '@/network/generated';
 
 import { RECORD_ICONS } from './recordIcons';
@@ -39,7 +40,7 @@ export function RecordRow({ record }: { record: RecordSummary }) {
       />
     );
   }
-  const dateLine = [formatShortDate(record.listedOn), record.detail].filter(Boolean).join(' · ');
+  const dateLine = joinDetails(formatShortDate(record.listedOn), record.detail);
   return (
     <ListRow
       icon={RECORD_ICONS[record.type]}

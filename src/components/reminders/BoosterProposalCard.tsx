@@ -21,7 +21,7 @@ interface BoosterProposalCardProps {
 export function BoosterProposalCard({ proposal, petName, now }: BoosterProposalCardProps) {
   const { t } = useTranslation(['reminders', 'common']);
   const { mutate, isPending } = useAnswerBoosterProposal(proposal);
-  const answer = (isAccepted: boolean) => mutate(isAccepted, { onError: showErrorToast });
+  const sendAnswer = (isAccepted: boolean) => mutate(isAccepted, { onError: showErrorToast });
   const tense = proposal.dueOn < toCalendarDate(now) ? 'overdue' : 'due';
   return (
     <Card variant="tinted" style={{ gap: spacing.sm }}>
@@ -39,12 +39,12 @@ export function BoosterProposalCard({ proposal, petName, now }: BoosterProposalC
           label={t('booster.accept')}
           isSelected
           isDisabled={isPending}
-          onPress={() => answer(true)}
+          onPress={() => sendAnswer(true)}
         />
         <Chip
           label={t('common:actions.notNow')}
           isDisabled={isPending}
-          onPress={() => answer(false)}
+          onPress={() => sendAnswer(false)}
         />
       </ChipRow>
     </Card>

@@ -14,12 +14,8 @@ import { Text } from '@/components/ui/Text';
 import { showErrorToast } from '@/components/ui/Toast';
 import { formatDayAndTime, formatFullDate, parseDate } from '@/domain/dates';
 import { isDue, isMarkedEarly, type Reminder, type ReminderSeries } from '@/domain/reminders';
-import {
-  formatOutcome,
-  formatSchedule,
-  formatTimeInSentence,
-  joinDetails,
-} from '@/domain/reminderTexts';
+import { formatOutcome, formatSchedule, formatTimeInSentence } from '@/domain/reminderTexts';
+import { joinDetails } from '@/domain/text';
 import { useNow } from '@/hooks/useNow';
 import { useUndoCompletion } from '@/hooks/useReminderCompletion';
 import type { PetResponse, ReminderCategory } from '@/network/generated';

@@ -17,7 +17,7 @@ export function useMarkReminder(series: ReminderSeries) {
   const [earlyMark, setEarlyMark] = useState<{ isSkipped: boolean } | null>(null);
   const { pending, completed } = series;
 
-  function complete(isSkipped: boolean) {
+  function submitCompletion(isSkipped: boolean) {
     setEarlyMark(null);
     if (!pending) return;
     completeReminder(pending, isSkipped);
@@ -25,9 +25,9 @@ export function useMarkReminder(series: ReminderSeries) {
     notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);
   }
 
-  function mark(isSkipped: boolean) {
+  function requestCompletion(isSkipped: boolean) {
     if (isMarkedEarly(series, new Date())) setEarlyMark({ isSkipped });
-    else complete(isSkipped);
+    else submitCompletion(isSkipped);
   }
 
   const dialog = earlyMark && pending && completed && (
@@ -40,9 +40,13 @@ export function useMarkReminder(series: ReminderSeries) {
       })}
       confirmLabel={t('early.confirm')}
       isDestructive={pending.category === 'medication'}
-      onConfirm={() => complete(earlyMark.isSkipped)}
+      onConfirm={() => submitCompletion(earlyMark.isSkipped)}
       onCancel={() => setEarlyMark(null)}
     />
   );
-  return { markDone: () => mark(false), markSkipped: () => mark(true), dialog };
+  return {
+    markDone: () => requestCompletion(false),
+    markSkipped: () => requestCompletion(true),
+    dialog,
+  };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatPlanStatus } from '@/domain/subscription';
+import { joinDetails } from '@/domain/text';
 import { useAccount } from '@/hooks/useAccount';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useSubscription } from '@/hooks/useSubscription';
@@ -15,7 +16,7 @@ export function CareSettings() {
   const { permission, enableNotifications, openSettings, openExactAlarmSettings } =
     useNotificationPermission();
   const isGranted = permission === 'granted';
-  const vetContact = [account?.vetName, account?.vetPhone].filter(Boolean).join(' · ');
+  const vetContact = joinDetails(account?.vetName, account?.vetPhone);
   return (
     <ListGroup>
       <ListRow

@@ -11,12 +11,12 @@ import { Text } from '@/components/ui/Text';
 import { VetSummaryChip } from '@/components/vetSummary/VetSummaryControls';
 import { spacing } from '@/design/tokens';
 import { formatDayAndTime } from '@/domain/dates';
-import { usePets } from '@/hooks/usePets';
+import { usePet } from '@/hooks/usePets';
 import type { SymptomResponse } from '@/network/generated';
 
 export function SymptomDetail({ symptom }: { symptom: SymptomResponse }) {
   const { t } = useTranslation('timeline');
-  const pet = usePets().data?.find(({ id }) => id === symptom.petId);
+  const pet = usePet(symptom.petId);
   return (
     <>
       <SectionLabel>{t('symptom.description')}</SectionLabel>

@@ -9,6 +9,7 @@ import { Badge } from '@/components/ui/Badge';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDayAndTime, formatRelativeDay, parseDate } from '@/domain/dates';
+import { joinDetails } from '@/domain/text';
 import { formatWeight } from '@/domain/weight';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import type { TimelineEntryResponse, TimelineKind } from '@/network/generated';
@@ -54,7 +55,7 @@ export function TimelineEntryRow({ entry, isReadOnly }: TimelineEntryRowProps) {
           ? entry.title
           : t('weight.entry', { weight: formatWeight(weightKg, unit) })
       }
-      subtitle={[formatEntryDate(entry), entry.detail].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(formatEntryDate(entry), entry.detail)}
       trailing={triage && <Badge tone={tone} label={t(`chat:triage.${triage}.badge`)} />}
       onPress={href ? () => router.push(href) : undefined}
     />

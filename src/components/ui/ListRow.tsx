@@ -9,7 +9,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps {
+interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
