@@ -35,6 +35,13 @@ MAX_QUESTION_COUNT = 4
 DESCRIPTION_QUESTION = "What’s going on with {name}? Describe it in your own words, or pick one."
 INTENT_QUESTION = "Just so I get this right: is there a symptom you’d like me to check for {name}?"
 CHECKLIST_QUESTION = "Is any of this true for {name} right now?"
+DUE_TODAY = Option.model_validate(
+    {
+        "label": "Worrying description",
+        "window": "today",
+        "reason": "Some of what you describe could be serious, so it shouldn’t wait.",
+    }
+)
 
 
 class CommonComplaint(DataModel):
@@ -104,12 +111,13 @@ def get_open_questions(dialog: Dialog, patient: Patient) -> list[Question]:
 
 
 def get_chosen_options(dialog: Dialog, patient: Patient) -> list[Option]:
-    return [
+    options = [
         option
         for question in get_questions(dialog.complaint, patient)
         for option in question.options
         if option.label == dialog.labels_by_question.get(question.text)
     ]
+    return [*options, DUE_TODAY] if dialog.is_due_today else options
 
 
 def is_emergency_option(option: Option) -> bool:
@@ -165,4 +173,5 @@ def start_questions(dialog: Dialog, interpretation: Interpretation, context: Pet
     dialog = settle_known_questions(dialog, interpretation.reading)
     if possible_emergency and interpretation.is_suspected_emergency:
         return ask_confirmation(dialog, possible_emergency, context.patient)
-    return advance_dialog(dialog, context)
+    is_due_today = interpretation.emergency_probability >= interpretation.thresholds.suspicion
+    return advance_dialog(dialog.update(is_due_today=is_due_today), context)

@@ -70,7 +70,7 @@ def add_access_steps(answer: Answer, description: str, context: PetContext) -> A
 def add_substance_reasons(
     answer: Answer, substances: list[SubstanceMatch], protocol: Protocol, context: PetContext
 ) -> Answer:
-    """Explain the named substances. An emergency keeps only what they do, with no general advice."""
+    """Explain the named substances. An emergency keeps only their effects."""
     is_emergency = answer.triage is TriageLevel.EMERGENCY
     statements = dict.fromkeys(
         statement

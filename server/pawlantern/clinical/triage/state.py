@@ -43,6 +43,8 @@ class Dialog(BaseModel):
     dismissed_complaints: tuple[str, ...] = ()
     # The chosen option's label by question template. None settles a question with no option.
     labels_by_question: dict[str, str | None] = {}
+    # True when the message was worrying, but named no sign to ask about directly.
+    is_due_today: bool = False
     is_checklist_cleared: bool = False
     replies: tuple[QuestionAndReply, ...] = ()
     # The number of messages since an emergency result.

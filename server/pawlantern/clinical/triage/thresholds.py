@@ -27,7 +27,7 @@ SHORT_MESSAGE_THRESHOLDS = Thresholds(
 LONG_MESSAGE_THRESHOLDS = Thresholds(
     caution=0.2,
     suspicion=0.4,
-    vague_suspicion=0.65,
+    vague_suspicion=0.8,
     doubt=0.12,
     complaint_score=-0.87,
 )

@@ -3,7 +3,7 @@ import json
 import pytest
 
 from pawlantern.clinical.terms import Species, TriageLevel
-from pawlantern.clinical.triage.questioning import ask_intent
+from pawlantern.clinical.triage.questioning import ask_checklist, ask_intent
 from pawlantern.clinical.triage.state import Dialog
 
 WAIT, SOON, EMERGENCY = TriageLevel
@@ -268,5 +268,12 @@ def test_cat_with_no_food_for_days_is_due_today_even_if_bright(create_chat):
     chat.send("hasnt eaten in 3 days")
     if "No" in chat.labels:
         chat.send("No")
+
+    assert chat.finish().time_window == "Today"
+
+
+def test_worrying_description_makes_a_mild_complaint_due_today(chat):
+    dialog = Dialog(complaint="single-vomit", is_due_today=True)
+    chat.turn = ask_checklist(dialog, chat.context.patient)
 
     assert chat.finish().time_window == "Today"
