@@ -4,9 +4,10 @@ import io
 import math
 import threading
 import warnings
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import closing, contextmanager
 from enum import StrEnum
+from functools import partial
 from pathlib import Path
 from typing import Literal
 
@@ -31,6 +32,8 @@ _HEIC_BRANDS = (b"heic", b"heix", b"heim", b"heis", b"hevc", b"hevx")
 _DECODER_LOCK = threading.RLock()
 
 pillow_heif.register_heif_opener()
+# The C library keeps Pillow's default 16 MB blocks for each thread, and returns larger ones.
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 
 
 class FileType(StrEnum):
@@ -89,7 +92,7 @@ def load_page_image(
                 rendered: Image.Image = bitmap.to_pil().convert(mode)
                 return rendered
     with _DECODER_LOCK, _open_image(path) as source, closing(source):
-        return _decode_image(source, max_side, mode)
+        return _decode_image(path, source, max_side, mode)
 
 
 @contextmanager
@@ -99,14 +102,35 @@ def open_pdf_page(path: Path, page_index: int) -> Iterator[pypdfium2.PdfPage]:
         yield page
 
 
-def _decode_image(source: Image.Image, max_side: int, mode: str) -> Image.Image:
+def _open_strips(
+    path: Path, source: Image.Image, max_side: int, mode: str
+) -> Callable[[int, int], Image.Image]:
+    """Return a function that gives the pixel rows from `top` to `bottom`."""
+    if source.format == "HEIF":
+        # Loading a HEIC file through Pillow would make a second full-size copy.
+        return partial(_read_heic_strip, pillow_heif.open_heif(path))
     source.draft(mode, (max_side // 2, max_side // 2))
+    return partial(_crop_strip, source)
+
+
+def _crop_strip(source: Image.Image, top: int, bottom: int) -> Image.Image:
+    return source.crop((0, top, source.width, bottom))
+
+
+def _read_heic_strip(source: pillow_heif.HeifFile, top: int, bottom: int) -> Image.Image:
+    data = source.data[top * source.stride : bottom * source.stride]
+    size = (source.size[0], bottom - top)
+    return Image.frombytes(source.mode, size, data, "raw", source.mode, source.stride)
+
+
+def _decode_image(path: Path, source: Image.Image, max_side: int, mode: str) -> Image.Image:
+    read_strip = _open_strips(path, source, max_side, mode)
     factor = max(1, max(source.size) // max_side)
     image = Image.new(mode, [math.ceil(side / factor) for side in source.size], "white")
     # Converting in strips avoids a second full-size copy, which is 240 MB at the pixel limit.
     for top in range(0, image.height, _STRIP_HEIGHT):
         bottom = min((top + _STRIP_HEIGHT) * factor, source.height)
-        strip = source.crop((0, top * factor, source.width, bottom))
+        strip = read_strip(top * factor, bottom)
         if strip.mode == "I;16":
             strip = strip.point(lambda level: level / 256)
         strip = strip.convert("RGBA" if source.has_transparency_data else mode).reduce(factor)
