@@ -1,7 +1,7 @@
 import { usePreferenceStore } from '@/stores/preferenceStore';
 
-import { fakeBilling } from '../billing/fakeBilling';
 import { browserPush } from './browserPush';
+import { fakeBilling } from '../billing/fakeBilling';
 
 /** Lets the browser's console or a test change the theme, the store and the push permission. */
 const previewControls = {

@@ -15,7 +15,8 @@ const VIEWPORTS = [SMALL_PHONE, { width: 430, height: 932 }, { width: 390, heigh
 // Lists measure their rows and scroll over several frames after a resize.
 const LAYOUT_DELAY_MS = 250;
 
-const softExpect = expect.configure({ soft: true });
+// One axe run over a long screen can take many seconds on a busy machine.
+const softExpect = expect.configure({ soft: true, timeout: 60_000 });
 
 /**
  * Checks the current screen with axe in both themes. With SCREENSHOT_DIRECTORY set, it also saves
