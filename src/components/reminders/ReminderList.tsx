@@ -33,7 +33,8 @@ export function ReminderList({ pet, onAdd }: ReminderListProps) {
 
   const findPet = (petId: string) => pets.find(({ id }) => id === petId);
   const isShown = ({ petId }: { petId: string }) => (pet ? petId === pet.id : !!findPet(petId));
-  const proposals = allProposals.filter(isShown);
+  // One at a time, so that proposals do not push today's doses off the screen.
+  const proposal = allProposals.find(isShown);
 
   function getEmptyMessage() {
     if (!pet) return t('empty.allPetsMessage');
@@ -85,14 +86,14 @@ export function ReminderList({ pet, onAdd }: ReminderListProps) {
     <QueryState query={query}>
       {(reminders) => (
         <ScreenScrollView onRefresh={() => Promise.all([query.refetch(), refetchProposals()])}>
-          {proposals.map((proposal) => (
+          {proposal && (
             <BoosterProposalCard
               key={proposal.petId + proposal.vaccineName}
               proposal={proposal}
               petName={findPet(proposal.petId)?.name ?? ''}
               now={now}
             />
-          ))}
+          )}
           {renderSections(reminders)}
         </ScreenScrollView>
       )}
