@@ -32,8 +32,16 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
     !isEmergency;
   const sendReply = (text: string) => sendMessage(pet.id, { text });
 
-  // The card names the answer's subject, so only a verdict goes above it.
-  const card = message.card && <MessageCard card={message.card} />;
+  // The attachments and the card show what the text is about, so only a verdict goes above them.
+  const subject = (
+    <>
+      <StoredAttachments
+        attachments={message.attachments}
+        justify={message.role === 'user' ? 'flex-end' : 'flex-start'}
+      />
+      {message.card && <MessageCard card={message.card} />}
+    </>
+  );
 
   // An emergency's only option, "That’s not what I meant", sits beside the quoted words.
   const quoteActions =
@@ -44,11 +52,7 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
 
   return (
     <Column gap="sm">
-      <StoredAttachments
-        attachments={message.attachments}
-        justify={message.role === 'user' ? 'flex-end' : 'flex-start'}
-      />
-      {!message.triage && card}
+      {!message.triage && subject}
       {message.role === 'user' ? (
         <OwnerBubble text={message.text} tool={message.tool} />
       ) : (
@@ -58,7 +62,7 @@ export function StoredMessage({ pet, message, isLast }: StoredMessageProps) {
           quoteActions={quoteActions}
         />
       )}
-      {message.triage && card}
+      {message.triage && subject}
       {followUp && !isEmergency && (
         <FollowUpOptions key={message.id} followUp={followUp} onSelect={sendReply} />
       )}
