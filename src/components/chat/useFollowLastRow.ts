@@ -13,6 +13,7 @@ export function useFollowLastRow<Row>(rowCount: number, lastRowKey: string | und
   const list = useRef<FlashListRef<Row>>(null);
   const isFollowing = useRef(true);
   const offset = useRef(0);
+  const lastRowOffset = useRef(0);
   const index = rowCount - 1;
 
   function followLastRow() {
@@ -20,7 +21,12 @@ export function useFollowLastRow<Row>(rowCount: number, lastRowKey: string | und
     if (!isFollowing.current || !list.current || !layout) return;
     // The scroll view limits the offset to the end of its content.
     const rowOffset = layout.y + list.current.getFirstItemOffset();
-    if (rowOffset > offset.current) list.current.scrollToOffset({ offset: rowOffset });
+    // A refetch can drop rows above it. An owner who has read past its top edge is left there.
+    const hasMovedUp =
+      rowOffset < lastRowOffset.current && offset.current <= lastRowOffset.current + 1;
+    lastRowOffset.current = rowOffset;
+    if (rowOffset > offset.current || hasMovedUp)
+      list.current.scrollToOffset({ offset: rowOffset });
   }
 
   function trackOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
