@@ -24,7 +24,7 @@
     - avoid: Avoid jogging, long hikes and repeated jumping until growth ends, at 12 to 18 months.
       when: {under_age_months: 12}
     - do: Add sniffing time, training games and food puzzles, and build up distance gradually.
-    - call: Stop and see your vet if {name} limps, coughs or lags behind.
+    - call: Stop and see your vet if {name} limps, coughs, lags behind or is stiff afterward.
 
 - id: running-with-dogs
   species: dog
@@ -47,6 +47,7 @@
       sources: [hall-2020-heat-illness-triggers]
   steps:
     - do: Get your vet’s go-ahead, build up over weeks on soft ground, and go in the cool of the day.
+    - do: Bring water, and stop if {name} lags, limps or pants heavily.
 
 - id: cat-enrichment
   species: cat
@@ -68,8 +69,8 @@
     - do: Offer small meals in puzzle feeders.
       sources: [sadek-2018-feline-feeding]
     - do: Use wand toys and let {them} catch the “prey”. End laser games with a toy or treat, and never aim at the eyes.
-    - avoid: Put string toys away afterward. Swallowed string is especially dangerous for cats.
-      sources: [hayes-2009-gastrointestinal-foreign-bodies]
+    - avoid: Supervise string toys and put them away afterward, since swallowed string can cut the gut.
+    - do: Add a window perch and boxes, and rotate toys to keep them interesting.
 
 - id: outdoor-access
   species: cat
@@ -89,7 +90,7 @@
     - text: Roaming gives exercise and stimulation, but adds risks from traffic, disease, poisons and getting lost.
       sources: [tan-2020-outdoor-cats]
   steps:
-    - do: Provide play, climbing space and scratching posts. A catio or harness gives safe time outside.
+    - do: Provide daily play, climbing space and scratching posts. A catio, or a harness introduced slowly indoors, gives safe time outside.
     - do: Before any roaming, have {name} neutered, vaccinated and microchipped, which usually means about 6 months old. Wait three to four weeks in a new home, and keep {them} in at night.
 
 - id: hot-weather
@@ -149,6 +150,8 @@
     - text: Hot surroundings are the usual trigger of heat illness in cats.
       sources: [hall-2022-heat-illness-surveillance]
       when: {species: cat}
+  steps:
+    - do: Leave {them} at home instead. If you see a pet in distress in a car, call the police.
   go_now:
     - There is heavy panting, drooling, wobbling or collapse. Cool with cold water first.
 
@@ -164,15 +167,13 @@
     - minus, below zero, below freezing, in the snow + go out, walk*, play, outside
   openings:
     - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
-  facts:
-    - text: A cat that swallows antifreeze needs the antidote within about three hours.
-      sources: [connally-2010-ethylene-glycol]
-      when: {species: cat}
   steps:
     - do: Use a coat for a small or short-haired dog, dry {them} off afterward, and stay off frozen ponds.
       when: {species: dog}
     - do: Provide a warm place to sleep indoors, and head in if {name} shivers or lifts {their} paws. Wipe paws after time outside.
     - avoid: Clean up antifreeze spills, since a few licks can kill.
+    - do: Keep {them} in on freezing nights, and check under the car before starting it.
+      when: {species: cat}
   go_now:
     - "{name} is cold and weak, confused or no longer shivering."
 
@@ -202,7 +203,7 @@
   openings:
     - Pets can get sunburned, especially on white ears, pink noses and thinly furred skin. Over time it can cause skin cancer.
   steps:
-    - do: Keep {name} out of the midday sun, and use a sunscreen labeled for {their} species.
+    - do: Keep {name} out of the midday sun, and put a sunscreen labeled for {their} species on the ear tips and nose.
     - avoid: Avoid human sunscreens with zinc oxide or salicylates, which are toxic if licked.
     - call: Have any crusty or non-healing patch checked.
 

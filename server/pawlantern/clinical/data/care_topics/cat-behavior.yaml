@@ -11,7 +11,7 @@
       sources: [martell-moran-2018-declawing]
   steps:
     - do: Put tall, sturdy scratching posts beside the things {name} scratches, and reward {them} for using them.
-    - do: Trim the claw tips every few weeks, and cover furniture or try soft nail caps.
+    - do: Scratching is a normal need. Trim the claw tips every few weeks, and cover furniture or try soft nail caps.
 
 - id: furniture-scratching
   species: cat
@@ -59,6 +59,7 @@
     - do: Choose large boxes and fine, unscented litter. Scoop daily, and wash with mild soap every week or two.
     - do: Use a low-sided box and non-clumping litter for a small kitten, and place {them} in it after meals and naps.
       when: {under_age_months: 12}
+    - call: See your vet if {name} starts going outside the box or much more often.
   go_now:
     - "{name} strains in the box and passes little or no urine."
 
@@ -99,7 +100,8 @@
     - text: Illness can cause behavior problems, so have a vet rule it out.
       sources: [camps-2019-medical-behaviour]
   steps:
-    - do: Clean with an enzyme cleaner, block the view of outside animals, and give each pet its own resources. Don’t punish.
+    - do: Clean with an enzyme cleaner, block the view of outside animals, and give each pet its own bowls and resting places.
+    - avoid: Don’t punish, since stress makes marking worse.
   go_now:
     - "{name} strains and passes little or no urine."
 
@@ -129,15 +131,14 @@
     - text: Half of households saw fights when a new cat arrived, and a bad first meeting was linked to lasting conflict.
       sources: [levine-2005-introducing-cats]
       when: {species: cat}
-    - text: Punishment can harm a dog’s mental health, so reward calm behavior instead.
-      sources: [ziv-2017-aversive-training]
-      when: {species: dog}
   steps:
     - do: Give the newcomer its own room, and swap bedding so that they learn each other’s scent.
     - do: Let two dogs first meet on neutral ground, walking side by side. With a cat, keep the dog leashed and give the cat high escape routes.
       when: {species: dog}
     - do: Move on to glimpses through a gate, then short supervised meetings with treats. Keep separate bowls, beds and litter boxes.
     - avoid: Never let them fight it out. Go back a step if there is hissing or growling.
+    - do: Put toys and chews away at first, and separate them when you’re out.
+      when: {species: dog}
 
 - id: cats-fighting
   species: cat
@@ -155,6 +156,7 @@
     - do: After a real fight, separate them with a barrier, not your hands, and reintroduce slowly.
     - call: If it started suddenly, have a vet look for pain or illness.
       sources: [camps-2019-medical-behaviour]
+    - avoid: Don’t punish either cat, which adds to the tension.
 
 - id: cat-biting
   species: cat
@@ -238,6 +240,7 @@
     - do: Keep {name} away from stairs, slippery floors and roads, and add regular play.
     - call: A sudden change in behavior can be a sign of illness, so mention it to your vet if it is new in an older pet.
       sources: [camps-2019-medical-behaviour]
+    - avoid: Don’t chase or punish. Let it run its course somewhere safe.
 
 - id: grass-eating
   strong_match:
@@ -254,7 +257,9 @@
       when: {species: cat}
   steps:
     - avoid: Avoid lawns treated with chemicals, and keep toxic plants out of reach.
-    - call: See your vet if it comes with repeated vomiting or a poor appetite.
+    - call: See your vet if it is sudden or frantic, or comes with repeated vomiting or a poor appetite.
+    - do: A pot of cat grass is a safe way to offer it.
+      when: {species: cat}
 
 - id: sleep
   match:
@@ -263,14 +268,16 @@
     - twitch*, paddl*, whimper* + asleep, sleep*
     - napping + hours, too much
   openings:
-    - text: Puppies and kittens often sleep 16 to 20 hours a day.
-      when: {under_age_months: 12}
-    - Adult dogs sleep about 10 to 14 hours a day and cats 12 to 16, and seniors more.
-  facts:
-    - text: Puppies sleep more in total than adults, but less at night.
-      sources: [kinsman-2020-puppy-sleep]
+    - text: Kittens often sleep 16 to 20 hours a day, and need undisturbed naps.
+      when: {species: cat, under_age_months: 12}
+    - text: Puppies often sleep 16 to 20 hours a day, and need undisturbed naps.
+      when: {species: dog, under_age_months: 12}
+    - text: Adult dogs sleep about 10 to 14 hours a day, and seniors more.
       when: {species: dog}
+    - Adult cats sleep about 12 to 16 hours a day, and seniors more.
+  facts:
     - Twitching and little noises during sleep are normal dreaming.
+    - Plenty of sleep is fine if {name} wakes easily, eats well and is lively in between.
   steps:
     - call: A change in behavior can be the only sign of illness, so see your vet if {name} sleeps much more than usual.
       sources: [camps-2019-medical-behaviour]
@@ -291,6 +298,7 @@
   steps:
     - avoid: Don’t use essential oils or citrus sprays as deterrents, since they can harm a cat.
     - do: Offer a better option, such as a high perch near the counter, reward {name} for using it, and keep food put away.
+    - do: To teach a cue or trick, use tiny treats in sessions of a few minutes.
 
 - id: cat-body-language
   species: cat
@@ -302,8 +310,10 @@
   facts:
     - text: How comfortable a cat feels at home is closely tied to its health and behavior.
       sources: [ellis-2013-feline-environmental-needs]
+    - A slow blink is friendly. Showing the belly is a sign of trust, not a request to rub it.
   steps:
     - do: Let {name} choose when to be touched. To lift {them}, support the chest and hindquarters, and never use the scruff.
+    - call: See your vet about new hiding or irritability, which can mean pain.
 
 - id: hunting
   species: cat

@@ -20,6 +20,7 @@
     - text: Feeding, vaccines, parasite control, teeth and behavior should be reviewed at each life stage.
       sources: [creevy-2019-canine-life-stage]
       when: {species: dog}
+    - Checkups matter even for an indoor pet that seems well, since pets hide illness.
   steps:
     - do: Expect a weight check and a nose-to-tail exam. Bring your questions and a list of foods and medicines.
 
@@ -33,7 +34,13 @@
     - asked: watch*, look out, keep an eye, $sign
       text: Watch for changes in weight, thirst, appetite, movement and behavior, and don’t put them down to age.
   openings:
-    - "Cats count as senior after 10 years, and dogs in the last quarter of their expected life: about 7 for giant breeds and 10 or 11 for small ones."
+    - text: "{name} counts as a senior. Dogs do from about 7 in large breeds, and 10 or 11 in small ones."
+      when: {species: dog, senior: true}
+    - text: "{name} counts as a senior, as cats do from about 10 years old."
+      when: {species: cat, senior: true}
+    - text: "Dogs count as senior in the last quarter of their expected life: from about 7 in large breeds, and 10 or 11 in small ones."
+      when: {species: dog}
+    - Cats count as senior from about 10 years old.
   facts:
     - text: Decline shouldn’t be put down to age alone. Checkups and changes at home can improve quality of life.
       sources: [dhaliwal-2023-aaha-senior-care]
@@ -48,7 +55,7 @@
   openings:
     - text: Most dogs live 10 to 13 years, and small breeds longer than giant ones.
       when: {species: dog}
-    - Many cats live 12 to 16 years, and some reach 20.
+    - Many cats live 12 to 16 years, and some reach 20. Indoor cats tend to live longer.
   facts:
     - text: Life expectancy at birth for UK dogs is 11.2 years, and varies widely by breed.
       sources: [teng-2022-dog-life-tables]
@@ -66,9 +73,11 @@
   strong_match:
     - human years, dog years, cat years, people years, how old is _ in human
     - dog year, people age, human age, if he was a person, if she was a person
-  estimate: human-years
   openings:
+    - text: The “times seven” rule is a myth. A cat’s first year is roughly 15 human years, the second adds about 9, and each one after that adds 4.
+      when: {species: cat}
     - The “times seven” rule is a myth. The first year is roughly 15 human years, the second adds about 9, and each one after that adds 4 to 5, or more in large dogs.
+  estimate: human-years
   facts:
     - text: Cats are young adults from 1 to 6, mature from 7 to 10, and senior after that.
       sources: [quimby-2021-feline-life-stage]
@@ -76,6 +85,9 @@
     - text: A dog counts as senior in the last quarter of its expected life span.
       sources: [creevy-2019-canine-life-stage]
       when: {species: dog}
+  steps:
+    - do: "{name} is a senior now, so plan on a checkup every six months."
+      when: {senior: true}
 
 - id: dementia
   strong_match:
@@ -92,6 +104,7 @@
   steps:
     - call: See your vet, since pain and other illnesses look similar and treatment helps most when started early.
     - do: Keep routines and furniture the same, and add night lights and gentle play.
+    - avoid: Don’t scold accidents or night waking. It can’t be cured, but it can often be slowed.
 
 - id: quality-of-life
   match:
@@ -127,6 +140,8 @@
       when: {species: cat}
     - text: What you notice at home is especially important for judging long-term pain.
       sources: [gruen-2022-pain-guidelines]
+    - text: Panting at rest, trembling or licking one spot can also mean pain.
+      when: {species: dog}
   steps:
     - call: Take a video and see your vet.
     - avoid: Don’t give human painkillers. Pets tolerate very little ibuprofen.
@@ -144,8 +159,14 @@
     - asked: normal, should, what counts
       text: A cat’s normal temperature at the vet is about 100 to 102.5 °F (37.8 to 39.2 °C), and can be lower at rest at home.
       when: {species: cat}
+    - asked: nose
+      text: The nose isn’t a reliable health sign. A healthy dog’s can be wet, dry, warm or cool.
+      when: {species: dog}
+    - asked: nose
+      text: The nose isn’t a reliable health sign. A healthy cat’s can be wet, dry, warm or cool.
+      when: {species: cat}
   openings:
-    - Only a thermometer can tell you about fever. A warm or dry nose doesn’t mean illness. Appetite, energy and behavior are better guides.
+    - Appetite, energy and behavior are better guides than a warm or dry nose. Only a thermometer can show a fever.
   facts:
     - text: A normal rectal temperature for an adult dog is 37.7 to 39.5 °C (99.9 to 103.1 °F).
       sources: [dorn-2024-temperature-dogs]
@@ -163,7 +184,9 @@
   strong_match:
     - breathing rate, respiratory rate, breaths per, breaths a minute, heart rate, pulse, vital sign, vitals, beats per, how fast should _ breathe, count _ breath*
   openings:
-    - At rest, pets take about 15 to 30 breaths a minute. The heart beats 60 to 140 times a minute in dogs, faster in small ones, and 140 to 220 in cats.
+    - text: At rest, a cat takes about 15 to 30 breaths a minute, and the heart beats 140 to 220 times.
+      when: {species: cat}
+    - At rest, a dog takes about 15 to 30 breaths a minute. The heart beats 60 to 140 times, faster in puppies and small dogs.
   facts:
     - text: Even pets with well-controlled heart disease usually take fewer than 30 breaths a minute when asleep.
       sources: [porciello-2016-sleeping-respiratory-rate]
@@ -171,7 +194,9 @@
     - do: Count chest rises for 30 seconds while {name} sleeps, and double it. Feel the heartbeat behind the left elbow.
     - call: Call your vet if the sleeping rate is repeatedly over 30.
   go_now:
-    - Breathing takes effort, stays over 40 at rest, or a cat breathes with its mouth open.
+    - Breathing takes effort or stays over 40 at rest.
+    - text: "{name} breathes with {their} mouth open."
+      when: {species: cat}
 
 - id: gums-and-hydration
   strong_match:
@@ -183,6 +208,9 @@
     - Pale gums can mean blood loss or anemia.
     - text: Some kinds of anemia can be fatal.
       sources: [garden-2019-immune-mediated-haemolytic-anaemia]
+  steps:
+    - do: To check hydration, lift the skin over the shoulders. It should spring straight back.
+    - call: Red or bleeding gums, or a new raised dark patch, need a vet visit.
   go_now:
     - The gums are white, gray, blue, yellow or brick red, or {name} is weak.
 
@@ -202,6 +230,7 @@
     - text: Most simple bouts of diarrhea pass by themselves.
       sources: [marks-2011-enteropathogenic-bacteria]
       when: {species: dog}
+    - Straining or urinating much more often than usual needs a vet.
   steps:
     - do: Water, wet food and exercise help keep things regular. Never use a human laxative or enema.
     - call: Call your vet about blood, black stools, or two days of diarrhea or no stool.
@@ -222,5 +251,6 @@
       sources: [dhaliwal-2023-aaha-senior-care]
   steps:
     - do: Keep furniture in place, block stairs, use voice or hand cues, and keep {name} leashed or indoors.
+    - call: Have any change checked, since some causes are painful or treatable.
   go_now:
     - Sight is lost suddenly, or an eye is red, painful or suddenly cloudy.

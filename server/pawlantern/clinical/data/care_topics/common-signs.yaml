@@ -11,9 +11,10 @@
     - text: A cat that stops eating, especially an overweight one, can develop fatty liver disease, which is very serious without early care.
       sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}
-    - text: A poor appetite can be a sign of illness such as kidney disease.
-      sources: [oneill-2013-chronic-kidney-disease-dogs]
+    - text: Refusing food can be the first sign of illness or dental pain.
       when: {species: dog}
+  steps:
+    - do: Offer warmed, strong-smelling food and keep water available. Don’t force-feed.
   go_now:
     - "{name} also won’t drink, or is vomiting, weak or yellow in the gums."
 
@@ -32,6 +33,7 @@
   steps:
     - do: Offer water and small, bland meals. If it is happening now, tell me what you’re seeing and I’ll check how urgent it is.
     - call: See your vet if it lasts over a day or happens more than about once a month.
+    - avoid: Don’t give human stomach medicines.
   go_now:
     - There is blood, a swollen or painful belly, weakness, repeated vomiting or a chance of poison.
 
@@ -43,6 +45,7 @@
   facts:
     - text: Most simple bouts pass with supportive care, and needless antibiotics may do harm.
       sources: [marks-2011-enteropathogenic-bacteria]
+    - A sudden change of food, scavenging, stress and parasites are the usual causes.
   steps:
     - do: Keep water available and feed small, bland meals. Don’t give human diarrhea medicines.
     - call: See your vet after two days, or the same day for a puppy, kitten or frail pet.
@@ -59,6 +62,9 @@
     - do: Spread any change of food over 4 to 7 days.
       sources: [cline-2021-aaha-nutrition-guidelines]
     - call: See your vet if it comes with diarrhea, vomiting or weight loss.
+  go_now:
+    - text: The belly is swollen or tight, or {name} retches with nothing coming up.
+      when: {species: dog}
 
 - id: panting
   match:
@@ -97,7 +103,7 @@
       when: {species: dog}
   steps:
     - do: Check for seeds, cuts and redness, wipe the paws after time outside, and keep up flea control.
-    - call: See your vet if it lasts more than a few days or the skin is sore.
+    - call: See your vet if it lasts more than a few days or the skin is sore. Don’t apply human creams.
 
 - id: pica
   strong_match:
@@ -110,6 +116,7 @@
   steps:
     - do: Put the targets out of reach, and offer play, safe chews and food puzzles.
     - call: Ask your vet to rule out a medical cause.
+    - avoid: Don’t punish it, and never pull on string that hangs from the mouth or bottom.
   go_now:
     - "{name} may have swallowed an object, or is vomiting or off food."
 
@@ -122,6 +129,8 @@
   facts:
     - text: It comes on suddenly and is very serious.
       sources: [borgeat-2014-arterial-thromboembolism]
+  steps:
+    - call: Ask your vet about clot-preventing medicine if {name} has heart disease.
   go_now:
     - A cat suddenly can’t use one or both back legs, or cries in pain with cold paws.
 
@@ -137,6 +146,8 @@
     - text: In cats, ear disease is the most frequent cause.
       sources: [grapes-2021-vestibular-cats]
       when: {species: cat}
+  steps:
+    - do: Only a vet can tell them apart. Keep {name} away from stairs, and take a video.
   go_now:
     - "{name} suddenly can’t stand, circles, seems blind or is confused."
 
@@ -156,6 +167,8 @@
   facts:
     - text: Needing to go more often, with more drinking, can be a sign of kidney disease.
       sources: [oneill-2013-chronic-kidney-disease-dogs]
+  steps:
+    - do: Offer at least three to five trips a day, and more for a senior. On a long day, arrange a midday visit.
   go_now:
     - "{name} strains and passes little or no urine."
 
@@ -203,7 +216,7 @@
       sources: [carney-2014-house-soiling]
       when: {species: cat}
   steps:
-    - call: See your vet with a urine sample, since infection, diabetes and kidney disease can look the same.
+    - call: See your vet with a urine sample, since infection, diabetes and kidney disease can look the same. It isn’t just old age.
     - avoid: Don’t scold {name} or restrict water. Change any diaper often.
   go_now:
     - "{name} strains and passes little or no urine."

@@ -20,7 +20,8 @@
       sources: [bennett-2006-low-carbohydrate-diabetes]
       when: {species: cat}
   steps:
-    - call: See your vet about those signs. Keep meals and insulin regular, and never change the dose or the food without advice.
+    - call: Blood and urine tests confirm it. Keep meals and insulin regular, and never change the dose or the food without your vet.
+    - call: If {they} won’t eat, call before giving insulin.
   go_now:
     - A diabetic pet is weak, wobbly, vomiting or having a seizure. If {they} can swallow, rub syrup on the gums on the way.
 
@@ -37,7 +38,7 @@
   openings:
     - Chronic kidney disease is common in older pets. It can’t be cured, but it can often be slowed.
   facts:
-    - Early signs are more thirst and urine, weight loss and a poor appetite.
+    - Early signs are more thirst and urine, weight loss and a poor appetite. Blood and urine tests confirm it.
     - text: Weight loss can begin three years before diagnosis, so weigh a cat regularly.
       sources: [freeman-2016-weight-loss-kidney-disease]
       when: {species: cat}
@@ -66,6 +67,8 @@
     - text: In one study, X-rays showed it in 61% of cats aged 6 or older.
       sources: [slingerland-2011-osteoarthritis-cats]
       when: {species: cat}
+    - text: Cats seldom limp with it. A low-sided litter box and steps to favorite spots help.
+      when: {species: cat}
   steps:
     - do: Keep {name} lean, with regular gentle exercise, rugs, ramps and a soft bed.
     - call: Ask your vet about pain relief. Guidelines favor combining medicine with non-drug care.
@@ -86,6 +89,7 @@
       sources: [kealy-2002-diet-restriction-life-span]
   steps:
     - call: Your vet can tell them apart with an exam and X-rays. Mild cases may need only weight control, physical therapy and pain relief. Surgery needs two to three months of restricted activity.
+    - do: Keep {name} lean, with steady leash walks rather than jumping or ball chasing.
 
 - id: disc-disease
   species: dog
@@ -101,6 +105,7 @@
       sources: [packer-2013-dachshund-disc-extrusion]
   steps:
     - do: Keep {name} lean and fit, use a harness and ramps, and support the whole back when lifting.
+    - call: For back or neck pain, confine {them} and see a vet the same day. Limit jumping off furniture.
   go_now:
     - The back legs are weak, wobbly or dragging, or {they} can’t urinate.
 
@@ -119,6 +124,7 @@
   steps:
     - do: Count {name}’s breaths during sleep. Pets whose heart disease is under control usually take fewer than 30 a minute.
       sources: [porciello-2016-sleeping-respiratory-rate]
+    - call: Keep up rechecks and any medicine, and report coughing, tiring easily or a rising rate.
   go_now:
     - Breathing is fast or labored, {they} faints, or the back legs suddenly stop working.
 
@@ -136,6 +142,9 @@
       when: {species: cat}
   steps:
     - do: Avoid fatty scraps, keep {name} lean, and follow any diet your vet prescribes.
+    - call: It needs prompt vet care, with fluids and relief for pain and nausea, and it can come back.
+    - do: Dogs that have had it usually need low-fat food and treats long term.
+      when: {species: dog}
   go_now:
     - There is repeated vomiting, a painful belly or weakness.
 
@@ -154,6 +163,7 @@
     - text: Different causes of itching look alike in cats, and flea allergy was the most common in one study.
       sources: [hobi-2011-pruritus-cats]
       when: {species: cat}
+    - Allergies are managed long term rather than cured, and food is a less common cause than fleas or pollen.
   steps:
     - do: Keep flea control going all year, and wipe the paws and coat after time outside.
     - call: Ask your vet about treatment before trying antihistamines or creams. Prescription options work much better.
@@ -205,7 +215,7 @@
       sources: [farnworth-2016-flat-faced-cats]
       when: {species: cat}
   steps:
-    - do: Keep {name} lean and cool, and use a harness rather than a collar.
+    - do: Keep {name} lean, avoid heat and hard exercise, and use a harness rather than a collar.
     - call: Ask your vet for an airway check, especially if the noise is new. Surgery can help.
   go_now:
     - Breathing is a struggle, the gums turn blue or {they} collapses.
@@ -219,9 +229,11 @@
     - text: A bout of reverse sneezing usually lasts seconds, and healthy dogs have occasional ones.
       sources: [talavera-2022-reverse-sneezing]
       when: {species: dog}
+    - text: In a cat, what looks like it may really be an asthma cough.
+      when: {species: cat}
   steps:
     - do: Stay calm and gently stroke the throat.
-    - call: Take a video and see your vet if it becomes frequent. In a cat, it may really be a cough.
+    - call: Take a video and see your vet if it becomes frequent, or comes with discharge or coughing.
   go_now:
     - "{name} struggles to breathe between bouts."
 
@@ -273,7 +285,7 @@
       sources: [lappin-2017-respiratory-antimicrobials]
   steps:
     - do: Keep vaccines current, wipe the eyes and nose, and offer warmed wet food. Lysine hasn’t been shown to help.
-    - call: See your vet if {name} stops eating or squints.
+    - call: Keep {name} apart from other cats, and see your vet if {they} stops eating, squints or is a kitten.
   go_now:
     - Breathing is labored or open-mouthed.
 
@@ -288,5 +300,6 @@
       sources: [grotheer-2019-feline-asthma]
   steps:
     - do: Avoid smoke, sprays, diffusers and dusty litter, and show your vet a video.
+    - call: Any repeated cough needs a vet, usually with X-rays. Treatment is long term, so don’t stop it on your own.
   go_now:
     - Breathing is fast, labored or open-mouthed.

@@ -3,11 +3,14 @@
     - gone missing, is missing, went missing, ran away, run away, hasnt come home, lost cat, lost dog + find, do, help, look
     - hasnt come back, missing cat, missing dog, gets lost, got lost, ran off, escaped + find, what, where, how, help, got out
   openings:
-    - Search close to home first, especially at dusk. A lost cat is usually hiding within a few houses.
+    - text: Search close to home first, especially at dusk. A lost cat is usually hiding within a few houses.
+      when: {species: cat}
+    - Search right away, starting where {name} was last seen and along your usual walks.
   steps:
     - do: Report it to the microchip registry and check your number there. A wrong number is the most common reason that owners aren’t found.
       sources: [lord-2009-microchips]
     - do: Call local vets and shelters, ask neighbors to check sheds and garages, and post a clear photo locally.
+    - do: Leave familiar bedding by the door. If you spot {them}, crouch and call calmly rather than chasing.
 
 - id: choosing-a-breeder
   strong_match:
@@ -25,6 +28,7 @@
       when: {species: cat}
   steps:
     - do: Don’t take a puppy or kitten home before 8 weeks, and book a vet check in the first days.
+    - avoid: Walk away from a seller who offers delivery, has many litters or has no vaccine records.
 
 - id: wound-licking
   strong_match:
@@ -35,7 +39,7 @@
   steps:
     - do: Use a cone or a recovery suit. If a cone rubs or stops {them} drinking, ask about an alternative.
       sources: [shenoda-2020-elizabethan-collars]
-    - call: See your vet if the wound is deep, swollen, oozing or smelly.
+    - call: Rinse a minor wound with saline. See your vet if it is deep, swollen, oozing or smelly.
 
 - id: collars
   match:
@@ -49,6 +53,8 @@
     - do: You should be able to fit two fingers under it. Check often while {name} is growing.
     - do: Back it up with a microchip. Shelters find the owners of most chipped strays.
       sources: [lord-2009-microchips]
+    - avoid: Avoid choke, prong and shock collars.
+      when: {species: dog}
 
 - id: docking-and-cropping
   species: dog
@@ -77,6 +83,7 @@
   steps:
     - do: Keep pets out of the bedroom, use a HEPA filter and vacuum, and wash your hands and their bedding often.
     - call: Ask a doctor about testing and treatment for the person affected.
+    - do: Spend time with the individual animal before adopting, since reactions vary.
 
 - id: grieving-pets
   strong_match:
@@ -98,6 +105,7 @@
   steps:
     - call: Accidents can have a medical cause, so see your vet if they are new or repeated.
       sources: [camps-2019-medical-behaviour]
+    - avoid: Don’t punish {name} or use a steam cleaner, which sets the smell. Keep {them} off the spot until it is dry.
 
 - id: living-outdoors
   species: dog
@@ -123,6 +131,7 @@
   steps:
     - do: Keep it apart from your own pets until a vet has checked it, treated parasites and, for a cat, tested for FeLV and FIV.
     - avoid: Don’t handle a frightened or feral animal. A rescue group can trap and neuter it.
+    - do: Offer water, food and shelter meanwhile, but no cow’s milk. With tiny kittens, watch first for the mother to return.
 
 - id: senses
   strong_match:
@@ -130,6 +139,8 @@
     - what colo* + see
   openings:
     - Dogs and cats see blues and yellows, but confuse red with green. They see better than we do in dim light, though not in total darkness, and hear much higher sounds.
+  facts:
+    - They rely on smell and movement more than on fine detail.
   steps:
     - call: A change in behavior can be the only sign of illness, so see your vet if {name} bumps into things or becomes hesitant in the dark.
       sources: [camps-2019-medical-behaviour]
@@ -146,6 +157,7 @@
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
   steps:
     - do: Supervise play with ropes, strings, squeakers and stuffing, and put them away afterward.
+    - avoid: Skip hair ties, rubber bands and toys with small parts or batteries.
   go_now:
     - "{name} may have swallowed part of a toy, or is vomiting or off food."
 
@@ -165,3 +177,4 @@
       when: {species: cat}
   steps:
     - do: Have vaccines up to date at least two weeks ahead. Leave {name}’s usual food, familiar bedding, any medicine and your vet’s number.
+    - do: Tell the carer about any health problems, and keep flea and worm treatment current.

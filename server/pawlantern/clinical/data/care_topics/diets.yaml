@@ -17,7 +17,7 @@
       sources: [mueller-2016-food-allergens]
       when: {species: cat}
   steps:
-    - do: Choose a complete food from an established maker, and talk to your vet before feeding grain-free long term.
+    - do: Choose a complete food from an established maker, change over about a week, and ask your vet before feeding grain-free long term.
     - call: If {name} eats grain-free and tires easily, coughs or faints, ask for a heart check.
       when: {species: dog}
 
@@ -36,7 +36,7 @@
     - text: A growing animal needs a complete and balanced diet, because mistakes can damage bones for life.
       when: {under_age_months: 12}
   steps:
-    - do: If you still choose raw, use a complete commercial product and handle it as you would raw chicken.
+    - do: A complete cooked food is safer. If you still choose raw, use a complete commercial product, and wash hands, bowls and surfaces after every meal.
 
 - id: homemade-diet
   match:
@@ -56,11 +56,9 @@
       sources: [wilson-2019-home-prepared-cat-diets]
       when: {species: cat}
     - Meat, rice and vegetables alone lack calcium and several vitamins and minerals.
-    - text: A long shortage of one vitamin, thiamine, can be fatal.
-      sources: [kritikos-2017-thiamine]
-      when: {species: dog}
   steps:
     - do: Ask your vet for a referral, and follow the recipe and its supplement exactly. Leave out onion and garlic.
+    - do: Until then, keep {name} on a complete commercial food.
 
 - id: vegan-diet
   strong_match:
@@ -78,8 +76,11 @@
       sources: [pion-1987-taurine-cardiomyopathy]
       when: {species: cat}
   steps:
-    - avoid: Don’t make it at home.
+    - avoid: Don’t make it at home. Choose a commercial food labeled complete.
+      when: {species: dog}
     - call: Talk to your vet first, and plan regular checkups.
+    - do: Feed a complete, meat-based cat food.
+      when: {species: cat}
 
 - id: bones-and-chews
   species: dog
@@ -128,6 +129,8 @@
     - text: Chocolate, grapes and raisins, onions and garlic, xylitol, macadamia nuts, alcohol and raw bread dough have all poisoned pets.
       sources: [cortinovis-2016-toxic-foods]
     - Also keep away coffee, moldy food, cooked bones, corn cobs and fatty scraps.
+  steps:
+    - do: Check labels for xylitol (birch sugar), which is in some gum, candy and peanut butter.
   go_now:
     - "{name} may have eaten any of these. Call a vet or a poison line without waiting for signs."
 
@@ -145,6 +148,7 @@
     - Mail-in hair and saliva tests can’t diagnose an allergy.
     - text: Blood tests for food allergy are unreliable.
       sources: [mueller-2017-food-allergy-tests]
+    - It usually shows as year-round itching, ear infections or stomach upsets.
   steps:
     - do: Feed only the trial diet for at least 8 weeks.
       sources: [olivry-2015-elimination-diet-duration]
@@ -165,8 +169,9 @@
     - text: Most bouts of simple diarrhea pass with supportive care, and needless antibiotics may do harm.
       sources: [marks-2011-enteropathogenic-bacteria]
   steps:
-    - do: Keep water available, then mix the usual food back in. A bland diet is not balanced enough for longer.
+    - do: Use no skin, bones, fat or seasoning. Keep water available, then mix the usual food back in, since this isn’t balanced long term.
     - avoid: Don’t fast a cat, a puppy or a diabetic pet, and don’t give human stomach medicines.
+    - call: See your vet if it isn’t better in two days, or sooner for a young or frail pet.
   go_now:
     - There is repeated vomiting, blood, weakness or a painful belly.
 
@@ -188,6 +193,7 @@
     - text: Both thin cats and very obese cats live shorter lives.
       sources: [teng-2018-cat-body-condition-life-span]
       when: {species: cat}
+    - Healthy weights vary widely, even within a breed.
   steps:
     - do: Ask your vet for a body condition score and a target weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
@@ -218,6 +224,7 @@
     - avoid: Never crash-diet a cat. An overweight cat that stops eating can develop fatty liver disease.
       sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}
+    - avoid: Cut out table scraps and free feeding. A weight-loss food is safer than a big cut in portions.
 
 - id: growth
   match:
@@ -241,6 +248,8 @@
       when: {species: cat, under_age_months: 12}
   steps:
     - do: Weigh {name} monthly. The gain should be steady, with ribs that stay easy to feel.
+    - do: Feed a complete growth food until then, and see your vet if the weight stalls or drops.
+      when: {under_age_months: 12}
 
 - id: gaining-weight
   match:
