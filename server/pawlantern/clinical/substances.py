@@ -16,6 +16,7 @@ from pawlantern.clinical.terms import Species
 from pawlantern.clinical.wording import DataStatement, render_statements
 
 WORD = re.compile(r"[^\W_]+(?:['’][^\W_]+)?")
+MIN_COMPOUND_PART_LENGTH = 3
 # Words of one name may be separated by these characters only, so no name spans two clauses.
 NAME_SEPARATORS = " -&'’"
 
@@ -109,14 +110,17 @@ def split_words(name: str) -> tuple[str, ...]:
 
 
 def list_inflections(name: str) -> list[tuple[str, ...]]:
-    """Return the words of `name` with the last one as written and in its plural forms."""
+    """Return the words of `name` as written, in the plural, and run together."""
     *words, last_word = split_words(name)
     forms = [last_word, f"{last_word}s"]
     if last_word.endswith(("o", "s", "ch", "sh")):
         forms.append(f"{last_word}es")
     elif last_word.endswith("y"):
         forms.append(f"{last_word[:-1]}ies")
-    return [(*words, form) for form in forms]
+    inflections = [(*words, form) for form in forms]
+    # Owners run two-word names together, as in "ratbait".
+    is_compound = len(words) == 1 and min(len(words[0]), len(last_word)) >= MIN_COMPOUND_PART_LENGTH
+    return inflections + [(words[0] + form,) for form in forms if is_compound]
 
 
 @cache

@@ -28,6 +28,8 @@ EMERGENCY = TriageLevel.EMERGENCY
         ("poison", "suspected-poisoning"),
         ("suspected poisoning", "suspected-poisoning"),
         ("she ate some raisins but seems fine", "toxin-food"),
+        ("ate ratbait", "toxin-chemical"),
+        ("covered in bruises out of nowhere", "severe-bleeding"),
         ("she was hit by a car", "major-trauma"),
     ],
 )

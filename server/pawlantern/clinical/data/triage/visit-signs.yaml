@@ -5,3 +5,4 @@
 - signs: DIARRHOEA & FOR_DAYS/LETHARGIC/WEAK, DIARRHOEA + REPEATEDLY
 - signs: NOT_EATING & LETHARGIC/NOT_DRINKING/WEAK, NOT_EATING anything
 - signs: ATTACKED & puncture/punctures/wound/wounds/cuts
+- signs: SWALLOWED .. cooked/chicken/turkey/rib bone/bones/carcass

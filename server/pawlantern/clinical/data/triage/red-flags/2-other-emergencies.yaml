@@ -35,7 +35,8 @@
     BLOOD + gushing/spurting/pouring/pumping/squirting, pool/pools/puddle of blood, so much blood,
     losing/lost a? lot/lots of blood, soaked/soaking through & BLOOD/WOUND, hemorrhaging/haemorrhaging,
     cough* up? bright/fresh? red? blood, arterial, hit/cut/severed/nicked an artery,
-    BRUISING & gums/nose + BLOOD/oozing, gushing & WOUND/BLOOD
+    BRUISING & gums/nose/mouth + BLOOD/oozing, covered in BRUISING,
+    gushing & WOUND/BLOOD
 
 - complaint: fracture
   signs: >-
