@@ -20,7 +20,7 @@ from pawlantern.events.schemas import Resource
 from pawlantern.live_check.frames import BestFrames
 from pawlantern.media.models import Media
 from pawlantern.media.service import delete_media, store_media
-from pawlantern.pets.access import get_pet, get_writable_pet, match_visible_history
+from pawlantern.pets.access import get_writable_pet, lock_pet, match_visible_history
 from pawlantern.pets.models import Pet
 from pawlantern.timeline.models import TimelineKind
 
@@ -63,7 +63,7 @@ async def load_conversation(caller: Caller, pet: Pet) -> LiveConversation:
 
 async def save_summary(caller: Caller, pet_id: UUID, finding: Finding) -> UUID | None:
     """Store the summary message, and for a result about the pet its entry and snapshot."""
-    pet = await get_pet(caller, pet_id)
+    pet = await lock_pet(caller, pet_id)
     report = finding.turn.symptom_report
     snapshot_id = None
     if report is not None and finding.frames.frames:
