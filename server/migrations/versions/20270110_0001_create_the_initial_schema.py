@@ -10,6 +10,23 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "file_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_file_deletions")),
+    )
+    op.create_table(
+        "operators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
+        sa.UniqueConstraint("username", name=op.f("uq_operators_username")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -46,11 +63,67 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("plan_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "plan_origin",
+            sa.Enum("trial", "store", "operator", name="planorigin", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("plan_will_renew", sa.Boolean(), nullable=False),
         sa.Column("trial_used", sa.Boolean(), nullable=False),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_deletion_email_due", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator_name", sa.Text(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signIn",
+                "signOut",
+                "fileDeletion",
+                "cancelDeletion",
+                "purgeAccount",
+                "grantPlan",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_user_id"), "audit_entries", ["user_id"], unique=False)
+    op.create_table(
+        "operator_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["operator_id"],
+            ["operators.id"],
+            name=op.f("fk_operator_sessions_operator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_operator_sessions_token_hash")),
     )
     op.create_table(
         "pets",
@@ -118,6 +191,26 @@ def upgrade() -> None:
             "due_on",
             name=op.f("uq_booster_decisions_pet_id_vaccine_key_due_on"),
         ),
+    )
+    op.create_table(
+        "health_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column(
+            "result", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pet_id"], ["pets.id"], name=op.f("fk_health_checks_pet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_health_checks")),
+    )
+    op.create_index(
+        op.f("ix_health_checks_pet_id_created_at"),
+        "health_checks",
+        ["pet_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "media",
@@ -193,6 +286,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_messages_pet_id_sequence"), "messages", ["pet_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "nutrition_scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_name", sa.Text(), nullable=True),
+        sa.Column("ingredients_text", sa.Text(), nullable=False),
+        sa.Column(
+            "result", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pet_id"], ["pets.id"], name=op.f("fk_nutrition_scans_pet_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_nutrition_scans")),
+    )
+    op.create_index(
+        op.f("ix_nutrition_scans_pet_id_created_at_id"),
+        "nutrition_scans",
+        ["pet_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "reminders",
@@ -271,6 +385,64 @@ def upgrade() -> None:
         op.f("ix_weight_entries_pet_id_measured_on_created_at_id"),
         "weight_entries",
         ["pet_id", "measured_on", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "health_check_draft_steps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "area",
+            sa.Enum(
+                "noseMouth",
+                "eyes",
+                "ears",
+                "skinCoat",
+                "limbsPaws",
+                "tailRear",
+                name="bodyarea",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "answers", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("emergency_message_id", sa.Uuid(), nullable=True),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["emergency_message_id"],
+            ["messages.id"],
+            name=op.f("fk_health_check_draft_steps_emergency_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["pet_id"],
+            ["pets.id"],
+            name=op.f("fk_health_check_draft_steps_pet_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"],
+            ["media.id"],
+            name=op.f("fk_health_check_draft_steps_photo_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_health_check_draft_steps")),
+        sa.UniqueConstraint("pet_id", "area", name=op.f("uq_health_check_draft_steps_pet_id_area")),
+    )
+    op.create_index(
+        op.f("ix_health_check_draft_steps_emergency_message_id"),
+        "health_check_draft_steps",
+        ["emergency_message_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_health_check_draft_steps_photo_id"),
+        "health_check_draft_steps",
+        ["photo_id"],
         unique=False,
     )
     op.create_table(
@@ -510,22 +682,41 @@ def downgrade() -> None:
     op.drop_index("ix_records_by_type", table_name="records")
     op.drop_table("records")
     op.drop_index(
+        op.f("ix_health_check_draft_steps_photo_id"), table_name="health_check_draft_steps"
+    )
+    op.drop_index(
+        op.f("ix_health_check_draft_steps_emergency_message_id"),
+        table_name="health_check_draft_steps",
+    )
+    op.drop_table("health_check_draft_steps")
+    op.drop_index(
         op.f("ix_weight_entries_pet_id_measured_on_created_at_id"), table_name="weight_entries"
     )
     op.drop_table("weight_entries")
     op.drop_index(op.f("ix_reminders_series_id"), table_name="reminders")
     op.drop_index(op.f("ix_reminders_pet_id_done_at"), table_name="reminders")
     op.drop_table("reminders")
+    op.drop_index(op.f("ix_nutrition_scans_pet_id_created_at_id"), table_name="nutrition_scans")
+    op.drop_table("nutrition_scans")
     op.drop_index(op.f("ix_messages_pet_id_sequence"), table_name="messages")
     op.drop_table("messages")
     op.drop_index(op.f("ix_media_pet_id"), table_name="media")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_health_checks_pet_id_created_at"), table_name="health_checks")
+    op.drop_table("health_checks")
     op.drop_table("booster_decisions")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_pets_photo_id"), table_name="pets")
     op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
     op.drop_table("pets")
+    op.drop_table("operator_sessions")
+    op.drop_index(op.f("ix_audit_entries_user_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
+    op.drop_index(op.f("ix_users_deletion_requested_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("operators")
+    op.drop_table("file_deletions")

@@ -24,10 +24,10 @@ class User(Base):
     plan_source: Mapped[PlanSource] = mapped_column(default=PlanSource.NONE)
     plan_expires_at: Mapped[datetime | None]
     plan_origin: Mapped[PlanOrigin | None]
-    plan_will_renew: Mapped[bool] = mapped_column(default=False, server_default="false")
+    plan_will_renew: Mapped[bool] = mapped_column(default=False)
     trial_used: Mapped[bool] = mapped_column(default=False)
     deletion_requested_at: Mapped[datetime | None] = mapped_column(index=True)
-    is_deletion_email_due: Mapped[bool] = mapped_column(default=False, server_default="false")
+    is_deletion_email_due: Mapped[bool] = mapped_column(default=False)
 
     @property
     def purge_at(self) -> datetime | None:
