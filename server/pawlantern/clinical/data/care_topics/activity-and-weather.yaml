@@ -69,8 +69,10 @@
     - do: Offer small meals in puzzle feeders.
       sources: [sadek-2018-feline-feeding]
     - do: Use wand toys and let {them} catch the “prey”. End laser games with a toy or treat, and never aim at the eyes.
-    - avoid: Supervise string toys and put them away afterward, since swallowed string can cut the gut.
     - do: Add a window perch and boxes, and rotate toys to keep them interesting.
+    - do: Supervise play with string toys.
+    - avoid: Put string toys away afterward. Swallowed string is especially dangerous for cats.
+      sources: [hayes-2009-gastrointestinal-foreign-bodies]
 
 - id: outdoor-access
   species: cat
@@ -167,6 +169,10 @@
     - minus, below zero, below freezing, in the snow + go out, walk*, play, outside
   openings:
     - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
+  facts:
+    - text: A cat that swallows antifreeze needs the antidote within about three hours.
+      sources: [connally-2010-ethylene-glycol]
+      when: {species: cat}
   steps:
     - do: Use a coat for a small or short-haired dog, dry {them} off afterward, and stay off frozen ponds.
       when: {species: dog}

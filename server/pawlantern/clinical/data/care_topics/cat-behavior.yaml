@@ -131,6 +131,9 @@
     - text: Half of households saw fights when a new cat arrived, and a bad first meeting was linked to lasting conflict.
       sources: [levine-2005-introducing-cats]
       when: {species: cat}
+    - text: Punishment can harm a dog’s mental health, so reward calm behavior instead.
+      sources: [ziv-2017-aversive-training]
+      when: {species: dog}
   steps:
     - do: Give the newcomer its own room, and swap bedding so that they learn each other’s scent.
     - do: Let two dogs first meet on neutral ground, walking side by side. With a cat, keep the dog leashed and give the cat high escape routes.

@@ -153,17 +153,13 @@
   strong_match:
     - dry nose, warm nose, wet nose, nose is dry, nose is warm, nose is wet
   direct_answers:
+    - asked: nose
+      text: The nose isn’t a reliable health sign. A healthy one can be wet, dry, warm or cool.
     - asked: normal, should, what counts
       text: A dog’s normal temperature is about 100 to 102.5 °F (37.8 to 39.2 °C).
       when: {species: dog}
     - asked: normal, should, what counts
       text: A cat’s normal temperature at the vet is about 100 to 102.5 °F (37.8 to 39.2 °C), and can be lower at rest at home.
-      when: {species: cat}
-    - asked: nose
-      text: The nose isn’t a reliable health sign. A healthy dog’s can be wet, dry, warm or cool.
-      when: {species: dog}
-    - asked: nose
-      text: The nose isn’t a reliable health sign. A healthy cat’s can be wet, dry, warm or cool.
       when: {species: cat}
   openings:
     - Appetite, energy and behavior are better guides than a warm or dry nose. Only a thermometer can show a fever.

@@ -11,7 +11,8 @@
     - text: A cat that stops eating, especially an overweight one, can develop fatty liver disease, which is very serious without early care.
       sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}
-    - text: Refusing food can be the first sign of illness or dental pain.
+    - text: A poor appetite can be a sign of illness such as kidney disease.
+      sources: [oneill-2013-chronic-kidney-disease-dogs]
       when: {species: dog}
   steps:
     - do: Offer warmed, strong-smelling food and keep water available. Don’t force-feed.

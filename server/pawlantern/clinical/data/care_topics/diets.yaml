@@ -56,6 +56,9 @@
       sources: [wilson-2019-home-prepared-cat-diets]
       when: {species: cat}
     - Meat, rice and vegetables alone lack calcium and several vitamins and minerals.
+    - text: A long shortage of one vitamin, thiamine, can be fatal.
+      sources: [kritikos-2017-thiamine]
+      when: {species: dog}
   steps:
     - do: Ask your vet for a referral, and follow the recipe and its supplement exactly. Leave out onion and garlic.
     - do: Until then, keep {name} on a complete commercial food.

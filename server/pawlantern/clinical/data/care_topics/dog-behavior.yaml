@@ -20,6 +20,9 @@
       sources: [ziv-2017-aversive-training]
       when: {species: dog}
     - call: Ask your vet or a qualified behaviorist for a plan. Medicine can help.
+    - do: Exercise or play first, leave a food toy, and keep departures and returns low-key.
+    - avoid: Don’t punish, which adds to the distress.
+      when: {species: cat}
 
 - id: puppy-biting
   species: dog
@@ -34,7 +37,7 @@
       when: {under_age_months: 12}
     - Playful mouthing can be trained away. Biting with growling or a stiff body is different, and needs professional help.
   steps:
-    - do: Redirect to a toy. If teeth touch skin, pause play for a moment, then reward calm behavior.
+    - do: Redirect to a toy, and never play with bare hands. If teeth touch skin, pause play for a moment, then reward calm behavior.
     - do: Provide chews and plenty of naps, since overtired puppies bite more.
       when: {under_age_months: 12}
     - avoid: Don’t hit, hold the muzzle shut or pin {them} down. Punishment can do harm and works no better than rewards.
@@ -73,7 +76,7 @@
   openings:
     - Find out why {name} barks, whether from alarm, boredom, fear or a wish for attention, and deal with that.
   steps:
-    - do: Block the view of triggers, add exercise and food puzzles, and reward quiet moments.
+    - do: Block the view of triggers, add exercise and food puzzles, and reward quiet moments. Don’t respond to barking for attention.
     - avoid: Don’t shout or use a shock or spray collar. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
     - call: Ask your vet if it is new, or happens only when {they} is alone.
@@ -92,6 +95,7 @@
     - do: Put tempting things away, offer stuffed rubber toys, and praise {name} for using them. Add exercise and sniffing games.
     - avoid: Don’t punish after the fact. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
+    - do: Use a pen or a safe room when you can’t supervise, and trade a toy for anything {they} takes.
   go_now:
     - "{name} may have swallowed fabric, string or a piece of a toy."
 
@@ -118,7 +122,7 @@
     - text: A change in behavior can be a sign of illness, so see your vet if it starts suddenly.
       sources: [camps-2019-medical-behaviour]
   steps:
-    - do: Calmly interrupt and redirect to a toy or a short break. Neutering reduces it in some males.
+    - do: Calmly interrupt and redirect to a toy or a short break. Neutering reduces it in some males, but doesn’t replace training.
     - avoid: Don’t punish it. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
       when: {species: dog}
@@ -138,7 +142,7 @@
       sources: [ellis-2013-feline-environmental-needs]
       when: {species: cat}
   steps:
-    - do: Get any outings done before dark, and check ID tags and the microchip. Between events, desensitize {them} with quiet recordings and treats.
+    - do: Get outings done before dark, shut doors and windows, and check ID tags and the microchip. Between events, pair quiet recordings with treats.
     - call: For panic, ask your vet well ahead about prescription medicine. Don’t give human sedatives, and never punish.
 
 - id: anxiety
@@ -162,6 +166,7 @@
     - text: A home that meets a cat’s needs reduces stress and stress-related illness.
       sources: [ellis-2013-feline-environmental-needs]
       when: {species: cat}
+    - Confidence builds over weeks to months, so go at {their} pace.
   steps:
     - do: Pair mild versions of the trigger with treats, and never force or punish. Pheromones and calming aids help only a little.
     - call: If it is new, severe or not improving, see your vet about a behaviorist and medicine.
@@ -182,6 +187,7 @@
       sources: [ellis-2022-aaha-canine-vaccination]
   steps:
     - do: Supervise closely, keep parasite control current, and leave if {name} seems uneasy.
+    - avoid: Skip them with a young puppy, or a dog that is in heat, unwell or fearful.
 
 - id: scavenging
   species: dog

@@ -19,8 +19,8 @@
     - text: Punishment-based training can harm a dog’s physical and mental health, and works no better than rewards.
       sources: [ziv-2017-aversive-training]
   steps:
-    - do: Teach what to do instead, such as sitting to greet. Keep sessions to a few minutes, and add distractions slowly.
-    - do: For recall, practice on a long line and always reward coming back.
+    - do: Teach what to do instead, such as sitting to greet, and reward it at once. Keep sessions to a few minutes, and add distractions slowly.
+    - do: Start at any age, be consistent, and choose a reward-based trainer if you need help.
     - avoid: Avoid shock, prong and choke collars, hitting and pinning.
 
 - id: leash-pulling
@@ -42,6 +42,7 @@
     - do: A well-fitted harness with a front clip helps, and spares the neck.
     - avoid: Avoid choke, prong and shock collars. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
+    - do: Practice somewhere quiet first, and keep to the same rule on every walk.
 
 - id: house-training
   species: dog
@@ -62,7 +63,7 @@
   facts:
     - A puppy can hold on for about an hour per month of age, and most are reliable by around 6 months.
   steps:
-    - do: Supervise indoors, and clean accidents with an enzyme cleaner.
+    - do: Supervise indoors, watch for sniffing or circling, and clean accidents with an enzyme cleaner. Expect night trips at first.
     - avoid: Never scold or rub {their} nose in it. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
     - call: See your vet if a trained dog starts having accidents, or there is straining or blood.
@@ -87,12 +88,15 @@
   steps:
     - do: Feed meals in it with the door open, then close it for slowly longer spells. At night, keep it by your bed at first and expect toilet trips.
     - avoid: Don’t leave {name} to cry in distress, or crate for more than three to four hours by day, and less for a young puppy.
+    - do: Choose one big enough to stand, turn and stretch out in.
 
 - id: socialization
   strong_match:
     - sociali*, puppy class*
   openings:
-    - The key time is about 3 to 14 weeks for puppies and 2 to 9 weeks for kittens, so start before vaccines are finished.
+    - text: The key time for kittens is about 2 to 9 weeks, but gentle, positive experiences help at any age.
+      when: {species: cat}
+    - The key time for puppies is about 3 to 14 weeks, so start before vaccines are finished.
   facts:
     - text: Puppies that went to classes after one vaccination had no extra risk of parvovirus.
       sources: [stepita-2013-puppy-socialisation]
@@ -102,7 +106,7 @@
       when: {species: cat}
   steps:
     - do: Offer short, happy meetings with people, sounds, handling and healthy vaccinated animals. Let {name} set the pace, at any age.
-    - avoid: Avoid dog parks and unknown dogs until the vaccines are complete.
+    - avoid: Avoid dog parks and unknown dogs until the vaccines are complete. Carry {them} in public meanwhile.
       when: {species: dog, under_age_months: 12}
 
 - id: body-language
@@ -116,6 +120,7 @@
   steps:
     - call: A change in behavior is often the only sign of illness, so mention anything new to your vet.
       sources: [camps-2019-medical-behaviour]
+    - do: Give {name} room when you see those signs, and never punish a growl.
 
 - id: adolescence
   species: dog
@@ -127,10 +132,13 @@
     - adolescen*, teenage
   openings:
     - Adolescence runs from about 6 to 18 months, and most dogs settle between 1 and 3 years, large and working breeds later.
+  facts:
+    - Lapses in training are normal and pass. Neutering doesn’t replace training or exercise.
   steps:
     - do: Keep up daily exercise, sniffing and food puzzles, make time for rest, and reward calm behavior.
     - avoid: Don’t turn to punishment when training slips. It can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
+    - do: Go back to basics with short, rewarding sessions, and use a long line if recall slips.
 
 - id: chasing-cats
   species: dog
@@ -143,6 +151,7 @@
     - do: Reward {name} for looking back at you, starting far enough away that {they} can stay calm.
     - avoid: Don’t punish. It can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
+    - call: Get a qualified behaviorist’s help if {they} stalks, fixates or has hurt an animal.
 
 - id: recall
   species: dog

@@ -7,7 +7,7 @@
     - text: Struggling to breathe is always an emergency.
       sources: [rozanski-2005-respiratory-distress]
   steps:
-    - do: Save the number of your nearest 24-hour clinic, and phone on the way.
+    - do: Save the number of your nearest 24-hour clinic, and phone on the way. If you aren’t sure, call and ask.
   go_now:
     - There is trouble breathing, collapse, a seizure, pale gums or heavy bleeding.
     - There is suspected poisoning, a swollen belly with retching, or straining with no urine.
@@ -24,6 +24,7 @@
     - do: Add the numbers of your vet, an emergency clinic and a poison line.
     - avoid: Leave out human painkillers. Pets tolerate very little ibuprofen.
       sources: [dunayer-2004-ibuprofen]
+    - avoid: Never muzzle a pet that is vomiting or struggling to breathe.
 
 - id: wound-care
   match:
@@ -34,7 +35,8 @@
   openings:
     - Rinse a small, shallow wound with saline or clean water, pat it dry and stop {name} from licking it.
   steps:
-    - avoid: Don’t use hydrogen peroxide, alcohol or human creams.
+    - do: If it bleeds, press firmly with a clean cloth.
+    - avoid: Don’t use hydrogen peroxide, alcohol or human creams. A tight bandage can cut off the blood supply.
     - avoid: Never use undiluted tea tree oil, which can poison a pet through the skin.
       sources: [khan-2014-tea-tree-oil]
     - call: See a vet the same day for a bite, puncture or gaping wound, or for swelling or pus.
@@ -67,6 +69,8 @@
     - text: Long or repeated seizures can kill, and get harder to stop the longer they go on.
       sources: [charalambous-2023-seizure-emergencies]
     - Epilepsy is often inherited, and is usually managed with daily medicine, which must never be stopped suddenly.
+  steps:
+    - do: Take a video if you can, keep {them} quiet afterward, and log the date and length for your vet.
   go_now:
     - "{name} has a seizure. It is most urgent if it nears five minutes, repeats within 24 hours or could be from poison."
 
@@ -107,7 +111,9 @@
     - asked: $prevent
       text: More water, through wet food and extra bowls, plus easy toilet access, a lean weight and less stress all lower the risk.
   openings:
-    - Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two, and mostly affects male cats.
+    - text: Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two, and mostly affects males.
+      when: {species: cat}
+    - Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two.
   facts:
     - text: Unexplained cystitis, stones and infection look alike, so tests are needed to tell them apart.
       sources: [taylor-2025-lower-urinary-tract-cats]
@@ -119,7 +125,8 @@
     - do: Wet food raises a cat’s water intake and dilutes the urine.
       sources: [buckley-2011-dietary-water-urine]
       when: {species: cat}
-    - do: Provide plenty of water and toilet access, a lean weight and a calm routine. Home remedies such as cranberry won’t cure it.
+    - do: Provide plenty of water and toilet access, a lean weight and a calm routine.
+    - call: Those signs need a vet and a urine test. Cranberry won’t cure them.
   go_now:
     - "{name} strains and passes little or no urine, or cries, vomits or hides."
 
@@ -147,6 +154,7 @@
     - text: International guidelines cover basic life support for both dogs and cats.
       sources: [burkitt-creedon-2024-cpr]
   steps:
+    - do: Check the mouth and remove anything that you can see blocking it.
     - do: With the pet on its side, push on the chest 100 to 120 times a minute, by a third to half of its width. Press over the heart in cats and small dogs, and the widest part in large dogs.
     - do: After every 30 pushes, hold the mouth shut and give two breaths into the nose. Keep going on the way to the vet.
 
@@ -160,9 +168,9 @@
       sources: [angelou-2020-anaphylaxis]
   steps:
     - do: Scrape out any stinger, hold a cold pack on the spot, and watch {name} for a few hours.
-    - call: Ask your vet before giving an antihistamine.
+    - call: Call your vet now if the face swells or hives appear, and ask before giving any antihistamine.
   go_now:
-    - The sting is in the mouth, or there is facial swelling, vomiting, weakness or trouble breathing.
+    - There is vomiting, weakness or trouble breathing, or the sting is in the mouth.
 
 - id: snake-bites
   strong_match:
@@ -189,6 +197,7 @@
     - text: String-like objects are more dangerous than compact ones, especially for cats, and delay raises the risk of death.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
   steps:
+    - call: If one is swallowed, call a vet right away rather than waiting for it to pass. Early removal is simpler and safer.
     - do: Put string toys and small objects away when you aren’t watching.
     - avoid: Never pull on string from the mouth or bottom, or make {name} vomit.
   go_now:

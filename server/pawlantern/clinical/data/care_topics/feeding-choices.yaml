@@ -32,16 +32,13 @@
     - transition*, switch*, swap*, chang*, get him onto, get her onto + dry to wet, wet to dry, to wet, to dry, onto wet
     - new kibble, new food, new bag, new brand + mix*, start, old, straight, how
   openings:
-    - Change foods gradually, over about a week.
+    - Change foods gradually, mixing the old and new over about a week.
   facts:
     - text: Spreading the change over 4 to 7 days makes a stomach upset less likely.
       sources: [cline-2021-aaha-nutrition-guidelines]
-    - text: A cat that stops eating for days can develop fatty liver disease.
-      sources: [webb-2018-hepatic-lipidosis]
-      when: {species: cat}
   steps:
     - do: Start with a quarter new food and three quarters old, and raise the share every two days. Slow down if stools go soft.
-    - avoid: Never starve a cat into accepting a new food.
+    - avoid: Never starve a cat into accepting a new food, which risks liver disease.
       when: {species: cat}
     - call: Call your vet if vomiting or diarrhea lasts more than a day or two, or {name} won’t eat.
 
@@ -59,6 +56,7 @@
   steps:
     - do: Mix the new food in over 4 to 7 days.
       sources: [cline-2021-aaha-nutrition-guidelines]
+    - do: Use the new food’s feeding guide, and adjust to keep {name} lean.
 
 - id: senior-food
   strong_match:
@@ -70,8 +68,9 @@
     - text: Food should be chosen for the individual, checking both body fat and muscle at every life stage.
       sources: [cline-2021-aaha-nutrition-guidelines]
   steps:
-    - do: Keep the protein up, adjust calories to hold a lean weight, and change only gradually.
+    - do: Feed a complete food with good protein, adjust calories to hold a lean weight, and change only gradually.
     - call: Ask at the next checkup, since blood tests may show a need for a kidney or other prescription diet.
+    - call: Weight loss or a poor appetite needs a vet, not just a new food.
 
 - id: wet-or-dry
   match:
@@ -97,7 +96,8 @@
     - text: A feeding plan should meet the individual pet’s needs and keep a healthy weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
   steps:
-    - do: Count the calories from both.
+    - do: If you mix them, reduce each so that the day’s calories stay the same. Keep fresh water available.
+    - do: Make any change gradually, over about a week.
 
 - id: safe-fruit-and-vegetables
   match:
@@ -106,10 +106,13 @@
     - fruit, vegetable, veggies, veg + what, which, any, list, best
   openings:
     - "Many plain fruits and vegetables make good treats: carrot, green beans, cucumber, cooked pumpkin, blueberries, banana, melon and cored apple."
+  facts:
+    - text: Cats don’t need them, so they are only an extra to a complete food.
+      when: {species: cat}
   steps:
     - avoid: Never give grapes, raisins, onion, garlic, leeks or chives.
       sources: [cortinovis-2016-toxic-foods]
-    - do: Remove pits, seeds and rinds, cut them small, and keep all treats to 10% of {name}’s calories.
+    - do: Serve them plain and cut small, without pits, seeds or rinds. Keep all treats to 10% of {name}’s calories.
 
 - id: growth-food
   match:
@@ -117,7 +120,9 @@
     - $young + what _ feed, what _ eat
     - $young + what + be eating, should _ eat, to feed
   openings:
-    - "Until they finish growing, puppies and kittens need a complete food labeled for growth: about 12 months, or up to 24 for giant dogs."
+    - text: Until about 12 months, a kitten needs a complete food labeled for growth. Adult food isn’t rich enough.
+      when: {species: cat}
+    - "Until growth ends, a puppy needs a complete food labeled for growth: about 12 months, or up to 24 for giant breeds."
   facts:
     - text: Too much or too little of a mineral can disturb a puppy’s bone development.
       sources: [dobenecker-2011-excess-calcium-puppies]
@@ -129,6 +134,7 @@
     - do: Choose a large-breed puppy food for a dog that will weigh over about 25 kg (55 lb).
       when: {species: dog}
     - do: Feed three or four meals a day until 6 months, following the guide on the package.
+    - avoid: Don’t add calcium, other supplements or milk.
 
 - id: storing-food
   strong_match:
@@ -139,6 +145,7 @@
   steps:
     - do: Keep dry food sealed in its own bag, somewhere cool, and use it within about six weeks of opening. Wash bowls daily.
     - avoid: Don’t feed anything moldy or rancid.
+    - do: Let chilled food warm to room temperature before serving, and check the date on the package.
 
 - id: protein
   strong_match:
@@ -149,6 +156,8 @@
   facts:
     - text: Pets that already have kidney disease do better on a prescription kidney diet.
       sources: [ross-2006-renal-diet-cats, jacob-2002-renal-diet-dogs]
+    - text: Cats need animal protein, and more of it than dogs do.
+      when: {species: cat}
   steps:
     - do: Any complete food for {name}’s life stage has enough. Ask your vet before restricting it.
 
@@ -170,6 +179,8 @@
     - same food, same kibble, rotate, rotating, variety + bored, life, every day, everyday, food, forever
   openings:
     - A complete food can be fed every day, and pets don’t need variety for their health.
+  facts:
+    - Rotating between complete foods is also fine, if {their} stomach tolerates it.
   steps:
     - do: Review the food as {name} moves through life stages, and spread any change over 4 to 7 days.
       sources: [cline-2021-aaha-nutrition-guidelines]
@@ -187,3 +198,4 @@
       sources: [ross-2006-renal-diet-cats, jacob-2002-renal-diet-dogs]
   steps:
     - call: If cost or taste is the problem, ask about another brand, and whether your other pets can share it.
+    - do: Introduce it over a week or two, feed nothing else, and tell your vet if {name} won’t eat it.

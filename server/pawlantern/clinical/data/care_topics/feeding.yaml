@@ -60,16 +60,16 @@
     - text: Cats naturally eat small meals often, and puzzle feeders help prevent overeating.
       sources: [sadek-2018-feline-feeding]
       when: {species: cat}
-    - text: Feeding should be reviewed as a dog moves from one life stage to the next.
-      sources: [creevy-2019-canine-life-stage]
-      when: {species: dog, under_age_months: 12}
     - text: Puppies, toy breeds, diabetic dogs and breeds prone to bloat should not be fed just once a day.
       when: {species: dog, min_age_months: 12}
   steps:
     - do: Measure the day’s food, going by the pack’s guide and {name}’s body shape. A bowl that is always topped up makes weight gain easy and a lost appetite hard to notice.
+    - do: Feed a complete puppy food at regular times.
+      when: {species: dog, under_age_months: 12}
+    - do: Feed a complete kitten food at regular times.
+      when: {species: cat, under_age_months: 12}
 
 - id: treats
-  estimate: treats
   match:
     - treat, treats + a day, per day, daily, too many, every day
     - scraps, from my plate, off my plate, our dinner
@@ -87,6 +87,7 @@
       text: Plain cooked meat, fish, egg and many vegetables are fine in small amounts.
   openings:
     - Keep treats and extras to about 10% of {name}’s daily calories, with the rest from a complete food.
+  estimate: treats
   facts:
     - text: Packaged dog treats are rich, averaging 332 calories per 100 g, and add up fastest in small dogs.
       sources: [morelli-2017-dog-treats]
@@ -95,6 +96,7 @@
     - do: Use tiny pieces of kibble, or plain cooked chicken, fish or egg. Carrot, green beans, pumpkin and blueberries are safe too.
     - avoid: Never share chocolate, grapes, raisins, onion, garlic or anything with xylitol.
       sources: [cortinovis-2016-toxic-foods]
+    - do: Take treat calories out of meals, and skip fatty, salty or seasoned scraps.
 
 - id: water
   estimate: water
@@ -141,7 +143,7 @@
       sources: [bellows-2019-aaha-dental-care]
       when: {species: dog}
   steps:
-    - do: Keep to one complete food at set times, cut out treats and scraps, and try warming the food.
+    - do: Keep to one complete food at set times, cut out treats and scraps, and try warming it or adding a little wet food.
     - do: Take the bowl away after 15 to 20 minutes, without offering something tastier.
       when: {species: dog}
     - avoid: Never wait a cat out. Going without food can cause liver disease.
@@ -186,6 +188,7 @@
   steps:
     - do: Measure the daily ration, spread it over more meals or a food puzzle, and never feed from the table. Keep counters clear.
     - call: See your vet if the hunger is new, or comes with weight loss or more thirst. Diabetes, thyroid disease and worms can all cause it.
+    - do: Ignore it every time, and have the whole household do the same. Check that you can feel {name}’s ribs.
 
 - id: cat-eating-dog-food
   species: cat
@@ -212,7 +215,8 @@
     - text: Some dogs get pancreatitis after fatty food.
       sources: [lem-2008-diet-pancreatitis]
   steps:
-    - do: Feed the cat up high or behind a gate.
+    - do: Keep {name} on a complete dog food, and feed the cat up high or behind a gate.
+    - call: Call your vet about vomiting, a painful belly or lasting diarrhea.
 
 - id: tuna-diet
   species: cat

@@ -22,9 +22,9 @@
       sources: [oneill-2023-common-disorders-cats]
       when: {species: cat}
   steps:
-    - do: Start by letting {them} lick pet toothpaste from your finger, and build up over a few weeks to the outer surfaces.
+    - do: Start by letting {them} lick pet toothpaste from your finger. Over a few weeks, build up to a soft brush on the outer surfaces, with rewards.
     - avoid: Never use human toothpaste, which can contain fluoride or xylitol.
-    - call: Have the teeth checked yearly. Hard tartar needs a professional cleaning.
+    - call: Have the teeth checked yearly, or sooner for bad breath or red gums. Hard tartar needs a professional cleaning.
 
 - id: dental-cleaning
   strong_match:
@@ -44,7 +44,7 @@
   facts:
     - text: Gum disease is painful, and guidelines call for anesthesia and pain relief to treat it safely.
       sources: [bellows-2019-aaha-dental-care]
-    - Cleaning without anesthesia is only cosmetic. Pets eat well after diseased teeth are removed.
+    - Blood tests beforehand lower the risk, and age alone is no barrier. Pets eat well after diseased teeth are removed.
     - text: The risk of dying from anesthesia is about 1 in 1,850 for a healthy dog and 1 in 900 for a healthy cat.
       sources: [brodbelt-2008-anaesthetic-risk]
   steps:
@@ -65,6 +65,8 @@
       when: {species: cat}
   steps:
     - do: Choose products with the VOHC seal in the right size, supervise chewing, and count the calories.
+    - avoid: Avoid bones, antlers and anything too hard to dent with a thumbnail, which can break teeth.
+      when: {species: dog}
 
 - id: bad-breath
   strong_match:
@@ -79,6 +81,7 @@
       when: {species: dog}
   steps:
     - call: Book a dental check, then brush daily with pet toothpaste. Fresheners only hide the smell.
+    - call: Go sooner if {name} drools, drops food, drinks more or is losing weight.
 
 - id: teething
   strong_match:
@@ -90,13 +93,14 @@
     - text: Baby teeth that fail to fall out are common in some small breeds, such as Chihuahuas.
       sources: [oneill-2020-chihuahua]
       when: {species: dog}
+    - Most baby teeth are swallowed, which is harmless.
     - text: Gum disease is the problem that vets record most often in cats.
       sources: [oneill-2023-common-disorders-cats]
       when: {species: cat}
   steps:
     - do: Offer soft rubber toys or a chilled damp cloth, and avoid very hard chews.
     - avoid: Don’t use human teething gels or painkillers.
-    - call: See your vet if a baby tooth is still there beside its adult tooth.
+    - call: See your vet if a baby tooth is still there beside its adult tooth, or {name} stops eating.
 
 - id: bathing
   match:
@@ -121,8 +125,10 @@
       sources: [mcdonald-2022-grooming]
   steps:
     - do: Use lukewarm water and a shampoo made for {their} species. Keep it out of the eyes and ears, rinse well and dry fully.
-    - avoid: Don’t use human shampoo, which dries the skin, or a dog flea shampoo on a cat.
+    - avoid: Don’t use human shampoo or bathe too often, since both dry the skin.
     - call: A lasting smell or itch needs a vet rather than more baths.
+    - avoid: Never use a dog flea shampoo on a cat.
+      when: {species: cat}
 
 - id: coat-care
   match:
@@ -157,12 +163,17 @@
     - shave, shaving, shaved + summer, heat, hot, cool, coat, fur, husky, double coat*, shed*
     - lion cut, shav* _ down, double coat, clip* _ cool*
   openings:
+    - text: Cats don’t need shaving to stay cool. Clipping is for severe mats, and is a job for a groomer or vet.
+      when: {species: cat}
     - Don’t shave a double coat for summer. It protects from sunburn, and may not grow back properly.
   facts:
     - text: Regular grooming is essential for many pets, since mats can cause wounds.
       sources: [mcdonald-2022-grooming]
   steps:
     - do: Brush out the undercoat instead, and provide shade, water and exercise in the cool of the day. Coats that keep growing, like a Poodle’s, can be trimmed.
+      when: {species: dog}
+    - do: Brush regularly instead, and provide shade and water.
+      when: {species: cat}
 
 - id: nail-trimming
   match:
@@ -181,8 +192,12 @@
     - text: Grooming is an essential part of a pet’s health care.
       sources: [mcdonald-2022-grooming]
       when: {species: cat}
+    - text: Nails that click on the floor are due for a trim.
+      when: {species: dog}
+    - text: Press the pad gently to show the claw. Older cats’ claws can grow into the pad.
+      when: {species: cat}
   steps:
-    - do: Stay clear of the pink quick. On dark nails take thin slivers, and don’t forget the dewclaws.
+    - do: Use pet clippers, and stay clear of the pink quick, which hurts and bleeds. On dark nails take thin slivers, and don’t forget the dewclaws.
     - do: Do one or two at a time, with treats, and stop before {name} struggles. A vet or groomer can show you.
     - do: If one bleeds, press on styptic powder or cornstarch for a few minutes.
 
@@ -221,6 +236,7 @@
     - text: Red, sore eyes in cats often come from an infection that needs prescription treatment.
       sources: [gruffydd-jones-2009-chlamydia-conjunctivitis]
       when: {species: cat}
+    - Tear stains are usually cosmetic. Wipe and dry daily with a fresh pad for each eye, and have constant watering checked.
   steps:
     - avoid: Don’t use human eye drops, leftover drops or stain removers near the eye.
     - call: See a vet the same day for squinting, redness, cloudiness or yellow discharge.
@@ -236,7 +252,7 @@
       sources: [corbee-2022-anal-sac-disease]
   steps:
     - call: Scooting, licking or a fishy smell calls for a vet, who can empty them and look for the cause. Go the same day for swelling or pain.
-    - do: Firm stools and a lean weight help.
+    - do: Firm stools and a lean weight help. Keep worming up to date, and don’t squeeze the glands yourself unless your vet has shown you.
 
 - id: hairballs
   species: cat
@@ -267,6 +283,7 @@
       sources: [ellis-2022-aaha-canine-vaccination]
   steps:
     - do: Rinse the eyes with plain water, then wash the coat outdoors with a skunk shampoo, keeping it off the face.
+    - call: Call your vet if the eyes stay red, and check that {name}’s rabies vaccine is current.
   go_now:
     - "{name} was bitten, since skunks can carry rabies, or is squinting, weak or vomiting."
 
@@ -293,3 +310,5 @@
     - Don’t trim whiskers. They are touch sensors that help a pet judge space.
   facts:
     - Finding a shed one now and then is normal, and cut ones grow back in two to three months.
+  steps:
+    - call: See your vet if many fall out at once, or the skin is sore.

@@ -2,7 +2,7 @@
   match:
     - christmas, xmas, thanksgiving, halloween, easter, holiday season + danger*, safe*, hazard, watch, toxic, avoid, careful
   openings:
-    - Holidays bring extra hazards within reach.
+    - The main holiday dangers are rich or toxic food, decorations, plants and doors left open.
   facts:
     - text: Chocolate, raisins, onions, alcohol and xylitol are toxic.
       sources: [cortinovis-2016-toxic-foods]
@@ -13,6 +13,7 @@
       when: {species: cat}
   steps:
     - do: Keep bones, fatty leftovers, batteries and the trash out of reach, and give {name} a quiet room.
+    - do: Ask guests not to share food, and to keep bags and medicines shut away.
   go_now:
     - "{name} may have swallowed any of these."
 
@@ -34,6 +35,7 @@
     - Also avoid oleander, azalea, foxglove, yew, lily of the valley and spring bulbs. Pothos, monstera and peace lily irritate the mouth.
   steps:
     - do: Safe choices include spider plants, Boston ferns, orchids, roses and sunflowers.
+    - do: Remove toxic plants and bouquets, since a high shelf may not be enough.
   go_now:
     - "{name} has chewed a toxic or unknown plant. Bring a piece or a photo."
 
@@ -50,7 +52,9 @@
       sources: [khan-2012-nsaids]
     - The worst household hazards also include antifreeze, rodent and slug bait, drain cleaner and detergent pods.
   steps:
-    - do: After pest control, follow the company’s waiting time, and wash bowls and bedding.
+    - do: Dilute cleaners as labeled, and rinse floors and bowls. After pest control, follow the company’s waiting time.
+    - avoid: Avoid phenol and pine disinfectants, which are especially toxic to cats.
+      when: {species: cat}
   go_now:
     - "{name} has swallowed or walked through a chemical, or is drooling, coughing or trembling."
 
@@ -64,7 +68,7 @@
     - text: Of cats treated after a high fall, 46% had a broken leg and a third had chest injuries.
       sources: [vnuk-2004-high-rise-falls]
   steps:
-    - do: Fit secure screens or netting.
+    - do: Fit secure screens or netting, and keep {name} off an open balcony. Tilted windows can trap a cat.
   go_now:
     - "{name} has fallen from a height, even if {they} seems fine."
 
@@ -80,6 +84,7 @@
       when: {species: cat}
   steps:
     - do: Smoke or vape outdoors, and keep cigarettes, pouches and vape liquid locked away.
+    - do: In wildfire smoke, keep {name} indoors with the windows shut. See your vet about any cough or wheeze.
   go_now:
     - "{name} has swallowed anything containing nicotine or cannabis."
 
@@ -91,6 +96,7 @@
   steps:
     - do: Avoid long, dry grass in summer, and check between the toes and around the ears afterward.
     - call: See a vet the same day for sudden head shaking, sneezing fits, squinting or a swelling between the toes.
+    - avoid: Don’t dig for an embedded seed. It won’t come out by itself, so leave it to your vet.
 
 - id: disaster-plan
   strong_match:
@@ -101,6 +107,7 @@
     - do: Pack a week of food, water and medicine, a carrier or leash, vaccine records and a recent photo.
     - do: Keep the microchip details current. A wrong phone number is the most common reason that owners can’t be found.
       sources: [lord-2009-microchips]
+    - avoid: Leave early, and never leave {them} behind, tied up or caged.
 
 - id: standing-water
   species: dog
@@ -116,6 +123,9 @@
     - do: Carry fresh water on walks.
     - do: Keep the yearly leptospirosis vaccine current.
       sources: [sykes-2023-leptospirosis-consensus]
+    - call: Call your vet about vomiting, diarrhea or lethargy afterward.
+  go_now:
+    - "{name} may have drunk water with algae scum or antifreeze in it."
 
 - id: christmas-tree
   strong_match:
@@ -127,6 +137,7 @@
     - avoid: Skip tinsel and ribbon. Swallowed string-like things are especially dangerous for cats.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
     - do: Keep glass ornaments, chocolate and cords out of reach, and offer a better place to climb or chew.
+    - avoid: Put no additives in the water, and keep holly, mistletoe and lilies out of reach.
   go_now:
     - "{name} may have swallowed tinsel, an ornament or chocolate, or has bitten a cord."
 

@@ -36,8 +36,13 @@
       sources: [taylor-2022-medicating-cats]
       when: {species: cat}
   steps:
+    - do: Check that it can go with food, and watch that it is swallowed.
     - do: If that fails, tip the head up, place it far back on the tongue, close the mouth and stroke the throat. Follow with a little water or food.
     - call: Ask your vet before crushing anything, and whether it comes as a liquid or flavored form.
+    - do: Wrapping {name} in a towel helps. Never give a pill dry, since it can stick in the throat.
+      when: {species: cat}
+    - avoid: If you use peanut butter, check that it has no xylitol.
+      when: {species: dog}
 
 - id: prescription-changes
   strong_match:
@@ -69,7 +74,7 @@
       sources: [marks-2011-enteropathogenic-bacteria]
   steps:
     - avoid: Don’t use leftovers, or another pet’s or a person’s medicine. The drug or dose may be wrong, and it can mask the problem.
-    - call: Call your vet before stopping early, or about vomiting, diarrhea or a rash.
+    - call: Finish the course even if {they} seems better. Call your vet about vomiting, diarrhea, a rash or no improvement.
 
 - id: making-a-pet-vomit
   strong_match:
@@ -105,6 +110,7 @@
   steps:
     - do: Ask about blood tests beforehand and monitoring during it, and list every medicine {name} takes.
     - do: Follow the clinic’s fasting instructions, which differ for very young and diabetic pets.
+    - do: Expect grogginess for about a day. Keep {them} warm, quiet and indoors, and offer a small meal.
 
 - id: blood-tests
   match:
@@ -124,6 +130,7 @@
       when: {species: cat}
   steps:
     - do: One value is not a diagnosis, so go through the results with your vet. You can ask me about any value by name.
+    - do: Ask the clinic whether {name} should fast first.
 
 - id: kidney-values
   strong_match:
@@ -180,7 +187,7 @@
     - text: A normal T4 doesn’t always rule it out.
       sources: [peterson-2001-thyroxine-cats]
   steps:
-    - call: "Ask your vet about the options: daily medicine, radioactive iodine, a special diet or surgery."
+    - call: Ask your vet about daily medicine, radioactive iodine, a special diet or surgery. Follow-up blood tests check the thyroid and kidneys.
 
 - id: hypothyroidism
   species: dog
@@ -193,7 +200,7 @@
       sources: [oneill-2022-hypothyroidism]
     - Other illnesses and some medicines also lower T4, so vets confirm it with more tests.
   steps:
-    - call: Ask your vet about testing, and about rechecks to set the dose.
+    - call: Ask your vet about a blood test, and about rechecks to set the dose. Don’t stop the medicine when {name} improves.
 
 - id: urine-sample
   strong_match:
@@ -208,6 +215,7 @@
       sources: [iris-2019-kidney-disease-staging]
   steps:
     - do: Take it to the vet within a couple of hours, or refrigerate it for the same day.
+    - do: A few spoonfuls are enough. If you can’t get one, your vet can collect it.
   go_now:
     - "{name} strains and passes little or no urine."
 
@@ -224,6 +232,7 @@
     - text: Many Maine Coons with a heart-disease variant have normal hearts, and a few without it have the disease.
       sources: [mary-2010-maine-coon-cardiomyopathy]
       when: {species: cat}
+    - It usually takes a cheek swab. Accuracy varies by company, and a clear result doesn’t replace checkups.
   steps:
     - call: Go through the results with your vet before changing anything.
 
@@ -253,6 +262,7 @@
       sources: [khan-2012-nsaids]
   steps:
     - avoid: Never stop a steroid suddenly, combine it with an anti-inflammatory painkiller, or restrict water.
+    - do: Give it as prescribed, usually with food, and allow extra toilet trips. Tell your vet if side effects are severe.
   go_now:
     - There is repeated vomiting, black stool or weakness.
 
@@ -271,7 +281,7 @@
       when: {species: cat}
   steps:
     - call: Call right away, even out of hours, if it is insulin, a steroid, or a seizure or heart medicine.
-    - do: A medication reminder here can help you keep track.
+    - do: If {name} vomited or spat out a dose, ask your vet before repeating it. A reminder here can help you keep track.
 
 - id: giving-drops
   strong_match:

@@ -9,7 +9,7 @@
       sources: [holm-2004-hot-spots]
   steps:
     - call: See your vet within a day or two, to have it clipped, cleaned and treated.
-    - do: Use a cone to stop the licking, and don’t apply human creams.
+    - do: Use a cone to stop the licking, keep it clean and dry, and keep up flea control. Don’t apply human creams.
 
 - id: cherry-eye
   species: dog
@@ -22,6 +22,7 @@
       sources: [oneill-2022-cherry-eye]
   steps:
     - call: See your vet within a few days, or the same day for squinting. Don’t push it back yourself.
+    - do: Stop {name} rubbing it, with a cone if needed. The other eye can be affected later.
 
 - id: tracheal-collapse
   species: dog
@@ -34,6 +35,7 @@
       sources: [kim-2024-tracheal-collapse]
   steps:
     - do: Use a harness instead of a collar, keep {name} lean and cool, and avoid smoke.
+    - call: See your vet to confirm it, since heart disease can sound similar. A video of the cough helps.
   go_now:
     - Breathing is a struggle, the gums turn blue or {they} faints.
 

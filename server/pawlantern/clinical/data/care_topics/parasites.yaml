@@ -22,7 +22,7 @@
     - Don’t wait to see worms before treating.
   steps:
     - do: Use a product that your vet recommends, dosed for {name}’s species and current weight. A hunter needs one that covers tapeworms too.
-    - do: Pick up stools promptly and wash your hands.
+    - do: Pick up stools promptly, wash your hands and keep up flea control.
 
 - id: tapeworm
   strong_match:
@@ -35,6 +35,7 @@
       sources: [rust-2017-cat-fleas]
   steps:
     - call: Ask your vet for a wormer that covers tapeworms, since many don’t, and treat every pet for fleas at the same time.
+    - do: Wash bedding and your hands. It comes back unless the fleas or hunting stop.
 
 - id: heartworm
   strong_match:
@@ -58,8 +59,10 @@
     - text: Mosquitoes get inside, so indoor cats are at risk too.
       when: {species: cat}
   steps:
-    - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old. Test dogs yearly.
+    - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old.
     - call: If a dose is late, call your vet. Don’t double up, and ask whether a test is needed.
+    - do: Test before starting an adult dog on it, and then yearly.
+      when: {species: dog}
 
 - id: lungworm
   strong_match:
@@ -72,6 +75,7 @@
       sources: [mcnamara-2018-deworming]
   steps:
     - do: Ask your vet whether it occurs locally. Only some wormers cover it. Bring in toys and water bowls overnight.
+    - call: If {name} has eaten one or is coughing, call your vet. It is treatable when caught early.
   go_now:
     - "{name} has trouble breathing or unexplained bleeding."
 
@@ -158,7 +162,8 @@
     - text: A treatment that seems to fail has often been used the wrong way.
       sources: [halos-2014-flea-control]
   steps:
-    - do: Put spot-ons on the skin where {name} can’t lick, and avoid baths and swimming for two days either side.
+    - do: Use only one made for {name}’s species and weight. Put spot-ons on the skin where {they} can’t lick, and avoid baths and swimming for two days either side.
+    - avoid: Don’t split doses or combine products, and keep pets apart until a spot-on dries.
   go_now:
     - "{name} trembles, drools heavily or has a seizure after a dose."
 
@@ -179,7 +184,7 @@
       sources: [leister-2018-tick-paralysis]
       when: {species: cat}
   steps:
-    - do: Grip it close to the skin with a tick tool or fine tweezers, and ease it out steadily without squeezing its body. Clean the spot. A leftover mouthpart usually works its way out.
+    - do: Grip it close to the skin and ease it out steadily, without squeezing its body. Clean the spot, check for more, and use a tick preventive.
     - avoid: Don’t burn it or smother it with petroleum jelly or alcohol.
     - call: See your vet for a sore bite site, or fever, limping, tiredness or poor appetite in the next weeks.
   go_now:
@@ -211,6 +216,7 @@
   steps:
     - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
       sources: [sutton-2007-permethrin]
+    - do: Check the ears, neck, armpits and toes, and remove any tick promptly with a tick tool.
   go_now:
     - "{name} becomes wobbly or weak, or has a changed voice or trouble breathing."
 
@@ -228,6 +234,7 @@
     - text: Vets use skin samples to tell parasites from allergies.
       sources: [hensel-2015-atopic-dermatitis]
       when: {species: dog}
+    - Ear mites leave dark debris like coffee grounds, but so can an infection.
   steps:
     - call: Have your vet confirm it. Prescription treatments work well, and every pet in the home may need one.
     - avoid: Don’t put oil, vinegar or over-the-counter drops in the ear.
@@ -243,6 +250,7 @@
       sources: [bouzid-2015-giardia]
   steps:
     - do: Finish the treatment your vet prescribes, pick up stools at once, wash bedding and bathe {name} at the end. Wash your hands well.
+    - call: A stool test confirms it. Reinfection is common, so ask about a retest if diarrhea continues.
 
 - id: ringworm
   strong_match:
@@ -259,3 +267,4 @@
     - do: Clearing it takes antifungal medicine by mouth, treatment of the coat and thorough cleaning of the home.
       sources: [moriello-2017-ringworm]
     - call: See your vet to confirm it, wash your hands after handling, and see a doctor about any rash of your own.
+    - do: Treatment takes weeks. Keep {name} apart from children and other pets, and have those pets checked.

@@ -22,7 +22,7 @@
     - text: Spayed dogs have about twice the odds of leaking urine.
       sources: [oneill-2017-urinary-incontinence]
       when: {sex: female}
-    - text: Neutering prevents testicular cancer and reduces roaming, marking and prostate trouble. It won’t fix fear or training problems.
+    - text: Neutering prevents testicular cancer and reduces roaming, marking and prostate trouble. It won’t fix fear or replace training.
       when: {sex: male}
   steps:
     - do: Expect to feed less afterward, since neutered dogs need fewer calories.
@@ -41,9 +41,13 @@
   facts:
     - text: Spaying before 6 months was linked to a 91% lower risk of mammary cancer, and having a litter made no difference.
       sources: [overley-2005-spaying-cats]
-    - It prevents pregnancy and womb infection in females, and greatly reduces spraying, fighting and roaming in males.
+    - text: It prevents pregnancy, heats and womb infection.
+      when: {sex: female}
+    - text: It greatly reduces spraying, fighting and roaming, but he can stay fertile for several weeks afterward.
+      when: {sex: male}
   steps:
     - do: Keep {name} indoors and away from unneutered cats until then, and feed a little less afterward.
+    - do: It is routine day surgery, and recovery takes a few days to two weeks.
 
 - id: litter-before-spaying
   strong_match:
@@ -76,8 +80,10 @@
       sources: [quimby-2021-feline-life-stage]
       when: {species: cat}
   steps:
-    - do: Cut portions by about a fifth and watch {name}’s waist.
+    - do: Weight gain is common but avoidable. Cut portions by about a fifth, keep up exercise and watch {name}’s waist.
     - call: For a fearful or aggressive pet, get behavior advice before deciding.
+    - do: Keep up reward-based training. Behavior changes take weeks, and learned habits may stay.
+      when: {species: dog}
 
 - id: surgery-aftercare
   strong_match:
@@ -99,8 +105,11 @@
     - do: Keep the cone on the whole time, because licking can open a wound in minutes.
     - do: If the cone rubs or stops {name} drinking, ask about an alternative.
       sources: [shenoda-2020-elizabethan-collars]
-    - avoid: Allow no running, jumping or baths, and give only the pain relief prescribed. Keep cats indoors and dogs on a leash.
-    - call: Check the wound daily, and call about swelling, discharge or a bad smell.
+    - avoid: Allow no running, jumping or baths, and only short leash walks. Give only the pain relief prescribed.
+      when: {species: dog}
+    - call: Check the wound daily. Call about redness, swelling, discharge or a day without eating.
+    - avoid: Keep {them} indoors, with no jumping or baths. Give only the pain relief prescribed.
+      when: {species: cat}
   go_now:
     - The wound opens or keeps bleeding, or {name} is weak or has pale gums.
 
@@ -132,6 +141,8 @@
       when: {species: dog}
     - do: Keep her indoors and away from unneutered males, including relatives. Spaying stops the cycles.
       when: {species: cat}
+    - call: Spaying is usually done two to three months after a heat.
+      when: {species: dog}
   go_now:
     - She is listless, very thirsty, vomiting or has pus-like discharge after a heat.
 
@@ -157,8 +168,9 @@
       sources: [holst-2015-dystocia-cats]
       when: {species: cat}
   steps:
-    - do: Change gradually to a complete puppy or kitten food, feed more in the last weeks, and set up a quiet nest. Don’t add calcium.
-    - call: Ask your vet before any medicine, vaccine or flea product. After an unplanned mating, call soon to discuss options.
+    - do: Change gradually to a complete puppy or kitten food. Increase the amount in late pregnancy and while she nurses, in small, frequent meals. Don’t add calcium.
+    - call: Ask your vet before any medicine, vaccine or flea product, and call soon after an unplanned mating.
+    - do: Set up a quiet nest.
   go_now:
     - She strains for 30 minutes with no birth, over two hours pass between births, or there is heavy bleeding, green discharge before the first birth, or tremors.
 
@@ -174,6 +186,7 @@
   steps:
     - avoid: Don’t squeeze the teats or let her lick them, which makes more milk.
     - call: See your vet if she could be pregnant, is unwell, or has hot or painful glands. Spaying later prevents it.
+    - do: Distract her with walks and play, and quietly remove the toys that she mothers.
 
 - id: pyometra
   strong_match:
@@ -183,6 +196,8 @@
   facts:
     - text: It mainly affects middle-aged and older pets in the four months after a heat, and early surgery is the safest treatment.
       sources: [hagman-2018-pyometra]
+  steps:
+    - call: Don’t wait or treat it at home. It usually needs an emergency spay.
   go_now:
     - An unspayed female is listless, off food, very thirsty, vomiting, swollen in the belly or has discharge. There isn’t always discharge.
 
@@ -203,7 +218,7 @@
       when: {species: cat}
   steps:
     - do: Warm an orphan first, then feed a puppy or kitten milk replacer every two to three hours, belly down. Wipe the bottom to prompt toileting, and weigh daily.
-    - avoid: Don’t use cow’s milk.
+    - avoid: Don’t use cow’s milk, or feed one that is cold or on its back.
     - call: Have a vet see any orphan within a day.
   go_now:
     - A newborn is cold, limp, crying constantly or won’t suckle.

@@ -14,6 +14,7 @@
   steps:
     - do: Keeping {name} lean, with regular gentle exercise, does more for joints than any supplement.
     - call: If {they} is stiff or sore, see your vet for pain relief that works.
+    - do: If you try one, choose a pet product, since human ones can contain xylitol.
 
 - id: fish-oil
   strong_match:
@@ -24,6 +25,7 @@
     - text: Omega-3 supplements and diets eased arthritis pain in trials.
       sources: [barbeau-gregoire-2022-joint-supplements]
     - Too much causes diarrhea and weight gain. Cod liver oil can overload vitamins A and D.
+    - A complete food already covers a healthy pet’s needs.
   steps:
     - call: Use a product made for pets, and ask your vet for the amount, especially after pancreatitis or before surgery.
 
@@ -60,7 +62,7 @@
       sources: [marks-2011-enteropathogenic-bacteria]
       when: {species: cat}
   steps:
-    - do: A healthy pet doesn’t need one. If you try one, use a veterinary product.
+    - do: A healthy pet doesn’t need one. If you try one, use a veterinary product rather than yogurt or a human one.
     - call: See your vet for diarrhea that lasts more than two days or keeps coming back.
 
 - id: cbd
@@ -72,7 +74,9 @@
   facts:
     - text: It eased arthritis pain somewhat in trials, less than omega-3 fats did.
       sources: [barbeau-gregoire-2022-joint-supplements]
-    - There is little evidence for anxiety, or for cats. It can affect the liver and interact with other medicines.
+    - There is little evidence for anxiety. It can affect the liver and interact with other medicines, and doesn’t replace proven treatment.
+    - text: It has barely been studied in cats.
+      when: {species: cat}
   steps:
     - avoid: Never use a product with THC, which is toxic. Cannabis poisons pets, causing wobbliness and drowsiness.
       sources: [amissah-2022-cannabis]

@@ -27,6 +27,8 @@
     - do: Skip food for a few hours beforehand, keep the car cool, and stop every two to three hours to offer water.
     - call: For sickness or fear, ask your vet about prescription medicine rather than using a human one.
     - avoid: Never leave {name} in a parked car.
+    - do: Keep the carrier shut and covered, and offer a litter box only with the car doors closed.
+      when: {species: cat}
 
 - id: air-travel
   strong_match:
@@ -45,6 +47,7 @@
   steps:
     - do: Get {name} used to the carrier for weeks beforehand, and choose the cabin and a direct flight if you can. Flat-faced pets shouldn’t fly in cargo.
     - avoid: Don’t sedate for a flight unless your vet prescribes it.
+    - call: Book a vet visit early, to check fitness to fly and the paperwork.
 
 - id: carrier-and-vet-visits
   strong_match:
@@ -68,6 +71,10 @@
     - do: Drop in at the clinic just for treats, and practice gentle handling at home.
       when: {species: dog}
     - call: If {name} panics, ask your vet about calming medicine to give before visits.
+    - avoid: Don’t chase {name} or force {them} in. A sturdy carrier that opens at the top is easiest.
+      when: {species: cat}
+    - do: Bring favorite treats, and wait outside if the waiting room is too much. Never force or scold.
+      when: {species: dog}
 
 - id: moving-house
   strong_match:
@@ -87,6 +94,7 @@
       when: {species: dog}
     - do: Update the microchip. A wrong phone number is the most common reason that owners can’t be found.
       sources: [lord-2009-microchips]
+    - do: On moving day, keep {name} shut in a safe room or carrier. Expect a few weeks of settling in.
 
 - id: time-alone
   match:
@@ -118,8 +126,11 @@
       sources: [ellis-2013-feline-environmental-needs]
       when: {species: cat}
   steps:
-    - do: Build up gradually, and leave water, a comfortable place and a food puzzle.
-    - do: Give any sitter or boarding facility your vet’s number, and check vaccines well ahead.
+    - do: Build up gradually, and leave fresh water, a comfortable place and a food puzzle.
+    - do: Give a walk and a toilet break before you go.
+      when: {species: dog}
+    - do: Leave clean litter. An automatic feeder doesn’t replace a daily visit.
+      when: {species: cat}
 
 - id: microchips
   match:
@@ -140,6 +151,7 @@
   steps:
     - do: Register it and keep your phone number current. A wrong number is the most common reason that owners aren’t found.
       sources: [lord-2009-microchips]
+    - do: It takes seconds and needs no anesthesia. Keep an ID tag on as well.
 
 - id: new-pet
   match:
@@ -152,7 +164,9 @@
       text: Expect some crying at first. Let {name} sleep near you, keep things calm, and plan on a toilet trip or two.
       when: {species: dog}
   openings:
-    - Give a new pet a quiet room, a steady routine and time. Settling in can take weeks, and hiding at first is normal.
+    - text: Start a new cat in one quiet room with a litter box, food, water and a hiding place. Settling in takes weeks, and hiding at first is normal.
+      when: {species: cat}
+    - Give a new dog a quiet place to rest, a steady routine and time. Settling in can take weeks.
   steps:
     - do: Book a vet visit in the first week for vaccines, parasite control and a microchip.
     - do: Have a new cat tested for FeLV and FIV.
@@ -162,6 +176,8 @@
       sources: [cline-2021-aaha-nutrition-guidelines]
     - do: Put medicines, cords, string, toxic plants and trash out of reach, and let {name} come to you.
     - call: Call your vet if {they} eats nothing for a day, or sooner for a puppy or kitten.
+    - do: Keep {them} indoors for several weeks.
+      when: {species: cat}
 
 - id: cost-and-insurance
   match:
@@ -179,6 +195,7 @@
   steps:
     - do: Buy early, since existing conditions are excluded. Compare limits, deductibles, waiting periods and dental cover.
     - do: Prices vary a lot by area, so ask for a written estimate. Charities, vet schools and payment plans can help.
+    - do: Routine care usually isn’t covered, and premiums rise with age.
 
 - id: zoonoses
   match:
@@ -200,7 +217,7 @@
     - Roundworms, ringworm, Giardia and Salmonella are the usual ones. Young children and anyone pregnant, elderly or immunocompromised need the most care.
   steps:
     - do: Wash your hands after handling stools, keep up parasite control, and don’t allow licking of mouths or wounds.
-    - call: See a doctor about any bite that breaks the skin.
+    - call: Wash any bite or scratch that breaks the skin, and see a doctor about a bite.
 
 - id: human-colds
   strong_match:
@@ -216,6 +233,7 @@
   steps:
     - do: If you are ill, wash your hands and avoid face contact. To avoid bird flu, keep {name} from raw poultry, raw milk and dead birds.
     - avoid: Never give human cold medicine.
+    - call: See your vet if {they} coughs, stops eating or sneezes for more than a few days.
 
 - id: toxoplasmosis
   species: cat
@@ -231,7 +249,7 @@
       sources: [hartmann-2013-toxoplasma]
   steps:
     - do: If you are pregnant or immunocompromised, have someone else scoop the litter daily, or wear gloves and wash your hands.
-    - avoid: Don’t feed {name} raw meat.
+    - avoid: Don’t feed {name} raw meat or let {them} hunt. Wear gloves for gardening, and cook your own meat well.
     - call: Talk to your doctor or midwife about your own risk.
 
 - id: children
@@ -254,5 +272,5 @@
       sources: [ellis-2013-feline-environmental-needs]
       when: {species: cat}
   steps:
-    - do: Change routines well before a baby arrives, give {name} a child-free retreat, and reward calm behavior. Keep pets out of the crib.
+    - do: Change routines well before a baby arrives, give {name} a child-free retreat, and reward calm behavior. Keep pets out of the baby’s sleeping space.
     - do: Teach children not to hug or climb on a pet, and to leave it alone when it is eating, sleeping or walking away. Lip licking and turning away mean “stop”.

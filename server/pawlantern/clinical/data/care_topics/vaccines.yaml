@@ -36,6 +36,8 @@
       when: {species: cat, under_age_months: 6}
     - call: "Review vaccines with your vet every year. If one is overdue, book now: it seldom means starting over, and a titer test can check some."
       when: {min_age_months: 6}
+    - do: A booster follows at about a year.
+      when: {species: dog, under_age_months: 12}
 
 - id: puppy-first-walks
   species: dog
@@ -72,7 +74,7 @@
   steps:
     - do: After the first booster, the live panleukopenia, herpesvirus and calicivirus vaccine is repeated every three years.
       sources: [stone-2020-aaha-aafp-feline-vaccination]
-    - call: Your vet will set the booster schedule for {name}.
+    - call: Keep a yearly checkup, where your vet will set {name}’s boosters and parasite control.
 
 - id: vaccine-side-effects
   strong_match:
@@ -89,9 +91,10 @@
     - text: Guidelines strongly advise vaccinating every dog and cat.
       sources: [squires-2024-wsava-vaccination]
   steps:
-    - call: Call your vet if signs last over two days, or a lump at the site grows or remains after a month.
+    - call: Call your vet now if the face swells or hives appear.
+    - call: Also call if signs last over two days, or a lump at the site grows or remains after a month. Mention any reaction before the next vaccine.
   go_now:
-    - The face swells, or there are hives, repeated vomiting, trouble breathing or collapse.
+    - There is vomiting, weakness, trouble breathing or collapse.
 
 - id: rabies
   strong_match:
@@ -105,6 +108,8 @@
     - text: Rabies is a core vaccine.
       sources: [ellis-2022-aaha-canine-vaccination, stone-2020-aaha-aafp-feline-vaccination]
     - The first dose is given from about 12 weeks, with a booster a year later, then every one to three years as the product and local law require. Rabies-free countries need it only for travel.
+    - text: Indoor cats need it too, since bats get inside and cats escape.
+      when: {species: cat}
   go_now:
     - "{name} has been bitten by, or has touched, a bat or other wild animal. A person who is bitten should wash the wound and call a doctor right away."
 
@@ -121,7 +126,7 @@
     - text: It affects all kinds of dogs, including small city dogs, and people can catch it. Experts advise vaccinating every dog each year.
       sources: [sykes-2023-leptospirosis-consensus]
   steps:
-    - do: The vaccine starts with two doses. Keep {name} from drinking from puddles and ponds.
+    - do: The vaccine starts with two doses, two to four weeks apart, and serious reactions are rare. Keep {name} from drinking from puddles and ponds.
   go_now:
     - "{name} has fever, vomiting, yellow gums or a sudden change in thirst or urination."
 
@@ -142,7 +147,7 @@
       sources: [ellis-2022-aaha-canine-vaccination]
   steps:
     - do: For boarding or daycare, ask what they require and vaccinate at least two weeks ahead. It reduces illness but can’t prevent every case.
-    - do: Keep a coughing dog away from others until a week or two after the cough stops.
+    - do: Rest a coughing dog, use a harness, and stay away from other dogs until a week or two after it stops.
     - call: See your vet for fever, lethargy, loss of appetite or a cough lasting over 10 days.
       sources: [lappin-2017-respiratory-antimicrobials]
   go_now:
@@ -166,5 +171,6 @@
     - Parvovirus spreads in stool and survives for months on ground, shoes and bedding.
   steps:
     - do: Finish the whole vaccine series, and until then avoid places used by unknown animals.
+    - do: After a case, isolate the pet and clean with diluted bleach, since most cleaners don’t kill it.
   go_now:
     - A young or unvaccinated pet is vomiting, listless or has bloody diarrhea. Phone ahead.
