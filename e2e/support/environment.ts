@@ -14,13 +14,12 @@ function replacePath(url: string, path: string): string {
   return parsedUrl.href;
 }
 
+const databaseUrl = process.env.DATABASE_URL || 'postgresql://localhost:5432/pawlantern_dev';
+
 /** The test server's settings: the developer's PostgreSQL and Redis, with databases of its own. */
 export const serverEnvironment = {
   API_PORT: String(API_PORT),
-  DATABASE_URL: replacePath(
-    process.env.DATABASE_URL || 'postgresql://localhost:5432',
-    '/pawlantern_e2e',
-  ),
+  DATABASE_URL: replacePath(databaseUrl, `${new URL(databaseUrl).pathname}_e2e`),
   REDIS_URL: replacePath(process.env.REDIS_URL || 'redis://localhost:6379', '/9'),
   MEDIA_DIRECTORY: 'var/e2e-media',
 };
