@@ -31,7 +31,9 @@ export async function inspectScreen(
   for (const theme of ['dark', 'light'] as const) {
     await setTheme(page, theme);
     // Polling keeps a toast or a dialog that is still fading from failing the contrast rule.
-    await softExpect.poll(() => findSeriousViolations(page), `${name}, ${theme}`).toEqual([]);
+    await softExpect
+      .poll(() => findSeriousViolations(page, theme), `${name}, ${theme}`)
+      .toEqual([]);
     for (const viewport of directory ? viewports : []) {
       await page.setViewportSize(viewport);
       await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -50,14 +52,14 @@ async function setTheme(page: Page, theme: Theme): Promise<void> {
   await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // The pages have no frames, and this mode opens no second tab for each run.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // This rule is about hardware keyboards in a browser. A phone scrolls by touch.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
+async function findSeriousViolations(page: Page, theme: Theme): Promise<string[]> {
+  // The pages have no frames, and legacy mode opens no second tab for each run.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  // The themes differ only in color, so the other rules run once.
+  if (theme === 'dark') axe.withRules(['color-contrast', 'link-in-text-block']);
+  // A phone scrolls by touch, not by keyboard. `region` is slow, and never serious.
+  else axe.disableRules(['scrollable-region-focusable', 'region']);
+  const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
