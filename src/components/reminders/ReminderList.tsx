@@ -34,7 +34,10 @@ export function ReminderList({ pet, onAdd }: ReminderListProps) {
   const findPet = (petId: string) => pets.find(({ id }) => id === petId);
   const isShown = ({ petId }: { petId: string }) => (pet ? petId === pet.id : !!findPet(petId));
   // One at a time, so that proposals do not push today's doses off the screen.
-  const proposal = allProposals.find(isShown);
+  const proposal = allProposals
+    .filter(isShown)
+    .sort((a, b) => a.dueOn.localeCompare(b.dueOn))
+    .at(0);
 
   function getEmptyMessage() {
     if (!pet) return t('empty.allPetsMessage');
