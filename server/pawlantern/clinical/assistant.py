@@ -23,7 +23,10 @@ from pawlantern.clinical.triage.state import Dialog, Step, get_subject_context
 from pawlantern.clinical.triage.subject import find_other_animal
 from pawlantern.clinical.turns import DialogState, OwnerMessage, Turn
 
-PHOTO_NOTICE = "I can’t see what’s in a photo, so I’m going by your words."
+PHOTO_NOTICE = (
+    "If that’s vet paperwork, I’ll read it and file it in a moment. "
+    "I can’t see anything else in a photo, so I’m going by your words."
+)
 UNREADABLE_NOTICE = "I’m sorry, I couldn’t understand that, and I can only read English."
 
 
