@@ -161,3 +161,33 @@ def test_allergy_in_the_history_does_not_make_an_allergy_panel(read_allergies):
 def test_unit_in_a_header_is_read_without_the_words_before_it(read_page):
     (item,) = read_page("Allergen     IgE kU/L\nBeef         0.12", confidence=95).items
     assert item.unit == "kU/L"
+
+
+def test_allergy_line_is_read_from_a_note_with_no_veterinary_word(read_allergies):
+    assert read_allergies("Biscuit eats at 7 and 6.\nAllergies: chicken") == ["chicken"]
+
+
+@pytest.mark.parametrize(
+    "label",
+    [
+        "Allergens: wheat",
+        "Dog food, vet approved\nAllergens: wheat",
+        "Ingredients: lamb, wheat\nKnown allergens: wheat",
+        "Vet approved for a chicken allergy\nIngredients: lamb, wheat",
+    ],
+)
+def test_food_label_gives_no_allergy(read_allergies, label):
+    assert read_allergies(label) == []
+
+
+def test_allergic_is_a_field_label(read_allergies):
+    assert read_allergies("Patient: Juno    ** ALLERGIC: PENICILLIN **") == ["penicillin"]
+
+
+def test_answer_to_the_follow_up_question_of_a_form_is_read(read_allergies):
+    form = "Does your pet have any allergies? [X] Yes [ ] No\nIf yes, please list: salmon"
+    assert read_allergies(form) == ["salmon"]
+
+
+def test_remark_on_frequency_is_not_a_finding(read_allergies):
+    assert read_allergies("Patient: Rolo\nChicken allergy is the most frequent cause.") == []

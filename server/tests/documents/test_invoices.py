@@ -90,3 +90,79 @@ def test_running_balance_is_not_the_line_total(read_page):
         Injection       48.20      213.20
     """)
     assert [item.value for item in reading.items] == ["165.00", "48.20"]
+
+
+@pytest.fixture
+def read_charges(read_page):
+    def read_names(*rows):
+        table = [("Description", "Qty", "Total"), ("Exam", "1", "$50.00"), *rows]
+        lines = (f"{name:36}{quantity:8}{amount}" for name, quantity, amount in table)
+        return [item.name for item in read_page("Oak Vets invoice\n" + "\n".join(lines)).items]
+
+    return read_names
+
+
+@pytest.mark.parametrize(
+    "name", ["Total Health Profile", "Natural Balance 24 lb", "Credit Card Processing Fee"]
+)
+def test_charge_may_have_a_summary_word_in_its_name(read_charges, name):
+    assert read_charges((name, "1", "$9.00")) == ["Exam", name]
+
+
+def test_charge_may_be_an_abbreviated_test(read_charges):
+    assert read_charges(("T4", "1", "$9.00")) == ["Exam", "T4"]
+
+
+def test_charge_may_be_a_whole_number_under_the_total_header(read_charges):
+    assert read_charges(("Extraction", "2", "1,180")) == ["Exam", "Extraction"]
+
+
+def test_tax_with_a_prefix_is_not_a_charge(read_charges):
+    assert read_charges(("ON HST 13%", "", "$6.50")) == ["Exam"]
+
+
+def test_amount_that_repeats_a_total_is_not_a_charge(read_charges):
+    summary = [("Total", "", "$60.00"), ("VAT", "", "$10.00"), ("BACS", "", "$60.00")]
+    assert read_charges(("Swab", "1", "$10.00"), *summary) == ["Exam", "Swab"]
+
+
+def test_heading_that_sums_its_group_is_not_a_charge(read_charges):
+    group = [("Pharmacy", "", "$62.00"), ("Carprofen", "14", "$28.00"), ("Cone", "1", "$34.00")]
+    assert read_charges(*group) == ["Exam", "Carprofen", "Cone"]
+
+
+def test_fee_in_the_terms_is_not_a_charge(read_page):
+    reading = read_page(INVOICE + "    Returned checks are subject to a fee of $25.00")
+    assert reading.items == read_page(INVOICE).items
+
+
+def test_vaccine_included_in_a_package_is_a_dose(read_page):
+    reading = read_page("""
+        Oak Animal Hospital, invoice date: 14 March 2026
+        Puppy package     $145.00
+        DHPP              Included
+    """)
+    assert reading.vaccines == (Vaccine(name="DHPP", given_on=date(2026, 3, 14)),)
+
+
+def test_feline_distemper_reminder_belongs_to_fvrcp(read_page):
+    text = INVOICE.replace("DHPP ", "FVRCP").replace("Distemper/Parvo ", "Feline Distemper")
+    assert read_page(text).vaccines[0].due_on == date(2029, 3, 14)
+
+
+def test_quantity_line_under_a_charge_is_not_a_charge(read_charges):
+    assert read_charges(("Qty 1 x $50.00", "", "")) == ["Exam"]
+
+
+def test_tax_column_is_not_the_line_total(read_page):
+    (item,) = read_page("""
+        Oak Vets invoice
+        Description     Price      GST
+        Exam            $85.00     $7.73
+    """).items
+    assert item.value == "85.00"
+
+
+def test_space_may_group_the_thousands_of_an_amount(read_page):
+    (item,) = read_page("Facture, vétérinaire\nChirurgie     1 260,00 €").items
+    assert item.value == "1260.00"

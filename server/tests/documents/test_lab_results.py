@@ -111,3 +111,41 @@ def test_row_with_an_illegible_value_is_kept_and_marked(read_page):
 def test_negative_result_keeps_its_sign(read_page):
     (item,) = read_page("Lab results\nBase Excess     -8.2     mmol/L     -4 to 4").items
     assert (item.value, item.range_low, item.flag) == ("-8.2", -4, "low")
+
+
+def test_unit_in_the_name_is_the_unit_of_the_result(read_result):
+    item = read_result("ALT (U/L)    188    10-125")
+    assert (item.name, item.unit) == ("ALT", "U/L")
+
+
+@pytest.mark.parametrize("unit", ["s", "per 100 WBC"])
+def test_unit_with_no_slash_is_read(read_result, unit):
+    assert read_result(f"Assay X    8.1    {unit}    6-10").unit == unit
+
+
+def test_results_listed_on_one_line_are_all_read(read_page):
+    items = read_page("Lab results\nBUN 31 mg/dL (7-27), ALT 55 U/L (10-125)").items
+    assert [(item.name, item.value) for item in items] == [("BUN", "31"), ("ALT", "55")]
+
+
+def test_result_and_range_fields_belong_to_the_analyte_above(read_result):
+    item = read_result("Total T4\nResult: 1.4 ug/dL\nReference range: 1.0 - 4.0")
+    assert (item.name, item.value, item.range_high) == ("Total T4", "1.4", 4.0)
+
+
+def test_platelet_estimate_is_not_a_cost_estimate(read_page):
+    reading = read_page("Lab results\nPlatelet Estimate    Adequate\nWBC    11.2 K/uL")
+    assert reading.title == "Blood count"
+
+
+@pytest.mark.parametrize(
+    ("row", "value", "unit"),
+    [
+        ("Protein    1+ (30 mg/dL)", "1+", None),
+        ("Crystals    Struvite 2+", "Struvite 2+", None),
+        ("Epithelial cells    1-2/hpf", "1-2", "/HPF"),
+    ],
+)
+def test_urine_result_is_read_as_printed(read_result, row, value, unit):
+    item = read_result(f"Urinalysis\n{row}")
+    assert (item.value, item.unit) == (value, unit)

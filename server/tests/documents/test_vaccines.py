@@ -125,3 +125,106 @@ def test_card_with_a_column_for_each_vaccine_gives_each_dose(read_doses):
         Date given     19 Feb 2026     20 Feb 2026
         Next due       19 Feb 2029     20 Feb 2027
     """) == ["Tricat 2026-02-19 2029-02-19", "FeLV 2026-02-20 2027-02-20"]
+
+
+@pytest.mark.parametrize(
+    ("cell", "expected"),
+    [("DHPP, Rabies", ["DHPP", "Rabies"]), ("Distemper, Parvo", ["Distemper, Parvo"])],
+)
+def test_cell_gives_one_dose_for_each_distinct_vaccine(read_page, cell, expected):
+    reading = read_page(f"Vaccination record\n18 May 2026    {cell}")
+    assert [vaccine.name for vaccine in reading.vaccines] == expected
+
+
+def test_name_ends_with_its_sentence(read_page):
+    reading = read_page("Vaccination record\nGiven 18 May 2026: Protech C3. His weight is good.")
+    assert reading.vaccines[0].name == "Protech C3"
+
+
+VISIT_TABLE = """
+    Vaccination record
+    Date           Vaccine     Next due       Status
+    2026-04-15     FVRCP       2027-04-15     Current
+                   FeLV        2027-04-15     Current
+                   Rabies      2026-11-20     Overdue
+"""
+
+
+def test_blank_date_repeats_the_date_of_the_visit(read_doses):
+    assert read_doses(VISIT_TABLE)[1] == "FeLV 2026-04-15 2027-04-15"
+
+
+def test_overdue_vaccine_with_a_blank_date_is_not_a_dose(read_doses):
+    assert [dose.split()[0] for dose in read_doses(VISIT_TABLE)] == ["FVRCP", "FeLV"]
+
+
+def test_separate_reminder_goes_to_the_latest_dose(read_doses):
+    assert read_doses("""
+        Vaccination record
+        Vaccine     Given
+        Lyme        2026-07-22
+        Lyme        2026-08-19
+
+        Reminder    Due
+        Lyme        2027-08-19
+    """) == ["Lyme 2026-07-22 None", "Lyme 2026-08-19 2027-08-19"]
+
+
+def test_rabies_certificate_takes_a_due_date_from_any_box(read_doses):
+    assert read_doses("""
+        Rabies Vaccination Certificate
+        Tag no: 26-1182
+        Date vaccinated: 2026-06-18     Next vaccination due by: 2029-06-18
+        Product: Defensor 3
+    """) == ["Rabies 2026-06-18 2029-06-18"]
+
+
+def test_list_under_a_given_heading_holds_the_doses_of_a_visit(read_page):
+    reading = read_page("""
+        Visit summary 2026-06-24
+        Vaccines given today:
+        - Rabies
+        - DHPP
+        Plan
+        - Lyme
+    """)
+    assert [vaccine.name for vaccine in reading.vaccines] == ["Rabies", "DHPP"]
+
+
+def test_tables_side_by_side_keep_their_own_dates(read_doses):
+    assert read_doses("""
+        Vaccine   Given        Due          Vaccine   Given        Due
+        DHP       2026-02-17   2029-02-17   Rabies    2026-03-24   2027-03-24
+    """) == ["DHP 2026-02-17 2029-02-17", "Rabies 2026-03-24 2027-03-24"]
+
+
+def test_dates_in_a_letter_belong_to_the_name_before_them(read_doses):
+    assert read_doses("""
+        Olive received her rabies vaccine on May 14, 2026
+        (due May 14, 2029) and her FVRCP on June 18, 2026 (due June 18, 2027).
+    """) == ["rabies vaccine 2026-05-14 2029-05-14", "FVRCP 2026-06-18 2027-06-18"]
+
+
+def test_each_row_under_a_vaccine_heading_is_a_dose(read_doses):
+    assert read_doses("""
+        Rabies
+        Date given     Due
+        2023-03-15     2024-03-15
+        2024-03-20     2027-03-20
+    """) == ["Rabies 2023-03-15 2024-03-15", "Rabies 2024-03-20 2027-03-20"]
+
+
+def test_only_a_checked_box_is_a_dose(read_doses):
+    assert read_doses("""
+        Date of vaccination: 2026-09-17
+        [X] FVRCP    next due 2029-09-17
+        [ ] FeLV     next due 2026-10-17
+    """) == ["FVRCP 2026-09-17 2029-09-17"]
+
+
+def test_combo_is_a_test_only_for_diseases_with_a_combined_test(read_doses):
+    assert read_doses("""
+        Vaccine             Given
+        Distemper combo     2026-03-14
+        FeLV/FIV combo      2026-03-14
+    """) == ["Distemper combo 2026-03-14 None"]

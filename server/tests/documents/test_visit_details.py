@@ -56,3 +56,20 @@ def test_medication_has_its_strength_and_not_its_directions(read_page):
 )
 def test_weight_is_found_after_a_breed_or_a_date(read_page, text):
     assert read_page(f"Oak Vets\n{text}").weight_kg == 22.4
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("Famotidine: give 10 mg daily", ["Famotidine"]),
+        ("I have started furosemide at 20 mg", ["furosemide"]),
+        ("Morning: give 10 mg", []),
+    ],
+)
+def test_medicine_is_read_before_a_dose_instruction(read_page, line, expected):
+    assert [item.name for item in read_page(f"Patient: Hank\n{line}").items] == expected
+
+
+def test_supplement_is_not_also_a_lab_value(read_page):
+    items = read_page("Prescription\nPatient: Cleo\nVitamin B12 250 mcg weekly").items
+    assert [item.unit for item in items] == ["mcg"]

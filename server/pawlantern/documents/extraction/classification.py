@@ -18,6 +18,11 @@ _ANIMAL_WORDS = compile_words(r"animals?|pets?|dogs?|cats?|pupp(?:y|ies)|kittens
 _CARE_WORDS = compile_words(
     r"clinic|hospital|surgery|consult\w*|exam\w*|allergic|allergies:|mg|rx|dose|treatment|visit"
 )
+_FOOD_LABEL_WORDS = compile_words(
+    r"ingredients:|composition:|guaranteed analysis|analytical constituents|crude (?:protein|fat)"
+    r"|nutrition facts|may contain|best before|allerg\w+ (?:information|advice): contains"
+)
+_PATIENT_FIELD = compile_words(r"patient|client|(?:owner|pet|name):")
 _BILLING_WORDS = compile_words(
     r"invoice|receipt|(?:sub)?total|balance|amount|payment|paid|vat|gst|factuur|rechnung|facture"
     r"|factura|totaal|gesamt\w*|[$£€]"
@@ -30,7 +35,9 @@ _VACCINE_HEADING = compile_words(
     r"certificate|record|proof|history|card|passport|report|\w*pass|summary|status|log"
 )
 _NOTE_TITLES = {
-    "Estimate": compile_words(r"^(?:\w+ )?(?:estimate|quot(?:e|ation))"),
+    "Estimate": compile_words(
+        r"^(?!platelet|plt|wbc|leu[ck]ocyte)(?:\w+ )?(?:estimate|quot(?:e|ation))"
+    ),
     "Discharge notes": compile_words(r"discharge|go(?:ing)?-? home|after care|post-? op\w*"),
     "Prescription": compile_words(r"^(?:\w+ )?prescription(?! (?:diet|fee))|^rx"),
     "Referral letter": compile_words(r"referral (?:letter|summary|report)"),
@@ -51,6 +58,11 @@ _THYROID_IDS = frozenset({"total_t4", "free_t4", "tsh"})
 def is_veterinary(text: str) -> bool:
     is_animal_care = _ANIMAL_WORDS.search(text) and _CARE_WORDS.search(text)
     return bool(is_animal_care or _VETERINARY_WORDS.search(text))
+
+
+def is_food_label(text: str) -> bool:
+    """A vet's diet sheet lists ingredients too, but it names a patient or an owner."""
+    return bool(_FOOD_LABEL_WORDS.search(text)) and not _PATIENT_FIELD.search(text)
 
 
 def find_note_title(rows: Sequence[Row]) -> str | None:

@@ -59,6 +59,7 @@ _ROLE_LABELS = {
         r"(?:date )?(?:given|administered|vaccinated)|(?:vaccin\w+|immuni\w+) date|last done"
         r"|date of (?:vaccination|immuni\w+)|performed|impfdatum"
         r"|(?:1st|2nd|3rd|first|second|third) (?:dose|vacc\w*|shot)|dose \d"
+        r"|received (?:her|his|an?)\b.*\bon$"
     ),
     DateRole.VISIT: compile_words(
         r"visit(?:ed)?|(?:date )?coll(?:ect(?:ed|ion))?|sampled?|sampling|drawn?|taken|seen|service"

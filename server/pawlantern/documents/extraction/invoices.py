@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
+from pawlantern.clinical.lab_values import find_analyte
 from pawlantern.documents.extraction.date_formats import find_printed_dates
 from pawlantern.documents.extraction.money import infer_currency, split_amount
 from pawlantern.documents.extraction.patterns import clean_name, compile_words, count_letters
@@ -23,25 +24,34 @@ _TOTAL_LABEL = compile_words(
 _PRICE_LABEL = compile_words(r"price|cost|fees?|net|prijs|preis|prix|qty|quantity")
 _SUMMARY = compile_words(
     r"^(?:\w+\s+){0,2}(?:sub-? )?tota+l(?! (?:t4|protein|thyrox|hip|ear|bili))\w*"
-    r"|^(?:sales |state |incl\w*\.? |plus )?(?:tax|vat|gst|hst|pst|btw|mwst|ust|tva|iva)"
+    r"|^(?:\w+\.? ){0,2}(?:tax|vat|gst|hst|pst|qst|btw|mwst|ust|tva|iva)"
     r"|^net(?: amount)?$|^netto\w*|balance|amount (?:due|paid|payable|owing|tendered)|to pay"
     r"|payments?|paid|^(?:visa|master card|amex|discover|debit|credit|cash|card"
-    r"|contactless|interac|eftpos|change"
+    r"|contactless|interac|eftpos|change(?: due| given)?$"
     r"|che(?:ck|que)(?: #| no|$)|rounding|deposit|due|tender\w*|care credit|outstanding|received)"
     r"|(?:brought|carried) forward|discount|savings|you saved|\w*summe|gesamt\w*|te betalen"
-    r"|rechnungsbetrag|base imponible"
+    r"|(?:rechnungs|end)betrag|^zzgl|^inkl|settled|à payer|base imponible"
+)
+# A service or product whose name has a word of `_SUMMARY`, such as "Total Health Profile".
+_CHARGE = compile_words(
+    r"(?:total|balance|care|due)(?! for)\b.*\b(?:panel|profile|screen|test|monitoring|count|diet"
+    r"|food|chews?|shampoo|replacement|\d+ (?:mg|ml|lbs?|kg|oz))"
+    r"|^(?:credit|debit|card)\b.*\b(?:fee|surcharge)"
 )
 _CREDIT = compile_words(
     r"credit|refund\w*|coupon|voucher|rebate|return\w*|adjust\w*|off|plan|promo\w*|less|insurance"
     r"|courtesy|loyalty|member\w*|waived|rabatt|korting"
 )
 _DECLINED = compile_words(r"declined")
-_STAFF = compile_words(r"^dr|dvm|mrcvs")
+_STAFF_OR_QUANTITY = compile_words(r"^dr|dvm|mrcvs|^qty|^quantity")
+_TAX_LABEL = compile_words(r"^(?:tax|vat|gst|hst|btw|mwst|tva|iva)")
 _LEADING_FIELDS = re.compile(r"^(?:\d+(?:\.\d+)? ?[xX×@] +|\d{1,2}(?:\.00?)? +(?=[A-Z][a-z]))")
 _TRAILING_FIELDS = re.compile(r"(?:\s+(?:[xX×] ?\d+|\d+ ?@.*|[$£€]?\d+[.,]\d\d))+$")
 _NOTE = re.compile(r"(?i):|\b(?:lot|batch|due|give|dr)\b")
 _MAX_WRAP_DISTANCE = 2.4
 _MIN_WRAPPED_LENGTH = 36
+# After a total, a longer run of words that ends in an amount is a sentence of the terms.
+_MAX_FOOTER_WORD_COUNT = 7
 
 
 @dataclass(frozen=True)
@@ -72,14 +82,33 @@ def find_invoice_lines(rows: Sequence[Row]) -> list[InvoiceLine]:
         if amount < 0 and row.cells[0].is_from_ocr and not _CREDIT.search(row.text):
             # A speck before an amount reads as a minus sign.
             amount, reason = -amount, ReviewReason.UNCLEAR_TEXT
-        is_payment = len(lines) > 1 and totals[-1:] == [amount] and amount >= _sum_lines(lines)
+        is_payment = len(lines) > 1 and amount in totals and amount >= _sum_lines(lines)
         if is_payment or _is_summary(row, name, header):
             totals.append(amount)
+        elif totals and len(row.cells) == 1 and len(row.cells[0].words) > _MAX_FOOTER_WORD_COUNT:
+            continue
         elif name and amount >= 0 and not _DECLINED.search(row.text):
             item = Item(name=name, value=str(amount), unit=currency, review_reason=reason)
             lines.append(InvoiceLine(item, row_index))
+    lines = _drop_group_totals(rows, lines)
     is_from_ocr = rows[0].cells[0].is_from_ocr
     return _mark_unbalanced(lines, totals) if is_from_ocr and totals else lines
+
+
+def _drop_group_totals(rows: Sequence[Row], lines: Sequence[InvoiceLine]) -> list[InvoiceLine]:
+    """Drop a heading such as "Pharmacy  62.00", whose amount sums the fuller rows below it."""
+    charges = []
+    for index, line in enumerate(lines):
+        group: list[InvoiceLine] = []
+        for below in lines[index + 1 :]:
+            if len(rows[below.row_index].cells) <= len(rows[line.row_index].cells):
+                break
+            group.append(below)
+            if _sum_lines(group) >= _sum_lines([line]):
+                break
+        if len(group) < 2 or _sum_lines(group) != _sum_lines([line]):
+            charges.append(line)
+    return charges
 
 
 def _is_summary(row: Row, name: str, header: _Header | None) -> bool:
@@ -88,7 +117,8 @@ def _is_summary(row: Row, name: str, header: _Header | None) -> bool:
         middle = (header.description.left + header.total.left) / 2
         if row.cells[0].left > max(middle, header.description.right):
             return True
-    return any(_SUMMARY.search(clean_name(text)) for text in (name, row.cells[0].text))
+    texts = (name, row.cells[0].text)
+    return not _CHARGE.search(name) and any(_SUMMARY.search(clean_name(text)) for text in texts)
 
 
 def _find_header(rows: Sequence[Row]) -> _Header | None:
@@ -100,6 +130,8 @@ def _find_header(rows: Sequence[Row]) -> _Header | None:
         has_price = _PRICE_LABEL.search(row.text)
         if bool(descriptions) + bool(totals) + bool(has_price) >= 2:
             widest = max(descriptions, key=lambda cell: "desc" in cell.text.lower(), default=None)
+            if not totals and _TAX_LABEL.search(row.cells[-1].text):
+                totals = [cell for cell in row.cells[1:-1] if _PRICE_LABEL.search(cell.text)]
             return _Header(row_index, widest, totals[-1] if totals else None)
     return None
 
@@ -112,8 +144,10 @@ def _find_line_total(
     amounts = [(split[1], split[2]) for cell in row.cells if (split := split_amount(cell))]
     in_column = [pair for pair in amounts if total_label and pair[1].shares_column(total_label)]
     last = row.cells[-1]
-    whole = re.fullmatch(r"[$£€] ?(\d{1,3}(?:,\d{3})?)", last.text)
-    if whole and not in_column:
+    whole = re.fullmatch(r"[$£€]? ?(\d{1,3}(?:,?\d{3})?)", last.text)
+    is_under_total = total_label and not last.is_from_ocr and last.shares_column(total_label)
+    has_symbol = re.fullmatch(r"[$£€] ?\d{1,3}(?:,\d{3})?", last.text)
+    if whole and (has_symbol or is_under_total) and not in_column:
         is_doubtful = last.is_from_ocr and (amounts or len(whole[1]) > 2)
         return Decimal(
             whole[1].replace(",", "")
@@ -149,7 +183,10 @@ def _find_description(rows: Sequence[Row], row_index: int, header: _Header | Non
 def _choose_description_cell(row: Row, label: Cell | None) -> Cell | None:
     cells = [split[0] if (split := split_amount(cell)) else cell for cell in row.cells]
     names = [
-        cell for cell in cells if count_letters(cell.text) >= 3 and not _STAFF.search(cell.text)
+        cell
+        for cell in cells
+        if (count_letters(cell.text) >= 3 or find_analyte(cell.text))
+        and not _STAFF_OR_QUANTITY.search(cell.text)
     ]
     if label:
         in_column = [cell for cell in names if cell.shares_column(label)]

@@ -22,6 +22,7 @@ from pawlantern.documents.extraction.result_fields import (
     parse_flag,
     parse_range,
 )
+from pawlantern.documents.extraction.result_rows import move_name_unit, tabulate_results
 from pawlantern.documents.extraction.result_tokens import (
     Token,
     TokenKind,
@@ -41,7 +42,7 @@ _MAX_TABLE_GAP = 9
 _NOT_A_TEST = compile_words(
     r"^(?:(?:body )?weight|wt|age|page|patient|pet|owner|client|species|breed|sex|gender|tel|phone"
     r"|fax|accession|account|lab (?:ref|id|no)|date|dob|born|key|legend|class|scale"
-    r"|comments?|notes?|method|allergies"
+    r"|comments?|notes?|range$|method|allergies"
     r"|interpretation|reference|printed|doctor|microchip|id|order|sample|specimen|results?|scores?"
     r"|negative|positive|borderline|equivocal|total$|subtotal|vat|tax|gst|discount|animal$|name"
     r"|(?:very|strong|high|weak|mild|moderate|low)(?:ly)?$)"
@@ -72,7 +73,8 @@ def find_lab_results(rows: Sequence[Row]) -> list[LabResult]:
     results: list[LabResult] = []
     header: Header | None = None
     is_urine = False
-    for row_index, row in enumerate(regroup_thousands(rows)):
+    rows = tabulate_results(regroup_thousands(rows))
+    for row_index, row in enumerate(rows):
         if _PHONE_NUMBER.search(row.text):
             continue
         if row_index and _MAX_TABLE_GAP < row.measure_line_distance(rows[row_index - 1]) < 1e6:
@@ -95,7 +97,7 @@ def _is_urine_section(row: Row, was_urine: bool) -> bool:
 
 def _parse_row(row: Row, header: Header | None, is_urine: bool) -> Iterator[LabResult]:
     for cells in _split_side_by_side(row.cells, header, is_urine):
-        printed_name, value_cells = split_name(cells)
+        printed_name, value_cells = split_name(move_name_unit(cells))
         name = clean_name(printed_name)
         if cells[0].is_from_ocr:
             name = (_OCR_NAMES | _OCR_ALLERGEN_NAMES).get(name.lower(), name)
@@ -167,12 +169,15 @@ def _build_result(
     )
     analyte = find_analyte(name, is_urine=is_urine or unit in ("/HPF", "/LPF"))
     is_in_table = columns[value] in (Column.RESULT, Column.CLASS) or (
-        is_urine and value.kind in (TokenKind.WORD, TokenKind.GRADE)
+        is_urine and (value.kind in (TokenKind.WORD, TokenKind.GRADE) or unit in ("/HPF", "/LPF"))
     )
     if not (analyte or is_in_table or (unit and printed_range) or _is_verdict(interpretation)):
         return None
 
     analyte_id = analyte.id if analyte else None
+    if value.kind is TokenKind.GRADE and "(" in cells[0].text:
+        # In "1+ (30 mg/dL)" the unit belongs to the number in parentheses.
+        unit = None
     if unit and value.cell.is_from_ocr and value.kind is TokenKind.NUMBER:
         unit = correct_unit_prefix(unit, analyte_id, parse_number(value.text))
     low, high = parse_range(printed_range, analyte_id)
@@ -225,12 +230,12 @@ def _choose_value(tokens: Sequence[Token], columns: dict[Token, Column | None]) 
 
 
 def _extend_description(value: Token, tokens: Sequence[Token], cells: Sequence[Cell]) -> Token:
-    """Include the words after a qualitative result in its cell, as in "Moderate rods"."""
-    if value.kind not in (TokenKind.WORD, TokenKind.OTHER):
+    """Include the other words in a qualitative result's cell, as in "Moderate rods"."""
+    if value.kind not in (TokenKind.WORD, TokenKind.GRADE, TokenKind.OTHER):
         return value
     cell = next(cell for cell in cells if value.cell.words[0] in cell.words)
     kinds = {token.kind for token in tokens if token.cell.words[0] in cell.words}
-    is_description = kinds <= {TokenKind.WORD, TokenKind.OTHER} and not cell.is_unclear
+    is_description = kinds <= {value.kind, TokenKind.WORD, TokenKind.OTHER} and not cell.is_unclear
     if is_description and len(cell.words) <= _MAX_NAME_WORD_COUNT and "(" not in cell.text:
         return replace(value, text=cell.text.strip(" .*"))
     return value

@@ -25,6 +25,11 @@ _NOT_A_MEDICINE = compile_words(
     r"|quantity|each|per|total|to|is|was|about|approximately|at|for|the|vat|tax|discount|than"
     r"|mg|ml|food|water|dehydrat\w+|pcv|spo2|^(?:tablets?|capsules?|chews?)"
 )
+# "Famotidine: give 10 mg" and "Morning: give 10 mg" differ only in the ending of a drug's name.
+_DOSE_LEAD_IN = re.compile(
+    r"(\w{4}(?:ine?|ide|ole?|one|an|am|il|ant|fen|ib))(?: at(?: a dose of)?|\W+give)\W*$",
+    re.IGNORECASE,
+)
 _FORM = compile_words(r"(?:oral |chewable )?(?:tablets?|tabs?|capsules?|caps?)\W*$")
 
 
@@ -51,7 +56,7 @@ def find_medications(rows: Sequence[Row]) -> list[Item]:
 
 
 def _parse_name(text: str) -> str | None:
-    match = _NAME.search(text.rstrip("( "))
+    match = _NAME.search(_DOSE_LEAD_IN.sub(r"\1", text).rstrip("( "))
     if not match:
         return None
     phrase = re.sub(r"^(?:.*[:,] (?=\w)|[eo] )", "", re.sub(r"\(.*", "", match[0]))

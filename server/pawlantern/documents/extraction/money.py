@@ -8,7 +8,7 @@ from pawlantern.documents.layout import Cell
 _SYMBOL = r"(?:[A-Z]{0,2}\$|[£€§S]|USD|GBP|EUR|CAD|AUD|NZD|CHF)"
 _AMOUNT = re.compile(
     rf"(?<![\w.,/])(?P<sign>[-−(]\s?)?{_SYMBOL}?\s?(?P<inner_sign>-)?"
-    r"(?P<whole>\d{1,3}(?:[,.']\d{3})+|\d+) ?[.,] ?(?P<cents>\d\d)"
+    r"(?P<whole>\d{1,3}(?:[,.']\d{3})+|^\d{1,3} \d{3}(?=,)|\d+) ?[.,] ?(?P<cents>\d\d)"
     rf"\s?{_SYMBOL}?(?P<credit>-| ?CR)?\)?(?: ?[A-Z*])?[\s.,|_]*$"
 )
 # The first match decides, so countries that share the dollar sign come before the default.

@@ -25,6 +25,7 @@ def count_letters(text: str) -> int:
 
 def clean_name(text: str) -> str:
     """Remove list markers, dot leaders and stray marks, and repair OCR's "Ibs" and "lyr"."""
+    text = re.sub(r"^\[[xX]\]", "", text)
     text = re.sub(r"^\W*(?:\d{1,2}[.)]\s+)?(?=[%#\w])", lambda m: re.sub("[^%#]", "", m[0]), text)
     text = re.sub(r"\bIb(?=s?\b)", "lb", text).replace("’", "'")
     text = re.sub(r"\b[lI](?= ?(?:yr|year)\b)", "1", text)

@@ -14,6 +14,7 @@ from pawlantern.documents.extraction.classification import (
     choose_lab_title,
     classify_document,
     find_note_title,
+    is_food_label,
     is_veterinary,
 )
 from pawlantern.documents.extraction.clinic import find_clinic, format_clinic
@@ -28,6 +29,7 @@ from pawlantern.documents.extraction.visit_vaccines import (
     find_narrated_vaccines,
 )
 from pawlantern.documents.extraction.weight import find_weight
+from pawlantern.documents.extraction.wrapped_cells import join_wrapped_cells
 from pawlantern.documents.layout import Row, join_text
 from pawlantern.documents.reading import (
     Allergy,
@@ -55,13 +57,25 @@ class _Content:
 
 
 def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
+    rows = join_wrapped_cells(rows)
     text = join_text(rows)
     content = _extract_content(rows, text, today)
-    if content.type in (DocumentType.INVOICE, DocumentType.OTHER) and not is_veterinary(text):
-        return DocumentReading(type=DocumentType.OTHER, title=_DEFAULT_TITLE, text=text)
+    stated_allergies = find_stated_allergies(rows)
+    is_label = (
+        content.type is DocumentType.OTHER and not find_note_title(rows) and is_food_label(text)
+    )
+    may_be_unrelated = content.type in (DocumentType.INVOICE, DocumentType.OTHER)
+    if is_label or (may_be_unrelated and not is_veterinary(text)):
+        return DocumentReading(
+            type=DocumentType.OTHER,
+            title=_DEFAULT_TITLE,
+            # An owner's note can state an allergy without one veterinary word.
+            allergies=() if is_label else tuple(stated_allergies),
+            text=text,
+        )
     clinic = find_clinic(rows)
     weight = find_weight(rows)
-    allergies = {a.name: a for a in (*content.allergies, *find_stated_allergies(rows))}
+    allergies = {a.name: a for a in (*content.allergies, *stated_allergies)}
     return DocumentReading(
         type=content.type,
         title=content.title,
@@ -115,16 +129,23 @@ def _extract_content(rows: Sequence[Row], text: str, today: date) -> _Content:
         title = "Vaccination record"
     else:
         title = find_note_title(rows) or _DEFAULT_TITLE
-        measured = [result.item for result in results if result.item.analyte_id]
         items = (
             [line.item for line in lines]
             if title == "Estimate"
-            else find_medications(rows) + measured
+            else _find_note_items(rows, results)
         )
         if visit and not vaccines:
             vaccines = find_narrated_vaccines(rows, mentions, visit)
     record_date, reason = (visit.value, visit.review_reason) if visit else (None, None)
     return _Content(document_type, title, items, vaccines, allergies, record_date, reason)
+
+
+def _find_note_items(rows: Sequence[Row], results: Sequence[LabResult]) -> list[Item]:
+    """Return medicines and lab values. "Vitamin B12 250 mcg" is only the former."""
+    medications = find_medications(rows)
+    doses = {(item.name, item.value) for item in medications}
+    measured = (result.item for result in results if result.item.analyte_id)
+    return medications + [item for item in measured if (item.name, item.value) not in doses]
 
 
 def _interpret_results(

@@ -137,7 +137,9 @@ def _tokenize_cell(cell: Cell) -> Iterator[Token]:
 
 def _match_token(text: str, position: int, is_from_ocr: bool) -> tuple[TokenKind, str, int]:
     word = text[position:].split()[0]
-    spaced_unit = re.match(r"(?:x ?)?10\S{1,3} ?/ ?\w+|\S+ ?/ ?\S+|EA units", text[position:])
+    spaced_unit = re.match(
+        r"(?:x ?)?10\S{1,3} ?/ ?\w+|(?:per |/)100 WBC|\S+ ?/ ?\S+|EA units", text[position:]
+    )
     for candidate in (word, spaced_unit[0] if spaced_unit else word):
         if unit := match_unit(candidate, is_from_ocr=is_from_ocr):
             return TokenKind.UNIT, unit, position + len(candidate)

@@ -18,7 +18,7 @@ from pawlantern.documents.reading import Allergy
 _FIELD_LABEL = re.compile(
     r"(?:^|(?<=[.:|] )|(?=[\w /&()]{0,40}[:?])\b)"
     r"(?:(?:known|confirmed|drug|food|medication|alerts?|warnings?|and|or)[ /&]*)*"
-    r"(?:allerg(?:ies|y|ie[ëe]?n)|alergias|adverse (?:drug )?reactions?|sensitivities"
+    r"(?:allerg(?:ies|y|ie[ëe]?n)|allergic(?=:)|alergias|adverse (?:drug )?reactions?|sensitivities"
     r"|(?:known|confirmed) allergens?)"
     r"(?: ?(?:/|&|and|or) ?(?:alerts?|sensitivities|intolerances|warnings?"
     r"|(?:adverse )?(?:drug )?reactions?)| alerts?| history| status| on file| ?\([^)]*\)(?=:))?"
@@ -65,6 +65,7 @@ _CLAUSE_BOUNDARY = re.compile(
     r"|\band (?=(?:s?he )?(?:is|has)\b|an?\b|no\b)|, (?=s?he\b|no\b)",
     re.IGNORECASE,
 )
+_FOLLOW_UP_LABEL = re.compile(r"(?i)(?:if (?:yes|so)|please (?:list|specify))[\w, ]*[:?]")
 _OPEN_LIST = re.compile(r"(?:,|\band|\bto)$")
 _MAX_TABLE_ROW_DISTANCE = 3.6
 
@@ -85,11 +86,20 @@ def _iterate_field_values(rows: Sequence[Row]) -> Iterator[str]:
                 # "Any allergies?" is a form's question, and "Food allergy?" is a vet's doubt.
                 if "?" in label[0] and not re.search(r"(?i)\b(?:any|known|have)\b", cell.text):
                     continue
-                if cell.text[label.end() :].strip():
+                if follow_up := _find_follow_up(rows, row_index, cell):
+                    yield follow_up
+                elif cell.text[label.end() :].strip():
                     value = _join_wrapped_list(rows, row_index, cell)[label.end() :].strip()
                     yield re.sub(r"(?<![;,])\s\w+:.*", "", value)
                 else:
                     yield from _find_field_value(rows, row_index, cell_index)
+
+
+def _find_follow_up(rows: Sequence[Row], row_index: int, question: Cell) -> str | None:
+    """Return the answer to "If yes, please list:" under a form's question about allergies."""
+    below = find_cell_below(rows, row_index, question)
+    label = _FOLLOW_UP_LABEL.match(below.text) if below else None
+    return below.text[label.end() :] if below and label else None
 
 
 def _join_wrapped_list(rows: Sequence[Row], row_index: int, cell: Cell) -> str:
@@ -171,7 +181,7 @@ def _is_finding(before: str, after: str) -> bool:
     is_retracted = (
         SUSPICION.search(predicate)
         or re.search(r"(?i)\?|\b(?:is|was|has|were) not|^\W*(?:no|none|negative)\b", predicate)
-        or re.search(r"(?i)^ ?(?:is|are) (?:\w+ )?(?:common|rare)", after)
+        or re.search(r"(?i)^ ?(?:is|are) (?:\w+ ){0,2}(?:common|rare|frequent)", after)
         or (after.startswith(" (") and SUSPICION.search(after.split(")")[0]))
     )
     subject = before.rpartition(": ")[2] if not SUSPICION.search(before) else before

@@ -10,8 +10,8 @@ _UNITS = (
     *("mg/dL", "g/dL", "µg/dL", "ng/dL", "g/L", "mg/L", "µg/L", "ng/L", "ng/mL", "pg/mL", "µg/mL"),
     *("mmol/L", "µmol/L", "nmol/L", "pmol/L", "mEq/L", "mOsm/kg", "mmHg", "µkat/L", "L/L"),
     *("U/L", "IU/L", "U/mL", "IU/mL", "mIU/L", "µIU/mL", "kU/L", "kUA/L", "AU/mL", "EU/dL"),
-    *("K/µL", "M/µL", "/µL", "cells/µL", "/HPF", "/LPF", "fL", "pg", "%", "sec", "seconds"),
-    *("EAU", "EA units", "HERBU", "AU", "EU", "OD", "epg", "ratio"),
+    *("K/µL", "M/µL", "/µL", "cells/µL", "/HPF", "/LPF", "fL", "pg", "%", "s", "sec", "seconds"),
+    *("EAU", "EA units", "HERBU", "AU", "EU", "OD", "epg", "ratio", "per 100 WBC", "/100 WBC"),
 )
 _POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]{0,2})[l1i]", re.IGNORECASE)
 # The analytes that are measured in picomoles. For any other, "pmol/L" is a misread "µmol/L".
@@ -49,6 +49,9 @@ def match_unit(text: str, *, is_from_ocr: bool) -> str | None:
         volume = "µL" if power[3] or power[2] in "36" else "L"
         return f"{'x' if power[1] else ''}10^{power[2]}/{volume}"
     if re.fullmatch(r"[\d.,/<>+-]*", text):
+        return None
+    if key == "s" and is_from_ocr:
+        # A lone "s" from OCR is more often a misread 5 or a speck than seconds.
         return None
     if key in _UNITS_BY_KEY:
         return _UNITS_BY_KEY[key]

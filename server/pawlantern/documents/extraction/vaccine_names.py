@@ -8,18 +8,18 @@ from pawlantern.documents.extraction.patterns import clean_name, compile_words
 _DISEASES = {
     "rabies": compile_words(r"rabi[eë]s\w*|imrab|rabvac|defensor|rabisin|tollwut|rage|rabia"),
     "canine_core": compile_words(
-        r"da2?l?p+v?[il]?|dhl?[a]?p+[il]?v?|da[2z]\w+|distemper|parvo\w*|hepatitis"
+        r"da2?l?p+v?[il]?|dhl?[a]?p+[il]?v?|da[2z]\w+|(?<!feline.)distemper|parvo\w*|hepatitis"
         r"|adenovirus|c[357](?!\d)"
         r"|shppi?|cpv"
     ),
     "feline_core": compile_words(
         r"fvrcp\w*|rcp(?:ch)?|hcp|tricat|ducat|panleu\w+|calici\w*"
         r"|cat flu|enteritis|f[345](?!\d)|crp"
-        r"|rhinotracheitis|feligen|felocell"
+        r"|rhinotracheitis|feline distemper|feligen|felocell"
     ),
     "leptospirosis": compile_words(r"lepto\w*|l[24](?!\d)|dhlp+|lmulti"),
     "bordetella": compile_words(
-        r"bordetella|kennel cough|canine cough|kc|bb|bronchi-?(?:shield|cine)|c5(?!\d)"
+        r"bord(?:etella)?|kennel cough|canine cough|kc|bb|bronchi-?(?:shield|cine)|c5(?!\d)"
     ),
     "lyme": compile_words(r"lyme|borreli\w+|crlyme"),
     "influenza": compile_words(r"influenza|civ|h3n[28]|canine flu"),
@@ -35,11 +35,12 @@ VACCINE_WORDS = compile_words(
 )
 _NOT_A_DOSE = compile_words(
     r"test(?:s|ing)?|tit(?:er|re)s?|snap|screen\w*|antigen|antibod\w+|pcr|elisa|tag|licen[sc]e"
-    r"|certificate|declined|deferred|refused|not given|waiver|reaction|serology|combo|4dx|waived"
-    r"|postponed|recommended|negative|positive"
+    r"|certificate|declined|deferred|refused|not given|waiver|reaction|serology|4dx|waived"
+    r"|(?:felv|fiv|heartworm|hw) combo|postponed|recommended|negative|positive"
 )
 NAME_END = re.compile(
-    r"[:;|]|\s[-–—]\s(?!\d ?y)|\(?\b(?:lot|batch|serial|exp|given|administered|was|were|is|on|due"
+    r"[:;|]|(?<=\w\w\w|..[\d)])\.\s(?=\w)|\s[-–—]\s(?!\d ?y)"
+    r"|\(?\b(?:lot|batch|serial|exp|given|administered|was|were|is|on|due"
     r"|next|today|date)\b",
     re.IGNORECASE,
 )
@@ -62,6 +63,14 @@ def is_named_vaccine(text: str) -> bool:
 
 def is_not_a_dose(text: str) -> bool:
     return bool(_NOT_A_DOSE.search(text))
+
+
+def split_vaccine_names(name: str) -> list[str]:
+    """Split "DHPP, Rabies", but not "Distemper, Parvo", which describes one vaccine."""
+    parts = re.split(r",? (?:and|&) |, ", name)
+    diseases = [identify_diseases(part) for part in parts]
+    are_distinct = all(diseases) and sum(map(len, diseases)) == len(set().union(*diseases))
+    return parts if are_distinct and "(" not in name else [name]
 
 
 def parse_vaccine_name(text: str) -> str | None:

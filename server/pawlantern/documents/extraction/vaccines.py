@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, field, replace
+from dataclasses import replace
 from datetime import date
 
 from pawlantern.documents.extraction.date_formats import find_printed_dates
@@ -10,13 +10,19 @@ from pawlantern.documents.extraction.dates import (
     FUTURE_ROLES,
     DateMention,
     DateRole,
-    choose_record_date,
 )
 from pawlantern.documents.extraction.patterns import (
     clean_name,
     compile_words,
     count_letters,
     find_labeled_values,
+)
+from pawlantern.documents.extraction.vaccine_entries import (
+    Entry,
+    fill_date_column,
+    share_heading_dates,
+    share_reminders,
+    share_visit_date,
 )
 from pawlantern.documents.extraction.vaccine_grids import iterate_grid_doses
 from pawlantern.documents.extraction.vaccine_names import (
@@ -26,15 +32,12 @@ from pawlantern.documents.extraction.vaccine_names import (
     identify_diseases,
     is_not_a_dose,
     parse_vaccine_name,
+    split_vaccine_names,
 )
 from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import ReviewReason, Vaccine
 
 _DECLINED = compile_words(r"declined|deferred|refused|not given")
-_CERTIFIED = compile_words(
-    r"(?:were|was|been|and) (?:given|administered|vaccinated)|date (?:of vaccination|vaccinated)"
-    r"|vaccination date:|date (?:given|administered):"
-)
 _OTHER_CARE = compile_words(
     r"\w*worm\w*|fleas?|ticks?|fa?ecal|exam|dental|bravecto|nexgard|simparica|milbemax|drontal"
 )
@@ -47,26 +50,6 @@ _MAX_BLOCK_ROW_COUNT = 6
 _MAX_STACK_DISTANCE = 2.4
 
 
-@dataclass
-class _Entry:
-    """A listed treatment with the dates printed beside it. `name` is None unless a vaccine."""
-
-    name: str | None
-    row_index: int
-    dates: list[DateMention] = field(default_factory=list)
-
-    def pair_dates(self, today: date) -> tuple[DateMention | None, DateMention | None]:
-        """Return (given, due). Of two dates with no labels, the earlier is the dose."""
-        dates = sorted(self.dates, key=lambda mention: mention.value)
-        past = [m for m in dates if m.role not in FUTURE_ROLES and m.value <= today]
-        labeled = [m for m in past if m.role is DateRole.GIVEN]
-        given = next(iter(labeled or past), None)
-        later = [m for m in dates if given is None or m.value > given.value]
-        # An expiry date counts only where no due date is printed, since it may be the lot's.
-        due = [m for m in later if m.role is DateRole.DUE] or later
-        return given, due[-1] if due else None
-
-
 def find_listed_vaccines(
     rows: Sequence[Row], mentions: Sequence[DateMention], today: date
 ) -> list[Vaccine]:
@@ -74,8 +57,11 @@ def find_listed_vaccines(
     if doses := list(iterate_grid_doses(rows, mentions)):
         return [build_vaccine(*dose) for dose in doses]
     entries = _find_entries(rows, mentions)
-    _share_visit_date(rows, mentions, entries, today)
-    _share_heading_dates(rows, mentions, entries)
+    if not _is_rabies_certificate(rows):
+        share_visit_date(rows, mentions, entries, today)
+    share_heading_dates(rows, mentions, entries)
+    fill_date_column(rows, entries)
+    share_reminders(entries)
     vaccines = []
     for entry in entries:
         given, due = entry.pair_dates(today)
@@ -92,12 +78,18 @@ def find_listed_vaccines(
                 vaccine = vaccine.model_copy(update={"review_reason": ReviewReason.UNCLEAR_TEXT})
             vaccines.append(vaccine)
     if len(vaccines) == 1 and _is_rabies_certificate(rows):
+        if vaccines[0].due_on is None:
+            vaccines = _read_certificate(rows, mentions, today) or vaccines
         # Such a form names only the product, such as "Imrab 3 TF", which tells an owner little.
         name = vaccines[0].name
         return [
             vaccines[0].model_copy(update={"name": name if "rabies" in name.lower() else "Rabies"})
         ]
-    return list(dict.fromkeys(vaccines)) or _read_certificate(rows, mentions, today)
+    return [
+        vaccine.model_copy(update={"name": name})
+        for vaccine in dict.fromkeys(vaccines) or _read_certificate(rows, mentions, today)
+        for name in split_vaccine_names(vaccine.name)
+    ]
 
 
 def build_vaccine(name: str, given: DateMention, due: DateMention | None) -> Vaccine:
@@ -106,47 +98,20 @@ def build_vaccine(name: str, given: DateMention, due: DateMention | None) -> Vac
     return Vaccine(name=name, given_on=given.value, due_on=due_on, review_reason=reason)
 
 
-def _share_visit_date(
-    rows: Sequence[Row], mentions: Sequence[DateMention], entries: Sequence[_Entry], today: date
-) -> None:
-    """Give a certificate's one date, and its one due date, to the doses that it lists."""
-    start = next((index for index, row in enumerate(rows) if _CERTIFIED.search(row.text)), None)
-    visit = choose_record_date(mentions, today)
-    if start is None or visit is None or _is_rabies_certificate(rows):
-        return
-    doses = [entry for entry in entries if entry.name and entry.row_index > start]
-    if any(m.role not in FUTURE_ROLES and m is not visit for dose in doses for m in dose.dates):
-        return
-    due_dates = [mention for mention in mentions if mention.role is DateRole.DUE]
-    is_shared = len(due_dates) == 1 and not identify_diseases(rows[due_dates[0].row_index].text)
-    for dose in doses:
-        if dose.dates or is_shared:
-            dose.dates += [visit, *due_dates] if is_shared else [visit]
-
-
-def _share_heading_dates(
-    rows: Sequence[Row], mentions: Sequence[DateMention], entries: Sequence[_Entry]
-) -> None:
-    """In a history with one dated heading a visit, give each dose the date of its heading."""
-    headings = [m for m in mentions if rows[m.row_index].text == m.cell.text]
-    doses = [entry for entry in entries if entry.name]
-    if len(headings) < 2 or not doses or headings[0].row_index != doses[0].row_index - 1:
-        return
-    for dose in doses:
-        own_dates = [m for m in dose.dates if m not in headings]
-        if all(m.role in FUTURE_ROLES for m in own_dates):
-            heading = [m for m in headings if m.row_index < dose.row_index][-1]
-            dose.dates = [replace(heading, role=DateRole.GIVEN), *own_dates]
-
-
-def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[_Entry]:
+def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[Entry]:
     """Give each date to the nearest name. A sticker or a wrapped cell offsets the two."""
-    entries = list(_iterate_entries(rows))
+    entries = [
+        part for entry in _iterate_entries(rows) for part in _split_entry(rows, mentions, entry)
+    ]
     for mention in mentions:
         if mention.role in SKIPPED_ROLES or not entries:
             continue
         row = rows[mention.row_index]
-        if owner := _find_date_stack(rows, entries, mention) or _find_block(rows, entries, mention):
+        if owner := (
+            _find_preceding_name(entries, mention)
+            or _find_date_stack(rows, entries, mention)
+            or _find_block(rows, entries, mention)
+        ):
             owner.dates.append(mention)
             continue
         # A date on a line of its own, under a label or not, belongs to the name above it.
@@ -169,9 +134,38 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
     return entries
 
 
+def _split_entry(rows: Sequence[Row], mentions: Sequence[DateMention], entry: Entry) -> list[Entry]:
+    """Split a row in which each of several vaccines is followed by its own dates."""
+    words = [word for cell in rows[entry.row_index].cells for word in cell.words]
+    parts: list[Entry] = []
+    start = 0
+    for mention in (m for m in mentions if m.row_index == entry.row_index):
+        end = words.index(mention.cell.words[0])
+        name = parse_vaccine_name(" ".join(word.text for word in words[start:end]))
+        if name and not (
+            parts and identify_diseases(name) <= identify_diseases(parts[-1].name or "")
+        ):
+            parts.append(Entry(name, entry.row_index, left=words[start].left))
+        start = end + len(mention.cell.words)
+    is_prose = len(rows[entry.row_index].cells) == 1
+    if entry.name and len(parts) == 1 and is_prose:
+        return [replace(entry, left=parts[0].left)]
+    return parts if entry.name and len(parts) > 1 else [entry]
+
+
+def _find_preceding_name(entries: Sequence[Entry], mention: DateMention) -> Entry | None:
+    """Return the entry before `mention` in reading order, in a row of several or in prose."""
+    in_row = [entry for entry in entries if entry.row_index == mention.row_index]
+    is_wrapped = in_row and mention.role is DateRole.DUE and mention.cell.left < in_row[0].left
+    if len(in_row) < 2 and not is_wrapped:
+        return None
+    position = (mention.row_index, mention.cell.left)
+    return next((e for e in reversed(entries) if (e.row_index, e.left) < position), None)
+
+
 def _find_block(
-    rows: Sequence[Row], entries: Sequence[_Entry], mention: DateMention
-) -> _Entry | None:
+    rows: Sequence[Row], entries: Sequence[Entry], mention: DateMention
+) -> Entry | None:
     """Return the entry above a field such as "Next due: 3 Feb 2028", however near the next is."""
     is_field = ":" in rows[mention.row_index].text and mention.role is DateRole.DUE
     above = [e for e in entries if 0 <= mention.row_index - e.row_index <= _MAX_BLOCK_ROW_COUNT]
@@ -181,8 +175,8 @@ def _find_block(
 
 
 def _find_date_stack(
-    rows: Sequence[Row], entries: Sequence[_Entry], mention: DateMention
-) -> _Entry | None:
+    rows: Sequence[Row], entries: Sequence[Entry], mention: DateMention
+) -> Entry | None:
     """Return the entry whose box of dates, one above another, `mention` continues."""
     if mention.role is not DateRole.GIVEN_OR_DUE:
         return None
@@ -195,21 +189,33 @@ def _find_date_stack(
     return None
 
 
-def _iterate_entries(rows: Sequence[Row]) -> Iterator[_Entry]:
+def _iterate_entries(rows: Sequence[Row]) -> Iterator[Entry]:
     name_label: Cell | None = None
+    # The vaccine whose name heads the current table of dates.
+    heading: str | None = None
     for row_index, row in enumerate(rows):
         names = [name for cell in row.cells if (name := parse_vaccine_name(cell.text))]
         has_date = bool(find_printed_dates(row.text))
         if not has_date and not names and len(row.cells) > 1 and _DATE_LABEL.search(row.text):
             name_label = next((c for c in row.cells if _NAME_COLUMN.search(c.text)), None)
-        if is_not_a_dose(row.cells[0].text) or _DECLINED.search(row.text):
-            yield _Entry(None, row_index)
+            above = rows[row_index - 1].text
+            heading = above if row_index and parse_vaccine_name(above) == above else None
+        elif names or not has_date:
+            heading = None
+        if (
+            is_not_a_dose(row.cells[0].text)
+            or _DECLINED.search(row.text)
+            or row.text.startswith(("[ ]", "☐"))
+        ):
+            yield Entry(None, row_index)
         elif names:
-            yield _Entry(names[0], row_index)
+            yield Entry(names[0], row_index)
         elif _OTHER_CARE.search(row.text):
-            yield _Entry(None, row_index)
+            yield Entry(None, row_index)
         elif has_date and name_label and (name := _find_unknown_name(row, name_label)):
-            yield _Entry(name, row_index)
+            yield Entry(name, row_index)
+        elif has_date and heading and len(row.cells) > 1:
+            yield Entry(heading, row_index)
 
 
 def _find_unknown_name(row: Row, label: Cell) -> str | None:
@@ -239,7 +245,7 @@ def _read_certificate(
         *(name for row in rows for cell in row.cells if (name := parse_vaccine_name(cell.text))),
     ]
     dates = [mention for mention in mentions if mention.role not in SKIPPED_ROLES]
-    given, due = _Entry(None, 0, dates).pair_dates(today)
+    given, due = Entry(None, 0, dates).pair_dates(today)
     is_certificate = any(
         VACCINE_WORDS.search(title) or identify_diseases(title) for title in titles
     )

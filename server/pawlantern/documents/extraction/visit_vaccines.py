@@ -1,7 +1,7 @@
 """Finds the doses that an invoice charges or visit notes report, and their reminders."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
 from rapidfuzz import fuzz, utils
 
@@ -24,6 +24,8 @@ from pawlantern.documents.reading import Vaccine
 
 _GIVEN_WORDS = compile_words(r"given|administered|received|gave|vaccinated|boostered")
 _NOT_GIVEN_WORDS = compile_words(r"due|not|will|should|next|last|previous\w*|up to date|if")
+_GIVEN_HEADING = re.compile(r"(?i)\w+ (?:given|administered)(?: today| this visit)?:?")
+_NO_CHARGE = compile_words(r"included|incl\.?|no charge|n/c|free")
 _MIN_NAME_SIMILARITY = 85
 
 
@@ -33,7 +35,7 @@ def find_billed_vaccines(
     lines: Sequence[InvoiceLine],
     visit: DateMention,
 ) -> list[Vaccine]:
-    """Return the vaccines charged on an invoice, with due dates from its reminders."""
+    """Return the vaccines that an invoice charges or includes, with their due dates."""
     vaccines = []
     for line in lines:
         name = line.item.name
@@ -45,6 +47,11 @@ def find_billed_vaccines(
             given = next((m for m in line_dates if m.role not in FUTURE_ROLES), visit)
             due = _find_reminder(rows, mentions, name, given) or _find_note(rows, mentions, line)
             vaccines.append(build_vaccine(name, given, due))
+    for row in rows:
+        included = parse_vaccine_name(row.text.replace("  ", "|"))
+        if included and _NO_CHARGE.fullmatch(row.cells[-1].text):
+            due = _find_reminder(rows, mentions, included, visit)
+            vaccines.append(build_vaccine(included, visit, due))
     return vaccines
 
 
@@ -52,14 +59,25 @@ def find_narrated_vaccines(
     rows: Sequence[Row], mentions: Sequence[DateMention], visit: DateMention
 ) -> list[Vaccine]:
     """Return the doses that visit notes report with no date, as in "Rabies given today"."""
-    vaccines = []
+    phrases = (p for text in _iterate_dose_reports(rows) for p in re.split(r",| and ", text))
+    return [
+        build_vaccine(name, visit, _find_reminder(rows, mentions, name, visit))
+        for name in dict.fromkeys(filter(None, map(parse_vaccine_name, phrases)))
+    ]
+
+
+def _iterate_dose_reports(rows: Sequence[Row]) -> Iterator[str]:
+    """Yield the sentences that report a dose, and the list under a heading that does."""
+    is_in_list = False
     for row in rows:
+        is_in_list = is_in_list and is_named_vaccine(row.text)
         for sentence in re.split(r"[.;]\s|, (?=next|due)", row.text):
-            if _GIVEN_WORDS.search(sentence) and not _NOT_GIVEN_WORDS.search(sentence):
-                for name in filter(None, map(parse_vaccine_name, re.split(r",| and ", sentence))):
-                    due = _find_reminder(rows, mentions, name, visit)
-                    vaccines.append(build_vaccine(name, visit, due))
-    return vaccines
+            is_given = is_in_list or _GIVEN_WORDS.search(sentence)
+            if is_given and not _NOT_GIVEN_WORDS.search(sentence):
+                yield sentence
+                is_in_list = is_in_list or bool(_GIVEN_HEADING.fullmatch(sentence))
+            else:
+                is_in_list = False
 
 
 def _find_note(
