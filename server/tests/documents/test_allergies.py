@@ -191,3 +191,22 @@ def test_answer_to_the_follow_up_question_of_a_form_is_read(read_allergies):
 
 def test_remark_on_frequency_is_not_a_finding(read_allergies):
     assert read_allergies("Patient: Rolo\nChicken allergy is the most frequent cause.") == []
+
+
+def test_column_headed_by_its_unit_holds_the_score(read_page):
+    (item,) = read_page("Allergen   EA units   Result\nBeef       212        Positive").items
+    assert (item.value, item.unit) == ("212", "EA units")
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("She is penicillin-allergic.", ["penicillin"]),
+        ("She is not penicillin-allergic.", []),
+        ("Suitable for chicken-allergic dogs.", []),
+    ],
+)
+def test_hyphenated_adjective_counts_only_as_a_fact_about_the_pet(
+    read_allergies, sentence, expected
+):
+    assert read_allergies(f"Patient: Gracie\n{sentence}") == expected

@@ -166,3 +166,8 @@ def test_tax_column_is_not_the_line_total(read_page):
 def test_space_may_group_the_thousands_of_an_amount(read_page):
     (item,) = read_page("Facture, vétérinaire\nChirurgie     1 260,00 €").items
     assert item.value == "1260.00"
+
+
+@pytest.mark.parametrize("name", ["Charges", "Prepayment", "Remaining", "Client portion"])
+def test_account_summary_is_not_a_charge(read_charges, name):
+    assert read_charges((name, "", "$20.00")) == ["Exam"]

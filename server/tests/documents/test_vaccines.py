@@ -228,3 +228,26 @@ def test_combo_is_a_test_only_for_diseases_with_a_combined_test(read_doses):
         Distemper combo     2026-03-14
         FeLV/FIV combo      2026-03-14
     """) == ["Distemper combo 2026-03-14 None"]
+
+
+def test_cards_side_by_side_keep_their_own_dates(read_doses):
+    assert read_doses("""
+        Vaccine: Rabies         Vaccine: DAPP
+        Given: 2026-05-19       Given: 2026-06-16
+        Expires: 2029-05-19     Expires: 2027-06-16
+    """) == ["Rabies 2026-05-19 2029-05-19", "DAPP 2026-06-16 2027-06-16"]
+
+
+def test_date_on_which_a_booster_is_needed_is_not_a_dose(read_doses):
+    assert read_doses("""
+        These vaccines were administered on July 16, 2026:
+        Lyme (booster needed August 13, 2026)
+    """) == ["Lyme 2026-07-16 2026-08-13"]
+
+
+def test_column_for_a_vaccine_takes_its_expiry_as_the_due_date(read_doses):
+    assert read_doses("""
+        Vaccine     Rabies         DAPP
+        Given       2026-05-19     2026-06-16
+        Expires     2029-05-19     2027-06-16
+    """) == ["Rabies 2026-05-19 2029-05-19", "DAPP 2026-06-16 2027-06-16"]

@@ -63,6 +63,7 @@ def test_weight_is_found_after_a_breed_or_a_date(read_page, text):
     [
         ("Famotidine: give 10 mg daily", ["Famotidine"]),
         ("I have started furosemide at 20 mg", ["furosemide"]),
+        ("Refilled Galliprant 60 mg", ["Galliprant"]),
         ("Morning: give 10 mg", []),
     ],
 )

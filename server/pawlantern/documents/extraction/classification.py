@@ -19,8 +19,9 @@ _CARE_WORDS = compile_words(
     r"clinic|hospital|surgery|consult\w*|exam\w*|allergic|allergies:|mg|rx|dose|treatment|visit"
 )
 _FOOD_LABEL_WORDS = compile_words(
-    r"ingredients:|composition:|guaranteed analysis|analytical constituents|crude (?:protein|fat)"
-    r"|nutrition facts|may contain|best before|allerg\w+ (?:information|advice): contains"
+    r"ingredients:|(?<![^\n])ingredients|composition:|guaranteed analysis|analytical constituents"
+    r"|crude (?:protein|fat)|nutrition facts|may contain|best before"
+    r"|allerg\w+ (?:information|advice): contains"
 )
 _PATIENT_FIELD = compile_words(r"patient|client|(?:owner|pet|name):")
 _BILLING_WORDS = compile_words(

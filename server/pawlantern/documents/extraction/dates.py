@@ -51,7 +51,7 @@ _ROLE_LABELS = {
         r"(?:over)?due(?: date)?|next|valid (?:until|to|through|thru)|until|good through"
         r"|re-?vaccinat\w*|renew\w*|re-?check|follow-?up|return|reminders?|repeat"
         r"|booster(?: date)?$|prochain\w*|rappel|n[äa]chste\w*|volgende|pr[óo]xim\w+"
-        r"|upcoming|scheduled|by$|before$|geldig tot|g[üu]ltig bis|vervaldatum|f[äa]llig"
+        r"|upcoming|scheduled|needed|by$|before$|geldig tot|g[üu]ltig bis|vervaldatum|f[äa]llig"
     ),
     DateRole.EXPIRY: compile_words(r"expir\w+"),
     DateRole.PREVIOUS: compile_words(r"previous\w*|prior|prev|last (?:visit|result|seen|exam)"),

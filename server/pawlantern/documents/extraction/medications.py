@@ -16,7 +16,8 @@ _STRENGTH = re.compile(
 _NAME = re.compile(r"(?:[^\W\d][\w/'-]*[ ,:-]*){1,4}(?:\([^)]*\)[ ,:-]*)?$")
 _LEAD_IN = re.compile(
     r"^.*\b(?:give|given|gave|start(?:ed)?(?: on)?|continue|administer(?:ed)?|prescribed"
-    r"|recommend(?:ed)?|suggest|add(?:ed)?|begin|began|increased?|reduced?|takes|taking"
+    r"|recommend(?:ed)?|suggest|add(?:ed)?|begin|began|refill(?:ed)?"
+    r"|increased?|reduced?|takes|taking"
     r"|dispensed?|received|rx|with|and|of|on|then|plus|medications?|drug|treatment)\b\W*",
     re.IGNORECASE,
 )

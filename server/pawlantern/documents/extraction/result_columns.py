@@ -101,6 +101,8 @@ def _assume_result_column(
 def _classify_label(cell: Cell) -> Column | None:
     if len(cell.words) > _MAX_LABEL_WORD_COUNT or cell.text.endswith(":"):
         return None
+    if cell.text.lower() == "ea units":
+        return Column.RESULT
     return next((kind for kind, label in _COLUMN_LABELS.items() if label.search(cell.text)), None)
 
 

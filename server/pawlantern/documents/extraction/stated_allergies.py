@@ -44,6 +44,7 @@ _INDIRECT_MENTIONS = [
     re.compile(pattern, re.IGNORECASE)
     for pattern in (
         rf"\b(?:previous|prior|severe|history of) reactions? to {_KNOWN_NAMES}",
+        rf"\b{_KNOWN_NAMES}-allergic\b(?! \w)",
         rf"\ballergy (?:test\w*|panel) (?:was|is|came back) positive (?:for|to) {_KNOWN_NAMES}",
     )
 ]

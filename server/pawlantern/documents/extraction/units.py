@@ -11,7 +11,18 @@ _UNITS = (
     *("mmol/L", "µmol/L", "nmol/L", "pmol/L", "mEq/L", "mOsm/kg", "mmHg", "µkat/L", "L/L"),
     *("U/L", "IU/L", "U/mL", "IU/mL", "mIU/L", "µIU/mL", "kU/L", "kUA/L", "AU/mL", "EU/dL"),
     *("K/µL", "M/µL", "/µL", "cells/µL", "/HPF", "/LPF", "fL", "pg", "%", "s", "sec", "seconds"),
-    *("EAU", "EA units", "HERBU", "AU", "EU", "OD", "epg", "ratio", "per 100 WBC", "/100 WBC"),
+    *(
+        "EAU",
+        "EA units",
+        "HERBU",
+        "AU",
+        "EU",
+        "OD",
+        "epg",
+        "ratio",
+        "per 100 WBC",
+        "/100 WBC",
+    ),
 )
 _POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]{0,2})[l1i]", re.IGNORECASE)
 # The analytes that are measured in picomoles. For any other, "pmol/L" is a misread "µmol/L".

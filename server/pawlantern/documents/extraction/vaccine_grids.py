@@ -39,4 +39,4 @@ def _read_labeled_dates(
         if mention := next((m for m in in_row if m.cell.words[0] in cell.words), None):
             dates[in_row[0].role] = mention
     given = dates.get(DateRole.GIVEN)
-    return (given, dates.get(DateRole.DUE)) if given else None
+    return (given, dates.get(DateRole.DUE) or dates.get(DateRole.EXPIRY)) if given else None

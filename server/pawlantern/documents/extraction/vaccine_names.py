@@ -41,7 +41,7 @@ _NOT_A_DOSE = compile_words(
 NAME_END = re.compile(
     r"[:;|]|(?<=\w\w\w|..[\d)])\.\s(?=\w)|\s[-–—]\s(?!\d ?y)"
     r"|\(?\b(?:lot|batch|serial|exp|given|administered|was|were|is|on|due"
-    r"|next|today|date)\b",
+    r"|next|today|date|booster (?:needed|required))\b",
     re.IGNORECASE,
 )
 _NAME_LEAD_IN = re.compile(

@@ -109,6 +109,7 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
         row = rows[mention.row_index]
         if owner := (
             _find_preceding_name(entries, mention)
+            or _find_card(entries, mention)
             or _find_date_stack(rows, entries, mention)
             or _find_block(rows, entries, mention)
         ):
@@ -136,6 +137,8 @@ def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[
 
 def _split_entry(rows: Sequence[Row], mentions: Sequence[DateMention], entry: Entry) -> list[Entry]:
     """Split a row in which each of several vaccines is followed by its own dates."""
+    if entry.name and all(mention.row_index != entry.row_index for mention in mentions):
+        return _split_cards(rows[entry.row_index], entry)
     words = [word for cell in rows[entry.row_index].cells for word in cell.words]
     parts: list[Entry] = []
     start = 0
@@ -151,6 +154,30 @@ def _split_entry(rows: Sequence[Row], mentions: Sequence[DateMention], entry: En
     if entry.name and len(parts) == 1 and is_prose:
         return [replace(entry, left=parts[0].left)]
     return parts if entry.name and len(parts) > 1 else [entry]
+
+
+def _split_cards(row: Row, entry: Entry) -> list[Entry]:
+    """Split a row of "Vaccine:" fields, each of which heads a column of dates."""
+    labels = [cell for cell in row.cells if _NAME_LABEL.match(cell.text)]
+    names = [name for cell in row.cells if (name := parse_vaccine_name(cell.text))]
+    if (
+        len(names) < 2
+        or len(labels) != len(names)
+        or not identify_diseases(names[0]).isdisjoint(identify_diseases(names[1]))
+    ):
+        return [entry]
+    return [
+        Entry(name, entry.row_index, left=label.left)
+        for name, label in zip(names, labels, strict=True)
+    ]
+
+
+def _find_card(entries: Sequence[Entry], mention: DateMention) -> Entry | None:
+    """Return the entry above `mention`, where the nearest row of names has several."""
+    above = [e for e in entries if 0 <= mention.row_index - e.row_index <= _MAX_BLOCK_ROW_COUNT]
+    cards = [entry for entry in above if entry.row_index == above[-1].row_index]
+    reached = [card for card in cards if card.left <= mention.cell.right]
+    return reached[-1] if len(cards) > 1 and reached else None
 
 
 def _find_preceding_name(entries: Sequence[Entry], mention: DateMention) -> Entry | None:
