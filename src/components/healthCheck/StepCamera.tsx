@@ -38,6 +38,9 @@ export function StepCamera({ hint, hasTorch, onCapture, onUnavailable, onClose }
     // A shutter sound startles the pet.
     mutationFn: async (view: CameraView) =>
       filePicker.resizePhoto(await view.takePictureAsync({ shutterSound: false })),
+    // A camera can report that it is ready before it has delivered its first frame.
+    retry: 3,
+    retryDelay: 250,
   });
 
   return (
