@@ -7,7 +7,11 @@ from pawlantern.clinical.context import HistoryEntry, Patient, PetContext
 from pawlantern.clinical.protocols import load_protocols
 from pawlantern.clinical.terms import Species, TriageLevel
 from pawlantern.clinical.triage.check_in import ask_check_in
-from pawlantern.clinical.triage.conversation import answer_conversation, find_care_answer
+from pawlantern.clinical.triage.conversation import (
+    answer_conversation,
+    find_care_answer,
+    find_warning,
+)
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
 from pawlantern.clinical.triage.people import answer_person_at_risk
 from pawlantern.clinical.triage.questioning import (
@@ -168,7 +172,9 @@ def answer_new_subject(
         if not needs_triage and (care_answer := find_care_answer(interpretation, context)):
             return Turn(care_answer)
         if interpretation.reports_symptom:
-            return start_questions(dialog, interpretation, context)
+            turn = start_questions(dialog, interpretation, context)
+            warning = find_warning(interpretation, context) if turn.answer.triage is None else None
+            return add_preface(turn, warning) if warning else turn
         if message.is_symptom_check or interpretation.topic in ("not-health", "general-question"):
             return ask_intent(dialog, context.patient)
     answer = answer_conversation(interpretation, context)

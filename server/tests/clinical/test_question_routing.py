@@ -61,3 +61,15 @@ def test_an_emergency_inside_a_care_question_is_an_emergency():
     answer = send("how do I get a tick off? he just collapsed and can't breathe")
 
     assert answer.triage is TriageLevel.EMERGENCY
+
+
+@pytest.mark.parametrize(
+    ("text", "warning"),
+    [
+        ("got sent a bouquet with lilies in, ok if I keep them up on a shelf?", "Keep lilies away"),
+        ("have some of the dogs advantix left, could I use half a tube on the cat", "Never use"),
+        ("if I'm not sure his insulin shot went in should I give another", "Don’t double up"),
+    ],
+)
+def test_a_dangerous_plan_is_warned_against_in_the_first_reply(text, warning):
+    assert send(text, CAT).text.startswith(warning)

@@ -1,5 +1,6 @@
 """Answers to messages that report no symptom: questions, care notes and small talk."""
 
+import re
 from dataclasses import replace
 from functools import cache
 
@@ -25,6 +26,10 @@ MIN_REMARK_SIMILARITY = 0.3
 MIN_REPORT_SIMILARITY = 0.55
 MIN_OVERRULED_WORD_COUNT = 5
 OWN_REPLY_TOPICS = ("small-talk", "cannot-reach-vet")
+PERMISSION_REQUEST = re.compile(
+    r"\b(can|could|should|shall|do) (i|we) |\b(ok|okay|safe|alright) (if|to)\b", re.IGNORECASE
+)
+WARNING = re.compile(r"Never |Don’t |Keep .* away |Use .* only as ")
 
 
 class SmallTalk(DataModel):
@@ -121,3 +126,12 @@ def answer_conversation(interpretation: Interpretation, context: PetContext) -> 
     if not signs:
         return answer
     return replace(answer, sections=(*answer.sections, Section(SectionKind.GO_NOW, signs)))
+
+
+def find_warning(interpretation: Interpretation, context: PetContext) -> str | None:
+    """Return the warning against what the owner proposes, which must precede any question."""
+    reading = interpretation.reading
+    if reading.is_long or not PERMISSION_REQUEST.search(reading.text):
+        return None
+    answer = answer_question(reading.text, context)
+    return answer.text if answer is not None and WARNING.match(answer.text) else None

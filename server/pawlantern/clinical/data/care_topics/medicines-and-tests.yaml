@@ -270,8 +270,9 @@
   strong_match:
     - forg*, miss*, late, double up + $medicine + double, two, extra, what do i, what should, matter, if i
     - forgot, forget, missed, skipped + $medicine
+    - give another, give it again, another dose, another shot, repeat + $medicine, insulin + not sure, went in, spat, spit, threw up, vomit*
   openings:
-    - Don’t double up after a missed dose. Check the label or ask your vet when to give the next one.
+    - Don’t double up after a missed or doubtful dose. Check the label or ask your vet when to give the next one.
   facts:
     - text: In one survey, nearly half of dog owners didn’t give medicine as prescribed.
       sources: [odom-2024-medication-adherence]
