@@ -41,10 +41,7 @@ Draft = dict[BodyArea, DraftStep]
 
 
 async def load_draft(caller: Caller, pet: Pet) -> Draft:
-    """Return the unexpired steps. Other requests for `pet`'s draft wait until the commit."""
-    await caller.session.execute(
-        select(Pet.id).where(Pet.id == pet.id).with_for_update(key_share=True)
-    )
+    """Return the unexpired steps. The caller holds the lock on `pet`, from `lock_pet`."""
     steps = list(await caller.session.scalars(select(DraftStep).where(DraftStep.pet_id == pet.id)))
     expired_steps = [step for step in steps if caller.now - step.created_at > STEP_LIFETIME]
     await discard_steps(caller, expired_steps)
