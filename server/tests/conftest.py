@@ -13,6 +13,7 @@ from pydantic import RedisDsn
 from dev.api import create_dev_app
 from dev.databases import drop_database, prepare_database, replace_database_name
 from dev.mailer import ConsoleMailer
+from dev.ports import find_free_port
 from dev.services import build_dev_services
 from dev.settings import DevSettings
 from pawlantern.media.storage import MediaStorage
@@ -20,7 +21,7 @@ from pawlantern.records.jobs import parse_record
 from pawlantern.tables import metadata
 from tests.support.clock import FakeClock
 from tests.support.owner import Owner
-from tests.support.servers import find_free_port, serve_app
+from tests.support.servers import serve_app
 
 
 @pytest.fixture(scope="session")

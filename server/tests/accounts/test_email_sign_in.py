@@ -5,10 +5,10 @@ import pytest
 from aiosmtpd.controller import Controller
 from sqlalchemy import select
 
+from dev.ports import find_free_port
 from pawlantern.accounts.models import SignInCode
 from pawlantern.core.mailer import SmtpMailer
 from pawlantern.core.settings import SmtpSettings
-from tests.support.servers import find_free_port
 
 
 class Inbox:

@@ -3,10 +3,10 @@ from pydantic import PostgresDsn
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from dev.ports import find_free_port
 from pawlantern.core.database import create_engine
 from pawlantern.core.logging import configure_logging
 from tests.support.files import build_jpeg
-from tests.support.servers import find_free_port
 
 
 @pytest.fixture

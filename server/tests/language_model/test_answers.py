@@ -3,10 +3,10 @@ from uuid import uuid4
 
 import pytest
 
+from dev.ports import find_free_port
 from dev.sample_documents import build_pdf
 from pawlantern.language_model.client import LanguageModel
 from tests.support.files import ALLERGY_NOTE, build_jpeg
-from tests.support.servers import find_free_port
 
 EAR_PROBLEM = "her ear smells and she keeps shaking her head"
 SINGLE_VOMIT = "she threw up once this morning but is playing and eating normally"

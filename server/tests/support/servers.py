@@ -5,11 +5,6 @@ from contextlib import asynccontextmanager
 import uvicorn
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 async def wait_until(check, timeout_seconds=30):
     """Poll the coroutine function `check`, and return its first truthy result."""
     async with asyncio.timeout(timeout_seconds):

@@ -1,0 +1,8 @@
+"""Loopback ports for the servers that tests and benchmarks start."""
+
+import socket
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
