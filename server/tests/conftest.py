@@ -1,6 +1,6 @@
 """Fixtures on the PostgreSQL and Redis servers in DATABASE_URL and REDIS_URL.
 
-Each run creates its own database and job queue, so it never touches development data.
+Each pytest process creates its own database and job queue, and touches no development data.
 """
 
 from dataclasses import replace
