@@ -1,9 +1,8 @@
 import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import { toAreaAnswers } from '@/domain/healthCheck';
-import type { HealthCheckStep, StepQuestion } from '@/network/generated';
+import type { HealthCheckCreation, HealthCheckStep, StepQuestion } from '@/network/generated';
 import { invalidateHistory } from '@/query/history';
 import { queryKeys } from '@/query/queryKeys';
 import {
@@ -14,6 +13,8 @@ import {
   type UnsavedStep,
 } from '@/query/unsavedSteps';
 import { discardDraft, fetchDraftSteps, finishHealthCheck } from '@/services/healthCheckService';
+
+import { useIdempotentCreate } from './useIdempotentCreate';
 
 // Writes to a draft run one at a time, so that a late answer cannot undo a newer one.
 const DRAFT_SCOPE = { id: 'healthCheckDraft' };
@@ -46,7 +47,9 @@ export function useDraftEditor(petId: string, initialSteps: HealthCheckStep[]) {
   const [steps, setSteps] = useState(initialSteps);
   // An upload can finish between a tap and the next render, and must not undo that answer.
   const latestSteps = useRef(initialSteps);
-  const [checkId] = useState(randomUUID);
+  const createCheck = useIdempotentCreate((body: HealthCheckCreation) =>
+    finishHealthCheck(petId, body),
+  );
   const emptySteps = initialSteps.map((step) => ({ ...step, answers: {}, photoId: null }));
 
   function storeSteps(newSteps: HealthCheckStep[]) {
@@ -74,7 +77,7 @@ export function useDraftEditor(petId: string, initialSteps: HealthCheckStep[]) {
 
   // It carries every step, so that a failed save loses nothing.
   const finish = useMutation({
-    mutationFn: () => finishHealthCheck(petId, { id: checkId, areas: steps.map(toAreaAnswers) }),
+    mutationFn: () => createCheck({ areas: steps.map(toAreaAnswers) }),
     scope: DRAFT_SCOPE,
     onSuccess: (check) => {
       clearUnsavedSteps(queryClient, petId);

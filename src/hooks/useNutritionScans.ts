@@ -19,6 +19,7 @@ import {
   readLabel,
 } from '@/services/nutritionService';
 
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { useUploadMedia } from './useMedia';
 
 export function useNutritionScans(petId: string) {
@@ -47,8 +48,11 @@ export function useReadLabel() {
 
 export function useCreateNutritionScan(petId: string) {
   const queryClient = useQueryClient();
+  const createScan = useIdempotentCreate((body: NutritionScanCreation) =>
+    createNutritionScan(petId, body),
+  );
   return useMutation({
-    mutationFn: (body: NutritionScanCreation) => createNutritionScan(petId, body),
+    mutationFn: createScan,
     onSuccess: (scan) => {
       queryClient.setQueryData(queryKeys.nutritionScan(scan.id), scan);
       invalidateHistory(queryClient, petId);

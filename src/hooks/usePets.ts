@@ -5,6 +5,8 @@ import { queryKeys } from '@/query/queryKeys';
 import { createPet, fetchPets, updatePet } from '@/services/petService';
 import { selectPet, useSelectedPetStore } from '@/stores/selectedPetStore';
 
+import { useIdempotentCreate } from './useIdempotentCreate';
+
 export function usePets() {
   return useQuery({ queryKey: queryKeys.pets(), queryFn: fetchPets });
 }
@@ -40,8 +42,9 @@ export function storePet(queryClient: QueryClient, savedPet: PetResponse): void 
 
 export function useCreatePet() {
   const queryClient = useQueryClient();
+  const savePet = useIdempotentCreate(createPet);
   return useMutation({
-    mutationFn: createPet,
+    mutationFn: savePet,
     onSuccess: (pet) => {
       storePet(queryClient, pet);
       selectPet(pet.id);

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { applyCompletions, findSeries, isDue, type Reminder } from '@/domain/reminders';
-import type { BoosterProposal, ReminderCreation, ReminderFields } from '@/network/generated';
+import type { BoosterProposal, ReminderFields } from '@/network/generated';
 import { queryKeys } from '@/query/queryKeys';
 import { storeReminder, updateReminderList } from '@/query/reminderCache';
 import {
@@ -15,6 +15,7 @@ import {
   updateReminder,
 } from '@/services/reminderService';
 
+import { useIdempotentCreate } from './useIdempotentCreate';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useNow } from './useNow';
 import { useActivePets } from './usePets';
@@ -61,8 +62,9 @@ export function useDueReminderCount(): number {
 export function useCreateReminder() {
   const queryClient = useQueryClient();
   const { requestPermission } = useNotificationPermission();
+  const saveReminder = useIdempotentCreate(createReminder);
   return useMutation({
-    mutationFn: (creation: ReminderCreation) => createReminder(creation),
+    mutationFn: saveReminder,
     onSuccess: (reminder, { addsChatCard }) => {
       storeReminder(queryClient, reminder);
       if (addsChatCard) {

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { WeightInput } from '@/network/generated';
+import type { WeightCreation, WeightInput } from '@/network/generated';
 import { queryKeys } from '@/query/queryKeys';
 import {
   addWeight,
@@ -8,6 +8,8 @@ import {
   fetchRecentWeights,
   updateWeight,
 } from '@/services/weightService';
+
+import { useIdempotentCreate } from './useIdempotentCreate';
 
 export function useWeights(petId: string) {
   return useQuery({ queryKey: queryKeys.weights(petId), queryFn: () => fetchRecentWeights(petId) });
@@ -29,8 +31,9 @@ function useWeightMutation<Variables>(
 
 /** Updates the entry `weightId`, or adds one when it is undefined. */
 export function useSaveWeight(petId: string, weightId: string | undefined) {
+  const createWeight = useIdempotentCreate((body: WeightCreation) => addWeight(petId, body));
   return useWeightMutation(petId, (body: WeightInput) =>
-    weightId ? updateWeight(weightId, body) : addWeight(petId, body),
+    weightId ? updateWeight(weightId, body) : createWeight(body),
   );
 }
 

@@ -1,5 +1,5 @@
 import { apiClient } from '@/network/apiClient';
-import type { WeightInput, WeightPage, WeightResponse } from '@/network/generated';
+import type { WeightCreation, WeightInput, WeightPage, WeightResponse } from '@/network/generated';
 
 const MAX_PAGE_SIZE = 100;
 
@@ -9,7 +9,7 @@ export async function fetchRecentWeights(petId: string): Promise<WeightResponse[
   return (await apiClient.get<WeightPage>(`/pets/${petId}/weights`, { params })).data.items;
 }
 
-export async function addWeight(petId: string, body: WeightInput): Promise<void> {
+export async function addWeight(petId: string, body: WeightCreation): Promise<void> {
   await apiClient.post(`/pets/${petId}/weights`, body);
 }
 

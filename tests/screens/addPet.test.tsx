@@ -78,6 +78,19 @@ it('keeps the draft when saving fails', async () => {
   expect(screen.getByRole('button', { name: 'Save Milo' })).toBeEnabled();
 });
 
+it('saves one pet when saving is retried after a lost response', async () => {
+  const app = await launchWithReplies({ draft: MILO });
+  app.server.loseNextResponse('POST /pets');
+  await sendChatText('Milo, cat');
+  await pressControl('Save Milo');
+  await screen.findByRole('alert');
+
+  await pressControl('Save Milo');
+
+  await screen.findByRole('button', { name: 'Milo, switch pet' });
+  expect(app.server.state.pets).toHaveLength(1);
+});
+
 it('sends a message that failed together with the next one', async () => {
   const app = await launchWithReplies({ draft: MILO });
   app.server.failRoute('POST /pet-drafts');

@@ -96,6 +96,20 @@ describe('form', () => {
     expect(screen.getByDisplayValue('Lamb')).toBeOnTheScreen();
   });
 
+  it('saves one check when it is retried after a lost response', async () => {
+    const { app } = createApp();
+    app.server.loseNextResponse(CREATE_ROUTE);
+    await openForm(app);
+    await enterText('Ingredients', 'Lamb');
+    await pressControl('Check this food');
+    await screen.findByRole('alert');
+
+    await pressControl('Check this food');
+
+    await screen.findByRole('heading', RESULT_HEADING);
+    expect(app.server.state.nutritionScans).toHaveLength(1);
+  });
+
   it('adds a chat card that opens the result', async () => {
     await openForm(createApp().app);
     await enterText('Ingredients', 'Lamb');

@@ -120,6 +120,18 @@ describe('weight', () => {
     expect(app.server.getRequests('PUT /weights/:weightId')[0]?.body).toMatchObject({ kg: 11.5 });
   });
 
+  test('is saved once when it is retried after a lost response', async () => {
+    const app = createApp([]);
+    app.server.loseNextResponse('POST /pets/:petId/weights');
+    await app.launch('/weight');
+    await enterText('Luna’s weight', '12');
+    await pressControl('Save');
+    await screen.findByRole('alert');
+    await pressControl('Save');
+    expect(app.server.getRequests('POST /pets/:petId/weights')).toHaveLength(2);
+    expect(app.server.state.timelineEntries).toHaveLength(1);
+  });
+
   test('stays in the form when the server refuses it', async () => {
     const app = createApp();
     app.server.failRoute('POST /pets/:petId/weights', 422, 'weight_implausible');

@@ -263,7 +263,7 @@ describe('form', () => {
     await pressControl('Save reminder');
 
     const [first, second] = app.server.getRequests('POST /reminders');
-    expect(first).toMatchObject({ body: { id: expect.any(String) as string } });
+    expect(first).toMatchObject({ body: { clientId: expect.any(String) as string } });
     expect(second?.body).toEqual(first?.body);
   });
 

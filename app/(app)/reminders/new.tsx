@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,10 +24,7 @@ export default function NewReminderScreen() {
   const [openedAt] = useState(() => new Date());
 
   function saveReminder(fields: ReminderFields, chosenPetId: string) {
-    // A retry reuses the id, because the server may have saved the attempt whose response was lost.
-    const previous = creation.variables;
-    const id = previous?.petId === chosenPetId ? previous.id : randomUUID();
-    creation.mutate({ ...fields, id, petId: chosenPetId, addsChatCard: origin === 'chat' });
+    creation.mutate({ ...fields, petId: chosenPetId, addsChatCard: origin === 'chat' });
   }
 
   const pet = activePets.find(({ id }) => id === (petId ?? selectedPet?.id)) ?? activePets[0];

@@ -76,8 +76,8 @@ export const reminderHandlers: Handlers = {
   'GET /reminders/:reminderId': requireReminder,
 
   'POST /reminders': ({ state, body }: StandInRequest<ReminderCreation>) => {
-    const { addsChatCard, id: clientId, ...fields } = body;
-    const id = clientId ?? createId();
+    const { addsChatCard, clientId, ...fields } = body;
+    const id = createId();
     const reminder = buildReminder({ ...fields, id, seriesId: id });
     state.reminders.push(reminder);
     if (addsChatCard) {

@@ -2,8 +2,10 @@ import type {
   SymptomResponse,
   TimelineEntryResponse,
   TimelinePage,
+  WeightCreation,
   WeightInput,
   WeightPage,
+  WeightResponse,
 } from '@/network/generated';
 
 import {
@@ -63,10 +65,12 @@ export const timelineHandlers: Handlers = {
     return paginateItems(weights, request);
   },
 
-  'POST /pets/:petId/weights': (request: StandInRequest<WeightInput>) => {
-    const { kg: weightKg, measuredOn: occurredOn } = request.body;
+  'POST /pets/:petId/weights': (request: StandInRequest<WeightCreation>): WeightResponse => {
+    const { kg, measuredOn } = request.body;
     const petId = requirePet(request).id;
-    request.state.timelineEntries.unshift(buildTimelineEntry({ petId, weightKg, occurredOn }));
+    const entry = buildTimelineEntry({ petId, weightKg: kg, occurredOn: measuredOn });
+    request.state.timelineEntries.unshift(entry);
+    return { id: entry.id, petId, kg, measuredOn };
   },
 
   'PUT /weights/:weightId': (request: StandInRequest<WeightInput>) => {

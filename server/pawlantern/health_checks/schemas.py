@@ -5,6 +5,7 @@ from pydantic import Field
 
 from pawlantern.chat.schemas import AnswerContent, AnswerStatement, Citation
 from pawlantern.clinical.health_check import BodyArea
+from pawlantern.core.client_ids import Creation
 from pawlantern.core.schema import Schema
 from pawlantern.media.schemas import MediaRef
 
@@ -20,8 +21,7 @@ class AreaAnswers(StepAnswers):
     area: BodyArea
 
 
-class HealthCheckCreation(Schema):
-    id: UUID | None = Field(default=None, description="Sent again, it returns the stored check.")
+class HealthCheckCreation(Creation):
     areas: list[AreaAnswers] = Field(
         default_factory=list,
         max_length=len(BodyArea),

@@ -1,7 +1,5 @@
 """Finishing and deleting a check, with its chat message and timeline entry."""
 
-from uuid import uuid4
-
 from pawlantern.accounts.caller import Caller
 from pawlantern.chat.answer_content import CitationList
 from pawlantern.chat.context import build_pet_context
@@ -18,7 +16,8 @@ from pawlantern.clinical.health_check import (
     summarize_check,
 )
 from pawlantern.clinical.terms import TriageLevel
-from pawlantern.core.errors import ApiError, ErrorCode, NotFoundError
+from pawlantern.core.client_ids import derive_row_id
+from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.health_checks import drafts
 from pawlantern.health_checks.comparison import find_previous_check
 from pawlantern.health_checks.models import HealthCheck
@@ -33,12 +32,12 @@ PHOTO_NOTES_JOB = "add_photo_notes"
 
 
 async def finish_check(caller: Caller, pet: Pet, creation: HealthCheckCreation) -> HealthCheck:
-    draft = await drafts.load_draft(caller, pet)
-    if creation.id and (stored_check := await caller.session.get(HealthCheck, creation.id)):
-        if stored_check.pet_id != pet.id:
-            raise NotFoundError("health check", creation.id)
+    """A retry returns the stored check."""
+    check_id = derive_row_id(HealthCheck, pet.id, creation.client_id)
+    if stored_check := await caller.session.get(HealthCheck, check_id):
         return stored_check
 
+    draft = await drafts.load_draft(caller, pet)
     context = await build_pet_context(caller, pet)
     for answers in creation.areas:
         await drafts.update_step(caller, pet, context.patient, draft, answers.area, answers)
@@ -46,7 +45,7 @@ async def finish_check(caller: Caller, pet: Pet, creation: HealthCheckCreation) 
     assessments = [drafts.assess_step(draft[area], context.patient) for area in load_rubrics()]
     result = _build_result(assessments, draft, context)
     check = HealthCheck(
-        id=creation.id or uuid4(),
+        id=check_id,
         pet_id=pet.id,
         total=sum(area.score for area in result.areas),
         result=result.model_dump(mode="json"),

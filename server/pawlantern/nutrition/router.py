@@ -48,7 +48,9 @@ async def create_nutrition_scan(
     async with open_caller_transaction(services, credentials) as caller:
         pet = await get_writable_pet(caller, pet_id)
         caller.entitlements.require_premium()
-        scan = await service.create_scan(caller, pet, text, body.product_name or None)
+        scan = await service.create_scan(
+            caller, pet, text, body.product_name or None, body.client_id
+        )
         [response] = await service.build_scan_responses(caller, [scan])
         return response
 

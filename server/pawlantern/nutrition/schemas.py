@@ -7,11 +7,12 @@ from pydantic import Field, model_validator
 from pawlantern.chat.schemas import AnswerStatement, Citation
 from pawlantern.clinical.nutrition.scan import FoodVerdict
 from pawlantern.clinical.nutrition.table import IngredientRating
+from pawlantern.core.client_ids import Creation
 from pawlantern.core.pagination import Page
 from pawlantern.core.schema import LongText, Schema, ShortText
 
 
-class NutritionScanCreation(Schema):
+class NutritionScanCreation(Creation):
     ingredients_text: LongText | None = None
     media_id: UUID | None = Field(
         default=None, description="A photo of the label, read when ingredientsText is empty."

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -14,6 +15,7 @@ from pawlantern.chat.schemas import CardKind, MessageCard
 from pawlantern.clinical.nutrition.scan import FoodAssessment, assess_food
 from pawlantern.clinical.nutrition.summary import summarize_assessment
 from pawlantern.clinical.nutrition.table import IngredientRating
+from pawlantern.core.client_ids import derive_row_id
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.core.pagination import PageRequest, fetch_page
 from pawlantern.nutrition.models import NutritionScan
@@ -33,13 +35,26 @@ DEFAULT_TITLE = "Food check"
 
 
 async def create_scan(
-    caller: Caller, pet: Pet, ingredients_text: str, product_name: str | None
+    caller: Caller,
+    pet: Pet,
+    ingredients_text: str,
+    product_name: str | None,
+    client_id: UUID | None,
 ) -> NutritionScan:
+    """A retry returns the stored scan, or replaces it if the owner has corrected the label."""
+    scan_id = derive_row_id(NutritionScan, pet.id, client_id)
+    if scan := await caller.session.get(NutritionScan, scan_id):
+        if (scan.ingredients_text, scan.product_name) == (ingredients_text, product_name):
+            return scan
+        await delete_scan(caller, scan)
+        await caller.session.flush()
+
     context = await build_pet_context(caller, pet)
     assessment = assess_food(ingredients_text, context)
     if assessment is None:
         raise ApiError(ErrorCode.INGREDIENTS_NOT_RECOGNIZED, "the text names no known ingredient")
     scan = NutritionScan(
+        id=scan_id,
         pet_id=pet.id,
         product_name=product_name,
         ingredients_text=ingredients_text,

@@ -5,11 +5,12 @@ from sqlalchemy import select
 from pawlantern.accounts.caller import Caller
 from pawlantern.accounts.models import User
 from pawlantern.clinical.terms import Sex
+from pawlantern.core.client_ids import derive_row_id
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.events.schemas import Resource
 from pawlantern.media.models import Media
 from pawlantern.media.service import attach_photo, delete_media
-from pawlantern.pets.access import count_active_pets, lock_pet
+from pawlantern.pets.access import count_active_pets, get_writable_pet, lock_pet
 from pawlantern.pets.models import ArchiveReason, Pet, PetStatus
 from pawlantern.pets.schemas import OptionalPetFields, PetCreation, PetUpdate
 from pawlantern.weights.service import add_weight
@@ -21,14 +22,19 @@ async def list_pets(caller: Caller) -> list[Pet]:
 
 
 async def create_pet(caller: Caller, creation: PetCreation) -> Pet:
+    """A retry updates the pet instead, because the owner may have corrected a field."""
     await lock_active_pet_count(caller)
-    await _require_pet_capacity(caller)
-    pet = Pet(owner_id=caller.user.id, created_at=caller.now)
-    _apply_fields(caller, pet, creation, set(PetCreation.model_fields) - {"weight_kg"})
+    pet_id = derive_row_id(Pet, caller.user.id, creation.client_id)
+    if await caller.session.get(Pet, pet_id):
+        pet = await get_writable_pet(caller, pet_id)
+    else:
+        await _require_pet_capacity(caller)
+        pet = Pet(id=pet_id, owner_id=caller.user.id, created_at=caller.now)
+    _apply_fields(caller, pet, creation, set(PetCreation.model_fields) - {"client_id", "weight_kg"})
     caller.session.add(pet)
     await caller.session.flush()
     if creation.weight_kg is not None:
-        await add_weight(caller, pet, creation.weight_kg, caller.today)
+        await add_weight(caller, pet, creation.weight_kg, caller.today, creation.client_id)
     caller.publish_change(Resource.PETS, pet_id=pet.id)
     return pet
 

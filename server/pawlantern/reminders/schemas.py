@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
+from pawlantern.core.client_ids import Creation
 from pawlantern.core.schema import CalendarDate, Instant, Name, Schema, ShortText
 from pawlantern.core.time_zones import TimeZoneName
 from pawlantern.reminders.models import ReminderCategory
@@ -40,10 +41,7 @@ class ReminderFields(Schema):
         return self
 
 
-class ReminderCreation(ReminderFields):
-    id: UUID | None = Field(
-        default=None, description="Chosen by the client. Sending it again adds no second reminder."
-    )
+class ReminderCreation(ReminderFields, Creation):
     pet_id: UUID
     adds_chat_card: bool = False
 

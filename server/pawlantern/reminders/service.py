@@ -10,7 +10,8 @@ from pawlantern.accounts.caller import Caller
 from pawlantern.chat.messages import add_assistant_message, delete_card_messages
 from pawlantern.chat.schemas import CardKind, MessageCard
 from pawlantern.clinical.answers import Answer
-from pawlantern.core.errors import ApiError, ErrorCode, NotFoundError
+from pawlantern.core.client_ids import derive_row_id
+from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.events.schemas import Resource
 from pawlantern.pets.models import Pet
 from pawlantern.reminders.models import Reminder
@@ -22,14 +23,13 @@ MAX_PENDING_REMINDERS_PER_PET = 100
 
 
 async def save_creation(caller: Caller, pet: Pet, creation: ReminderCreation) -> Reminder:
-    """Create the reminder. A retry with the same `id` updates it instead, unless it is done."""
-    reminder = await caller.session.get(Reminder, creation.id) if creation.id else None
+    """Create the reminder. A retry updates it instead, unless it is done."""
+    reminder_id = derive_row_id(Reminder, pet.id, creation.client_id)
+    reminder = await caller.session.get(Reminder, reminder_id)
     if reminder is None:
-        reminder = await create_reminder(caller, pet, creation, creation.id)
+        reminder = await create_reminder(caller, pet, creation, reminder_id)
         if creation.adds_chat_card:
             await _add_reminder_card(caller, pet, reminder)
-    elif reminder.pet_id != pet.id:
-        raise NotFoundError("reminder", reminder.id)
     elif reminder.done_at is None:
         update_reminder(caller, reminder, creation)
     return reminder

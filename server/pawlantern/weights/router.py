@@ -8,7 +8,7 @@ from pawlantern.core.pagination import Page, PageRequestDependency, fetch_page
 from pawlantern.pets.access import PetDependency, WritablePetDependency, get_history_row
 from pawlantern.weights import service
 from pawlantern.weights.models import WeightEntry
-from pawlantern.weights.schemas import WeightInput, WeightResponse
+from pawlantern.weights.schemas import WeightCreation, WeightInput, WeightResponse
 
 router = APIRouter(tags=["weights"])
 
@@ -31,9 +31,9 @@ async def list_weights(
 
 @router.post("/pets/{petId}/weights", status_code=201)
 async def add_weight(
-    body: WeightInput, pet: WritablePetDependency, caller: CallerDependency
+    body: WeightCreation, pet: WritablePetDependency, caller: CallerDependency
 ) -> WeightResponse:
-    entry = await service.add_weight(caller, pet, body.kg, body.measured_on)
+    entry = await service.add_weight(caller, pet, body.kg, body.measured_on, body.client_id)
     return WeightResponse.model_validate(entry)
 
 

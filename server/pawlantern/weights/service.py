@@ -1,9 +1,11 @@
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import Select, select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.clinical.pet_intake import is_plausible_weight
+from pawlantern.core.client_ids import derive_row_id
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.events.schemas import Resource
 from pawlantern.pets.access import match_visible_history
@@ -25,8 +27,14 @@ def require_plausible_weight(pet: Pet, kg: float) -> None:
         raise ApiError(ErrorCode.WEIGHT_IMPLAUSIBLE, message)
 
 
-async def add_weight(caller: Caller, pet: Pet, kg: float, measured_on: date) -> WeightEntry:
-    entry = WeightEntry(pet_id=pet.id, created_at=caller.now)
+async def add_weight(
+    caller: Caller, pet: Pet, kg: float, measured_on: date, client_id: UUID | None = None
+) -> WeightEntry:
+    """A retry updates the entry instead, because the owner may have corrected it."""
+    entry_id = derive_row_id(WeightEntry, pet.id, client_id)
+    entry = await caller.session.get(WeightEntry, entry_id)
+    if entry is None:
+        entry = WeightEntry(id=entry_id, pet_id=pet.id, created_at=caller.now)
     await save_weight(caller, pet, entry, kg, measured_on)
     return entry
 
