@@ -74,6 +74,11 @@ def find_note_title(rows: Sequence[Row]) -> str | None:
     )
 
 
+def has_vaccine_heading(rows: Sequence[Row]) -> bool:
+    headings = _get_headings(rows)
+    return any(VACCINE_WORDS.search(text) and _VACCINE_HEADING.search(text) for text in headings)
+
+
 def classify_document(
     rows: Sequence[Row], *, charge_count: int, result_count: int, dose_count: int
 ) -> DocumentType:
@@ -87,10 +92,7 @@ def classify_document(
         return DocumentType.OTHER if note_title == "Estimate" else DocumentType.INVOICE
     if note_title:
         return DocumentType.OTHER
-    has_vaccine_heading = any(
-        VACCINE_WORDS.search(heading) and _VACCINE_HEADING.search(heading) for heading in headings
-    )
-    if has_vaccine_heading or dose_count > result_count:
+    if has_vaccine_heading(rows) or dose_count > result_count:
         return DocumentType.VACCINE
     if result_count >= (1 if any(map(_LAB_HEADING.search, headings)) else 3):
         return DocumentType.LAB

@@ -25,7 +25,7 @@ _MONTH_NAMES = (
 _MONTH = rf"(?P<month>{'|'.join(_MONTH_NAMES)})"
 _DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?"
 _FULL_YEAR = r"(?:19|20)\d\d"
-_YEAR = rf"(?P<year>{_FULL_YEAR}|\d\d(?!:))(?!\d)"
+_YEAR = rf"(?P<year>{_FULL_YEAR}|\d\d(?!:\d))(?!\d)"
 _FORMATS = [
     re.compile(pattern, re.IGNORECASE)
     for pattern in (

@@ -6,6 +6,8 @@ from collections.abc import Iterator, Sequence
 from pawlantern.documents.layout import Cell, Row
 
 DIGIT_LOOKALIKES = str.maketrans("OoIl|SB§:", "00111585.")
+# OCR reads a bullet as "e", "o", "+" or a guillemet.
+LIST_MARKER = re.compile(r"(?:[-–•*·+«»▪■●◦>eo]|\d\d?[.)]|\[.?\]|[☐☑☒✓✔]) ")
 _MAX_LABEL_DISTANCE = 5
 _MAX_TABLE_ROW_DISTANCE = 7
 
@@ -32,12 +34,37 @@ def clean_name(text: str) -> str:
     return re.sub(r"\s*\.{2,}.*|[^\w)%+#]+$", "", text)
 
 
+def measure_gap(above: Cell, below: Cell) -> float:
+    """Return the capital heights from the last line of `above` to the first line of `below`."""
+    distance = below.words[0].baseline - above.words[-1].baseline
+    return distance / max(above.height, below.height)
+
+
+def measure_row_gap(rows: Sequence[Row], row_index: int) -> float:
+    """Return the gap above a row in capital heights, which is infinite at the top of a page."""
+    above, row = rows[row_index - 1], rows[row_index]
+    if row_index == 0 or above.page_index != row.page_index:
+        return float("inf")
+    return abs(min(measure_gap(cell, row.cells[0]) for cell in above.cells))
+
+
+def iterate_cell_offsets(row: Row) -> Iterator[tuple[int, Cell]]:
+    """Yield each cell with its offset in `row.text`."""
+    offset = 0
+    for cell in row.cells:
+        yield offset, cell
+        offset += len(cell.text) + 2
+
+
+def find_cell_in_column(row: Row, cell: Cell) -> Cell | None:
+    return min(filter(cell.shares_column, row.cells), key=cell.measure_offset, default=None)
+
+
 def find_cell_below(rows: Sequence[Row], row_index: int, label: Cell) -> Cell | None:
     for row in rows[row_index + 1 : row_index + 3]:
-        if row.measure_line_distance(rows[row_index]) <= _MAX_LABEL_DISTANCE:
-            cells = [cell for cell in row.cells if cell.shares_column(label)]
-            if cells:
-                return min(cells, key=label.measure_offset)
+        is_near = row.measure_line_distance(rows[row_index]) <= _MAX_LABEL_DISTANCE
+        if is_near and (cell := find_cell_in_column(row, label)):
+            return cell
     return None
 
 

@@ -14,20 +14,19 @@ from pawlantern.documents.extraction.classification import (
     choose_lab_title,
     classify_document,
     find_note_title,
+    has_vaccine_heading,
     is_food_label,
     is_veterinary,
 )
 from pawlantern.documents.extraction.clinic import find_clinic, format_clinic
+from pawlantern.documents.extraction.date_labels import DateRole
 from pawlantern.documents.extraction.dates import choose_record_date, find_date_mentions
 from pawlantern.documents.extraction.invoices import find_invoice_lines
 from pawlantern.documents.extraction.lab_results import LabResult, find_lab_results
 from pawlantern.documents.extraction.medications import find_medications
+from pawlantern.documents.extraction.paragraphs import join_paragraphs
 from pawlantern.documents.extraction.stated_allergies import find_stated_allergies
-from pawlantern.documents.extraction.vaccines import find_listed_vaccines
-from pawlantern.documents.extraction.visit_vaccines import (
-    find_billed_vaccines,
-    find_narrated_vaccines,
-)
+from pawlantern.documents.extraction.vaccines import find_doses
 from pawlantern.documents.extraction.weight import find_weight
 from pawlantern.documents.extraction.wrapped_cells import join_wrapped_cells
 from pawlantern.documents.layout import Row, join_text
@@ -59,7 +58,8 @@ class _Content:
 def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
     rows = join_wrapped_cells(rows)
     text = join_text(rows)
-    content = _extract_content(rows, text, today)
+    paragraphs = join_paragraphs(rows)
+    content = _extract_content(rows, paragraphs, today)
     stated_allergies = find_stated_allergies(rows)
     is_label = (
         content.type is DocumentType.OTHER and not find_note_title(rows) and is_food_label(text)
@@ -92,15 +92,25 @@ def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
     )
 
 
-def _extract_content(rows: Sequence[Row], text: str, today: date) -> _Content:
-    mentions = find_date_mentions(rows, today)
+def _extract_content(rows: Sequence[Row], paragraphs: Sequence[Row], today: date) -> _Content:
+    text = join_text(rows)
+    mentions = find_date_mentions(paragraphs, today)
     lines = find_invoice_lines(rows)
     results = find_lab_results(rows)
-    vaccines = find_listed_vaccines(rows, mentions, today)
+    charges = {rows[line.row_index].cells[-1].words[-1]: line.item.name for line in lines}
+    doses = find_doses(
+        paragraphs, mentions, today, charges=charges, is_vaccine_record=has_vaccine_heading(rows)
+    )
+    vaccines = [dose.build_vaccine() for dose in doses]
+    # A note can report doses on the day of its visit, and is still not a vaccination record.
+    is_one_visit = len({dose.given.value for dose in doses}) == 1
+    dose_count = sum(
+        dose.has_own_date or dose.given.role is DateRole.GIVEN or not is_one_visit for dose in doses
+    )
     allergens = find_summarized_allergens(rows) if mentions_allergy_test(text) else []
     result_count = sum(result.is_measurement for result in results) + len(allergens)
     document_type = classify_document(
-        rows, charge_count=len(lines), result_count=result_count, dose_count=len(vaccines)
+        rows, charge_count=len(lines), result_count=result_count, dose_count=dose_count
     )
     if document_type is DocumentType.VACCINE and vaccines:
         latest = max(vaccines, key=lambda vaccine: vaccine.given_on)
@@ -119,7 +129,6 @@ def _extract_content(rows: Sequence[Row], text: str, today: date) -> _Content:
     allergies = [Allergy(name=name, is_from_blood_panel=True) for name in allergens]
     if document_type is DocumentType.INVOICE:
         title, items = "Invoice", [line.item for line in lines]
-        vaccines = find_billed_vaccines(rows, mentions, lines, visit) if visit else []
     elif document_type is DocumentType.LAB:
         title, items, positives = _interpret_results(results, text)
         title = "Allergy panel" if allergens else title
@@ -134,8 +143,7 @@ def _extract_content(rows: Sequence[Row], text: str, today: date) -> _Content:
             if title == "Estimate"
             else _find_note_items(rows, results)
         )
-        if visit and not vaccines:
-            vaccines = find_narrated_vaccines(rows, mentions, visit)
+        vaccines = [] if title == "Estimate" else vaccines
     record_date, reason = (visit.value, visit.review_reason) if visit else (None, None)
     return _Content(document_type, title, items, vaccines, allergies, record_date, reason)
 

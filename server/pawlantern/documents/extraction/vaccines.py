@@ -1,281 +1,278 @@
-"""Pairs vaccines with the dates on which they were given and are due."""
+"""Turns the entries of a document into doses, each with the date on which the next is due."""
 
 import re
-from collections.abc import Iterator, Sequence
-from dataclasses import replace
+from collections import Counter
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
 from datetime import date
 
-from pawlantern.documents.extraction.date_formats import find_printed_dates
-from pawlantern.documents.extraction.dates import (
-    FUTURE_ROLES,
-    DateMention,
-    DateRole,
+from rapidfuzz import fuzz, utils
+
+from pawlantern.documents.extraction.date_labels import DateRole
+from pawlantern.documents.extraction.dates import FUTURE_ROLES, DateMention, choose_record_date
+from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.vaccine_entries import Entry, build_entries, get_position
+from pawlantern.documents.extraction.vaccine_mentions import (
+    Status,
+    VaccineMention,
+    find_vaccine_mentions,
 )
-from pawlantern.documents.extraction.patterns import (
-    clean_name,
-    compile_words,
-    count_letters,
-    find_labeled_values,
-)
-from pawlantern.documents.extraction.vaccine_entries import (
-    Entry,
-    fill_date_column,
-    share_heading_dates,
-    share_reminders,
-    share_visit_date,
-)
-from pawlantern.documents.extraction.vaccine_grids import iterate_grid_doses
-from pawlantern.documents.extraction.vaccine_names import (
-    NAME_END,
-    TITLE_WORDS,
-    VACCINE_WORDS,
-    identify_diseases,
-    is_not_a_dose,
-    parse_vaccine_name,
-    split_vaccine_names,
-)
-from pawlantern.documents.layout import Cell, Row
+from pawlantern.documents.extraction.vaccine_names import VACCINE_WORDS, identify_diseases
+from pawlantern.documents.layout import Row, Word
 from pawlantern.documents.reading import ReviewReason, Vaccine
 
-_DECLINED = compile_words(r"declined|deferred|refused|not given")
-_OTHER_CARE = compile_words(
-    r"\w*worm\w*|fleas?|ticks?|fa?ecal|exam|dental|bravecto|nexgard|simparica|milbemax|drontal"
-)
-_NAME_LABEL = re.compile(r"(?:vaccine|product)(?:\s*(?:name|type|used|given))?\s*(?::|$)", re.I)
-_NAME_COLUMN = compile_words(r"^(?:vaccine|vaccination$|immuni[sz]ation$)")
-_DATE_LABEL = compile_words(r"date|given|due|administered|valid|expir\w+|print\w*|signed|born")
-SKIPPED_ROLES = (DateRole.UNRELATED, DateRole.RECEIVED, DateRole.ISSUED)
-_MAX_DATE_DISTANCE = 3.2
-_MAX_BLOCK_ROW_COUNT = 6
-_MAX_STACK_DISTANCE = 2.4
+_TITLE_WORDS = compile_words(r"certificates?|records?|proof|history|card")
+_APPOINTMENT = compile_words(r"appointment|re-?check|follow-?up|visit|return|exam\w*|payment")
+_DOSE_ROLES = (DateRole.GIVEN, DateRole.VALID_FROM)
+_MIN_NAME_SIMILARITY = 85
+_DAYS_PER_HALF_YEAR = 182.625
+_MAX_ANNIVERSARY_ERROR_DAYS = 2.5
 
 
-def find_listed_vaccines(
-    rows: Sequence[Row], mentions: Sequence[DateMention], today: date
-) -> list[Vaccine]:
-    """Read a vaccination card, history or certificate."""
-    if doses := list(iterate_grid_doses(rows, mentions)):
-        return [build_vaccine(*dose) for dose in doses]
-    entries = _find_entries(rows, mentions)
-    if not _is_rabies_certificate(rows):
-        share_visit_date(rows, mentions, entries, today)
-    share_heading_dates(rows, mentions, entries)
-    fill_date_column(rows, entries)
-    share_reminders(entries)
-    vaccines = []
+@dataclass(eq=False)
+class Dose:
+    name: str
+    given: DateMention
+    due: DateMention | None = None
+    # False where the date is the visit's or a heading's, and not printed with the name.
+    has_own_date: bool = True
+    is_inconsistent: bool = False
+
+    def build_vaccine(self) -> Vaccine:
+        reason = self.given.review_reason or (self.due.review_reason if self.due else None)
+        return Vaccine(
+            name=self.name,
+            given_on=self.given.value,
+            due_on=self.due.value if self.due else None,
+            review_reason=ReviewReason.UNCLEAR_TEXT if self.is_inconsistent else reason,
+        )
+
+
+def find_doses(
+    rows: Sequence[Row],
+    mentions: Sequence[DateMention],
+    today: date,
+    *,
+    charges: Mapping[Word, str],
+    is_vaccine_record: bool,
+) -> list[Dose]:
+    """Return the doses given. `charges` is as for `find_vaccine_mentions`."""
+    dates = [mention for mention in mentions if _may_concern_vaccine(rows, mention)]
+    names = find_vaccine_mentions(rows, charges)
+    if dose := _read_rabies_form(rows, names, dates, today):
+        return [dose]
+    names = [name for name in names if not _TITLE_WORDS.search(name.name)]
+    entries, shared = build_entries(rows, names, dates)
+    past = [m for m in shared if m.role not in FUTURE_ROLES and m.value <= today]
+    certified = (m for role in _DOSE_ROLES for m in past if m.role is role)
+    default_date = next(certified, None) or choose_record_date(mentions, today)
+    headings = _select_heading_dates(past)
+    doses: list[Dose] = []
+    reminders: list[tuple[str, DateMention]] = []
     for entry in entries:
-        given, due = entry.pair_dates(today)
-        if entry.name and given:
-            # One row can hold a whole course, whose due date follows its last dose.
-            course = [m for m in entry.dates if m.role is DateRole.GIVEN and m.value <= today]
-            course = list(dict.fromkeys(m for m in course if m.row_index == given.row_index))
-            *earlier, given = sorted(course or [given], key=lambda mention: mention.value)
-            vaccines += [build_vaccine(entry.name, dose, None) for dose in earlier]
-            due = due if due and due.value > given.value else None
-            vaccine = build_vaccine(entry.name, given, due)
-            # A due date that is not after the dose means that one of the two was misread.
-            if due is None and any(m.role is DateRole.DUE for m in entry.dates):
-                vaccine = vaccine.model_copy(update={"review_reason": ReviewReason.UNCLEAR_TEXT})
-            vaccines.append(vaccine)
-    if len(vaccines) == 1 and _is_rabies_certificate(rows):
-        if vaccines[0].due_on is None:
-            vaccines = _read_certificate(rows, mentions, today) or vaccines
-        # Such a form names only the product, such as "Imrab 3 TF", which tells an owner little.
-        name = vaccines[0].name
+        for name in (name for name in entry.names if name.status is not Status.EXCLUDED):
+            own_doses = list(_pair_dates(name.name, entry.dates, today))
+            given = _find_heading_date(name, headings) or default_date
+            if given and _may_share_date(name, entry, entries, given):
+                due = _choose_due(given, entry.dates)
+                if _is_dose_on(name, given, due, given in headings, is_vaccine_record):
+                    own_doses = [Dose(name.name, given, due, has_own_date=False)]
+            doses += own_doses
+            reminders += [] if own_doses else [(name.name, mention) for mention in entry.dates]
+    doses = _merge_duplicates(doses)
+    _apply_reminders(doses, reminders)
+    _apply_shared_due_date(rows, doses, shared, is_vaccine_record)
+    return doses
+
+
+def _may_concern_vaccine(rows: Sequence[Row], mention: DateMention) -> bool:
+    if mention.role is DateRole.DUE and _APPOINTMENT.search(mention.label.text):
+        text = rows[mention.row_index].text
+        return mention.label.is_column_header or bool(
+            VACCINE_WORDS.search(text) or identify_diseases(text)
+        )
+    if mention.role in (DateRole.RECEIVED, DateRole.ISSUED):
+        return mention.label.is_column_header
+    return mention.role is not DateRole.UNRELATED
+
+
+def _read_rabies_form(
+    rows: Sequence[Row], names: Sequence[VaccineMention], dates: Sequence[DateMention], today: date
+) -> Dose | None:
+    """Read a certificate for one rabies dose, whose fields can be anywhere on the page."""
+    cells = (cell.text.lower() for row in rows for cell in row.cells if len(cell.words) < 9)
+    if not any("rabies" in text and _TITLE_WORDS.search(text) for text in cells):
+        return None
+    doses = list(_pair_dates("Rabies", dates, today))
+    labeled = {dose.given.value for dose in doses if dose.given.role is DateRole.GIVEN}
+    listed = [name.name for name in names if name.status in (Status.LISTED, Status.GIVEN)]
+    if not doses or len(labeled) > 1 or any(identify_diseases(n) - {"rabies"} for n in listed):
+        return None
+    # A product's name, such as "Imrab 3 TF", tells an owner little.
+    fields = (n for n in listed if re.search(r"Rabies.|.Rabies", n) and not _TITLE_WORDS.search(n))
+    given = doses[0].given
+    return Dose(next(fields, "Rabies"), given, _choose_due(given, dates))
+
+
+def _pair_dates(name: str, dates: Sequence[DateMention], today: date) -> Iterator[Dose]:
+    """Yield an entry's doses. A due date follows the dose in its row, else the latest before it."""
+    given_dates = sorted(_select_given_dates(dates, today), key=lambda mention: mention.value)
+    others = [mention for mention in dates if mention not in given_dates]
+    given_rows = {mention.row_index for mention in given_dates}
+    for given in given_dates:
+        candidates = []
+        for other in others:
+            rivals = [m for m in given_dates if m.row_index == other.row_index] or given_dates
+            earlier = [m for m in rivals if m.value < other.value] or rivals
+            if earlier[-1] is given and (other.row_index in given_rows or rivals is given_dates):
+                candidates.append(other)
+        due = _choose_due(given, candidates)
+        # A due date that is not after the dose means that one of the two was misread.
+        is_inconsistent = due is None and any(m.role is DateRole.DUE for m in candidates)
+        yield Dose(name, given, due, is_inconsistent=is_inconsistent)
+
+
+def _select_given_dates(dates: Sequence[DateMention], today: date) -> list[DateMention]:
+    past = [m for m in dates if m.role not in FUTURE_ROLES and m.value <= today]
+    if any(mention.role is DateRole.GIVEN for mention in past):
+        return [m for m in past if m.role in (DateRole.GIVEN, DateRole.PREVIOUS)]
+    if starts := [mention for mention in past if mention.role is DateRole.VALID_FROM]:
+        # Protection starts on the day of the dose, or up to a month after it.
+        others = [mention for mention in past if mention not in starts]
         return [
-            vaccines[0].model_copy(update={"name": name if "rabies" in name.lower() else "Rabies"})
+            next((m for m in others if 0 <= (start.value - m.value).days <= 31), start)
+            for start in starts
         ]
-    return [
-        vaccine.model_copy(update={"name": name})
-        for vaccine in dict.fromkeys(vaccines) or _read_certificate(rows, mentions, today)
-        for name in split_vaccine_names(vaccine.name)
-    ]
+    if any(mention.role in (DateRole.DUE, DateRole.EXPIRY) for mention in dates):
+        return past
+    # With no labels, the earliest date of a row or of a stack is the dose.
+    row_indexes = [mention.row_index for mention in dates]
+    is_stack = len(set(row_indexes)) == len(row_indexes)
+    if is_stack and all(mention.role is DateRole.PLAIN for mention in past):
+        return past
+    earliest: dict[int | None, DateMention] = {}
+    for mention in sorted(past, key=lambda mention: mention.value):
+        earliest.setdefault(None if is_stack else mention.row_index, mention)
+    return list(earliest.values())
 
 
-def build_vaccine(name: str, given: DateMention, due: DateMention | None) -> Vaccine:
-    reason = given.review_reason or (due.review_reason if due else None)
-    due_on = due.value if due else None
-    return Vaccine(name=name, given_on=given.value, due_on=due_on, review_reason=reason)
+def _choose_due(given: DateMention, dates: Sequence[DateMention]) -> DateMention | None:
+    """Prefer a due label, then an anniversary of the dose. A lot's expiry is seldom either."""
+    later = [m for m in dates if m.value > given.value and m.role is not DateRole.VALID_FROM]
+    labeled = [mention for mention in later if mention.role is DateRole.DUE]
+    expiring = [mention for mention in later if mention.role is DateRole.EXPIRY]
+    regular = [m for m in labeled or [*expiring, *later] if _is_anniversary(given, m)]
+    unlabeled = [mention for mention in later if mention.role is DateRole.UNLABELED]
+    return next(iter(regular or labeled or expiring or unlabeled[::-1]), None)
 
 
-def _find_entries(rows: Sequence[Row], mentions: Sequence[DateMention]) -> list[Entry]:
-    """Give each date to the nearest name. A sticker or a wrapped cell offsets the two."""
-    entries = [
-        part for entry in _iterate_entries(rows) for part in _split_entry(rows, mentions, entry)
-    ]
-    for mention in mentions:
-        if mention.role in SKIPPED_ROLES or not entries:
-            continue
-        row = rows[mention.row_index]
-        if owner := (
-            _find_preceding_name(entries, mention)
-            or _find_card(entries, mention)
-            or _find_date_stack(rows, entries, mention)
-            or _find_block(rows, entries, mention)
-        ):
-            owner.dates.append(mention)
-            continue
-        # A date on a line of its own, under a label or not, belongs to the name above it.
-        entry = min(
-            entries,
-            key=lambda entry: (
-                rows[entry.row_index].measure_line_distance(row)
-                * (1.5 if entry.row_index > mention.row_index else 1)
-            ),
-        )
-        distance = rows[entry.row_index].measure_line_distance(row)
-        is_below = (
-            0 < mention.row_index - entry.row_index <= 3 and distance < 3 * _MAX_DATE_DISTANCE
-        )
-        is_labeled = mention.role in (DateRole.GIVEN, DateRole.GIVEN_OR_DUE, *FUTURE_ROLES)
-        if distance < _MAX_DATE_DISTANCE / 2 or (
-            is_labeled and (is_below or distance < _MAX_DATE_DISTANCE)
-        ):
-            entry.dates.append(mention)
-    return entries
+def _is_anniversary(given: DateMention, due: DateMention) -> bool:
+    days = (due.value - given.value).days
+    half_year_count = round(days / _DAYS_PER_HALF_YEAR)
+    error = abs(days - half_year_count * _DAYS_PER_HALF_YEAR)
+    return half_year_count in (1, 2, 4, 6) and error <= _MAX_ANNIVERSARY_ERROR_DAYS
 
 
-def _split_entry(rows: Sequence[Row], mentions: Sequence[DateMention], entry: Entry) -> list[Entry]:
-    """Split a row in which each of several vaccines is followed by its own dates."""
-    if entry.name and all(mention.row_index != entry.row_index for mention in mentions):
-        return _split_cards(rows[entry.row_index], entry)
-    words = [word for cell in rows[entry.row_index].cells for word in cell.words]
-    parts: list[Entry] = []
-    start = 0
-    for mention in (m for m in mentions if m.row_index == entry.row_index):
-        end = words.index(mention.cell.words[0])
-        name = parse_vaccine_name(" ".join(word.text for word in words[start:end]))
-        if name and not (
-            parts and identify_diseases(name) <= identify_diseases(parts[-1].name or "")
-        ):
-            parts.append(Entry(name, entry.row_index, left=words[start].left))
-        start = end + len(mention.cell.words)
-    is_prose = len(rows[entry.row_index].cells) == 1
-    if entry.name and len(parts) == 1 and is_prose:
-        return [replace(entry, left=parts[0].left)]
-    return parts if entry.name and len(parts) > 1 else [entry]
+def _select_heading_dates(dates: Sequence[DateMention]) -> list[DateMention]:
+    """Return the dates that say "given", and those that start the visits of a history."""
+    leading = [mention for mention in dates if mention.offset <= len(mention.label.text) + 2]
+    role_counts = Counter(mention.role for mention in leading)
+    return [m for m in dates if m.role in _DOSE_ROLES or (m in leading and role_counts[m.role] > 1)]
 
 
-def _split_cards(row: Row, entry: Entry) -> list[Entry]:
-    """Split a row of "Vaccine:" fields, each of which heads a column of dates."""
-    labels = [cell for cell in row.cells if _NAME_LABEL.match(cell.text)]
-    names = [name for cell in row.cells if (name := parse_vaccine_name(cell.text))]
-    if (
-        len(names) < 2
-        or len(labels) != len(names)
-        or not identify_diseases(names[0]).isdisjoint(identify_diseases(names[1]))
-    ):
-        return [entry]
-    return [
-        Entry(name, entry.row_index, left=label.left)
-        for name, label in zip(names, labels, strict=True)
-    ]
+def _find_heading_date(name: VaccineMention, headings: Sequence[DateMention]) -> DateMention | None:
+    return next((m for m in reversed(headings) if get_position(m) < get_position(name)), None)
 
 
-def _find_card(entries: Sequence[Entry], mention: DateMention) -> Entry | None:
-    """Return the entry above `mention`, where the nearest row of names has several."""
-    above = [e for e in entries if 0 <= mention.row_index - e.row_index <= _MAX_BLOCK_ROW_COUNT]
-    cards = [entry for entry in above if entry.row_index == above[-1].row_index]
-    reached = [card for card in cards if card.left <= mention.cell.right]
-    return reached[-1] if len(cards) > 1 and reached else None
-
-
-def _find_preceding_name(entries: Sequence[Entry], mention: DateMention) -> Entry | None:
-    """Return the entry before `mention` in reading order, in a row of several or in prose."""
-    in_row = [entry for entry in entries if entry.row_index == mention.row_index]
-    is_wrapped = in_row and mention.role is DateRole.DUE and mention.cell.left < in_row[0].left
-    if len(in_row) < 2 and not is_wrapped:
-        return None
-    position = (mention.row_index, mention.cell.left)
-    return next((e for e in reversed(entries) if (e.row_index, e.left) < position), None)
-
-
-def _find_block(
-    rows: Sequence[Row], entries: Sequence[Entry], mention: DateMention
-) -> Entry | None:
-    """Return the entry above a field such as "Next due: 3 Feb 2028", however near the next is."""
-    is_field = ":" in rows[mention.row_index].text and mention.role is DateRole.DUE
-    above = [e for e in entries if 0 <= mention.row_index - e.row_index <= _MAX_BLOCK_ROW_COUNT]
-    if not (is_field and above) or any(m.role is DateRole.DUE for m in above[-1].dates):
-        return None
-    return above[-1]
-
-
-def _find_date_stack(
-    rows: Sequence[Row], entries: Sequence[Entry], mention: DateMention
-) -> Entry | None:
-    """Return the entry whose box of dates, one above another, `mention` continues."""
-    if mention.role is not DateRole.GIVEN_OR_DUE:
-        return None
-    row = rows[mention.row_index]
-    for entry in entries:
-        if entry.dates and entry.dates[-1].value <= mention.value:
-            distance = rows[entry.dates[-1].row_index].measure_line_distance(row)
-            if distance < _MAX_STACK_DISTANCE:
-                return entry
-    return None
-
-
-def _iterate_entries(rows: Sequence[Row]) -> Iterator[Entry]:
-    name_label: Cell | None = None
-    # The vaccine whose name heads the current table of dates.
-    heading: str | None = None
-    for row_index, row in enumerate(rows):
-        names = [name for cell in row.cells if (name := parse_vaccine_name(cell.text))]
-        has_date = bool(find_printed_dates(row.text))
-        if not has_date and not names and len(row.cells) > 1 and _DATE_LABEL.search(row.text):
-            name_label = next((c for c in row.cells if _NAME_COLUMN.search(c.text)), None)
-            above = rows[row_index - 1].text
-            heading = above if row_index and parse_vaccine_name(above) == above else None
-        elif names or not has_date:
-            heading = None
-        if (
-            is_not_a_dose(row.cells[0].text)
-            or _DECLINED.search(row.text)
-            or row.text.startswith(("[ ]", "☐"))
-        ):
-            yield Entry(None, row_index)
-        elif names:
-            yield Entry(names[0], row_index)
-        elif _OTHER_CARE.search(row.text):
-            yield Entry(None, row_index)
-        elif has_date and name_label and (name := _find_unknown_name(row, name_label)):
-            yield Entry(name, row_index)
-        elif has_date and heading and len(row.cells) > 1:
-            yield Entry(heading, row_index)
-
-
-def _find_unknown_name(row: Row, label: Cell) -> str | None:
-    """Return the text under a "Vaccine" header, for a brand that `vaccine_names` lacks."""
-    cell = min(row.cells, key=label.measure_offset)
-    name = clean_name(NAME_END.split(cell.text)[0].strip())
-    is_name = count_letters(name) >= 3 and not (cell.is_unclear or find_printed_dates(cell.text))
-    is_aligned = label.measure_offset(cell) < 2 * cell.height
-    is_label = _DATE_LABEL.search(cell.text) or cell.text.endswith(":") or is_not_a_dose(name)
-    return name if is_name and is_aligned and not is_label else None
-
-
-def _is_rabies_certificate(rows: Sequence[Row]) -> bool:
-    texts = (cell.text for row in rows for cell in row.cells)
-    return any(TITLE_WORDS.search(text) and "rabies" in text.lower() for text in texts)
-
-
-def _read_certificate(
-    rows: Sequence[Row], mentions: Sequence[DateMention], today: date
-) -> list[Vaccine]:
-    """Read a form for one dose, whose name and dates are in separate boxes."""
-    titles = [cell.text for row in rows for cell in row.cells if TITLE_WORDS.search(cell.text)]
-    products = [v.text for v in find_labeled_values(rows, _NAME_LABEL) if count_letters(v.text) > 2]
-    names = [
-        *(["Rabies"] if _is_rabies_certificate(rows) else []),
-        *filter(None, map(parse_vaccine_name, products)),
-        *(name for row in rows for cell in row.cells if (name := parse_vaccine_name(cell.text))),
-    ]
-    dates = [mention for mention in mentions if mention.role not in SKIPPED_ROLES]
-    given, due = Entry(None, 0, dates).pair_dates(today)
-    is_certificate = any(
-        VACCINE_WORDS.search(title) or identify_diseases(title) for title in titles
+def _may_share_date(
+    name: VaccineMention, entry: Entry, entries: Sequence[Entry], given: DateMention
+) -> bool:
+    """Rule out a reminder, and a row that is blank where its neighbors have dates."""
+    neighbor_dates = (
+        mention
+        for other in entries
+        if abs(other.head.row_index - name.row_index) <= 3 and other.head.status is name.status
+        for mention in other.dose_dates
     )
-    if not (names and given and (is_certificate or given.role is DateRole.GIVEN)):
-        return []
-    return [build_vaccine(names[0], given, due)]
+    is_blank_row = any(m.label.is_column_header and m.role in _DOSE_ROLES for m in neighbor_dates)
+    is_taken = name.status is Status.LISTED and any(given in other.dates for other in entries)
+    is_overdue = any(m.role is DateRole.DUE and m.value <= given.value for m in entry.dates)
+    is_reminder = name.status is Status.MENTIONED or is_overdue
+    return not (is_reminder or entry.dose_dates or is_blank_row or is_taken)
+
+
+def _is_dose_on(
+    name: VaccineMention,
+    given: DateMention,
+    due: DateMention | None,
+    is_heading: bool,
+    is_vaccine_record: bool,
+) -> bool:
+    """Tell whether a vaccine with no date of its own was given on a date that it shares."""
+    if name.status is Status.GIVEN or given.role in _DOSE_ROLES:
+        return True
+    if due:
+        return is_heading or (is_vaccine_record and _is_anniversary(given, due))
+    is_adjacent = 0 < name.row_index - given.row_index <= 3
+    return is_vaccine_record and (is_heading or is_adjacent or given.role is DateRole.VISIT)
+
+
+def _measure_similarity(first: str, second: str) -> float:
+    """Return 0 for different vaccines, else how alike the two names are, from 1 to 101."""
+    similarity = fuzz.token_set_ratio(first, second, processor=utils.default_process)
+    diseases = identify_diseases(first), identify_diseases(second)
+    is_same = diseases[0] & diseases[1] if all(diseases) else similarity >= _MIN_NAME_SIMILARITY
+    return 1 + similarity if is_same else 0
+
+
+def _merge_duplicates(doses: Sequence[Dose]) -> list[Dose]:
+    """Merge the mentions of one dose, such as an invoice's line and its row in the reminders."""
+    merged: list[Dose] = []
+    for dose in doses:
+        for other in merged:
+            is_restated = not (dose.has_own_date and other.has_own_date) or (
+                dose.given.role is not other.given.role
+            )
+            is_same_day = dose.given.value == other.given.value
+            similarity = _measure_similarity(dose.name, other.name)
+            if is_same_day and similarity > (0 if is_restated else 100):
+                other.due = other.due or dose.due
+                break
+        else:
+            merged.append(dose)
+    return merged
+
+
+def _apply_reminders(doses: Sequence[Dose], reminders: Sequence[tuple[str, DateMention]]) -> None:
+    """Give the latest dose of each vaccine the due date of the reminder most like its name."""
+    for dose in doses:
+        is_superseded = any(
+            other.given.value > dose.given.value and _measure_similarity(dose.name, other.name)
+            for other in doses
+        )
+        if dose.due or is_superseded:
+            continue
+        ranked = sorted(reminders, key=lambda r: -_measure_similarity(dose.name, r[0]))
+        dues = (
+            _choose_due(dose.given, [m]) for n, m in ranked if _measure_similarity(dose.name, n)
+        )
+        dose.due = next(filter(None, dues), None)
+
+
+def _apply_shared_due_date(
+    rows: Sequence[Row], doses: Sequence[Dose], shared: Sequence[DateMention], is_record: bool
+) -> None:
+    """Give a date such as "Next vaccination due" to the doses of the latest visit."""
+    latest = max((dose.given.value for dose in doses), default=None)
+    for dose in (dose for dose in doses if dose.due is None and dose.given.value == latest):
+        candidates = [
+            mention
+            for mention in shared
+            if VACCINE_WORDS.search(rows[mention.row_index].text)
+            or (
+                mention.role in FUTURE_ROLES
+                and not mention.label.is_column_header
+                and (is_record or _is_anniversary(dose.given, mention))
+            )
+        ]
+        dose.due = _choose_due(dose.given, candidates)
