@@ -1,6 +1,5 @@
 """Assembly of the FastAPI application from its feature routers."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -12,6 +11,7 @@ from pawlantern.accounts.router import router as accounts_router
 from pawlantern.billing.router import router as billing_router
 from pawlantern.chat.router import router as chat_router
 from pawlantern.clinical.assistant import warm_up
+from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.error_handlers import install_error_handlers
 from pawlantern.core.errors import ErrorResponse
 from pawlantern.core.health_router import router as health_router
@@ -68,7 +68,7 @@ def get_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    await asyncio.to_thread(warm_up)
+    await run_engine(warm_up)
     yield
     await app.state.services.close_connections()
 

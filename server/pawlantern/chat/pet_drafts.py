@@ -1,20 +1,23 @@
 """The add-pet conversation, which the client holds until the pet is saved."""
 
-from pawlantern.accounts.caller import Caller
+from datetime import date
+
 from pawlantern.chat.answer_content import build_answer_content
 from pawlantern.chat.schemas import PetDraftRequest, PetDraftResponse
 from pawlantern.clinical.answers import FollowUp, FollowUpKind, FollowUpOption
 from pawlantern.clinical.assistant import detect_emergency, is_symptom_report
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.pet_intake import IntakeField, PetDraft, update_draft
-from pawlantern.clinical.terms import Sex
+from pawlantern.clinical.terms import Sex, WeightUnit
 
 LIST_FIELDS = (IntakeField.ALLERGIES, IntakeField.CONDITIONS)
 
 
-def continue_pet_draft(caller: Caller, request: PetDraftRequest) -> PetDraftResponse:
-    result = update_draft(request.text, request.draft, caller.today, caller.weight_unit)
-    context = PetContext(_build_patient(result.draft), caller.today, caller.weight_unit)
+def continue_pet_draft(
+    request: PetDraftRequest, today: date, weight_unit: WeightUnit
+) -> PetDraftResponse:
+    result = update_draft(request.text, request.draft, today, weight_unit)
+    context = PetContext(_build_patient(result.draft), today, weight_unit)
     emergency = detect_emergency(request.text, context)
     emergency_answer = build_answer_content(emergency.answer) if emergency else None
     if emergency_answer is not None:

@@ -16,6 +16,7 @@ from pawlantern.chat.schemas import (
     SymptomResponse,
 )
 from pawlantern.core.dependencies import ServicesDependency
+from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.pagination import PageRequestDependency
 from pawlantern.pets.access import (
     LockedPetDependency,
@@ -31,7 +32,7 @@ router = APIRouter(tags=["chat"])
 
 @router.post("/pet-drafts")
 async def continue_pet_draft(body: PetDraftRequest, caller: CallerDependency) -> PetDraftResponse:
-    return pet_drafts.continue_pet_draft(caller, body)
+    return await run_engine(pet_drafts.continue_pet_draft, body, caller.today, caller.weight_unit)
 
 
 @router.get("/pets/{petId}/messages")

@@ -18,6 +18,7 @@ from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.conversation import compose_turn, is_urgent
 from pawlantern.clinical.turns import OwnerMessage, Turn
+from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.errors import ApiError, ErrorCode, NotFoundError
 from pawlantern.language_model.answers import refine_turn
 from pawlantern.language_model.images import load_model_images
@@ -115,9 +116,8 @@ async def _prepare_answer(
     )
     previous_answer = await _find_open_dialog(caller, user_message)
     context = await build_pet_context(caller, pet)
-    turn = compose_turn(
-        owner_message, context, previous_answer.dialog_state if previous_answer else None
-    )
+    dialog_state = previous_answer.dialog_state if previous_answer else None
+    turn = await run_engine(compose_turn, owner_message, context, dialog_state)
 
     is_final = is_urgent(turn) or not (user_message.text or photos)
     if not is_urgent(turn):

@@ -21,6 +21,7 @@ from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.results import finish_as_emergency, finish_dialog
 from pawlantern.clinical.triage.state import Dialog, get_subject_context
 from pawlantern.clinical.turns import OwnerMessage, Turn
+from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.schema import StorableText
 from pawlantern.language_model.client import LanguageModel
 from pawlantern.language_model.safety import is_safe_text
@@ -69,10 +70,10 @@ async def refine_turn(
         return turn
     # The model could otherwise call a food safe beside the warning about it.
     is_triage = turn.state is not None or turn.answer.triage is not None
-    if not is_triage and answer_food_question(message.text, context) is not None:
+    if not is_triage and await run_engine(answer_food_question, message.text, context):
         return turn
     dialog = _get_dialog(turn, message)
-    sources = retrieve_sources(dialog.description, turn.answer, context)
+    sources = await run_engine(retrieve_sources, dialog.description, turn.answer, context)
     data = {
         "ownerMessage": message.text,
         "reportedSymptom": {"description": dialog.description, "replies": dialog.replies},
@@ -86,7 +87,17 @@ async def refine_turn(
         return turn
     if not (jpeg_images and model.has_vision):
         output.photo_observation = None
-    if raised_turn := _raise_level(turn, dialog, output, context):
+    return await run_engine(_apply_output, output, turn, message, context, sources)
+
+
+def _apply_output(
+    output: ModelAnswer,
+    turn: Turn,
+    message: OwnerMessage,
+    context: PetContext,
+    sources: dict[str, str | RecordSource],
+) -> Turn:
+    if raised_turn := _raise_level(turn, _get_dialog(turn, message), output, context):
         turn = finish_turn(raised_turn, message, context)
     if _is_usable(output, turn.answer, sources):
         turn = replace(turn, answer=_reword_answer(turn.answer, output, sources))

@@ -13,6 +13,7 @@ from pawlantern.clinical.live_check.conversation import LiveConversation, Reply
 from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.options import NOT_WHAT_I_MEANT, is_label
 from pawlantern.clinical.turns import OwnerMessage, Turn
+from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.error_handlers import convert_unexpected_error
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.core.schema import Schema
@@ -81,7 +82,7 @@ class LiveSession:
         """Answer `text`. An urgent answer waits for no limit, database or model."""
         if self._pending:
             self._pending.task.cancel()
-        turn = self._conversation.compose_turn(text[:MAX_UTTERANCE_LENGTH])
+        turn = await run_engine(self._conversation.compose_turn, text[:MAX_UTTERANCE_LENGTH])
         is_new_emergency = turn.answer.triage is TriageLevel.EMERGENCY
         if self._emergency_reply and not is_new_emergency and not is_label(text, NOT_WHAT_I_MEANT):
             # Words that were already on their way must not take the banner off the screen.
@@ -93,7 +94,7 @@ class LiveSession:
         if pending and pending.text != text and not is_urgent(turn):
             # The owner has not heard an answer yet, so `text` continues what they said.
             text = f"{pending.text}. {text}"[-MAX_UTTERANCE_LENGTH:]
-            turn = self._conversation.compose_turn(text)
+            turn = await run_engine(self._conversation.compose_turn, text)
 
         model = self._services.language_model
         if model is None or is_urgent(turn) or turn.retracts_previous_report:
@@ -107,7 +108,7 @@ class LiveSession:
         if self._pending:
             self._pending.task.cancel()
             self._accept_turn(self._pending.text, self._pending.turn)
-        if turn := self._conversation.conclude_open_dialog():
+        if turn := await run_engine(self._conversation.conclude_open_dialog):
             self._findings.append(Finding(turn, "", self.best_frames))
         await self._save_findings()
         return bool(self._findings)

@@ -16,6 +16,7 @@ from pawlantern.clinical.nutrition.scan import FoodAssessment, assess_food
 from pawlantern.clinical.nutrition.summary import summarize_assessment
 from pawlantern.clinical.nutrition.table import IngredientRating
 from pawlantern.core.client_ids import derive_row_id
+from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.core.pagination import PageRequest, fetch_page
 from pawlantern.nutrition.models import NutritionScan
@@ -50,7 +51,7 @@ async def create_scan(
         await caller.session.flush()
 
     context = await build_pet_context(caller, pet)
-    assessment = assess_food(ingredients_text, context)
+    assessment = await run_engine(assess_food, ingredients_text, context)
     if assessment is None:
         raise ApiError(ErrorCode.INGREDIENTS_NOT_RECOGNIZED, "the text names no known ingredient")
     scan = NutritionScan(

@@ -1,10 +1,12 @@
 import asyncio
+import threading
 from uuid import uuid4
 
 import pytest
 from limits import RateLimitItemPerHour
 
 from dev.sample_documents import build_pdf
+from pawlantern.clinical.conversation import compose_turn
 from tests.support.files import ALLERGY_NOTE, build_jpeg
 
 SEIZURE = "my dog is having a seizure"
@@ -138,3 +140,19 @@ async def test_question_about_another_pets_record_is_not_found(owner, add_record
     path = f"/pets/{(await owner.create_pet())['id']}/messages"
     body = build_body("What does this record mean?") | {"recordId": record["id"]}
     assert await owner.request_error_code("POST", path, body) == "not_found"
+
+
+async def test_other_requests_are_served_while_the_engine_works(owner, pet, monkeypatch):
+    is_started, is_released = threading.Event(), threading.Event()
+
+    def compose_turn_after_release(*arguments):
+        is_started.set()
+        assert is_released.wait(timeout=30)
+        return compose_turn(*arguments)
+
+    monkeypatch.setattr("pawlantern.chat.turns.compose_turn", compose_turn_after_release)
+    turn = asyncio.create_task(owner.send_message(pet, "hello"))
+    await asyncio.to_thread(is_started.wait, 30)
+    await owner.get_json("/me")
+    is_released.set()
+    assert (await turn)["text"]
