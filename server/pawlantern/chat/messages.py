@@ -29,7 +29,6 @@ async def add_assistant_message(
     reply_to_id: UUID | None = None,
     dialog_state: DialogState | None = None,
     card: MessageCard | None = None,
-    attachment_ids: Sequence[UUID] = (),
 ) -> Message | None:
     """Store `answer`. Return None if the message `reply_to_id` already has an answer."""
     content = build_answer_content(answer)
@@ -40,7 +39,6 @@ async def add_assistant_message(
             role=Role.ASSISTANT,
             text=content.text,
             tool=tool,
-            attachment_ids=list(attachment_ids),
             reply_to_id=reply_to_id,
             content=content.model_dump(mode="json", exclude={"text"}, exclude_defaults=True),
             card=card.model_dump(mode="json") if card else None,

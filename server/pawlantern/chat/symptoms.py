@@ -32,7 +32,6 @@ async def add_symptom_entry(
     report: SymptomReport,
     *,
     kind: TimelineKind = TimelineKind.SYMPTOM,
-    media_id: UUID | None = None,
 ) -> None:
     entry = SymptomEntry(
         pet_id=message.pet_id,
@@ -53,7 +52,6 @@ async def add_symptom_entry(
         title=report.title,
         triage=report.level,
         complaint=report.complaint,
-        media_id=media_id,
     )
 
 

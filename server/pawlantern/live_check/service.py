@@ -5,7 +5,7 @@ from io import BytesIO
 from textwrap import shorten
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.chat.context import build_pet_context
@@ -20,9 +20,9 @@ from pawlantern.events.schemas import Resource
 from pawlantern.live_check.frames import BestFrames
 from pawlantern.media.models import Media
 from pawlantern.media.service import delete_media, store_media
-from pawlantern.pets.access import get_writable_pet, lock_pet, match_visible_history
+from pawlantern.pets.access import get_pet_row, get_writable_pet, lock_pet, match_visible_history
 from pawlantern.pets.models import Pet
-from pawlantern.timeline.models import TimelineKind
+from pawlantern.timeline.models import TimelineEntry, TimelineKind
 
 EARLIER_REPORT_COUNT = 20
 MAX_QUOTE_LENGTH = 200
@@ -37,6 +37,13 @@ class Finding:
     frames: BestFrames
     # Set once the summary is committed.
     message_id: UUID | None = None
+    saved_snapshot: bytes | None = None
+
+    @property
+    def snapshot(self) -> bytes | None:
+        """The best frame so far, for a result about the pet."""
+        frames = self.frames.frames
+        return frames[0].jpeg if frames and self.turn.symptom_report else None
 
 
 async def authorize_live_check(caller: Caller, pet_id: UUID) -> Pet:
@@ -62,35 +69,35 @@ async def load_conversation(caller: Caller, pet: Pet) -> LiveConversation:
 
 
 async def save_summary(caller: Caller, pet_id: UUID, finding: Finding) -> UUID | None:
-    """Store the summary message, and for a result about the pet its entry and snapshot."""
+    """Store the summary message, and for a result about the pet its timeline entry."""
     pet = await lock_pet(caller, pet_id)
     report = finding.turn.symptom_report
-    snapshot_id = None
-    if report is not None and finding.frames.frames:
-        snapshot = await store_media(caller, BytesIO(finding.frames.frames[0].jpeg))
-        snapshot.pet_id = pet.id
-        snapshot_id = snapshot.id
-
     owner_text = report.description if report else finding.owner_text
     quote = shorten(owner_text, MAX_QUOTE_LENGTH, placeholder="…").rstrip(".")
     turn = add_preface(finding.turn, f"In the Live Check you said “{quote}”.")
     message = await add_assistant_message(
-        caller,
-        pet,
-        turn.answer,
-        tool=Tool.LIVE,
-        dialog_state=turn.state,
-        attachment_ids=[snapshot_id] if snapshot_id else [],
+        caller, pet, turn.answer, tool=Tool.LIVE, dialog_state=turn.state
     )
     if message is not None and report is not None:
-        await add_symptom_entry(
-            caller, message, report, kind=TimelineKind.LIVE_CHECK, media_id=snapshot_id
-        )
+        await add_symptom_entry(caller, message, report, kind=TimelineKind.LIVE_CHECK)
     return message.id if message else None
 
 
+async def replace_snapshot(caller: Caller, message_id: UUID, jpeg: bytes) -> None:
+    message, pet = await get_pet_row(caller, Message, message_id, for_update=True)
+    snapshot = await store_media(caller, BytesIO(jpeg))
+    snapshot.pet_id = pet.id
+    await delete_media(caller.transaction, Media.id.in_(message.attachment_ids))
+    message.attachment_ids = [snapshot.id]
+    entry_id = select(SymptomEntry.id).where(SymptomEntry.message_id == message_id)
+    await caller.session.execute(
+        update(TimelineEntry).where(TimelineEntry.id.in_(entry_id)).values(media_id=snapshot.id)
+    )
+    caller.publish_change(Resource.MESSAGES, Resource.TIMELINE, pet_id=pet.id)
+
+
 async def delete_summary(caller: Caller, message_id: UUID) -> None:
-    message = await caller.session.get_one(Message, message_id)
+    message, _ = await get_pet_row(caller, Message, message_id, for_update=True)
     await delete_symptom_entry(caller, message_id)
     await caller.session.flush()
     await delete_media(caller.transaction, Media.id.in_(message.attachment_ids))

@@ -5,7 +5,7 @@ from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from uuid import UUID
 
-from pawlantern.accounts.caller import Credentials, load_job_caller, open_caller_transaction
+from pawlantern.accounts.caller import Credentials, open_caller_transaction
 from pawlantern.chat.answer_content import build_answer_content
 from pawlantern.chat.turns import MESSAGE_LIMIT
 from pawlantern.clinical.conversation import is_urgent
@@ -17,17 +17,12 @@ from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.error_handlers import convert_unexpected_error
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.core.schema import Schema
-from pawlantern.core.transactions import open_transaction
 from pawlantern.language_model.answers import refine_turn
 from pawlantern.language_model.client import LanguageModel
+from pawlantern.live_check.finding_store import FindingStore
 from pawlantern.live_check.frames import BestFrames
 from pawlantern.live_check.schemas import ErrorEvent, ReplyEvent
-from pawlantern.live_check.service import (
-    Finding,
-    authorize_live_check,
-    delete_summary,
-    save_summary,
-)
+from pawlantern.live_check.service import Finding, authorize_live_check
 from pawlantern.services import Services
 
 MAX_UTTERANCE_LENGTH = 4000
@@ -67,11 +62,9 @@ class LiveSession:
         self._access = access
         self._conversation = conversation
         self._send_event = send_event
-        self._findings: list[Finding] = []
+        self._findings = FindingStore(services, access.user_id, access.pet_id)
         self._pending: PendingTurn | None = None
         self._emergency_reply: Reply | None = None
-        # A model's turn and the end of the check can both save, and must not save twice.
-        self._save_lock = asyncio.Lock()
 
     async def greet_owner(self) -> None:
         model = self._services.language_model
@@ -109,9 +102,9 @@ class LiveSession:
             self._pending.task.cancel()
             self._accept_turn(self._pending.text, self._pending.turn)
         if turn := await run_engine(self._conversation.conclude_open_dialog):
-            self._findings.append(Finding(turn, "", self.best_frames))
-        await self._save_findings()
-        return bool(self._findings)
+            self._findings.add_finding(Finding(turn, "", self.best_frames))
+        await self._findings.save_findings()
+        return self._findings.has_findings
 
     async def _check_limits(self, text: str) -> None:
         if len(text) > MAX_UTTERANCE_LENGTH:
@@ -135,18 +128,12 @@ class LiveSession:
             await self._send_event(build_error_event(error))
 
     async def _deliver_turn(self, text: str, turn: Turn) -> None:
-        retracted = self._remove_last_result() if turn.retracts_previous_report else None
+        retracted = self._findings.remove_last_result() if turn.retracts_previous_report else None
         await self._send_reply(self._accept_turn(text, turn))
         if retracted is not None:
-            await self._delete_finding(retracted)
-        if turn.answer.triage is TriageLevel.EMERGENCY:
-            # Saved now, so that not even the death of this process loses it.
-            await self._save_findings()
-
-    def _remove_last_result(self) -> Finding:
-        finding = next(item for item in reversed(self._findings) if item.turn.symptom_report)
-        self._findings.remove(finding)
-        return finding
+            await self._findings.delete_finding(retracted)
+        # Saved at once, so that the death of this process loses no result.
+        await self._findings.save_findings()
 
     def _accept_turn(self, text: str, turn: Turn) -> Reply:
         previous_aim = self._conversation.aim
@@ -155,7 +142,7 @@ class LiveSession:
         if self._conversation.aim != previous_aim:
             self.best_frames = self.best_frames.copy_for_new_target()
         if turn.answer.triage or (turn.answer.is_health_advice and turn.state is None):
-            self._findings.append(Finding(turn, text, self.best_frames))
+            self._findings.add_finding(Finding(turn, text, self.best_frames))
         return reply
 
     async def _send_reply(self, reply: Reply) -> None:
@@ -168,18 +155,3 @@ class LiveSession:
             answer=build_answer_content(reply.answer),
         )
         await self._send_event(event)
-
-    async def _save_findings(self) -> None:
-        """Save as the user rather than by the token, so that a sign-out loses nothing."""
-        async with self._save_lock:
-            for finding in [item for item in self._findings if item.message_id is None]:
-                async with open_transaction(self._services) as transaction:
-                    caller = await load_job_caller(transaction, self._access.user_id)
-                    message_id = await save_summary(caller, self._access.pet_id, finding)
-                finding.message_id = message_id
-
-    async def _delete_finding(self, finding: Finding) -> None:
-        if finding.message_id is not None:
-            async with open_transaction(self._services) as transaction:
-                caller = await load_job_caller(transaction, self._access.user_id)
-                await delete_summary(caller, finding.message_id)

@@ -1,7 +1,6 @@
 """The timeline, which each feature updates in the transaction that changes its own row."""
 
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -29,7 +28,6 @@ async def save_timeline_entry(
     triage: TriageLevel | None = None,
     complaint: str | None = None,
     weight_kg: float | None = None,
-    media_id: UUID | None = None,
 ) -> None:
     """Add or replace the entry of `source`, which must be in the session."""
     await caller.session.flush()
@@ -41,7 +39,6 @@ async def save_timeline_entry(
         "triage": triage,
         "complaint": complaint,
         "weight_kg": weight_kg,
-        "media_id": media_id,
     }
     await caller.session.execute(
         insert(TimelineEntry)

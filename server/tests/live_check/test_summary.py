@@ -83,6 +83,29 @@ async def test_emergency_is_saved_before_the_check_ends(check, owner, pet):
     assert entry["triage"] == "emergency"
 
 
+async def test_lesser_result_is_saved_before_the_check_ends(check, owner, pet):
+    await check.finish_ear_dialog()
+    [entry] = await wait_until(lambda: owner.list_timeline(pet))
+    assert entry["triage"] == "soon"
+
+
+async def test_better_frame_after_the_result_replaces_the_snapshot(check, owner, pet):
+    await check.send_frame(build_frame("defocused"))
+    await check.finish_ear_dialog()
+    await check.send_frame(build_frame())
+    await check.end_check()
+    [entry] = await owner.list_timeline(pet)
+    assert (await owner.send_request("GET", f"/media/{entry['mediaId']}")).content == build_frame()
+
+
+async def test_media_disk_failure_does_not_lose_the_summary(check, owner, pet, media_directory):
+    media_directory.write_text("a file in place of the directory")
+    await check.send_frame(build_frame())
+    await check.send_utterance(SEIZURE)
+    await check.end_check()
+    assert len(await owner.list_messages(pet)) == 1
+
+
 async def test_emergency_is_saved_once(check, owner, pet):
     await check.send_utterance(SEIZURE)
     await check.end_check()
