@@ -70,7 +70,7 @@ async def refine_turn(
         return turn
     # The model could otherwise call a food safe beside the warning about it.
     is_triage = turn.state is not None or turn.answer.triage is not None
-    if not is_triage and await run_engine(answer_food_question, message.text, context):
+    if not is_triage and await run_engine(answer_food_question, message.text, context) is not None:
         return turn
     dialog = _get_dialog(turn, message)
     sources = await run_engine(retrieve_sources, dialog.description, turn.answer, context)
