@@ -38,6 +38,18 @@ class ApiClient:
     async def post_json(self, path: str, **body: object) -> Json:
         return dict((await self.send_request("POST", path, body)).json())
 
+    async def list_all_items(self, path: str) -> list[Json]:
+        page = await self.get_json(path)
+        items = list(page["items"])
+        while page["nextCursor"]:
+            page = await self.get_json(f"{path}?cursor={page['nextCursor']}")
+            items += page["items"]
+        return items
+
+    async def create_dog(self) -> str:
+        """Return the new pet's id."""
+        return str((await self.post_json("/pets", name="Luna", species="dog"))["id"])
+
     async def upload_file(self, content: bytes) -> Json:
         return dict((await self.send_request("POST", "/media", file=content)).json())
 

@@ -1,5 +1,5 @@
+from dev.polling import wait_until
 from tests.support.frames import build_frame
-from tests.support.servers import wait_until
 
 EAR = "her left ear smells and she keeps shaking her head"
 SEIZURE = "she is having a seizure"

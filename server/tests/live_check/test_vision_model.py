@@ -2,8 +2,8 @@ from base64 import b64encode
 
 import pytest
 
+from dev.polling import wait_until
 from tests.support.frames import build_frame
-from tests.support.servers import wait_until
 
 EAR = "her left ear smells and she keeps shaking her head"
 OBSERVATION = "The inside of the ear looks red."

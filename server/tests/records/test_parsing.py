@@ -4,12 +4,12 @@ from uuid import UUID
 import pytest
 from sqlalchemy import update
 
+from dev.polling import wait_until
 from dev.sample_documents import build_pdf
 from pawlantern.jobs import run_jobs
 from pawlantern.records.jobs import PARSE_LEASE, file_photo_if_document, parse_record
 from pawlantern.records.models import Record
 from tests.support.files import ALLERGY_NOTE, DOCUMENT_FIXTURES, build_jpeg
-from tests.support.servers import wait_until
 
 
 @pytest.fixture

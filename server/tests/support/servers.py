@@ -5,14 +5,6 @@ from contextlib import asynccontextmanager
 import uvicorn
 
 
-async def wait_until(check, timeout_seconds=30):
-    """Poll the coroutine function `check`, and return its first truthy result."""
-    async with asyncio.timeout(timeout_seconds):
-        while not (result := await check()):  # noqa: ASYNC110
-            await asyncio.sleep(0.05)
-        return result
-
-
 @asynccontextmanager
 async def serve_app(app):
     """Serve an ASGI app on a loopback port, and yield its `host:port`."""
