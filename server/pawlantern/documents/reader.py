@@ -18,12 +18,13 @@ _SCANNED_PAGE_SIDE = 2400
 _MIN_CLEAR_WORD_COUNT = 4
 
 
-def read_document(path: Path, *, today: date) -> DocumentReading:
-    """Read the fields of a record. A date after `today` is never taken as the record's date.
+def read_document(*paths: Path, today: date) -> DocumentReading:
+    """Read the fields of one record from the pages of `paths`, in order.
 
-    Raises `DocumentError` for an unreadable file.
+    A date after `today` is never taken as the record's date. Raises `DocumentError` for an
+    unreadable file.
     """
-    rows = read_rows(path)
+    rows = read_rows(*paths)
     if not rows:
         return DocumentReading(type=DocumentType.OTHER, title="Photo", has_text=False)
     return extract_record(rows, today)
@@ -37,13 +38,14 @@ def read_text(path: Path) -> str:
     return join_text(read_rows(path))
 
 
-def read_rows(path: Path) -> list[Row]:
+def read_rows(*paths: Path) -> list[Row]:
     """Return the rows of every page, from its text layer if it has one and else by OCR."""
     rows: list[Row] = []
     has_picture = False
-    has_text_layer = is_pdf(path)
-    max_side = _SCANNED_PAGE_SIDE if has_text_layer else _MAX_PHOTO_SIDE
-    for page_index in range(count_pages(path)):
+    pages = [(path, page_index) for path in paths for page_index in range(count_pages(path))]
+    for document_page_index, (path, page_index) in enumerate(pages):
+        has_text_layer = is_pdf(path)
+        max_side = _SCANNED_PAGE_SIDE if has_text_layer else _MAX_PHOTO_SIDE
         words = read_pdf_words(path, page_index) if has_text_layer else None
         if words is None:
             image = load_page_image(path, page_index, max_side, "L")
@@ -51,7 +53,7 @@ def read_rows(path: Path) -> list[Row]:
             if not _contains_text(words):
                 has_picture = has_picture or not is_blank(image)
                 continue
-        rows += build_rows(words, page_index)
+        rows += build_rows(words, document_page_index)
     if not rows and not has_picture:
         raise DocumentError(FailureCause.BLANK, "no page contains text or a picture")
     return rows
