@@ -4,6 +4,7 @@ export const MAX_FILE_MEGABYTES = 20;
 export const MAX_LABEL_LENGTH = 4000;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_NAME_LENGTH = 80;
+export const MAX_PAGE_COUNT = 50;
 export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_REPEAT_INTERVAL = 365;
 export const MAX_TIMES_OF_DAY = 12;

@@ -1,5 +1,9 @@
 import { i18n } from '@/i18n';
 import type { MediaRef, RecordItem } from '@/network/generated';
+import type { LocalFile } from '@/platform/files';
+
+/** The files of one record: a single file, or a photo of each page in order. */
+export type RecordFiles = LocalFile[];
 
 export const RECORD_TYPES = ['lab', 'vaccine', 'invoice', 'other'] as const;
 

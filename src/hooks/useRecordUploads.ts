@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { LocalFile } from '@/platform/files';
+import type { RecordFiles } from '@/domain/records';
 import { usePlatformServices } from '@/platform/PlatformServices';
 import { uploadMedia } from '@/services/mediaService';
 import { createRecord } from '@/services/recordService';
@@ -27,34 +27,42 @@ export function useRecordUploader() {
   const queryClient = useQueryClient();
   const { fileStorage } = usePlatformServices();
 
-  async function storeFile({ id, file, abortController }: RecordUpload): Promise<string> {
-    const media = await uploadMedia(fileStorage, file, {
-      signal: abortController.signal,
-      onProgress: (progress) => updateUpload(id, { progress }),
-    });
-    updateUpload(id, { mediaId: media.id, progress: 1 });
-    return media.id;
+  /** Uploads the files that are not stored yet, and resolves to the media ids of all of them. */
+  async function storeFiles(upload: RecordUpload): Promise<string[]> {
+    const { id, files, abortController } = upload;
+    let { mediaIds } = upload;
+    for (const file of files.slice(mediaIds.length)) {
+      const storedCount = mediaIds.length;
+      const media = await uploadMedia(fileStorage, file, {
+        signal: abortController.signal,
+        onProgress: (fraction) =>
+          updateUpload(id, { progress: (storedCount + fraction) / files.length }),
+      });
+      mediaIds = [...mediaIds, media.id];
+      updateUpload(id, { mediaIds, progress: mediaIds.length / files.length });
+    }
+    return mediaIds;
   }
 
   async function runUpload(upload: RecordUpload): Promise<void> {
     updateUpload(upload.id, { error: null });
     try {
-      await createRecord(upload.petId, upload.mediaId ?? (await storeFile(upload)));
+      await createRecord(upload.petId, await storeFiles(upload));
       await invalidateRecords(queryClient, upload.petId);
       removeUpload(upload);
     } catch (error) {
-      updateUpload(upload.id, { error: error as Error, progress: 0 });
+      updateUpload(upload.id, { error: error as Error });
     }
   }
 
-  function uploadFiles(petId: string, files: LocalFile[]): void {
-    for (const file of files) {
+  function uploadRecords(petId: string, records: RecordFiles[]): void {
+    for (const files of records) {
       const upload: RecordUpload = {
         id: randomUUID(),
         petId,
-        file,
+        files,
         progress: 0,
-        mediaId: null,
+        mediaIds: [],
         error: null,
         abortController: new AbortController(),
       };
@@ -63,5 +71,5 @@ export function useRecordUploader() {
     }
   }
 
-  return { uploadFiles, retryUpload: runUpload };
+  return { uploadRecords, retryUpload: runUpload };
 }

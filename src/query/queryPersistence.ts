@@ -11,7 +11,7 @@ import { getAccountKey, listKeys, removeKeys } from './accountStorage';
 import { RETAINED_PAGE_COUNT, takeFirstPages } from './pagination';
 
 /** Increment when a cached response changes shape. Rows of another version are discarded. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 // Android cannot read a row over 2 MB, and a UTF-16 code unit takes at most 3 bytes in UTF-8.
 const MAX_ROW_LENGTH = 600_000;

@@ -21,8 +21,10 @@ export async function fetchRecord(recordId: string): Promise<RecordResponse> {
   return (await apiClient.get<RecordResponse>(`/records/${recordId}`)).data;
 }
 
-export async function createRecord(petId: string, mediaId: string): Promise<RecordResponse> {
-  return (await apiClient.post<RecordResponse>(`/pets/${petId}/records`, { mediaId })).data;
+export async function createRecord(petId: string, mediaIds: string[]): Promise<RecordResponse> {
+  const [mediaId, ...additionalMediaIds] = mediaIds;
+  const body = { mediaId, additionalMediaIds };
+  return (await apiClient.post<RecordResponse>(`/pets/${petId}/records`, body)).data;
 }
 
 export async function updateRecord(recordId: string, body: RecordUpdate): Promise<RecordResponse> {

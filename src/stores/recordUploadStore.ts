@@ -1,18 +1,18 @@
 import { create } from 'zustand';
 
-import type { LocalFile } from '@/platform/files';
+import type { RecordFiles } from '@/domain/records';
 
 import { onSessionEnd } from './sessionStore';
 
-/** A file on its way to becoming a record. */
+/** A record whose files are being uploaded. */
 export interface RecordUpload {
   id: string;
   petId: string;
-  file: LocalFile;
+  files: RecordFiles;
   /** From 0 to 1. */
   progress: number;
-  /** Set once the file is stored, so that a retry does not send it again. */
-  mediaId: string | null;
+  /** The ids of the files stored so far, which a retry does not send again. */
+  mediaIds: string[];
   error: Error | null;
   abortController: AbortController;
 }

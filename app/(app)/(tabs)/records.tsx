@@ -15,7 +15,7 @@ export default function RecordsScreen() {
   const { t } = useTranslation(['records', 'common']);
   const selectedPet = useSelectedPet();
   const addSheet = useSheet();
-  const { uploadFiles } = useRecordUploader();
+  const { uploadRecords } = useRecordUploader();
   const actions = (
     <>
       <PetSwitcher variant="pill" />
@@ -33,7 +33,7 @@ export default function RecordsScreen() {
             <AddRecordSheet
               sheet={addSheet}
               petName={pet.name}
-              onPick={(files) => uploadFiles(pet.id, files)}
+              onSave={(records) => uploadRecords(pet.id, records)}
             />
           </>
         )}

@@ -42,6 +42,7 @@ export function buildRecord(fields: Partial<RecordResponse> & { petId: string })
     title: 'Blood chemistry',
     detail: null,
     fileRef: buildMedia(),
+    additionalFileRefs: [],
     recordDate: '2026-12-12',
     listedOn: '2026-12-12',
     clinic: 'Elm Street Veterinary',
@@ -77,9 +78,11 @@ export const recordHandlers: Handlers = {
   },
 
   'POST /pets/:petId/records': (request: StandInRequest<RecordCreation>): RecordResponse => {
+    const { mediaId, additionalMediaIds = [] } = request.body;
     const record = buildRecord({
       petId: requirePet(request).id,
-      fileRef: requireItem(request.state.media, request.body.mediaId),
+      fileRef: requireItem(request.state.media, mediaId),
+      additionalFileRefs: additionalMediaIds.map((id) => requireItem(request.state.media, id)),
       type: 'other',
       title: 'Document',
       parseStatus: 'pending',

@@ -20,7 +20,7 @@ async def file_attachments(
 ) -> None:
     for media in attachments:
         if is_sent_as_document(media, tool):
-            await create_record(caller, pet, media.id, is_from_chat=True)
+            await create_record(caller, pet, [media.id], is_from_chat=True)
         else:
             # Owners also photograph paperwork with the composer's camera button.
             caller.transaction.enqueue_job(FILE_PHOTO_JOB, media.id)

@@ -1,6 +1,7 @@
 """Background reading of records. Only the worker imports this module, which loads OpenCV."""
 
 import asyncio
+from collections.abc import Sequence
 from contextlib import suppress
 from datetime import date, timedelta
 from uuid import UUID
@@ -52,7 +53,7 @@ async def parse_record(services: Services, record_id: UUID) -> None:
     if record.parse_attempt_count <= MAX_PARSE_ATTEMPTS:
         lease_renewal = asyncio.create_task(_renew_lease(services, record_id))
         try:
-            result = await _read_record(services, media, today)
+            result = await _read_record(services, media, record.media_ids, today)
         finally:
             lease_renewal.cancel()
 
@@ -71,15 +72,17 @@ async def file_photo_if_document(services: Services, media_id: UUID) -> None:
         if media is None or media.pet_id is None:
             return
         today = (await load_job_caller(transaction, media.owner_id)).today
-    result = await _read_media(services, media, today)
+    result = await _read_files(services, media.owner_id, [media_id], today)
     if isinstance(result, ParseFailure) or not _is_veterinary_document(result):
         return
     with suppress(NotFoundError):
         async with open_transaction(services) as transaction:
             caller = await load_job_caller(transaction, media.owner_id)
             pet = await lock_pet(caller, media.pet_id)
-            record = await create_record(caller, pet, media_id, is_from_chat=True)
-            await _store_result(caller, pet, record, result)
+            record = await create_record(caller, pet, [media_id], is_from_chat=True)
+            # The photo may be one page of a record that is already filed.
+            if not record.additional_media_ids:
+                await _store_result(caller, pet, record, result)
 
 
 async def requeue_pending_records(services: Services) -> None:
@@ -111,27 +114,27 @@ async def _renew_lease(services: Services, record_id: UUID) -> None:
             )
 
 
-async def _read_media(
-    services: Services, media: Media, today: date
+async def _read_files(
+    services: Services, owner_id: UUID, media_ids: Sequence[UUID], today: date
 ) -> DocumentReading | ParseFailure:
-    path = services.media_storage.get_path(media.owner_id, media.id)
+    paths = [services.media_storage.get_path(owner_id, media_id) for media_id in media_ids]
     try:
-        reading = await asyncio.to_thread(read_document, path, today=today)
+        reading = await asyncio.to_thread(read_document, *paths, today=today)
     except DocumentError as error:
         return ParseFailure(error.cause)
     except Exception as error:
-        logger.error("document_not_read", media_id=str(media.id), exc_info=error)
+        logger.error("document_not_read", media_id=str(media_ids[0]), exc_info=error)
         return ParseFailure.READER_ERROR
     return reading if reading.has_text else ParseFailure.BLANK
 
 
 async def _read_record(
-    services: Services, media: Media, today: date
+    services: Services, first_media: Media, media_ids: Sequence[UUID], today: date
 ) -> DocumentReading | ParseFailure:
-    result = await _read_media(services, media, today)
+    result = await _read_files(services, first_media.owner_id, media_ids, today)
     if isinstance(result, ParseFailure) or services.language_model is None:
         return result
-    page_images = await load_model_images(services, [media])
+    page_images = await load_model_images(services, [first_media])
     return await complete_reading(services.language_model, result, page_images)
 
 

@@ -2,7 +2,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pawlantern.core.database import JsonObject
@@ -41,6 +42,8 @@ class Record(PetOwned):
     )
 
     media_id: Mapped[UUID] = mapped_column(ForeignKey("media.id", ondelete="CASCADE"), unique=True)
+    # The photos of the pages after the first, for a document photographed page by page.
+    additional_media_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     type: Mapped[DocumentType] = mapped_column(default=DocumentType.OTHER)
     title: Mapped[str] = mapped_column(default="New record")
     record_date: Mapped[date | None]
@@ -67,3 +70,7 @@ class Record(PetOwned):
     # Whether the assistant has yet to tell the chat what it read.
     is_chat_reply_due: Mapped[bool] = mapped_column(default=False)
     is_profile_offer_answered: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def media_ids(self) -> list[UUID]:
+        return [self.media_id, *self.additional_media_ids]

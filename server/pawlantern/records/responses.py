@@ -55,11 +55,16 @@ async def list_records(
 
 
 async def build_record_response(caller: Caller, pet: Pet, record: Record) -> RecordResponse:
-    media_refs = await load_media_refs(caller, [record.media_id])
+    media_refs = await load_media_refs(caller, record.media_ids)
     trends = await _load_trends(caller, pet) if record.type is DocumentType.LAB else {}
     allergies = findings.get_allergies(record)
     return RecordResponse(
         **dict(_build_summary(record, media_refs[record.media_id])),
+        additional_file_refs=[
+            media_refs[media_id]
+            for media_id in record.additional_media_ids
+            if media_id in media_refs
+        ],
         extracted=ExtractedFields(
             items=[_build_item(item, trends) for item in findings.get_items(record)]
         ),

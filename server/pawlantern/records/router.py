@@ -38,7 +38,7 @@ async def list_records(
 async def create_record(
     body: RecordCreation, pet: WritablePetDependency, caller: CallerDependency
 ) -> RecordResponse:
-    record = await service.create_record(caller, pet, body.media_id)
+    record = await service.create_record(caller, pet, [body.media_id, *body.additional_media_ids])
     return await responses.build_record_response(caller, pet, record)
 
 

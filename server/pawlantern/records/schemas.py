@@ -6,6 +6,7 @@ from pydantic import Field
 
 from pawlantern.core.pagination import Page
 from pawlantern.core.schema import CalendarDate, Name, Schema, ShortText
+from pawlantern.documents.files import MAX_PAGE_COUNT
 from pawlantern.documents.reading import DocumentType, ResultFlag, ReviewReason
 from pawlantern.media.schemas import MediaRef
 from pawlantern.pets.schemas import NameList
@@ -19,6 +20,11 @@ KeptReviewReason = Annotated[
 
 class RecordCreation(Schema):
     media_id: UUID
+    additional_media_ids: list[UUID] = Field(
+        default_factory=list,
+        max_length=MAX_PAGE_COUNT - 1,
+        description="The later pages in order, when `mediaId` is a photo of the first page.",
+    )
 
 
 class ItemInput(Schema):
@@ -122,6 +128,7 @@ class RecordSummary(Schema):
 
 
 class RecordResponse(RecordSummary):
+    additional_file_refs: list[MediaRef] = Field(description="The pages that follow `fileRef`.")
     extracted: ExtractedFields
     vaccines: list[RecordVaccine]
     allergies: list[str]

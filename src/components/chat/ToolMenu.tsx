@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { AddRecordSheet } from '@/components/records/AddRecordSheet';
@@ -12,8 +13,11 @@ import { Sheet, useSheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { MAX_ATTACHMENT_COUNT } from '@/config/limits';
 import { createThemedStyles } from '@/design/theme';
 import { radii, spacing } from '@/design/tokens';
+import type { RecordFiles } from '@/domain/records';
+import { useRecordUploader } from '@/hooks/useRecordUploads';
 import { useSendMessage } from '@/hooks/useSendMessage';
 import type { PetResponse } from '@/network/generated';
 
@@ -26,10 +30,22 @@ export function ToolMenu({ pet }: { pet: PetResponse }) {
   const sheet = useSheet();
   const recordSheet = useSheet();
   const sendMessage = useSendMessage();
+  const { uploadRecords } = useRecordUploader();
   const tools = useChatTools(pet, recordSheet.open);
   const getTools = (placement: ChatTool['placement']) =>
     tools.filter((tool) => tool.placement === placement);
   const selectTool = (tool: ChatTool) => sheet.closeAndRun(tool.onSelect);
+
+  function saveRecords(records: RecordFiles[]) {
+    const files = records.flat();
+    // A message files each attachment as its own record, so it cannot carry a record's pages.
+    if (files.length === records.length && files.length <= MAX_ATTACHMENT_COUNT) {
+      sendMessage(pet.id, { text: '', tool: 'record', files });
+    } else {
+      uploadRecords(pet.id, records);
+      router.navigate('/records');
+    }
+  }
 
   return (
     <>
@@ -81,11 +97,7 @@ export function ToolMenu({ pet }: { pet: PetResponse }) {
           ))}
         </Row>
       </Sheet>
-      <AddRecordSheet
-        sheet={recordSheet}
-        petName={pet.name}
-        onPick={(files) => sendMessage(pet.id, { text: '', tool: 'record', files })}
-      />
+      <AddRecordSheet sheet={recordSheet} petName={pet.name} onSave={saveRecords} />
     </>
   );
 }

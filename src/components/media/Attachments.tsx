@@ -17,8 +17,10 @@ import { MediaImage } from './MediaImage';
 
 const TILE_SIZE = 104;
 
-export function openMediaViewer({ id, pageCount }: MediaRef): void {
-  router.push({ pathname: '/media/[mediaId]', params: { mediaId: id, pageCount } });
+/** `laterPhotos` are shown as the pages that follow the file's own. */
+export function openMediaViewer({ id, pageCount }: MediaRef, laterPhotos: MediaRef[] = []): void {
+  const laterIds = laterPhotos.map((photo) => photo.id).join(',');
+  router.push({ pathname: '/media/[mediaId]', params: { mediaId: id, pageCount, laterIds } });
 }
 
 function DocumentFace({ name }: { name: string }) {

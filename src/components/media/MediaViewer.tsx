@@ -13,12 +13,21 @@ import { useTheme } from '@/design/theme';
 import { MediaImage } from './MediaImage';
 import { ZoomableView, type ZoomHandle } from './ZoomableView';
 
-export function MediaViewer({ mediaId, pageCount }: { mediaId: string; pageCount: number }) {
+interface MediaViewerProps {
+  mediaId: string;
+  filePageCount: number;
+  /** The media ids of the photos that follow the file's own pages. */
+  laterIds: string[];
+}
+
+export function MediaViewer({ mediaId, filePageCount, laterIds }: MediaViewerProps) {
   const { t } = useTranslation(['media', 'common']);
   const { colors } = useTheme();
   const zoomHandle = useRef<ZoomHandle>(null);
   const [pageNumber, setPageNumber] = useState(1);
   const [attemptCount, setAttemptCount] = useState(1);
+  const pageCount = filePageCount + laterIds.length;
+  const laterId = laterIds[pageNumber - filePageCount - 1];
   const pageLabel = t('viewer.page', { pageNumber, pageCount });
 
   function turnPage(direction: number) {
@@ -64,8 +73,8 @@ export function MediaViewer({ mediaId, pageCount }: { mediaId: string; pageCount
     >
       <ZoomableView key={`${pageNumber}:${attemptCount}`} ref={zoomHandle} onSwipe={turnPage}>
         <MediaImage
-          mediaId={mediaId}
-          pageNumber={pageNumber}
+          mediaId={laterId ?? mediaId}
+          pageNumber={laterId ? 1 : pageNumber}
           label={pageLabel}
           contentFit="contain"
           placeholder={

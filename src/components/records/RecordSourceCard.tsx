@@ -19,8 +19,11 @@ import type { RecordResponse } from '@/network/generated';
 export function RecordSourceCard({ record }: { record: RecordResponse }) {
   const { t } = useTranslation('records');
   const styles = useStyles();
-  const { fileRef, recordDate, clinic, parseStatus } = record;
-  const hasPreview = fileRef.pageCount > 0;
+  const { fileRef, additionalFileRefs, recordDate, clinic, parseStatus } = record;
+  const files = [fileRef, ...additionalFileRefs];
+  const [preview, ...laterPhotos] = files.filter(({ pageCount }) => pageCount > 0);
+  const description =
+    files.length > 1 ? t('pages.count', { count: files.length }) : describeFile(fileRef);
   const documentIcon = <Icon name="document-text-outline" size={28} color="textMuted" />;
   const date = recordDate
     ? formatFullDate(recordDate)
@@ -28,9 +31,9 @@ export function RecordSourceCard({ record }: { record: RecordResponse }) {
 
   const card = (
     <Card style={styles.card}>
-      {hasPreview ? (
+      {preview ? (
         <MediaImage
-          mediaId={fileRef.id}
+          mediaId={preview.id}
           contentPosition="top"
           placeholder={documentIcon}
           style={styles.thumbnail}
@@ -45,8 +48,8 @@ export function RecordSourceCard({ record }: { record: RecordResponse }) {
           <Badge tone="neutral" label={t('notRead')} />
         )}
         {clinic ? <Text variant="bodyStrong">{clinic}</Text> : null}
-        <Text variant="caption" color="textMuted">{`${date} · ${describeFile(fileRef)}`}</Text>
-        {hasPreview && (
+        <Text variant="caption" color="textMuted">{`${date} · ${description}`}</Text>
+        {preview && (
           <Text variant="captionStrong" color="primary">
             {t('viewOriginal')}
           </Text>
@@ -54,7 +57,8 @@ export function RecordSourceCard({ record }: { record: RecordResponse }) {
       </Column>
     </Card>
   );
-  return hasPreview ? <Touchable onPress={() => openMediaViewer(fileRef)}>{card}</Touchable> : card;
+  if (!preview) return card;
+  return <Touchable onPress={() => openMediaViewer(preview, laterPhotos)}>{card}</Touchable>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

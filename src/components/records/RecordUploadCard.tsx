@@ -15,7 +15,9 @@ import { removeUpload, type RecordUpload } from '@/stores/recordUploadStore';
 export function RecordUploadCard({ upload }: { upload: RecordUpload }) {
   const { t } = useTranslation('records');
   const { retryUpload } = useRecordUploader();
-  const { name } = upload.file;
+  const { files, mediaIds } = upload;
+  const count = files.length;
+  const name = files[0]?.name ?? '';
 
   if (upload.error) {
     const actions = [
@@ -24,7 +26,7 @@ export function RecordUploadCard({ upload }: { upload: RecordUpload }) {
     ];
     return (
       <Notice tone="danger" actions={actions}>
-        {t('upload.failed', { name, reason: getErrorMessage(upload.error) })}
+        {t('upload.failed', { name, count, reason: getErrorMessage(upload.error) })}
       </Notice>
     );
   }
@@ -34,16 +36,16 @@ export function RecordUploadCard({ upload }: { upload: RecordUpload }) {
         <IconTile icon="cloud-upload" />
         <Column gap="sm" fill>
           <Text variant="bodyStrong" numberOfLines={1}>
-            {t('upload.progress', { name })}
+            {t('upload.progress', { name, count })}
           </Text>
-          <ProgressBar label={t('upload.progress', { name })} fraction={upload.progress} />
+          <ProgressBar label={t('upload.progress', { name, count })} fraction={upload.progress} />
         </Column>
-        {/* Once the file is stored, the record is being created and can only be deleted. */}
-        {upload.mediaId === null && (
+        {/* Once every file is stored, the record is being created and can only be deleted. */}
+        {mediaIds.length < count && (
           <IconButton
             icon="close"
             tone="plain"
-            label={t('upload.cancel', { name })}
+            label={t('upload.cancel', { name, count })}
             onPress={() => removeUpload(upload)}
           />
         )}

@@ -28,7 +28,11 @@ async function takePhoto(): Promise<Photo[]> {
 
 /** The system's photo picker needs no permission. */
 async function choosePhotos(maxCount: number): Promise<Photo[]> {
-  const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount };
+  const options = {
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  };
   return (await launchImageLibraryAsync(options)).assets ?? [];
 }
 
