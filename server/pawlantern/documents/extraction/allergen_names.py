@@ -3,51 +3,71 @@
 import re
 from collections.abc import Iterator
 
+from pawlantern.documents.extraction.allergen_lexicon import find_known_allergens
 from pawlantern.documents.extraction.patterns import compile_words
 
-KNOWN_ALLERGEN = (
-    r"(?:chicken|poultry|beef|lamb|pork|turkey|duck|rabbit|venison|fish|salmon|tuna|shellfish|eggs?"
-    r"|dairy|milk|lactose|wheat|gluten|grains?|corn|soya?|rice|barley|oats?|potato|peas?|peanuts?"
-    r"|(?:grass |tree )?pollen|grass|(?:house )?dust mites?|mou?ld|(?:bee|wasp)(?: stings?)?|latex"
-    r"|sulfa|sulph?onamides?|sulfonamides?|nsaids?|ce[fp]\w+|\w+(?:cillin|mycin|floxacin|cycline"
-    r"|profen|oxicam|azole|caine|ectin|laner|coxib|morphone)s?|clavamox|convenia|rimadyl|metacam"
-    r"|morphine|synulox|baytril|chlorhexidine|iodine|ketamine|propofol|acepromazine|gabapentin)"
-)
 DENIAL = compile_words(
-    r"no|not|none|nil|never|denies|denied|without|negative|nk[df]?a|n/a|unknown|\w+n['’]t|keine"
-    r"|geen|aucune"
+    r"no|not|none|nil|never|neither|nothing|denies|denied|without|negative|nk[df]?a|n/a|unknown"
+    r"|\w+n['’]t|keine|geen|aucune|ninguna"
 )
 SUSPICION = compile_words(
-    r"may|might|could|possibl[ey]|suspect\w*|suspicio\w+|rul(?:ed?|ing)-? outs?|r/o|unlikely|query"
-    r"|differentials?|ddx|unconfirmed|not (?:yet |been )*(?:confirmed|proven)|borderline|equivocal"
-    r"|probabl[ey]|likely|presum\w+|pending|excluded|refuted|disproved|resolved|thinks|wonders"
+    r"may(?! \d)|might|could|possibl[ey]|possibility|suspect\w*|suspicio\w+|r/o|unlikely|query"
+    r"|rul(?:ed?|ing)(?: this| it)?-? outs?|differentials?|ddx|unconfirmed|unverified|unproven"
+    r"|not (?:yet |been )*(?:confirmed|proven|verified|tested)|borderline|equivocal|probabl[ey]"
+    r"|likely|presum\w+|pending|excluded|refuted|disproved|resolved|thinks?|thought|wonder\w*"
+    r"|believe\w*|concern\w*|investigat\w+|in error|removed|inactive|potential|questionable|perhaps"
+    r"|awaiting|tb[cd]|unsure|uncertain|outgrown|outgrew|worrie[sd]|consider(?:ing)?"
+)
+CATEGORY_LABEL = re.compile(
+    r"(?:(?:food|drug|medication|medicine|environment(?:al)?|contact|vaccine|insect|other|list"
+    r"|details?|confirmed|specify|if yes[\w, ]*)s?(?: allerg\w+)? ?(?::|[-–—] ))\s*",
+    re.IGNORECASE,
 )
 # The label of another field or the heading of another section, which can follow an empty field.
 _OTHER_LABEL = compile_words(
-    r"^(?:an?|the|this|these|any|his|her|its|of|for|and|or|with|has|known|food|foods|drugs?|skin"
-    r"|seasonal|environmental|contact|yes|other|see \w+|\w+ (?:file|record)|reported|noted|recorded"
-    r"|listed|true|severe|mild|confirmed|chronic|vaccines?|diet|name|vet|doctor|reactions?)$"
-    r"|owner|patient|pet|client|breed|sex|weight|species|age|dob|date|diagnos\w+|history|plan"
+    r"owner|patient|pet|client|breed|sex|weight|species|age|dob|date|diagnos\w+|history|plan|born"
     r"|alerts?|colou?r|microchip|^(?:\w+ )?medications?|problems?|conditions?|notes?|instructions"
-    r"|exam\w*|vitals|clinician|veterinarian|insurance|allerg\w+|test\w*|recommended|discussed"
-    r"|severity|status|muzzle|bites?|caution|nervous|aggressive|diabetic|anxious|"
-    r"^vaccinations|current|substance"
+    r"|exam\w*|vitals|clinician|veterinarian|insurance|allerg\w+|test\w*|severity|status|current"
+    r"|substance|^vaccin\w+|^(?:diet|name|vet|doctor|reactions?|type|agent|phone|address|id|meds)$"
+    r"|treatment|assessment|findings|summary|signature|comments?|reason|temp\w*|reminders?|follow"
 )
-_TRAILING_REMARK = re.compile(
-    r"\s(?:[-–—]|in|on|at|as|since|with|which|so|but|after|that|per|was|is|has|confirmed|causes?"
-    r"|caused|diagnosed|do|please|avoid|should|must|by|from|when|last|during|following|were|are"
-    r"|\d+)(?:\s.*|$)|:.*",
-    re.IGNORECASE,
+# Words that no allergen's name contains: grammar, placeholders, other alerts, and reactions.
+_NOT_A_NAME = compile_words(
+    r"an?|the|this|these|any|some\w*|several|certain|many|various|his|her|its?|them|s?he|we|i|they"
+    r"|of|for|with|to|in|on|at|by|as|if|so|do|be|is|was|has|had|will|can|should|must|please|all"
+    r"|known|yes|others?|see|ask|under|file|record(?:ed)?|reported|noted|listed|reviewed|list|true"
+    r"|^(?:foods?|drugs?|skin|seasonal|environment(?:al)?|contact|anything|everything|things)$"
+    r"|severe|mild|moderate|confirmed|chronic|following|recommended|discussed|observed|seen|spring"
+    r"|summer|autumn|fall|winter|controlled|avoid|use|feed|needs?|eats?|takes?|gets?|tolerat\w+"
+    r"|muzzle\w*|bites?|caution|nervous|aggressi\w+|diabet\w+|anxious|fearful|fractious|murmur|deaf"
+    r"|\w{3,}[^e]ed|blind|epilep\w+|seizures?|disease|arthritis|obes\w+|atop\w+|\w+itis|\w+ism|handl\w+|care"
+    r"|hives|swell\w+|swollen|vomit\w*|rash|itch\w*|diarrh\w+|pruritus|urticaria|anaphyla\w+|upset"
+    r"|lethargy|infections?|o?edema|collapse|breathing|loss|sedation|ataxia|drowsiness|stools?|paws"
 )
-_INSTRUCTION = compile_words(
-    r"^(?:so|do|please|avoid|should|must|which|but|we|he|she|it|use|feed|is|was|has|had|will|as"
-    r"|needs?|eats?|takes?|gets?|developed|therefore|i|they|can|if|because|confirmed|diagnosed)"
+_REMARK_START = re.compile(
+    r"\s(?:[-–—]|in|on|at|as|since|with|which|who|so|but|after|that|per|was|is|has|confirmed|causes?"
+    r"|caused|diagnosed|do|please|avoid|should|must|by|from|when|last|during|following|were|are|for"
+    r"|noted|reported|because|we|s?he|\d+)(?:\s|$)|:|\s?[–—]",
 )
-_REACTION = compile_words(
-    r"hives|swelling|vomit\w*|rash|itch\w*|diarrh\w+|pruritus|urticaria|anaphyla\w+|lethargy"
-    r"|otitis|infections?|upset|o?edema|collapse|dermatitis"
+# A new statement, in which a food or a drug is no longer an allergen.
+_STATEMENT = compile_words(
+    r"^(?:so|do|does|did|please|avoid|should|must|which|who|but|we|s?he|it|use|feed|is|was|has|had"
+    r"|will|needs?|eats?|takes?|gets?|developed|therefore|i|they|can|if|because|carries|now|on)"
+    r"|tolerat\w+|switch\w*|chang\w+|fed|safe|ok(?:ay)?|fine|instead|prescribed|started|currently"
+    r"|presented|used|given|controlled|managed|treated|diet(?! trial)"
 )
+_REACTION_LEAD_IN = re.compile(
+    r"^(?:(?:\w+ ){0,2}(?:reactions?|reacts|allergic|allergy|sensitiv\w+) to"
+    r"|(?:\w+ )?(?:hives|vomit\w*|swelling|rash|itch\w*|diarrh\w+) (?:with|on|after|from)"
+    r"|including|namely|especially|particularly|the|an?|both|also|to|all|any) "
+)
+_NAME_SUFFIX = re.compile(r"(?:[ -](?:proteins?|allergy|only|products|based|type|containing)\b.*)$")
+_DOSE = re.compile(r"\d\s*(?:mg|ml|mcg)\b(?!\W*(?:[-–—(]|$))|\d\.\d\d$|[$£€]")
 _EXCEPTION = compile_words(r"other than|except(?: for)?|apart from|aside from|besides")
+_UNCHECKED_OPTION = re.compile(r"(?:\[ ?\]|☐|\( \))[^\[☐☒☑(]*")
+_ITEM_SEPARATOR = re.compile(
+    r"[,&+•·|]|/(?!clav|sul[fp])|\b(?:and|or|as well as|plus)\b|(?:^| )\d[.)] |\[x\]|[☒☑]"
+)
 _MAX_NAME_WORD_COUNT = 3
 
 
@@ -55,29 +75,65 @@ def is_other_label(text: str) -> bool:
     return bool(_OTHER_LABEL.search(text))
 
 
-def split_allergen_names(text: str) -> Iterator[str]:
-    """Yield the lower-case names in a list such as "Penicillin (hives), beef; no others"."""
-    text = re.sub(r"(?i)^yes\b\W*", "", text)
-    first_sentence = re.split(r"\.(?:\s|$)", re.sub(r"\([^)]*\)?", _replace_remark, text))[0]
-    for clause in first_sentence.split(")")[0].lower().replace("n/a", "none").split(";"):
-        if DENIAL.search(clause):
-            clause = _EXCEPTION.split(clause)[-1]
-        yield from _split_clause(re.sub(r"^\s*(?:food|drug|medication)s? ?[:-]", "", clause))
+def split_allergen_names(text: str, *, accepts_unknown: bool = True) -> Iterator[str]:
+    """Yield the lower-case names in a list such as "Penicillin (hives), beef; no others".
+
+    With `accepts_unknown`, the first sentence may have names that the lexicon lacks.
+    """
+    text = _UNCHECKED_OPTION.sub("", text.lower().replace("’", "'"))
+    text = re.sub(r"\([^)]*\)?", _replace_remark, re.sub(r"^\W*(?:x\] )?yes\b\W*", "", text))
+    text = re.sub(r"(?<!\d)\).*", "", text).replace("n/a", "none").replace("r/o", "possible")
+    for index, sentence in enumerate(re.split(r"(?<!\b\d)[.!]+(?:\s|$)", text)):
+        for clause in map(str.strip, sentence.split(";")):
+            if DENIAL.search(clause):
+                clause = _EXCEPTION.split(clause)[-1]
+            is_listed = CATEGORY_LABEL.match(clause) or len(clause.split()) <= _MAX_NAME_WORD_COUNT
+            if index and not is_listed:
+                return
+            yield from _split_clause(clause, accepts_unknown and index == 0)
 
 
 def _replace_remark(remark: re.Match[str]) -> str:
-    return "?" if SUSPICION.search(remark[0]) or "?" in remark[0] else ""
+    is_doubt = SUSPICION.search(remark[0]) or re.search(r"\?|tolerat|negative", remark[0])
+    return "?" if is_doubt else ""
 
 
-def _split_clause(clause: str) -> Iterator[str]:
-    for part in map(str.strip, re.split(r"[,/&+•·]|\b(?:and|or)\b", clause)):
-        name = _TRAILING_REMARK.sub("", part)
-        if _INSTRUCTION.search(part) or DENIAL.search(name):
+def _split_clause(clause: str, accepts_unknown: bool) -> Iterator[str]:
+    for part in _ITEM_SEPARATOR.split(clause):
+        part = part.strip(" -–—*!_\"'")
+        if category := CATEGORY_LABEL.match(part):
+            part = part[category.end() :]
+        while lead_in := _REACTION_LEAD_IN.match(part):
+            part = part[lead_in.end() :]
+        name, *remarks = _REMARK_START.split(part, maxsplit=1)
+        remark = re.split(r"\b(?:but|so|which)\b", part)[0]
+        if _STATEMENT.search(name) or _DOSE.search(part) or SUSPICION.match(name):
             return
-        if "?" in part or SUSPICION.search(re.split(r"\b(?:but|so|which)\b", part)[0]):
-            continue
-        name = re.sub(r"^(?:the|an?|both|also|to) | (?:protein|allergy|only)$", "", name)
-        name = name.strip(" -*")
-        is_name = re.fullmatch(r"[^\W\d][\w' -]+[^\W_]", name) and not _REACTION.search(name)
-        if is_name and len(name.split()) <= _MAX_NAME_WORD_COUNT and not is_other_label(name):
-            yield name
+        if DENIAL.search(name):
+            if not re.search(r"allerg|^nk", name):
+                return
+        elif not ("?" in part or SUSPICION.search(remark) or re.search(r": ?(?:no|neg)\w*$", part)):
+            yield from _read_names(_NAME_SUFFIX.sub("", name).strip(), accepts_unknown)
+        if remarks and _STATEMENT.search(remarks[0].partition(" ")[2]):
+            return
+        # What follows "penicillin - swelling," may continue the remark.
+        accepts_unknown = accepts_unknown and not remarks
+
+
+def _read_names(text: str, accepts_unknown: bool) -> list[str]:
+    known = [match[0] for match in find_known_allergens(text)]
+    remainder = text
+    for name in known:
+        remainder = remainder.replace(name, "", 1)
+    if known and not re.search(r"\w", remainder):
+        return known
+    is_name = (
+        re.fullmatch(r"[^\W\d][\w' -]+[^\W_]", text)
+        and len(text.split()) <= _MAX_NAME_WORD_COUNT
+        and not (_NOT_A_NAME.search(remainder) or is_other_label(remainder.strip()))
+    )
+    if is_name and (accepts_unknown or known):
+        return [text]
+    is_qualified = re.fullmatch(r"\W*(?:severe|mild|moderate|confirmed|known|true)?\W*", remainder)
+    has_reaction = known and text.startswith(known[0]) and len(known) == 1
+    return known if is_qualified or (has_reaction and accepts_unknown) else []

@@ -3,7 +3,8 @@
 import re
 from collections.abc import Iterator, Sequence
 
-from pawlantern.documents.extraction.allergen_names import KNOWN_ALLERGEN, split_allergen_names
+from pawlantern.documents.extraction.allergen_lexicon import starts_with_known_allergen
+from pawlantern.documents.extraction.allergen_names import split_allergen_names
 from pawlantern.documents.extraction.patterns import compile_words, is_check_mark, iterate_column
 from pawlantern.documents.extraction.result_tokens import contains_value
 from pawlantern.documents.layout import Row
@@ -14,7 +15,6 @@ _POSITIVE_HEADING = re.compile(
     re.IGNORECASE,
 )
 _OTHER_HEADING = compile_words(r"negatives?|borderline|equivocal|positives?|key|notes?|comments?")
-_ALLERGEN = compile_words(KNOWN_ALLERGEN)
 _MAX_LIST_ROW_DISTANCE = 3.6
 
 
@@ -25,7 +25,7 @@ def find_summarized_allergens(rows: Sequence[Row]) -> list[str]:
         for cell_index in range(len(row.cells)):
             entries = _iterate_entries(rows, row_index, cell_index)
             listed = [name for entry in entries for name in split_allergen_names(entry)]
-            if any(map(_ALLERGEN.match, listed)):
+            if any(map(starts_with_known_allergen, listed)):
                 names += listed
     return names
 

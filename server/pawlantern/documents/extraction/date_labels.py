@@ -87,10 +87,11 @@ _ROLE_WORDS = {
         r"|exam(?:ined|ination)?|consult(?:ation)?|admi(?:t|tted|ssion)|presented|appointment|saw"
         r"|(?<!veterinary\s)(?<!vet\s)surgery|encounter|attended|specimen|obtained"
         r"|check-?(?:ed )?in"
-        r"|treat(?:ed|ment)|procedure|dos|test(?:ed)? date|tested|\w*entnahme\w*|afname\w*|study"
+        r"|treat(?:ed|ment)|procedure|dos|\w*entnahme\w*|afname\w*|study"
     ),
     DateRole.RECEIVED: compile_words(
-        r"received|rec'?v?d|rcvd|receipt|submitted|ordered|order date"
+        r"received|rec'?v?d|rcvd|receipt|submitted|ordered|order date|arriv\w+|test(?:ed)? date"
+        r"|tested"
     ),
     DateRole.ISSUED: compile_words(
         r"reported|report date|date of (?:report|result)|result(?:ed| date)|completed|finali[sz]ed"

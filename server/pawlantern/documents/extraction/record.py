@@ -1,14 +1,17 @@
 """Assembles a reading from the rows of a document."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from pawlantern.documents.extraction.allergy_fields import iterate_field_allergens
 from pawlantern.documents.extraction.allergy_panels import (
     interpret_panel,
     is_allergy_panel,
     mentions_allergy_test,
 )
+from pawlantern.documents.extraction.allergy_sentences import iterate_sentence_allergens
 from pawlantern.documents.extraction.allergy_summaries import find_summarized_allergens
 from pawlantern.documents.extraction.classification import (
     choose_lab_title,
@@ -25,7 +28,7 @@ from pawlantern.documents.extraction.invoices import find_invoice_lines
 from pawlantern.documents.extraction.lab_results import LabResult, find_lab_results
 from pawlantern.documents.extraction.medications import find_medications
 from pawlantern.documents.extraction.paragraphs import join_paragraphs
-from pawlantern.documents.extraction.stated_allergies import find_stated_allergies
+from pawlantern.documents.extraction.spelling import repair_spelling
 from pawlantern.documents.extraction.vaccines import find_doses
 from pawlantern.documents.extraction.weight import find_weight
 from pawlantern.documents.extraction.wrapped_cells import join_wrapped_cells
@@ -40,6 +43,7 @@ from pawlantern.documents.reading import (
 )
 
 _DEFAULT_TITLE = "Document"
+_CHARGE_ROW = re.compile(r"(?i)(?!.*allergic to)[^:]*  \W?[\d,]+[.,]\d\d")
 
 
 @dataclass(frozen=True)
@@ -56,11 +60,11 @@ class _Content:
 
 
 def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
-    rows = join_wrapped_cells(rows)
+    rows = join_wrapped_cells(repair_spelling(rows))
     text = join_text(rows)
     paragraphs = join_paragraphs(rows)
     content = _extract_content(rows, paragraphs, today)
-    stated_allergies = find_stated_allergies(rows)
+    stated_allergies = _find_stated_allergies(paragraphs)
     is_label = (
         content.type is DocumentType.OTHER and not find_note_title(rows) and is_food_label(text)
     )
@@ -146,6 +150,13 @@ def _extract_content(rows: Sequence[Row], paragraphs: Sequence[Row], today: date
         vaccines = [] if title == "Estimate" else vaccines
     record_date, reason = (visit.value, visit.review_reason) if visit else (None, None)
     return _Content(document_type, title, items, vaccines, allergies, record_date, reason)
+
+
+def _find_stated_allergies(rows: Sequence[Row]) -> list[Allergy]:
+    # "Allergy - Cytopoint injection" on an invoice is a charge.
+    rows = [row for row in rows if not _CHARGE_ROW.fullmatch(row.text)]
+    names = dict.fromkeys([*iterate_field_allergens(rows), *iterate_sentence_allergens(rows)])
+    return [Allergy(name=name, is_from_blood_panel=False) for name in names]
 
 
 def _find_note_items(rows: Sequence[Row], results: Sequence[LabResult]) -> list[Item]:

@@ -95,7 +95,9 @@ def find_vaccine_mentions(rows: Sequence[Row], charges: Mapping[Word, str]) -> l
 
 
 def _is_vaccine_charge(name: str) -> bool:
-    is_visit = re.search(r"(?i)^(?:pre|consult\w* vacc|vaccin\w+ (?:exam|cons|cert|admin))", name)
+    is_visit = re.search(
+        r"(?i)^(?:pre|consult\w* vacc|(?:vaccin\w+|booster) (?:exam|cons|admin))", name
+    )
     is_vaccine = names_vaccine(name) or (VACCINE_WORDS.search(name) and not is_visit)
     is_excluded = _NOT_A_VACCINE.search(name) or _NOT_GIVEN.search(name)
     return bool(is_vaccine) and not (is_excluded or re.search(r"(?i)certificate|\btag\b", name))

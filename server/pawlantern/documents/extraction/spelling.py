@@ -1,0 +1,49 @@
+"""Repairs OCR's usual confusions in the words on which allergies and vaccines depend."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from pawlantern.documents.layout import Cell, Row, Word
+
+_VOCABULARY = (
+    "allergy allergies allergic allergen allergens reaction reactions positive negative borderline"
+    " equivocal penicillin amoxicillin ampicillin cephalexin cefalexin cefovecin carprofen"
+    " meloxicam"
+    " enrofloxacin metronidazole doxycycline clindamycin ivermectin sulfonamides chicken beef lamb"
+    " wheat corn rice milk dairy salmon venison rabbit duck pork barley fish pollen mite mites"
+    " vaccine vaccines vaccination vaccinated rabies bordetella leptospirosis distemper parvovirus"
+    " influenza leukemia nobivac versican eurican canigen tricat imrab given administered weight"
+    " veterinary animal hospital clinic collected invoice"
+)
+_LOOKALIKES = str.maketrans("i1|!0c5", "lllloes")
+
+
+def _fold(word: str) -> str:
+    return word.lower().replace("rn", "m").replace("vv", "w").translate(_LOOKALIKES)
+
+
+_WORDS_BY_SHAPE = {_fold(word): word for word in _VOCABULARY.split()}
+
+
+def repair_spelling(rows: Sequence[Row]) -> list[Row]:
+    """Replace "Penicil1in" and "Rables". The text of a PDF is left as printed."""
+    return [
+        replace(row, cells=tuple(Cell(tuple(map(_repair_word, cell.words))) for cell in row.cells))
+        if row.cells[0].is_from_ocr
+        else row
+        for row in rows
+    ]
+
+
+def _repair_word(word: Word) -> Word:
+    match = re.fullmatch(r"([(\"']*)(\w[\w|!]*\w)([).,:;!?]*)", word.text)
+    spelling = _WORDS_BY_SHAPE.get(_fold(match[2])) if match else None
+    if match is None or spelling is None or spelling == match[2].lower():
+        return word
+    capital_count = sum(map(str.isupper, match[2]))
+    if capital_count > len(spelling) / 2:
+        spelling = spelling.upper()
+    elif not match[2][0].islower():
+        spelling = spelling.capitalize()
+    return replace(word, text=f"{match[1]}{spelling}{match[3]}")
