@@ -4,7 +4,7 @@ from uuid import UUID
 import pytest
 from pypdfium2 import PdfDocument
 
-from benchmarks.history import seed_history
+from benchmarks.routes.history import seed_history
 from dev.sample_documents import build_lab_report, build_pdf, build_vaccine_card
 from pawlantern.vet_summary.weight_chart import compute_ticks
 
