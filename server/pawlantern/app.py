@@ -1,5 +1,6 @@
 """Assembly of the FastAPI application from its feature routers."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -69,6 +70,8 @@ def get_operation_id(route: APIRoute) -> str:
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     await run_engine(warm_up)
+    # Otherwise each full garbage collection scans the loaded data, which pauses for over 100 ms.
+    gc.freeze()
     yield
     await app.state.services.close_connections()
 

@@ -1,13 +1,14 @@
 """A ZIP of everything that an account has stored, whatever its plan."""
 
 import asyncio
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
+from functools import lru_cache
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Table, select
+from sqlalchemy import ColumnElement, RowMapping, Table, select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.accounts.models import User
@@ -48,9 +49,13 @@ def _list_exported_tables(caller: Caller) -> list[tuple[Table, ColumnElement[boo
     return [(metadata.tables[name], condition) for name, condition in conditions.items()]
 
 
+# Called for each key of each row, and most of an export's time without the cache.
+_convert_key = lru_cache(maxsize=1000)(to_camel)
+
+
 def _convert_keys(value: object) -> object:
     if isinstance(value, Mapping):
-        return {to_camel(key): _convert_keys(item) for key, item in value.items()}
+        return {_convert_key(key): _convert_keys(item) for key, item in value.items()}
     return list(map(_convert_keys, value)) if isinstance(value, list) else value
 
 
@@ -84,7 +89,10 @@ async def _write_rows(
     entry.write(b"[")
     separator = b"\n"
     async for rows in result.mappings().partitions(ROW_BATCH_SIZE):
-        batch = b",\n".join(to_json(_convert_keys(row), indent=2) for row in rows)
-        await asyncio.to_thread(entry.write, separator + batch)
+        await asyncio.to_thread(_write_batch, entry, separator, rows)
         separator = b",\n"
     entry.write(b"\n]\n")
+
+
+def _write_batch(entry: IO[bytes], separator: bytes, rows: Iterable[RowMapping]) -> None:
+    entry.write(separator + b",\n".join(to_json(_convert_keys(row), indent=2) for row in rows))

@@ -1,4 +1,4 @@
-"""An assistant turn: one transaction saves the owner's message, and a second saves the answer."""
+"""An assistant turn. With a model call, the message and the answer have a transaction each."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -60,13 +60,13 @@ async def send_message(
         if not is_new and (answer := await caller.session.scalar(_select_answer(user_message))):
             return await _build_exchange(caller, user_message, answer)
         pending = await _prepare_answer(caller, pet, user_message, creation.record_id, is_new)
+        model = services.language_model
+        if model is None or pending.is_final:
+            answer = await _save_answer(caller, pet, pending, pending.turn)
+            return await _build_exchange(caller, user_message, answer)
 
-    turn = pending.turn
-    if services.language_model is not None and not pending.is_final:
-        images = await load_model_images(services, pending.photos)
-        turn = await refine_turn(
-            services.language_model, pending.owner_message, pending.context, turn, images
-        )
+    images = await load_model_images(services, pending.photos)
+    turn = await refine_turn(model, pending.owner_message, pending.context, pending.turn, images)
 
     async with open_caller_transaction(services, credentials) as caller:
         answer = await _save_answer(caller, await lock_pet(caller, pet_id), pending, turn)

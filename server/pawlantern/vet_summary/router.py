@@ -8,8 +8,8 @@ from limits import RateLimitItemPerMinute
 from pawlantern.accounts.caller import CredentialsDependency, open_caller_transaction
 from pawlantern.core.dependencies import ServicesDependency
 from pawlantern.pets.access import PetIdPath, get_pet
-from pawlantern.vet_summary.document import render_summary
 from pawlantern.vet_summary.service import load_vet_summary
+from pawlantern.vet_summary.summary import VetSummary
 
 SUMMARY_LIMIT = RateLimitItemPerMinute(20)
 
@@ -18,6 +18,13 @@ router = APIRouter(tags=["vet summary"])
 
 class PdfResponse(Response):
     media_type = "application/pdf"
+
+
+def render_pdf(summary: VetSummary) -> bytes:
+    # Imported on first use, because fpdf2 takes a tenth of an API process's start-up time.
+    from pawlantern.vet_summary.document import render_summary
+
+    return render_summary(summary)
 
 
 @router.get("/pets/{petId}/vet-summary", response_class=PdfResponse)
@@ -31,8 +38,6 @@ async def get_vet_summary(
     async with open_caller_transaction(services, credentials) as caller:
         await services.rate_limiter.enforce_limit(SUMMARY_LIMIT, "vet summaries", caller.user.id)
         summary = await load_vet_summary(caller, await get_pet(caller, pet_id), message_id)
-    headers = {
-        "Content-Disposition": f'attachment; filename="vet-summary-{summary.context.today}.pdf"',
-        "Cache-Control": "no-store",
-    }
-    return PdfResponse(await asyncio.to_thread(render_summary, summary), headers=headers)
+    file_name = f"vet-summary-{summary.context.today}.pdf"
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return PdfResponse(await asyncio.to_thread(render_pdf, summary), headers=headers)
