@@ -5,6 +5,7 @@ from functools import partial
 from pawlantern.account_data.deletion import purge_due_accounts, send_deletion_emails
 from pawlantern.accounts.jobs import delete_expired_credentials
 from pawlantern.core.job_queue import PeriodicJob, run_worker
+from pawlantern.core.pending_jobs import JobFunction, requeue_pending_jobs, run_pending_job
 from pawlantern.health_checks.jobs import add_photo_notes
 from pawlantern.health_checks.service import PHOTO_NOTES_JOB
 from pawlantern.media.file_deletion import delete_scheduled_files
@@ -14,7 +15,7 @@ from pawlantern.records.jobs import file_photo_if_document, parse_record, requeu
 from pawlantern.records.service import PARSE_RECORD_JOB
 from pawlantern.services import Services
 
-JOBS = {
+JOBS: dict[str, JobFunction] = {
     PARSE_RECORD_JOB: parse_record,
     FILE_PHOTO_JOB: file_photo_if_document,
     PHOTO_NOTES_JOB: add_photo_notes,
@@ -22,6 +23,7 @@ JOBS = {
 
 # Each job with its interval in minutes, which must divide an hour.
 PERIODIC_JOBS = (
+    (requeue_pending_jobs, 1),
     (requeue_pending_records, 1),
     (delete_expired_credentials, 60),
     (delete_unattached_uploads, 60),
@@ -36,7 +38,7 @@ async def run_jobs(services: Services) -> None:
         await run_worker(
             str(services.settings.redis_url),
             services.settings.job_queue_name,
-            {name: partial(job, services) for name, job in JOBS.items()},
+            partial(run_pending_job, services, JOBS),
             [
                 PeriodicJob(job.__name__, partial(job, services), interval_minutes)
                 for job, interval_minutes in PERIODIC_JOBS

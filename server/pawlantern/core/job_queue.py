@@ -1,7 +1,7 @@
 """Background jobs. This is the only module that imports arq."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Mapping
+from collections.abc import Awaitable, Callable
 from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
@@ -15,6 +15,7 @@ from redis.exceptions import RedisError
 
 logger = structlog.get_logger()
 
+QUEUED_FUNCTION_NAME = "run_pending_job"
 JOB_TIMEOUT_SECONDS = 600
 RECONNECT_DELAY_SECONDS = 2
 # Reading a document takes a whole core, so more throughput comes from more workers.
@@ -25,16 +26,12 @@ class JobQueue:
     def __init__(self, redis: Redis, queue_name: str) -> None:
         self._redis = ArqRedis(redis.connection_pool, default_queue_name=queue_name)
 
-    async def enqueue_job(self, job_name: str, subject_id: UUID) -> None:
-        """Queue a job, or log that Redis is down.
-
-        PostgreSQL records all pending work, and a periodic job queues again what was lost. A job
-        can therefore run more than once, and must be idempotent.
-        """
+    async def enqueue_job(self, job_id: UUID) -> None:
+        """Queue the `PendingJob` unless it is queued or running, or log that Redis is down."""
         try:
-            await self._redis.enqueue_job(job_name, subject_id)
+            await self._redis.enqueue_job(QUEUED_FUNCTION_NAME, job_id, _job_id=str(job_id))
         except RedisError:
-            logger.warning("job_not_queued", job_name=job_name)
+            logger.warning("job_not_queued")
 
 
 @dataclass(frozen=True)
@@ -58,13 +55,13 @@ def _wrap_job(name: str, run: Callable[..., Awaitable[None]]) -> Any:  # noqa: A
 async def run_worker(
     redis_url: str,
     queue_name: str,
-    jobs: Mapping[str, Callable[[UUID], Awaitable[None]]],
+    run_job: Callable[[UUID], Awaitable[None]],
     periodic_jobs: list[PeriodicJob],
 ) -> None:
     """Run jobs until cancelled. arq's worker exits when Redis drops, so it is restarted here."""
     while True:
         worker = Worker(
-            functions=[func(_wrap_job(name, run), name=name) for name, run in jobs.items()],
+            functions=[func(_wrap_job(QUEUED_FUNCTION_NAME, run_job), name=QUEUED_FUNCTION_NAME)],
             cron_jobs=[
                 cron(
                     _wrap_job(job.name, job.run),

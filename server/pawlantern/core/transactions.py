@@ -5,10 +5,11 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import partial
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pawlantern.core.models import PendingJob
 from pawlantern.events.schemas import ChangeEvent, Resource
 from pawlantern.services import Services
 
@@ -24,7 +25,9 @@ class Transaction:
         self.commit_callbacks.append(callback)
 
     def enqueue_job(self, job_name: str, subject_id: UUID) -> None:
-        self.run_after_commit(partial(self.services.job_queue.enqueue_job, job_name, subject_id))
+        job = PendingJob(id=uuid4(), name=job_name, subject_id=subject_id, created_at=self.now)
+        self.session.add(job)
+        self.run_after_commit(partial(self.services.job_queue.enqueue_job, job.id))
 
     def publish_change(self, user_id: UUID, *resources: Resource, pet_id: UUID | None) -> None:
         """Tell the user's devices to refetch `resources`."""

@@ -8,7 +8,13 @@ from pawlantern.media.file_deletion import delete_scheduled_files
 from pawlantern.tables import metadata
 from tests.support.populated_account import populate_account
 
-TABLES_WITHOUT_USER_DATA = {"audit_entries", "file_deletions", "operators", "operator_sessions"}
+TABLES_WITHOUT_USER_DATA = {
+    "audit_entries",
+    "file_deletions",
+    "operators",
+    "operator_sessions",
+    "pending_jobs",
+}
 
 
 @pytest.fixture

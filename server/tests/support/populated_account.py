@@ -1,9 +1,18 @@
-from uuid import UUID
+from sqlalchemy import select
 
 from dev.sample_documents import build_vaccine_card
-from pawlantern.records.jobs import parse_record
+from pawlantern.core.models import PendingJob
+from pawlantern.core.pending_jobs import run_pending_job
+from pawlantern.jobs import JOBS
 from tests.support.files import build_jpeg
 from tests.support.health_checks import finish_check
+
+
+async def run_pending_jobs(services):
+    async with services.session_factory() as session:
+        job_ids = list(await session.scalars(select(PendingJob.id)))
+    for job_id in job_ids:
+        await run_pending_job(services, JOBS, job_id)
 
 
 async def populate_account(owner, services):
@@ -14,7 +23,7 @@ async def populate_account(owner, services):
     await owner.send_request("GET", f"{media['path']}/thumbnail")
     await owner.upload_file(build_jpeg())
     record = await owner.post_json(f"{pet_path}/records", {"mediaId": media["id"]})
-    await parse_record(services, UUID(record["id"]))
+    await run_pending_jobs(services)
     [proposal] = await owner.get_json("/booster-proposals")
     booster = await owner.post_json(f"{pet_path}/booster-answers", proposal | {"isAccepted": True})
     await owner.send_message(pet, "she is having a seizure")
