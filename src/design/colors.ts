@@ -13,6 +13,7 @@ const fixedColors = {
   cameraOverlay: 'rgba(0, 0, 0, 0.62)',
   captionOverlay: 'rgba(0, 0, 0, 0.8)',
   recording: '#FF5A5F',
+  shadow: 'rgba(0, 0, 0, 0.25)',
 };
 
 export const lightColors = {

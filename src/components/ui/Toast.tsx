@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.heroSurface,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+    boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   text: { flexShrink: 1 },
 }));
