@@ -1,6 +1,8 @@
 import { i18n } from '@/i18n';
-import type { MediaRef, RecordItem } from '@/network/generated';
+import type { MediaRef, RecordItem, RecordVaccine } from '@/network/generated';
 import type { LocalFile } from '@/platform/files';
+
+import { toCalendarDate } from './dates';
 
 /** The files of one record: a single file, or a photo of each page in order. */
 export type RecordFiles = LocalFile[];
@@ -30,4 +32,32 @@ export function formatAmount(item: RecordItem): string {
     return formatItemValue(item);
   }
   return numericValue.toLocaleString('en-US', { style: 'currency', currency: unit });
+}
+
+/** The formatted sum of two or more invoice lines, or null unless all are amounts in one currency. */
+export function formatChargeSum(items: RecordItem[]): string | null {
+  const [first, ...others] = items;
+  if (!first || others.length === 0) return null;
+  if (items.some(({ numericValue, unit }) => numericValue === null || unit !== first.unit)) {
+    return null;
+  }
+  const sum = items.reduce((total, { numericValue }) => total + numericValue!, 0);
+  return formatAmount({ ...first, value: sum.toFixed(2), numericValue: sum });
+}
+
+export type VaccineStatus = 'current' | 'pastDue' | 'superseded' | 'noDueDate';
+
+/** `vaccines` are all doses of one record, where a later dose of a vaccine supersedes `vaccine`. */
+export function getVaccineStatus(
+  vaccine: RecordVaccine,
+  vaccines: RecordVaccine[],
+  now: Date,
+): VaccineStatus {
+  const hasLaterDose = vaccines.some(
+    ({ name, givenOn }) =>
+      name.toLowerCase() === vaccine.name.toLowerCase() && givenOn > vaccine.givenOn,
+  );
+  if (hasLaterDose) return 'superseded';
+  if (!vaccine.dueOn) return 'noDueDate';
+  return vaccine.dueOn < toCalendarDate(now) ? 'pastDue' : 'current';
 }

@@ -30,6 +30,24 @@ describe('the detail screen', () => {
     expect(await screen.findByText('£52.80')).toBeVisible();
   });
 
+  test('labels the sum of an invoice’s lines as a sum', async () => {
+    const items = ['52.8', '10.15'].map((value) => buildRecordItem({ value, unit: 'GBP' }));
+    await openRecord({ type: 'invoice', extracted: { items } });
+    expect(await screen.findByText('£62.95')).toBeVisible();
+    expect(screen.getByText('Sum of these charges')).toBeVisible();
+  });
+
+  test('says that a vaccine’s due date has passed', async () => {
+    const vaccine = {
+      name: 'Rabies',
+      givenOn: '2020-03-01',
+      dueOn: '2021-03-01',
+      reviewReason: null,
+    };
+    await openRecord({ type: 'vaccine', vaccines: [vaccine] });
+    expect(await screen.findByText(/Was due Mar 1, 2021/)).toBeVisible();
+  });
+
   test('gives the reason that a field is marked', async () => {
     await openRecord({
       reviewReasons: { recordDate: 'ambiguous_date', clinic: null, weightKg: null },

@@ -6,14 +6,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
-import { formatFullDate } from '@/domain/dates';
-import { formatAmount, formatItemValue } from '@/domain/records';
+import { formatAmount, formatChargeSum, formatItemValue } from '@/domain/records';
 import { capitalizeText } from '@/domain/text';
 import { formatWeight } from '@/domain/weight';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
-import type { RecordResponse, RecordVaccine } from '@/network/generated';
+import type { RecordResponse } from '@/network/generated';
 
 import { LabResults } from './LabResults';
+import { VaccineList } from './VaccineList';
 
 interface RecordProps {
   record: RecordResponse;
@@ -32,7 +32,7 @@ export function RecordContents({ record }: RecordProps) {
         <Notice tone="neutral">{t('nothingFound')}</Notice>
       )}
       {allergies.length > 0 && <Allergies record={record} />}
-      {vaccines.length > 0 && <Vaccines vaccines={vaccines} />}
+      {vaccines.length > 0 && <VaccineList vaccines={vaccines} />}
       {hasItems && <SectionLabel>{t(`sections.${record.type}`)}</SectionLabel>}
       {hasItems &&
         (record.type === 'lab' ? <LabResults record={record} /> : <Items record={record} />)}
@@ -76,35 +76,10 @@ function Allergies({ record: { allergies, isAllergyBloodTest } }: RecordProps) {
   );
 }
 
-function Vaccines({ vaccines }: { vaccines: RecordVaccine[] }) {
-  const { t } = useTranslation('records');
-  return (
-    <>
-      <SectionLabel>{t('sections.vaccines')}</SectionLabel>
-      <ListGroup>
-        {vaccines.map(({ name, givenOn, dueOn, reviewReason }, index) => (
-          <ListRow
-            key={index}
-            icon={reviewReason ? 'help-circle' : 'shield-checkmark'}
-            iconTone={reviewReason ? 'warning' : 'success'}
-            title={name}
-            subtitle={[
-              t('vaccineGiven', { date: formatFullDate(givenOn) }),
-              dueOn && t('vaccineDue', { date: formatFullDate(dueOn) }),
-              reviewReason && t('review.marked'),
-            ]
-              .filter(Boolean)
-              .join('\n')}
-          />
-        ))}
-      </ListGroup>
-    </>
-  );
-}
-
 function Items({ record }: RecordProps) {
   const { t } = useTranslation('records');
   const formatValue = record.type === 'invoice' ? formatAmount : formatItemValue;
+  const chargeSum = record.type === 'invoice' && formatChargeSum(record.extracted.items);
   return (
     <ListGroup>
       {record.extracted.items.map((item, index) => (
@@ -120,6 +95,17 @@ function Items({ record }: RecordProps) {
           }
         />
       ))}
+      {chargeSum && (
+        <ListRow
+          title={t('chargeSum.title')}
+          subtitle={t('chargeSum.note')}
+          trailing={
+            <Text variant="subheading" align="right" style={styles.value}>
+              {chargeSum}
+            </Text>
+          }
+        />
+      )}
     </ListGroup>
   );
 }

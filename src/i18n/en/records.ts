@@ -90,6 +90,11 @@ export const records = {
   },
   vaccineGiven: 'Given {{date}}',
   vaccineDue: 'Due {{date}}',
+  vaccineWasDue: 'Was due {{date}}',
+  chargeSum: {
+    title: 'Sum of these charges',
+    note: 'The printed total may differ, with tax or discounts.',
+  },
   testedPositive: 'Tested positive',
   bloodTestCaveat:
     'A blood test alone can’t confirm a food allergy. Only a diet trial with your vet can.',
@@ -182,6 +187,5 @@ export const records = {
     badNumber: 'Enter a number, like 1.8.',
     badRange: 'This must not be below the lower limit.',
     dueBeforeGiven: 'This must be after the day it was given.',
-    invalid: 'Some details above need fixing first.',
   },
 } as const;
