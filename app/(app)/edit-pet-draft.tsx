@@ -32,6 +32,7 @@ function DraftForm({ draft }: { draft: SavableDraft }) {
       title={t('form.title')}
       submitLabel={t('common:actions.done')}
       onSubmit={submitForm}
+      hasInvalidFields={Object.keys(formState.errors).length > 0}
       hasUnsavedChanges={isDirty}
       isFinished={isSubmitSuccessful}
     >

@@ -44,6 +44,7 @@ export function FoodLabelForm({ pet, earlierScan }: FoodLabelFormProps) {
       onSubmit={handleSubmit((values) => createScan.mutate(values))}
       isSubmitting={createScan.isPending}
       error={createScan.error}
+      hasInvalidFields={Object.keys(formState.errors).length > 0}
       hasUnsavedChanges={formState.isDirty}
       isFinished={createScan.isSuccess}
       onFinished={() => router.replace(`/nutrition/${createScan.data?.id}`)}

@@ -43,6 +43,7 @@ export function PetProfileForm({ pet, isHealthOnly }: PetProfileFormProps) {
       onSubmit={handleSubmit(saveFields)}
       isSubmitting={updatePet.isPending}
       error={updatePet.error}
+      hasInvalidFields={Object.keys(formState.errors).length > 0}
       hasUnsavedChanges={formState.isDirty}
       isFinished={updatePet.isSuccess}
     >

@@ -62,6 +62,7 @@ export function ReminderForm({
       )}
       isSubmitting={saveState.isPending}
       error={saveState.error}
+      hasInvalidFields={Object.keys(formState.errors).length > 0}
       hasUnsavedChanges={formState.isDirty}
       isFinished={!!saved}
       onFinished={leaveForm}

@@ -47,6 +47,7 @@ export const common = {
   fields: {
     choose: 'Choose',
     clear: 'Clear {{label}}',
+    invalid: 'Some details above need fixing first.',
   },
   dates: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
   age: {

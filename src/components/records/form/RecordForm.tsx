@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { FormChoiceField, FormDateTimeField, FormTextField } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Notice } from '@/components/ui/Notice';
 import { MAX_NAME_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/config/limits';
 import { RECORD_TYPES } from '@/domain/records';
 import { useUpdateRecord } from '@/hooks/useRecords';
@@ -47,6 +46,7 @@ export function RecordForm({ initialRecord }: { initialRecord: RecordResponse })
       )}
       isSubmitting={updateRecord.isPending}
       error={updateRecord.error}
+      hasInvalidFields={Object.keys(formState.errors).length > 0}
       hasUnsavedChanges={formState.isDirty}
       isFinished={updateRecord.isSuccess}
     >
@@ -97,9 +97,6 @@ export function RecordForm({ initialRecord }: { initialRecord: RecordResponse })
       />
       <ItemFields control={control} />
       <VaccineFields control={control} today={today} />
-      {Object.keys(formState.errors).length > 0 && (
-        <Notice tone="danger">{t('form.invalid')}</Notice>
-      )}
     </FormScreen>
   );
 }
