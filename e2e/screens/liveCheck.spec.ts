@@ -10,7 +10,7 @@ import {
   speakText,
 } from '../support/liveCheck';
 import { setOnline } from '../support/network';
-import { inspectScreen } from '../support/screenshots';
+import { inspectScreen, SMALL_PHONE } from '../support/screenshots';
 
 async function addLuna(owner: Owner) {
   await owner.signIn('family');
@@ -31,10 +31,14 @@ test('a whole check', async ({ page, owner }) => {
   await selectTool(page, 'Live Check');
   await expect(page.getByText(/What’s going on with Luna/)).toBeVisible();
   await inspectScreen(page, 'live-start');
+  await page.getByRole('button', { name: 'More…' }).click();
+  await inspectScreen(page, 'live-more');
   await speakText(page, EAR_COMPLAINT);
   await inspectScreen(page, 'live-aim');
   await speakText(page, 'just itchy');
   await inspectScreen(page, 'live-checklist');
+  await page.setViewportSize(SMALL_PHONE);
+  await expect(page.getByRole('button', { name: 'None of these' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Type instead' }).click();
   await sendChatText(page, 'no');
   await inspectScreen(page, 'live-result');

@@ -13,12 +13,11 @@ import type { LiveCheck } from '@/hooks/useLiveCheck';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { AnswerContent } from '@/network/generated';
 
-import { OverlayChip } from './OverlayChip';
+import { ReplyOptions } from './ReplyOptions';
 import { useIsShortWindow } from './useIsShortWindow';
 
 // Longer captions use smaller type, so that the picture stays in view.
 const MAX_LARGE_CAPTION_LENGTH = 110;
-const MAX_WRAPPED_CHOICE_COUNT = 6;
 
 interface CaptionPanelProps {
   check: LiveCheck;
@@ -41,14 +40,20 @@ export function CaptionPanel({ check, transcript, onSend }: CaptionPanelProps) {
     return error ? getErrorMessage(error) : t('thinking');
   }
   const caption = getCaption();
-  const isCompact = useIsShortWindow() || caption.length > MAX_LARGE_CAPTION_LENGTH;
+  const isShortWindow = useIsShortWindow();
+  const isCompact = isShortWindow || caption.length > MAX_LARGE_CAPTION_LENGTH;
 
   return (
     <Column gap="sm" style={styles.panel}>
       <ScrollView key={caption} persistentScrollbar keyboardShouldPersistTaps="handled">
         <Column gap="sm">
           {ownerCaption ? (
-            <Text variant="caption" color="onHeroMuted" numberOfLines={2} ellipsizeMode="head">
+            <Text
+              variant="caption"
+              color="onHeroMuted"
+              numberOfLines={isShortWindow ? 1 : 2}
+              ellipsizeMode="head"
+            >
               {t('ownerCaption', { text: ownerCaption })}
             </Text>
           ) : null}
@@ -56,7 +61,7 @@ export function CaptionPanel({ check, transcript, onSend }: CaptionPanelProps) {
           <Text aria-live="polite" variant={isCompact ? 'body' : 'lead'} color="onHero">
             {caption}
           </Text>
-          {answer && <ReplyOptions answer={answer} onSelect={onSend} />}
+          {answer?.followUp && <ReplyOptions followUp={answer.followUp} onSelect={onSend} />}
           {answer?.triage && (
             <Text variant="footnote" color="onHeroMuted">
               {t('common:vetDisclaimer')}
@@ -91,33 +96,6 @@ function TriageBadge({ level }: { level: NonNullable<AnswerContent['triage']> })
   return (
     <Row>
       <Badge tone={tone} icon={icon} label={t(`triage.${level}.badge`)} />
-    </Row>
-  );
-}
-
-function ReplyOptions({
-  answer: { followUp },
-  onSelect,
-}: {
-  answer: AnswerContent;
-  onSelect: (label: string) => void;
-}) {
-  const isShortWindow = useIsShortWindow();
-  if (!followUp) return null;
-  const chips = followUp.options.map(({ label }) => (
-    <OverlayChip key={label} label={label} onPress={() => onSelect(label)} />
-  ));
-  // Every red flag has to be seen before "None of these", so only a choice scrolls sideways.
-  if (followUp.kind === 'choice' && (isShortWindow || chips.length > MAX_WRAPPED_CHOICE_COUNT)) {
-    return (
-      <ScrollView horizontal keyboardShouldPersistTaps="handled">
-        <Row gap="sm">{chips}</Row>
-      </ScrollView>
-    );
-  }
-  return (
-    <Row gap="sm" wrap>
-      {chips}
     </Row>
   );
 }

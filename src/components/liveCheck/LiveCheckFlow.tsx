@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LightStatusBar } from '@/components/ui/LightStatusBar';
-import { showToast } from '@/components/ui/Toast';
 import { createThemedStyles } from '@/design/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLiveCheck } from '@/hooks/useLiveCheck';
@@ -64,18 +63,15 @@ function RunningCheck({
   limitation,
   onRestart,
 }: CheckProps & { limitation: Limitation | null }) {
-  const { t } = useTranslation('liveCheck');
   const check = useLiveCheck(pet.id);
-  const { phase, endReason, reply, hasSummary } = check;
+  const { phase, endReason, reply } = check;
   const voice = useSpokenReply(phase === 'live' ? reply : null);
   const isEmergency = reply?.answer.triage === 'emergency';
   const isFinished = phase === 'ended' && endReason === 'finished' && !isEmergency;
 
   useEffect(() => {
-    if (!isFinished) return;
-    if (hasSummary) showToast(t('saved', { name: pet.name }));
-    router.dismissTo('/');
-  }, [isFinished, hasSummary, pet.name, t]);
+    if (isFinished) router.dismissTo('/');
+  }, [isFinished]);
 
   if (isEmergency) {
     return <EmergencyView answer={reply.answer} check={check} voice={voice} petName={pet.name} />;

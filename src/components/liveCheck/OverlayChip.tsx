@@ -1,3 +1,5 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createThemedStyles } from '@/design/theme';
@@ -6,14 +8,15 @@ import { radii, sizes, spacing } from '@/design/tokens';
 interface OverlayChipProps {
   label: string;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A chip that is legible over the camera picture in both themes. */
-export function OverlayChip({ label, onPress }: OverlayChipProps) {
+export function OverlayChip({ label, onPress, style }: OverlayChipProps) {
   const styles = useStyles();
   return (
-    <Touchable onPress={() => onPress()} style={styles.chip}>
-      <Text variant="captionStrong" color="onHero">
+    <Touchable onPress={() => onPress()} style={[styles.chip, style]}>
+      <Text variant="captionStrong" color="onHero" align="center">
         {label}
       </Text>
     </Touchable>
@@ -25,9 +28,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radii.sheet,
+    borderRadius: radii.button,
     backgroundColor: colors.heroOverlay,
   },
 }));

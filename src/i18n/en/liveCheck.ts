@@ -27,6 +27,7 @@ export const liveCheck = {
     type: 'Type instead',
     speak: 'Speak instead',
     end: 'End Live Check',
+    moreOptions: 'More…',
     seeSummary: 'Save and see summary',
   },
   typePlaceholder: 'Type what you see…',
@@ -48,7 +49,6 @@ export const liveCheck = {
     speechUnavailable: 'This phone can’t turn speech into text offline, so type instead.',
     openSettings: 'Open Settings',
   },
-  saved: 'Live Check saved for {{name}}',
   ended: {
     connectionLost: 'The connection dropped',
     background: 'Live Check ended when you left',
