@@ -2,39 +2,43 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
-const END_THRESHOLD = 48;
+const FOLLOW_THRESHOLD = 48;
 
 /**
  * Keeps a list's last row in view while rows are measured and the keyboard opens, until the owner
- * scrolls up. A row taller than the list is aligned by its top edge, so that a verdict shows.
+ * scrolls away. A row taller than the list is aligned by its top edge, so that a verdict shows.
  * A change of `lastRowKey` resumes following.
  */
 export function useFollowLastRow<Row>(rowCount: number, lastRowKey: string | undefined) {
   const list = useRef<FlashListRef<Row>>(null);
   const isFollowing = useRef(true);
-  const offset = useRef(0);
-  const lastRowOffset = useRef(0);
+  const lastScroll = useRef({ maxOffset: 0, distance: 0 });
   const index = rowCount - 1;
 
-  function followLastRow() {
+  function getLastRowOffset(): number | undefined {
     const layout = list.current?.getLayout(index);
-    if (!isFollowing.current || !list.current || !layout) return;
+    return layout && layout.y + (list.current?.getFirstItemOffset() ?? 0);
+  }
+
+  function followLastRow() {
+    const offset = getLastRowOffset();
     // The scroll view limits the offset to the end of its content.
-    const rowOffset = layout.y + list.current.getFirstItemOffset();
-    // A refetch can drop rows above it. An owner who has read past its top edge is left there.
-    const hasMovedUp =
-      rowOffset < lastRowOffset.current && offset.current <= lastRowOffset.current + 1;
-    lastRowOffset.current = rowOffset;
-    if (rowOffset > offset.current || hasMovedUp)
-      list.current.scrollToOffset({ offset: rowOffset });
+    if (isFollowing.current && offset !== undefined) list.current?.scrollToOffset({ offset });
   }
 
   function trackOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const endDistance = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    if (endDistance < END_THRESHOLD) isFollowing.current = true;
-    else if (contentOffset.y < offset.current) isFollowing.current = false;
-    offset.current = contentOffset.y;
+    const maxOffset = contentSize.height - layoutMeasurement.height;
+    const targetOffset = Math.min(getLastRowOffset() ?? maxOffset, maxOffset);
+    const distance = Math.abs(contentOffset.y - targetOffset);
+    // When rows are added or measured, the list shifts its own offset. That is not the owner.
+    const isResized = maxOffset !== lastScroll.current.maxOffset;
+    const isMovingAway = distance > lastScroll.current.distance;
+    lastScroll.current = { maxOffset, distance };
+
+    if (isResized) followLastRow();
+    else if (distance < FOLLOW_THRESHOLD) isFollowing.current = true;
+    else if (isMovingAway) isFollowing.current = false;
   }
 
   const resumeFollowing = useEffectEvent(async () => {
