@@ -47,7 +47,8 @@ export function CitationSheet({ citation, sheet }: { citation: Citation; sheet: 
 
 function Byline({ publication }: { publication: PublicationDetails }) {
   const { t } = useTranslation('chat');
-  const authors = publication.authors.join(', ');
+  // No-break spaces keep each author's initials on the line of the surname.
+  const authors = publication.authors.map((name) => name.replaceAll(' ', '\u00A0')).join(', ');
   return (
     <Column gap="none">
       <Text variant="caption" color="textMuted">

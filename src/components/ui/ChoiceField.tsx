@@ -1,7 +1,7 @@
 import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 import type { SingleChoiceProps } from './choices';
 import { Field, type FieldProps } from './Field';
-import { Row } from './Stack';
 
 export type ChoiceFieldProps<Value> = FieldProps & SingleChoiceProps<Value>;
 
@@ -13,18 +13,17 @@ export function ChoiceField<Value>({
 }: ChoiceFieldProps<Value>) {
   return (
     <Field {...fieldProps}>
-      <Row role="radiogroup" aria-label={fieldProps.label} gap="sm" wrap>
+      <ChipRow role="radiogroup" aria-label={fieldProps.label}>
         {choices.map((choice, index) => (
           <Chip
             key={index}
             role="radio"
-            size="large"
             label={choice.label}
             isSelected={choice.value === value}
             onPress={() => onChange(choice.value)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }

@@ -84,9 +84,9 @@ export const reminders = {
     category: 'Type',
     title: 'Name',
     titlePlaceholders: {
-      medication: 'Ear drops',
-      booster: 'Rabies booster',
-      checkup: 'Yearly exam',
+      medication: 'For example, ear drops',
+      booster: 'For example, rabies booster',
+      checkup: 'For example, yearly exam',
     },
     dose: 'Dose (optional)',
     doseHint: 'Copy it from the label, exactly as your vet prescribed.',
