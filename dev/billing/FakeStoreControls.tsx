@@ -26,8 +26,11 @@ export function FakeStoreControls() {
 
   async function changePurchase(state: FakePurchase['state'], expiresAt: Date) {
     if (plan === 'free') return;
+    const filters = { queryKey: queryKeys.entitlement() };
+    // A sync in flight holds the previous receipt, and would absorb the invalidation below.
+    await queryClient.refetchQueries(filters, { cancelRefetch: false });
     await savePurchase({ plan, period: 'monthly', state, expiresAt: expiresAt.toISOString() });
-    await queryClient.invalidateQueries({ queryKey: queryKeys.entitlement() });
+    await queryClient.invalidateQueries(filters);
   }
 
   return (
