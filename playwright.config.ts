@@ -9,7 +9,7 @@ import {
   serverEnvironment,
 } from './e2e/support/environment';
 
-const STARTUP_TIMEOUT_MS = 300_000;
+const STARTUP_TIMEOUT_MS = 600_000;
 
 const apiServer = {
   command: 'npm run -s dev:prepare && concurrently --kill-others npm:dev:api npm:dev:worker',
@@ -18,11 +18,10 @@ const apiServer = {
   timeout: STARTUP_TIMEOUT_MS,
 };
 
+// A production export loads and renders faster than Metro's development bundle.
 const previewServer = {
-  command: `expo start dev/preview --port ${new URL(previewUrl).port}`,
-  // Requesting the bundle builds it, so that no test waits for the first build.
-  url: `${previewUrl}/index.ts.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
-  env: { CI: '1' },
+  command: `npm run -s export:preview && node scripts/servePreviewExport.mjs ${new URL(previewUrl).port}`,
+  url: previewUrl,
   timeout: STARTUP_TIMEOUT_MS,
 };
 
@@ -31,8 +30,6 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only when retried is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -45,7 +42,12 @@ export default defineConfig({
     launchOptions: {
       // Without a `chromium` on PATH, Playwright uses the browser that it installed.
       executablePath: which.sync('chromium', { nothrow: true }) ?? undefined,
-      args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
+      // Without a GPU, Chromium emulates one, which is slower than its software renderer.
+      args: [
+        '--disable-gpu',
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+      ],
     },
   },
   projects: [

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { expect, selectTool, sendChatText, test } from './support/fixtures';
-
-const getVerdict = (page: Page) => page.getByText(/^(Emergency|See a vet soon|Safe to wait)$/);
-const getNeutralOption = (page: Page) =>
-  page.getByRole('button', { name: /^(Not sure|None of these)$/ });
+import { answerQuestions, getNeutralOption, getVerdict } from './support/triage';
 
 test.beforeEach(async ({ page, owner }) => {
   await owner.signIn();
@@ -34,10 +29,7 @@ test('acceptance 4: Symptom Check asks a question before any triage', async ({ p
 
 test('answering the questions gives a result whose citation opens', async ({ page }) => {
   await sendChatText(page, 'her ear smells and she keeps shaking her head');
-  while (await getVerdict(page).isHidden()) {
-    await getNeutralOption(page).click();
-    await expect(getNeutralOption(page).or(getVerdict(page))).toBeVisible();
-  }
+  await answerQuestions(page);
 
   await page.getByRole('button', { name: /^Source 1/ }).click();
 

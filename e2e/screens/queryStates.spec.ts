@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '../support/fixtures';
 import { failRequests, setOnline, stallRequests } from '../support/network';
 import { inspectScreen } from '../support/screenshots';
@@ -37,4 +39,24 @@ test('each tab after a failure', async ({ page }) => {
   await page.goto('/no-such-page');
   await expect(page.getByText('This page doesn’t exist')).toBeVisible();
   await inspectScreen(page, 'not-found');
+});
+
+test('a detail screen while loading, and of a deleted record', async ({ page }) => {
+  await page.goto(`/records/${randomUUID()}`);
+  await expect(page.getByRole('button', { name: /^(Go back|Try again)$/ })).toBeVisible();
+  await inspectScreen(page, 'record-missing');
+
+  await stallRequests(page, /^\/records\//);
+  await page.reload();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await inspectScreen(page, 'record-loading');
+});
+
+test('a form whose save fails', async ({ page }) => {
+  await page.goto('/weight');
+  await page.getByRole('textbox', { name: /weight$/ }).fill('9.3');
+  await failRequests(page, /\/weights$/);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await inspectScreen(page, 'weight-form-failed');
 });

@@ -80,12 +80,21 @@ test('lab record screens', async ({ page, owner }) => {
 test('invoice and vaccine record screens', async ({ page, owner }) => {
   await owner.signIn();
   const pet = await owner.addPet();
-  for (const name of ['invoice', 'vaccination-history']) {
-    const record = await addRecord(owner, pet.id, await readDocument(`${name}.pdf`));
-    await page.goto(`/records/${record.id}`);
-    await expect(page.getByText('View original')).toBeVisible();
-    await inspectScreen(page, `record-${name}`);
-  }
+  const invoice = await addRecord(owner, pet.id, await readDocument('invoice.pdf'));
+  await page.goto(`/records/${invoice.id}`);
+  await page.getByText('Sum of these charges').scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'record-invoice');
+
+  const card = await addRecord(owner, pet.id, await readDocument('vaccination-history.pdf'));
+  const vaccines = [
+    { name: 'Rabies', givenOn: '2025-07-15', dueOn: '2090-07-15' },
+    { name: 'Leptospirosis', givenOn: '2024-07-21', dueOn: '2025-07-21' },
+    { name: 'Rabies', givenOn: '2022-07-15', dueOn: '2025-07-15' },
+  ];
+  await owner.callApi('PATCH', `/records/${card.id}`, { data: { vaccines } });
+  await page.goto(`/records/${card.id}`);
+  await expect(page.getByText('Was due Jul 21, 2025')).toBeVisible();
+  await inspectScreen(page, 'record-vaccines');
 });
 
 test('record form screens', async ({ page, owner }) => {

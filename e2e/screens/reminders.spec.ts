@@ -50,7 +50,7 @@ test('reminder list and detail', async ({ page, owner }) => {
 
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Edit reminder' }).click();
-  await expect(page.getByRole('button', { name: 'Save reminder' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Save reminder' })).toBeInViewport({ ratio: 1 });
   await inspectScreen(page, 'reminder-edit');
 });
 
@@ -95,7 +95,7 @@ test('empty list and reminder form', async ({ page, owner }) => {
   await page.getByRole('button', { name: 'Add another time' }).click();
   await page.getByRole('textbox', { name: 'Every' }).fill('0');
   await page.getByRole('button', { name: 'Save reminder' }).click();
-  await page.getByRole('button', { name: 'Save reminder' }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Some details above need fixing')).toBeInViewport();
   await inspectScreen(page, 'reminder-form-errors');
 });
 
