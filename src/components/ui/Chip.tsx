@@ -39,7 +39,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, size === 'small' && styles.smallTouchTarget]}
     >
       <View style={[styles.chip, styles[size], isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
@@ -57,6 +57,8 @@ export function Chip({
 
 const useStyles = createThemedStyles((colors) => ({
   touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  // Keeps chips apart when a label wraps and fills the touch target.
+  smallTouchTarget: { paddingVertical: spacing.xs },
   chip: {
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
