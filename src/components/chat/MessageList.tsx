@@ -29,7 +29,10 @@ export function MessageList({ pet, rows, isLoadingOlder, onStartReached }: Messa
   const lastRow = rows.at(-1);
   const [initialRowKey] = useState(lastRow?.key);
   const newRow = lastRow?.key === initialRowKey ? undefined : lastRow;
-  const { list, followLastRow, trackOffset } = useFollowLastRow<ChatRow>(rows.length, lastRow?.key);
+  const { list, followLastRow, trackOffset, correctInitialScroll } = useFollowLastRow<ChatRow>(
+    rows.length,
+    lastRow?.key,
+  );
 
   const presentNewAnswer = useEffectEvent(() => {
     if (newRow?.type !== 'message') return;
@@ -54,6 +57,7 @@ export function MessageList({ pet, rows, isLoadingOlder, onStartReached }: Messa
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onContentSizeChange={followLastRow}
+        onLoad={correctInitialScroll}
         onScroll={trackOffset}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}

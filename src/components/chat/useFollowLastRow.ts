@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const FOLLOW_THRESHOLD = 48;
+// For 100 ms after loading, FlashList repeats its initial scroll with offsets that may be stale.
+const INITIAL_SCROLL_DURATION_MS = 200;
 
 /**
  * Keeps a list's last row in view while rows are measured and the keyboard opens, until the owner
@@ -41,6 +43,17 @@ export function useFollowLastRow<Row>(rowCount: number, lastRowKey: string | und
     else if (isMovingAway) isFollowing.current = false;
   }
 
+  function restoreLastRow() {
+    const offset = getLastRowOffset();
+    isFollowing.current = true;
+    if (offset !== undefined) list.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  function correctInitialScroll() {
+    // The inner timeout runs after the repeats that a busy thread has delayed.
+    setTimeout(() => setTimeout(restoreLastRow), INITIAL_SCROLL_DURATION_MS);
+  }
+
   const resumeFollowing = useEffectEvent(async () => {
     // From far up, `scrollToIndex` first measures the rows that it will show.
     if (!isFollowing.current) await list.current?.scrollToIndex({ index });
@@ -52,5 +65,5 @@ export function useFollowLastRow<Row>(rowCount: number, lastRowKey: string | und
     void resumeFollowing();
   }, [lastRowKey]);
 
-  return { list, followLastRow, trackOffset };
+  return { list, followLastRow, trackOffset, correctInitialScroll };
 }
