@@ -40,7 +40,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { conditions: [heart] }
       window: today
@@ -80,7 +80,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 2 }
       window: 2 days
@@ -110,7 +110,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 4 }
       window: today
@@ -156,7 +156,7 @@
     - text: Exercise is the main trigger of heat illness in dogs, so go easy on warm days.
       sources: [hall-2022-heat-illness-surveillance]
       when: { species: dog }
-    - text: A cat’s panting should stop within a couple of minutes.
+    - text: Cats rarely pant. If it lasts more than a couple of minutes, or happens at rest, go to a vet now.
       when: { species: cat }
     - text: Labored breathing in a cat needs prompt care.
       sources: [swift-2009-cat-dyspnoea]

@@ -45,7 +45,8 @@
   window: 2 days
   related: [skipped-meal, cat-not-eating, lethargy]
   reasons:
-    - A poor appetite usually has a cause, such as nausea, pain or a sore mouth.
+    - text: A poor appetite is a common sign of many different illnesses, so it needs a cause found.
+      sources: [delaney-2006-anorexia]
     - text: Cats that go off food for days can develop fatty liver disease.
       sources: [webb-2018-hepatic-lipidosis]
       when: { species: cat }
@@ -53,8 +54,6 @@
     - do: Offer small, slightly warmed meals, and note how much {name} eats and drinks.
     - call: If {they} eats nothing for 24 hours, see a vet that day.
     - avoid: Don’t force food.
-    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
-      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [vomiting, bloat, cat-fasting, womb]
   questions:
     - text: Is {name} eating anything at all?
@@ -131,7 +130,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
     - text: Was {name} in heat in the last 4 months?
       when: { sex: female, neutered: false }
       options:
@@ -176,7 +175,7 @@
     - when: { under_age_months: 4 }
       reason: At {their} age, shaking can be low blood sugar.
       step:
-        do: Offer a meal now. If {they} is wobbly or drowsy, rub a little honey or syrup on the gums and go.
+        do: Offer a meal now. If {they} is wobbly or drowsy, rub a little honey or sugar syrup on the gums and go.
     - when: { conditions: [diabetes] }
       complaint: diabetic-crisis
 
@@ -192,7 +191,7 @@
   steps:
     - call: Call your vet before the next insulin dose, or an emergency clinic if they’re closed. Don’t give it until you’ve spoken to one.
     - do: Offer a favorite food, and check the blood sugar if you have a meter.
-    - do: Keep honey or syrup handy. If {they} gets wobbly, rub a little on the gums and go.
+    - do: Keep honey or sugar syrup handy. If {they} gets wobbly, rub a little on the gums and go.
   red_flags: [low-sugar, seizure]
   questions:
     - text: Has {name} had insulin since skipping the meal?

@@ -32,7 +32,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 3 }
       window: today
@@ -68,7 +68,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 6 }
       window: today
@@ -106,7 +106,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 6 }
       window: today
@@ -117,15 +117,14 @@
   level: soon
   window: 2 days
   reasons:
-    - Hard or missing stools get more difficult to pass the longer they sit.
+    - text: Hard or missing stools get more difficult to pass the longer they sit.
+      sources: [collier-2025-constipation]
     - text: In cats, it’s more likely with age, extra weight or kidney disease.
       sources: [benjamin-2020-constipation-cats]
       when: { species: cat }
   steps:
     - do: Add water to meals or feed wet food, and encourage gentle exercise.
     - avoid: Don’t give a human laxative or enema. Some are dangerous to pets.
-    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
-      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   red_flags: [no-urine, vomiting, bloat]
   questions:
     - text: Is {name} peeing normally?
@@ -169,7 +168,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
 
 - complaint: anal-glands
   title: Scooting or anal glands
@@ -218,7 +217,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 4 }
       window: 2 days

@@ -14,6 +14,7 @@
     - avoid: Handle {them} as little as you can, and put nothing in {their} mouth.
     - &cpr
       do: "Only if {name} is unconscious, with no breaths or just the odd gasp: lay {them} on one side and push behind the elbow, or on the widest part of a large dog’s chest. Push a third to halfway down, 30 times, twice a second. Close the mouth, give 2 breaths into the nose and repeat."
+      sources: [hopper-2012-basic-life-support]
   tell_vet:
     - When it started, and any cough, injury or time in the heat.
   modifiers:
@@ -30,13 +31,14 @@
   sign: Choking
   confirmation_question: Does something seem stuck in {name}’s throat, with gagging, gasping or pawing at the mouth?
   reasons:
-    - text: Even once a blocked airway clears, fluid can build up in the lungs hours later.
-      sources: [drobatz-1995-noncardiogenic-pulmonary-oedema]
+    - text: Choking is an emergency. Even once it clears, the lungs can fill with fluid later.
+      sources: [rozanski-2005-respiratory-distress, drobatz-1995-noncardiogenic-pulmonary-oedema]
   steps:
     - do: If {name} can cough or breathe, go straight to the vet.
     - do: If {they} can’t breathe, open the mouth and remove the object only if you can see and grip it. Beware of bites.
     - do: If it’s still stuck, give 5 firm blows between the shoulder blades, then 5 quick thrusts in and up just behind the ribs. Be gentler with small pets. Check the mouth and repeat.
     - do: If {they} passes out, alternate 30 chest pushes with 2 breaths into the nose.
+      sources: [hopper-2012-basic-life-support]
     - avoid: Don’t reach blindly down the throat or pull on a string.
     - call: Have someone phone the vet and drive while you keep trying.
   tell_vet:
@@ -64,13 +66,13 @@
         text: With diabetes, this could be low blood sugar from insulin.
         sources: [whitley-1997-insulin-overdose]
       step:
-        do: Rub a little honey or syrup on {their} gums now, and give no more insulin.
+        do: Rub a little honey or sugar syrup on {their} gums now, and give no more insulin.
     - when: { conditions: [addisons] }
       reason: With Addison’s disease, this could be an adrenal crisis.
     - when: { under_age_months: 6 }
       reason: At {their} age, this could be low blood sugar.
       step:
-        do: If {they} is breathing, rub a little honey or syrup on {their} gums.
+        do: If {they} is breathing, rub a little honey or sugar syrup on {their} gums.
 
 - complaint: cardiac-crisis
   title: Heart trouble
@@ -131,13 +133,13 @@
   sign: Breathed in smoke or fumes
   confirmation_question: Has {name} breathed in smoke, exhaust or other fumes in an enclosed space?
   reasons:
-    - Smoke and fumes can harm the lungs and brain, and the damage can show hours later.
-    - text: Dogs exposed to smoke often improve quickly once they get oxygen.
+    - text: Smoke can harm both the lungs and the brain.
       sources: [drobatz-1999-smoke-exposure]
-      when: { species: dog }
+    - The damage from smoke or fumes can show hours later.
   steps:
     - do: Get yourself and {name} into fresh air. Never go back into a fire.
     - call: Phone ahead. If firefighters are there, ask them for oxygen.
+      sources: [drobatz-1999-smoke-exposure]
     - do: Cool any burns with running water, which limits the damage.
       sources: [vaughn-2012-burn-treatment]
   tell_vet:

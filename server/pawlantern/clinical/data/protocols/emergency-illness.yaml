@@ -5,10 +5,10 @@
   sign: A seizure
   confirmation_question: Has {name} had a seizure, with stiffness, jerking or paddling while not responding to you?
   reasons:
-    - text: Most epileptic seizures end within 2 to 3 minutes.
-      sources: [berendt-2015-epilepsy-definitions]
     - text: A long seizure, or several close together, can be life-threatening and gets harder to stop.
       sources: [charalambous-2023-seizure-emergencies]
+    - text: Most epileptic seizures end within 2 to 3 minutes.
+      sources: [berendt-2015-epilepsy-definitions]
   steps:
     - do: Time it. Move furniture away, block any stairs and dim the lights.
     - avoid: Don’t hold {name} down or put anything in {their} mouth.
@@ -26,11 +26,11 @@
         text: With diabetes, this could be low blood sugar from insulin.
         sources: [whitley-1997-insulin-overdose]
       step:
-        do: Once the jerking stops, rub a little honey or syrup on {their} gums. Give no more insulin.
+        do: Once the jerking stops, rub a little honey or sugar syrup on {their} gums. Give no more insulin.
     - when: { under_age_months: 6 }
       reason: At {their} age, this could be low blood sugar.
       step:
-        do: Once the jerking stops, rub a little honey or syrup on {their} gums.
+        do: Once the jerking stops, rub a little honey or sugar syrup on {their} gums.
 
 - complaint: acute-neurological
   title: Sudden balance or brain signs
@@ -58,7 +58,7 @@
         text: With diabetes, this could be low blood sugar from insulin.
         sources: [whitley-1997-insulin-overdose]
       step:
-        do: Rub a little honey or syrup on {their} gums now, and give no more insulin.
+        do: Rub a little honey or sugar syrup on {their} gums now, and give no more insulin.
 
 - complaint: paralysis
   title: Sudden leg weakness
@@ -77,6 +77,7 @@
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name}’s back straight and carry {them} in a carrier or on a board.
+      sources: [linklater-2020-first-aid-transport]
     - avoid: Don’t let {them} walk, and don’t rub the legs or give painkillers.
   tell_vet:
     - When it started, any fall or tick, and when {they} last peed.
@@ -87,10 +88,11 @@
   sign: Swollen belly or dry retching
   confirmation_question: Is {name}’s belly swollen or tight, or is {they} retching with nothing coming up?
   reasons:
-    - A swollen belly or dry retching can mean a twisted stomach.
-    - text: The stomach fills with air fast, and shock often follows.
+    - A swollen belly or dry retching can quickly become life-threatening.
+    - text: It can be a twisted stomach, which fills with air fast and often leads to shock.
       sources: [evans-2010-gastric-dilatation-volvulus]
-    - text: In cats, it can also mean fluid in the belly or a blocked bladder.
+      when: { species: dog }
+    - text: In cats, it can mean fluid in the belly, or a blocked gut or bladder.
       when: { species: cat }
   steps:
     - call: Phone ahead so the clinic is ready.
@@ -107,7 +109,7 @@
   confirmation_question: Is {name} trying to pee with little or nothing coming out?
   reasons:
     - text: Straining with little or no urine can mean a blocked bladder, which is life-threatening.
-      sources: [taylor-2025-lower-urinary-tract-cats]
+      sources: [brown-2013-obstructive-uropathy, taylor-2025-lower-urinary-tract-cats]
   steps:
     - call: Phone ahead and say that {name} may be blocked. Don’t wait for morning.
     - do: Lift {them} gently, keeping your hands off the belly.
@@ -156,7 +158,8 @@
   sign: May have swallowed an object
   confirmation_question: Could {name} have swallowed string, a battery, a magnet, something sharp or an object that could get stuck?
   reasons:
-    - text: A swallowed object can block or cut the gut. String is especially dangerous, and the risk grows the longer signs go on.
+    - A swallowed object can block or cut the gut.
+    - text: String is especially dangerous, and the risk grows the longer signs go on.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
   steps:
     - call: Phone ahead so the clinic is ready.
@@ -171,12 +174,13 @@
   sign: Crying out in pain
   confirmation_question: Is {name} crying out, unable to settle or refusing to be touched because of pain?
   reasons:
-    - Pain this strong can mean a problem in the spine, belly or bladder.
-    - text: Pain is best treated early, before it takes hold.
-      sources: [gruen-2022-pain-guidelines]
+    - text: Pain this strong needs a vet right away.
+      sources: [linklater-2021-emergency-care]
+    - It can mean a problem in the spine, belly or bladder.
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Move {name} slowly, in a carrier or on a blanket. Any pet in pain may bite.
+      sources: [linklater-2021-emergency-care, linklater-2020-first-aid-transport]
     - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
       sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
@@ -193,7 +197,7 @@
       sources: [whitley-1997-insulin-overdose]
     - Vomiting and weakness can also mean ketoacidosis, which needs hospital care.
   steps:
-    - do: If {name} is wobbly, shaky or drowsy, rub a little honey or syrup on {their} gums.
+    - do: If {name} is wobbly, shaky or drowsy, rub a little honey or sugar syrup on {their} gums.
     - do: If {they} is alert, can swallow and isn’t vomiting, offer a small meal.
     - avoid: Give no more insulin until you’ve spoken to a vet, and never pour liquid into the mouth.
     - call: Phone the vet and go, even if {they} perks up.
@@ -207,7 +211,9 @@
   sign: No food for 2 days, or yellow gums
   confirmation_question: Has {name} eaten almost nothing for 2 days or more and become dull, or do {their} gums or eyes look yellow?
   reasons:
-    - Days without food, with dullness or a yellow tinge, point to a serious illness.
+    - text: Many illnesses stop a pet from eating.
+      sources: [delaney-2006-anorexia]
+    - Days without food, with dullness or a yellow tinge, point to a serious one.
     - text: Cats that stop eating can develop fatty liver disease, and they do best when treated early.
       sources: [webb-2018-hepatic-lipidosis]
       when: { species: cat }
@@ -215,8 +221,6 @@
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} warm and quiet, with water within reach.
     - avoid: Don’t force food or water.
-    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
-      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   tell_vet:
     - When {they} last ate a full meal and last peed, and any weight loss.
 
@@ -271,7 +275,7 @@
       when: { species: cat }
   steps:
     - do: Warm {name} slowly against your body, or beside a warm bottle wrapped in a towel.
-    - do: Rub a drop of honey or syrup on the gums.
+    - do: Rub a drop of honey or sugar syrup on the gums.
     - avoid: Don’t feed milk while {they} is cold or too weak to swallow.
     - call: Phone ahead so the clinic is ready.
   tell_vet:

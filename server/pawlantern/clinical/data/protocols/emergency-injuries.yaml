@@ -9,7 +9,9 @@
       sources: [simpson-2009-blunt-trauma, griffon-1994-cat-chest-injury]
   steps:
     - do: Make sure you’re safe first. Approach slowly, as any hurt pet may bite.
+      sources: [linklater-2021-emergency-care]
     - do: Slide {them} onto a board or blanket, or into a carrier, keeping the back straight.
+      sources: [linklater-2020-first-aid-transport]
     - do: Press firmly on any bleeding with a clean cloth.
     - call: Phone ahead, and give no food or medicine.
   tell_vet:
@@ -22,7 +24,9 @@
   sign: Leg dangling or at an odd angle
   confirmation_question: Is a leg dangling or bent at an odd angle, or does a bone look broken?
   reasons:
-    - This may be a broken or dislocated bone. It’s very painful, and moving can make it worse.
+    - text: This may be a broken bone, which needs a vet right away.
+      sources: [linklater-2021-emergency-care]
+    - A break or dislocation is very painful, and moving can make it worse.
     - text: Cats with a broken bone can have a hidden chest injury too.
       sources: [griffon-1994-cat-chest-injury]
       when: { species: cat }
@@ -42,7 +46,8 @@
   sign: Bleeding that won’t stop
   confirmation_question: Is blood spurting, soaking through cloths or still flowing after 10 minutes of pressure?
   reasons:
-    - Bleeding that won’t stop can lead to shock.
+    - text: Heavy bleeding, or bleeding that won’t stop, needs a vet right away.
+      sources: [linklater-2021-emergency-care]
     - text: If there’s no injury to explain it, rat poison is one possible cause, as it stops blood from clotting.
       sources: [valchev-2008-anticoagulant-rodenticides]
   steps:
@@ -60,12 +65,14 @@
   sign: Attacked, shaken or deeply bitten
   confirmation_question: Was {name} shaken by another animal, or bitten deeply or on the neck, chest or belly?
   reasons:
-    - Bites can do far more damage than shows on the skin.
+    - text: Bites can do far more damage than shows on the skin.
+      sources: [davidson-1998-bite-wounds]
     - text: A chest bite can injure a pet that’s breathing normally.
       sources: [cabon-2015-chest-bite-wounds]
   steps:
     - do: Press a clean cloth on any bleeding, and loosely cover a chest or belly wound.
     - do: Carry {name} gently, keeping the back straight. Any hurt pet may bite.
+      sources: [linklater-2021-emergency-care, linklater-2020-first-aid-transport]
     - avoid: Don’t probe the wounds or give painkillers.
     - call: Phone ahead so the clinic is ready.
   tell_vet:
@@ -78,8 +85,12 @@
   confirmation_question: Could a snake, scorpion or venomous spider have bitten or stung {name}?
   reasons:
     - Venom can keep spreading for hours, even when the bite looks small.
-    - text: Some snake bites, such as a rattlesnake’s, can be fatal.
+    - text: Heart trouble can show a day later, as it did in some dogs bitten by adders.
+      sources: [lervik-2010-adder-bites]
+      when: { species: dog }
+    - text: Some snake bites, such as a rattlesnake’s, can kill a cat.
       sources: [hoose-2013-rattlesnake-bite]
+      when: { species: cat }
   steps:
     - do: Carry {name} and keep {them} as still as you can. Take off any collar.
     - call: Phone ahead and ask whether the clinic has antivenom.
@@ -100,7 +111,9 @@
       sources: [drobatz-1995-noncardiogenic-pulmonary-oedema]
   steps:
     - do: If it was a shock, switch off the power before you touch {name}.
-    - do: Run cool water over a burn for 10 to 20 minutes, keeping the rest of the body warm.
+    - do: Cool a burn at once, which limits the damage.
+      sources: [vaughn-2012-burn-treatment]
+    - do: Run cool water over it for 10 to 20 minutes, keeping the rest of the body warm.
     - avoid: Don’t use ice, butter or creams.
     - call: Phone ahead so the clinic is ready.
   tell_vet:
@@ -113,9 +126,8 @@
   sign: Eye bulging, injured or suddenly cloudy
   confirmation_question: Is an eye bulging, cut, suddenly cloudy or clamped shut, or has {name} suddenly lost {their} sight?
   reasons:
-    - An injured, bulging or suddenly cloudy eye can lose its sight within hours.
-    - text: Glaucoma, or high pressure inside the eye, is one cause of sight loss.
-      sources: [park-2019-dog-glaucoma, mclellan-2011-cat-glaucoma]
+    - text: An injured, bulging or suddenly cloudy eye can lose its sight without prompt care.
+      sources: [wynne-2020-ocular-emergencies, linklater-2021-emergency-care]
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Stop {name} from rubbing it. Keep a bulging eye moist with saline or clean water.
@@ -132,7 +144,7 @@
   confirmation_question: Has a wound split open, or is tissue poking out of {name}’s body and staying out?
   reasons:
     - Exposed tissue dries out and is easily damaged or infected.
-    - text: Infection in a surgical wound can make a pet ill, and needs treatment.
+    - text: If it’s a surgical wound, an infection can make {name} ill and needs treatment.
       sources: [nelson-2011-surgical-site-infections]
   steps:
     - do: Cover it with a clean cloth dampened with saline or water.

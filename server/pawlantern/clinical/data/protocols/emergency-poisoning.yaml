@@ -6,13 +6,15 @@
   confirmation_question: Could {name} have eaten, licked or breathed in something toxic?
   offers_poison_line: true
   reasons:
-    - Many poisons cause no signs at first, and treatment works best early.
+    - Many poisons cause no signs at first.
+    - text: A vet can do most before a poison is absorbed, so don’t wait for signs.
+      sources: [hackett-2000-intoxications]
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
+      sources: [linklater-2021-emergency-care]
     - do: Move {name} away from it, and collect the packet or a sample.
-    - do: If it could be rat bait, find the active ingredient on the label.
-      sources: [declementi-2018-rodenticides]
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   tell_vet:
     - What it was, how much is missing and when it happened. Bring the packet.
 
@@ -31,7 +33,8 @@
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: Put the rest out of reach, and keep {name} calm and cool.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   tell_vet:
     - The type or cocoa percentage, how much is missing and when it happened. Bring the wrapper.
 
@@ -47,7 +50,8 @@
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: Put the rest out of reach, and check the ingredient list.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   tell_vet:
     - What it was, how much is missing and when it happened. Bring the packet.
 
@@ -60,11 +64,12 @@
   offers_poison_line: true
   reasons:
     - text: Medicines that are safe for people can poison pets. Even common painkillers can do serious harm.
-      sources: [richardson-2000-paracetamol-ibuprofen, dunayer-2004-ibuprofen]
+      sources: [cortinovis-2015-human-drugs, dunayer-2004-ibuprofen]
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: Pick up what’s left, and count how many are missing.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   tell_vet:
     - The medicine’s name and strength, how many are missing and when it happened. Bring the packet.
 
@@ -82,8 +87,9 @@
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - avoid: Give no more of it until a vet tells you when.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
-    - do: If it was insulin, offer food now. If {they} gets wobbly or drowsy, rub a little honey or syrup on the gums.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
+    - do: If it was insulin, offer food now. If {they} gets wobbly or drowsy, rub a little honey or sugar syrup on the gums.
   tell_vet:
     - The medicine’s name and strength, how much was given and at what times. Bring the packet.
   modifiers:
@@ -102,11 +108,13 @@
   reasons:
     - text: Some common plants and mushrooms are poisonous to pets.
       sources: [bertero-2020-houseplants, puschner-2018-mushrooms]
-    - Signs can take hours to appear, and treatment works best before they do.
+    - text: A vet can do most before a poison is absorbed, so don’t wait for signs.
+      sources: [hackett-2000-intoxications]
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: Take away any pieces, and wipe pollen or sap off the fur with a damp cloth.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   tell_vet:
     - Which plant, which part, how much and when. Bring a piece of it or a photo.
 
@@ -117,7 +125,9 @@
   confirmation_question: Could {name} have swallowed or been splashed with a chemical, antifreeze or pest bait?
   offers_poison_line: true
   reasons:
-    - Chemicals and baits can do serious harm before any signs show, and some antidotes only work in the first hours.
+    - Chemicals and baits can do serious harm before any signs show.
+    - text: A vet can do most before a poison is absorbed, so don’t wait for signs.
+      sources: [hackett-2000-intoxications]
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: If it’s on the fur, put on gloves and wash it off with dish soap and lukewarm water. If it’s in an eye, rinse with plain water for 15 minutes.
@@ -140,7 +150,8 @@
   steps:
     - call: Call a vet or a poison line now, even if {name} seems fine.
     - do: Keep {name} quiet and away from stairs. Some drugs cause overheating, so cover {them} only if {they} feels cold.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   tell_vet:
     - Exactly what it was, how much and when. The vet only wants to help. Bring the packet, as edibles can also contain chocolate or xylitol.
 

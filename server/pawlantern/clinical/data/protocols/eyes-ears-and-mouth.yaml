@@ -30,10 +30,8 @@
   window: 2 days
   related: [eye-ear-normal, eye-emergency]
   reasons:
-    - A red or goopy eye can be an infection, dry eye or a scratch, and each needs different treatment.
-    - text: An ulcer on the eye’s surface can hurt and affect sight.
-      sources: [oneill-2017-corneal-ulcer]
-      when: { species: dog }
+    - text: Minor and serious eye problems look alike, so a vet should rule out an ulcer, glaucoma and dry eye before any drops.
+      sources: [wynne-2020-ocular-emergencies]
     - text: In cats, infections such as herpesvirus and chlamydia are frequent causes.
       sources: [thiry-2009-feline-herpesvirus, gruffydd-jones-2009-chlamydia-conjunctivitis]
       when: { species: cat }
@@ -87,9 +85,9 @@
   window: 7 days
   related: [teething-shedding]
   reasons:
-    - Bad breath, red gums or a damaged tooth often mean dental disease. It’s painful, even if {name} still eats.
-    - text: Gum disease is among the most common problems that vets see.
-      sources: [oneill-2014-common-disorders-dogs, oneill-2023-common-disorders-cats]
+    - Bad breath, red gums or a damaged tooth often mean dental disease, even if {name} still eats.
+    - text: Gum disease is painful, and a vet can treat it.
+      sources: [bellows-2019-aaha-dental-care]
   steps:
     - do: Offer soft food, and put hard chews away for now.
     - avoid: Don’t brush sore gums, or use human toothpaste or painkillers.

@@ -21,7 +21,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
 
 - complaint: unknown-ingestion
   title: Swallowed something
@@ -31,11 +31,12 @@
   offers_poison_line: true
   reasons:
     - I can’t tell whether what {name} swallowed is safe, and some poisons take hours to show.
-    - text: Even everyday foods can poison a pet, and quick treatment greatly improves the outlook.
-      sources: [cortinovis-2016-toxic-foods]
+    - text: A vet can do most before a poison is absorbed, so don’t wait for signs.
+      sources: [hackett-2000-intoxications]
   steps:
     - call: Call your vet or a poison line now, with the packet or a photo in hand.
-    - avoid: Don’t try to make {them} vomit, and give no home remedies.
+    - avoid: Don’t try to make {them} vomit. Leave that to a vet, and give no home remedies.
+      sources: [hackett-2000-intoxications]
   red_flags: [vomiting, seizure, collapse]
   questions:
     - text: What kind of thing was it?
@@ -61,7 +62,8 @@
   steps:
     - call: Phone ahead so the clinic is ready.
     - do: Keep {name} calm and still, and carry {them} if you can.
-    - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
-      sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
+    - do: Handle {them} with care, as any pet that’s hurt or in pain may bite.
+      sources: [linklater-2021-emergency-care]
+    - avoid: Give no food or medicine.
   tell_vet:
     - What you saw, and when it started.

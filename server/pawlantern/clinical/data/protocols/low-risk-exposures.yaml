@@ -23,7 +23,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { species: dog, conditions: [pancreatitis] }
       reason:
@@ -57,7 +57,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
 
 - complaint: near-miss
   title: Near miss

@@ -48,9 +48,7 @@
   steps:
     - call: Ask your vet what to do about this dose and the next. Say how long after the dose it happened.
     - avoid: Don’t repeat the dose unless they tell you to.
-    - do: If it’s an anti-inflammatory painkiller, tell them. Vomiting can be a sign of stomach damage.
-    - do: If giving it is a struggle, ask about an easier form.
-      sources: [odom-2024-medication-adherence, taylor-2022-medicating-cats]
+    - avoid: If it’s an anti-inflammatory painkiller, give no more until they’ve answered. Vomiting can be a sign of stomach damage.
   red_flags: [vomiting, seizure, collapse]
   questions:
     - text: How is {name} otherwise?
@@ -62,7 +60,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { conditions: [epilepsy, diabetes, heart, addisons] }
       step:
@@ -155,7 +153,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { conditions: [heart] }
       window: 2 days
@@ -191,8 +189,6 @@
     - If {name} has been back to normal since, there’s nothing you need to do now.
   steps:
     - do: Mention it at the next check-up, so that it’s on record.
-    - do: If {they} has been on a special food, spread the change back over 4 to 7 days.
-      sources: [cline-2021-aaha-nutrition-guidelines]
   book_if:
     call: Book a visit if it comes back, or if a vet never checked a fainting spell, seizure or poisoning.
   red_flags: [collapse, breathing]

@@ -4,10 +4,12 @@
   level: wait
   related: [lameness]
   reasons:
-    - A slight, new limp with weight on the leg is often a strain that eases with rest.
+    - text: A slight, new limp can be a bruise, strain or sprain that just needs rest.
+      sources: [linklater-2021-minor-injuries]
   steps:
     - do: Check the paw for thorns, cuts or a torn nail.
     - do: Rest {name} for 2 days, with no running, jumping or stairs.
+      sources: [linklater-2021-minor-injuries]
     - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
       sources: [dunayer-2004-ibuprofen, richardson-2000-paracetamol-ibuprofen]
   book_if:
@@ -37,10 +39,9 @@
   window: 3 days
   related: [mild-limp, arthritis-back-pain, fracture]
   reasons:
-    - A limp means that something hurts. One that’s marked or doesn’t ease needs an exam.
-    - text: In dogs, a joint problem such as a torn cruciate ligament or slipping kneecap can lead to arthritis.
-      sources: [anderson-2018-osteoarthritis-dogs]
-      when: { species: dog }
+    - A limp means that something hurts.
+    - text: One that’s marked, or lasts more than a couple of days, needs an exam.
+      sources: [linklater-2021-minor-injuries]
     - text: Arthritis is very common in cats over 6.
       sources: [slingerland-2011-osteoarthritis-cats]
       when: { species: cat, min_age_months: 72 }
@@ -68,7 +69,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { species: cat }
       step:

@@ -33,7 +33,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { species: cat }
       window: today
@@ -101,7 +101,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
     - text: Is {name} pregnant or nursing?
       when: { sex: female, neutered: false }
       options:

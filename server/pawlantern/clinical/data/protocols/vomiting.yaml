@@ -41,7 +41,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 3 }
       window: today
@@ -95,7 +95,7 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]
   modifiers:
     - when: { under_age_months: 6 }
       window: today
@@ -141,4 +141,4 @@
           window: today
           reason:
             text: Being quiet or off food can be a sign of pain or illness.
-            sources: [camps-2019-medical-behaviour]
+            sources: [camps-2019-medical-behaviour, delaney-2006-anorexia]

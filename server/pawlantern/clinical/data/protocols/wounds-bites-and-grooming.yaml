@@ -5,7 +5,9 @@
   window: today
   related: [minor-scrape, animal-attack]
   reasons:
-    - Bites and punctures trap bacteria under the skin, and usually need cleaning and medicine from a vet.
+    - text: A bite carries bacteria under the skin and easily gets infected, even if it looks small.
+      sources: [davidson-1998-bite-wounds]
+    - Punctures and abscesses usually need cleaning and medicine from a vet.
     - text: After a bite, ask about testing for feline leukemia and FIV.
       sources: [goldkamp-2008-bite-wounds]
       when: { species: cat }
@@ -45,9 +47,11 @@
   window: 2 days
   related: [minor-scrape, lameness]
   reasons:
-    - A split or dangling nail is painful and can get infected. A vet can remove the loose part quickly.
+    - text: A split or dangling nail can be very painful, and a vet can remove the loose part.
+      sources: [linklater-2021-minor-injuries]
   steps:
-    - do: If it bleeds, press on it for 5 to 10 minutes with cornstarch or a clean cloth.
+    - do: If it bleeds, press on it with a clean cloth or cornstarch until it stops.
+      sources: [linklater-2021-minor-injuries]
     - do: Keep it clean and dry, and stop any licking.
     - avoid: Don’t pull it off.
     - avoid: Don’t give human painkillers. Ibuprofen and acetaminophen can both poison pets.
@@ -101,8 +105,8 @@
     - text: Lyme disease is one, and it can be tested for and treated.
       sources: [littman-2018-lyme-borreliosis]
       when: { species: dog }
-    - text: Lyme disease is one, though less is known about testing for it in cats.
-      sources: [littman-2018-lyme-borreliosis]
+    - text: In Australia, some ticks cause a paralysis that starts suddenly and moves up a cat’s body.
+      sources: [leister-2018-tick-paralysis]
       when: { species: cat }
   steps:
     - do: If it’s still attached, grip it at the skin with fine tweezers or a tick hook and ease it out. Keep it for the vet.
