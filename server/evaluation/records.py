@@ -6,6 +6,7 @@ Each document has its true fields in a JSON file of the same name.
 import argparse
 import re
 import sys
+import unicodedata
 from collections import Counter
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, field
@@ -144,7 +145,9 @@ def _match_names(expected: str | None, actual: str | None) -> bool:
 
 def _match_items(expected: Item, actual: Item) -> bool:
     def fold(item: Item) -> str:
-        return re.sub(r"\s", "", f"{item.value}|{item.unit}".replace("µ", "u").casefold())
+        # "10³/µL" and "10^3/uL" are one unit.
+        text = unicodedata.normalize("NFKC", f"{item.value}|{item.unit}").replace("μ", "u")
+        return re.sub(r"[\s^]", "", text.casefold())
 
     return _match_names(expected.name, actual.name) and fold(expected) == fold(actual)
 

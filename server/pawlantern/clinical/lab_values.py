@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from functools import cache
+from functools import cache, lru_cache
 
 from pydantic import Field
 from rapidfuzz import process
@@ -35,6 +35,7 @@ def get_analyte(analyte_id: str) -> Analyte | None:
     return load_analytes().get(analyte_id)
 
 
+@lru_cache(maxsize=4096)
 def find_analyte(printed_name: str, *, is_urine: bool = False) -> Analyte | None:
     """Return the analyte that a report calls `printed_name`, allowing one wrong letter.
 

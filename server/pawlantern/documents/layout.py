@@ -9,12 +9,17 @@ from typing import Protocol, TypeVar
 _CELL_GAP = 1.3
 _CELL_GAP_AFTER_COMMA = 3
 _BASELINE_TOLERANCE = 0.6
+_ALIGNMENT_TOLERANCE = 0.3
+_OCR_ALIGNMENT_TOLERANCE = 1.5
 _MIN_CLEAR_CONFIDENCE = 70
 
 
 @dataclass(frozen=True)
 class Word:
-    """`baseline` grows down the page. `confidence` is 0-100, or None for a PDF's own text."""
+    """`baseline` grows down the page. `confidence` is 0-100, or None for a PDF's own text.
+
+    `style` identifies the font and color of a PDF's own text.
+    """
 
     text: str
     left: float
@@ -22,6 +27,7 @@ class Word:
     baseline: float
     height: float
     confidence: float | None = None
+    style: str = ""
 
 
 @dataclass(frozen=True)
@@ -34,17 +40,21 @@ class Cell:
     def text(self) -> str:
         return " ".join(word.text for word in self.words)
 
-    @property
+    @cached_property
     def left(self) -> float:
-        return self.words[0].left
+        return min(word.left for word in self.words)
 
-    @property
+    @cached_property
     def right(self) -> float:
-        return self.words[-1].right
+        return max(word.right for word in self.words)
 
-    @property
+    @cached_property
     def height(self) -> float:
         return max(word.height for word in self.words)
+
+    @property
+    def baseline(self) -> float:
+        return self.words[0].baseline
 
     @property
     def is_from_ocr(self) -> bool:
@@ -70,6 +80,13 @@ class Cell:
         """Return how far two cells are from sharing a left edge, a right edge or a centre."""
         left_offset, right_offset = self.left - other.left, self.right - other.right
         return min(abs(left_offset), abs(right_offset), abs(left_offset + right_offset) / 2)
+
+    def overlaps(self, other: "Cell") -> bool:
+        return self.left < other.right and other.left < self.right
+
+    def is_aligned_with(self, other: "Cell") -> bool:
+        tolerance = _OCR_ALIGNMENT_TOLERANCE if self.is_from_ocr else _ALIGNMENT_TOLERANCE
+        return self.measure_offset(other) < tolerance * self.height
 
     def shares_column(self, other: "Cell") -> bool:
         return self.left < other.right + self.height and other.left < self.right + self.height

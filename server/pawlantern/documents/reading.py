@@ -5,6 +5,9 @@ from enum import StrEnum
 
 from pydantic import BaseModel, ConfigDict
 
+# The value of an item whose row OCR found but could not read.
+UNREADABLE_VALUE = "?"
+
 
 class DocumentType(StrEnum):
     INVOICE = "invoice"

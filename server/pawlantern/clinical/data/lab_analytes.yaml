@@ -43,7 +43,7 @@
 
 - id: phosphorus
   name: Phosphorus
-  aliases: [PHOS, Phosphate, Inorganic phosphate, Inorganic phosphorus, Phosphat, Fosfaat]
+  aliases: [PHOS, Phosphate, Inorganic phosphate, Inorganic phosphorus, IP, Phosphat, Fosfaat]
   description: A mineral for bones and energy that the kidneys keep in balance.
   high: Is normal in growing pets, and can go with reduced kidney function.
   low: Can go with poor appetite or hormone changes.
@@ -92,7 +92,7 @@
 
 - id: albumin_globulin_ratio
   name: Albumin/globulin ratio
-  aliases: [ALB/GLOB, A/G ratio, A/G, Alb/Glob ratio]
+  aliases: [ALB/GLOB, Albumin/globulin, A/G ratio, A/G, Alb/Glob ratio]
   description: Compares the two main groups of blood protein.
   low: Can go with inflammation or loss of albumin.
 
@@ -134,7 +134,7 @@
 
 - id: cholesterol
   name: Cholesterol
-  aliases: [CHOL, Total cholesterol, Cholesterin]
+  aliases: [CHOL, TCHO, Total cholesterol, Cholesterin]
   description: A fat used to build cells and hormones.
   high: Can follow a meal, or go with hormone, liver or kidney trouble.
   low: Can go with gut or liver trouble.
@@ -262,6 +262,89 @@
   aliases: [proBNP, Cardiopet proBNP]
   description: A marker released when heart muscle is stretched.
   high: Can go with heart strain, high blood pressure or kidney trouble.
+
+- id: gldh
+  name: GLDH
+  aliases: [Glutamate dehydrogenase]
+  description: An enzyme found in liver cells.
+  high: Can mean liver cells are irritated or damaged.
+
+- id: ldh
+  name: LDH
+  aliases: [Lactate dehydrogenase]
+  description: An enzyme found in muscle, liver and red blood cells.
+  high: Can follow tissue damage, or cells that broke in the sample.
+
+- id: direct_bilirubin
+  name: Direct bilirubin
+  aliases: [DBIL, Conjugated bilirubin, Bilirubin conjugated]
+  description: The part of bilirubin that the liver has already processed.
+  high: Can go with liver disease or slowed bile flow.
+
+- id: ammonia
+  name: Ammonia
+  aliases: [NH3]
+  description: A waste product that the liver clears from the blood.
+  high: Can mean the liver is not clearing it well, or the sample was delayed.
+
+- id: lactate
+  name: Lactate
+  aliases: [LAC, Lactic acid]
+  description: Builds up when tissues are short of oxygen or working hard.
+  high: Can follow struggling or exercise, or go with poor circulation.
+
+- id: iron
+  name: Iron
+  aliases: [Fe]
+  description: A mineral needed to make red blood cells.
+  low: Can go with long-term blood loss or inflammation.
+
+- id: osmolality
+  name: Osmolality
+  aliases: [OSM, Osm calc]
+  description: How concentrated the blood is.
+  high: Can go with dehydration, or high sodium or sugar.
+  low: Can go with low sodium.
+
+- id: pco2
+  name: pCO2
+  description: The carbon dioxide in the blood, which breathing controls.
+  high: Can mean slow or shallow breathing.
+  low: Can follow panting or fast breathing.
+
+- id: insulin
+  name: Insulin
+  description: The hormone that lowers blood sugar. It is read together with glucose.
+
+- id: progesterone
+  name: Progesterone
+  description: A hormone that rises around ovulation and in pregnancy.
+
+- id: tli
+  name: TLI
+  aliases: [cTLI, fTLI, Trypsin-like immunoreactivity]
+  description: Reflects how much digestive enzyme the pancreas makes.
+  high: Can go with an inflamed pancreas or reduced kidney function.
+  low: Can mean the pancreas makes too little digestive enzyme.
+
+- id: prothrombin_time
+  name: Prothrombin time
+  aliases: [PT]
+  description: How long the blood takes to clot.
+  high: Can mean a clotting problem.
+
+- id: aptt
+  name: aPTT
+  aliases: [PTT, Activated partial thromboplastin time, Partial thromboplastin time]
+  description: How long the blood takes to clot by a second pathway.
+  high: Can mean a clotting problem.
+
+- id: fibrinogen
+  name: Fibrinogen
+  aliases: [FIB]
+  description: A protein that forms blood clots.
+  high: Can go with inflammation.
+  low: Can go with liver or clotting problems.
 
 - id: rbc
   name: Red blood cells

@@ -3,8 +3,8 @@
 import re
 from collections.abc import Sequence
 
-from pawlantern.documents.extraction.lab_results import LabResult
 from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.result_items import LabResult
 from pawlantern.documents.extraction.result_tokens import NUMBER, parse_number
 from pawlantern.documents.reading import Allergy, Item, ResultFlag, ReviewReason
 

@@ -25,9 +25,10 @@ from pawlantern.documents.extraction.clinic import find_clinic, format_clinic
 from pawlantern.documents.extraction.date_labels import DateRole
 from pawlantern.documents.extraction.dates import choose_record_date, find_date_mentions
 from pawlantern.documents.extraction.invoices import find_invoice_lines
-from pawlantern.documents.extraction.lab_results import LabResult, find_lab_results
+from pawlantern.documents.extraction.lab_results import find_lab_results
 from pawlantern.documents.extraction.medications import find_medications
 from pawlantern.documents.extraction.paragraphs import join_paragraphs
+from pawlantern.documents.extraction.result_items import LabResult
 from pawlantern.documents.extraction.spelling import repair_spelling
 from pawlantern.documents.extraction.vaccines import find_doses
 from pawlantern.documents.extraction.weight import find_weight
@@ -60,10 +61,11 @@ class _Content:
 
 
 def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
-    rows = join_wrapped_cells(repair_spelling(rows))
+    printed_rows = repair_spelling(rows)
+    rows = join_wrapped_cells(printed_rows)
     text = join_text(rows)
     paragraphs = join_paragraphs(rows)
-    content = _extract_content(rows, paragraphs, today)
+    content = _extract_content(printed_rows, rows, paragraphs, today)
     stated_allergies = _find_stated_allergies(paragraphs)
     is_label = (
         content.type is DocumentType.OTHER and not find_note_title(rows) and is_food_label(text)
@@ -96,12 +98,18 @@ def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
     )
 
 
-def _extract_content(rows: Sequence[Row], paragraphs: Sequence[Row], today: date) -> _Content:
+def _extract_content(
+    printed_rows: Sequence[Row], rows: Sequence[Row], paragraphs: Sequence[Row], today: date
+) -> _Content:
+    """Tables of items are read from `printed_rows`, in which no wrapped line is joined yet."""
     text = join_text(rows)
     mentions = find_date_mentions(paragraphs, today)
-    lines = find_invoice_lines(rows)
-    results = find_lab_results(rows)
-    charges = {rows[line.row_index].cells[-1].words[-1]: line.item.name for line in lines}
+    results = find_lab_results(printed_rows)
+    lines = find_invoice_lines(printed_rows)
+    if sum(result.is_known_measurement for result in results) >= len(lines):
+        # Lab values with two decimals look like amounts.
+        lines = []
+    charges = {line.last_word: line.item.name for line in lines}
     doses = find_doses(
         paragraphs, mentions, today, charges=charges, is_vaccine_record=has_vaccine_heading(rows)
     )
@@ -145,7 +153,7 @@ def _extract_content(rows: Sequence[Row], paragraphs: Sequence[Row], today: date
         items = (
             [line.item for line in lines]
             if title == "Estimate"
-            else _find_note_items(rows, results)
+            else _find_note_items(find_medications(printed_rows, paragraphs), results)
         )
         vaccines = [] if title == "Estimate" else vaccines
     record_date, reason = (visit.value, visit.review_reason) if visit else (None, None)
@@ -159,11 +167,10 @@ def _find_stated_allergies(rows: Sequence[Row]) -> list[Allergy]:
     return [Allergy(name=name, is_from_blood_panel=False) for name in names]
 
 
-def _find_note_items(rows: Sequence[Row], results: Sequence[LabResult]) -> list[Item]:
+def _find_note_items(medications: list[Item], results: Sequence[LabResult]) -> list[Item]:
     """Return medicines and lab values. "Vitamin B12 250 mcg" is only the former."""
-    medications = find_medications(rows)
     doses = {(item.name, item.value) for item in medications}
-    measured = (result.item for result in results if result.item.analyte_id)
+    measured = (result.item for result in results if result.item.analyte_id and result.has_value)
     return medications + [item for item in measured if (item.name, item.value) not in doses]
 
 

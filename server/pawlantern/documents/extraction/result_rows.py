@@ -1,59 +1,108 @@
-"""Rewrites results that are printed as a list or a form into the cells of a table row."""
+"""Finds each test's name and the cells that belong to it, in tables of either direction."""
 
-import re
-from collections.abc import Sequence
-from dataclasses import replace
-from itertools import pairwise
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
 
-from pawlantern.clinical.lab_values import find_analyte
-from pawlantern.documents.extraction.units import match_unit
-from pawlantern.documents.layout import Cell, Row
+from pawlantern.documents.extraction.result_columns import Panel, build_panel, find_panels
+from pawlantern.documents.extraction.result_grids import is_grid_header, transpose_table
+from pawlantern.documents.extraction.result_labels import (
+    Role,
+    classify_label,
+    find_label_unit,
+    is_result_header,
+)
+from pawlantern.documents.extraction.table_headers import MAX_HALF_LINE_DISTANCE, starts_with_figure
+from pawlantern.documents.extraction.table_lines import join_lines
+from pawlantern.documents.extraction.tables import Column, Table, find_tables
+from pawlantern.documents.layout import Cell, Row, Word
 
-_LISTED_NAME = re.compile(r"(?:^|[,;:.] (?:and )?)(?P<name>[A-Za-z][\w/ -]*?:?) (?=[<>]?\d)")
-_RESULT_LABEL = re.compile(r"(?i)(?:result|value):")
-_DETAIL_LABEL = re.compile(r"(?i)(?:\w+ )?(?:range|interval|reference|units?):")
+_DETAIL_ROLES = (Role.RANGE, Role.LIMIT, Role.UNIT, Role.PREVIOUS, Role.CLASS)
 
 
-def tabulate_results(rows: Sequence[Row]) -> list[Row]:
-    return [
-        replace(row, cells=tuple(part for cell in row.cells for part in _split_list(cell)))
-        for row in _join_result_fields(rows)
+@dataclass(frozen=True)
+class ResultRow:
+    """`cells` has what follows the name, each with its column's role if that is known."""
+
+    row_index: int
+    name: Cell
+    cells: Sequence[tuple[Role | None, Cell]]
+    is_in_table: bool = False
+    column_unit: str | None = None
+
+    @property
+    def words(self) -> set[Word]:
+        return {*self.name.words, *(word for _, cell in self.cells for word in cell.words)}
+
+    def get_cells(self, role: Role) -> list[Cell]:
+        return [cell for cell_role, cell in self.cells if cell_role is role]
+
+
+@dataclass(frozen=True)
+class ResultTable:
+    """`is_labeled` says that a header marks the table as one of results."""
+
+    rows: Sequence[ResultRow]
+    is_labeled: bool
+
+
+def find_result_tables(rows: Sequence[Row], *, is_day_first: bool) -> Iterator[ResultTable]:
+    """Yield the tables with one column for each test, and then those with one row for each."""
+    for table in find_tables(rows, is_grid_header):
+        if panel := build_panel(transpose_table(table), is_day_first=is_day_first):
+            yield _build_result_table(panel, row_index=min(table[-1].cells))
+    for table in find_tables(rows, is_result_header):
+        for panel in find_panels(table, is_day_first=is_day_first):
+            yield _build_result_table(_join_panel_lines(table, panel))
+
+
+def _join_panel_lines(table: Table, panel: Panel) -> Panel:
+    anchors = _find_anchors(panel)
+
+    def join_column(column: Column) -> Column:
+        cells = join_lines(table, column, anchors, is_name=column is panel.names)
+        return replace(column, cells=cells)
+
+    others = [(role, join_column(column)) for role, column in panel.others]
+    return Panel(join_column(panel.names), join_column(panel.results), others)
+
+
+def _find_anchors(panel: Panel) -> dict[int, Cell]:
+    """Return one cell of each row. A line with only words may be the rest of another row's cell."""
+    names = panel.names.cells
+    anchors = {
+        index: cell
+        for role, column in panel.others
+        for index, cell in column.cells.items()
+        if role in _DETAIL_ROLES and index in names
+    }
+    for index, cell in panel.results.cells.items():
+        is_beside_name = index in names and not (names[index].text[:2] + cell.text[:2]).islower()
+        if is_beside_name or starts_with_figure(cell):
+            anchors[index] = cell
+    for index, cell in panel.results.cells.items():
+        neighbors = (anchors[i] for i in (index - 1, index + 1) if i in anchors)
+        distances = (abs(other.baseline - cell.baseline) / cell.height for other in neighbors)
+        if cell.text[0].isupper() and all(d >= MAX_HALF_LINE_DISTANCE for d in distances):
+            anchors.setdefault(index, cell)
+    return anchors
+
+
+def _build_result_table(panel: Panel, row_index: int | None = None) -> ResultTable:
+    """`row_index` replaces the indexes of a transposed table, which count its columns."""
+    columns = [(Role.RESULT, panel.results), *panel.others]
+    result_role = classify_label(panel.results.label)
+    if result_role is Role.CLASS:
+        columns.append((Role.CLASS, panel.results))
+    unit = find_label_unit(panel.results.label)
+    rows = [
+        ResultRow(
+            index if row_index is None else row_index,
+            name,
+            [(role, column.cells[index]) for role, column in columns if index in column.cells],
+            is_in_table=True,
+            column_unit=unit,
+        )
+        for index, name in panel.names.cells.items()
     ]
-
-
-def move_name_unit(cells: Sequence[Cell]) -> Sequence[Cell]:
-    """Move the unit of a name such as "ALT (U/L)" to the end of the row."""
-    name, *rest = cells
-    *words, last = name.words
-    is_unit = last.text.startswith("(") and match_unit(last.text, is_from_ocr=name.is_from_ocr)
-    return [Cell(tuple(words)), *rest, Cell((last,))] if words and rest and is_unit else cells
-
-
-def _join_result_fields(rows: Sequence[Row]) -> list[Row]:
-    """Append the "Result:" and "Reference range:" lines to the analyte's name above them."""
-    joined: list[Row] = []
-    is_in_form = False
-    for row in rows:
-        if is_in_form:
-            label = _DETAIL_LABEL.match(row.text)
-        else:
-            is_under_name = joined and len(joined[-1].cells) == 1 and find_analyte(joined[-1].text)
-            label = _RESULT_LABEL.match(row.text) if is_under_name else None
-        is_in_form = label is not None
-        if label:
-            words = [word for cell in row.cells for word in cell.words][len(label[0].split()) :]
-            if words:
-                joined[-1] = replace(joined[-1], cells=(*joined[-1].cells, Cell(tuple(words))))
-        else:
-            joined.append(row)
-    return joined
-
-
-def _split_list(cell: Cell) -> list[Cell]:
-    """Split a list such as "BUN 31 mg/dL, ALT 55 U/L" into a cell for each name and value."""
-    names = [match for match in _LISTED_NAME.finditer(cell.text) if find_analyte(match["name"])]
-    if len(names) < 2:
-        return [cell]
-    edges = {0, len(cell.text), *(edge for name in names for edge in name.span("name"))}
-    parts = (cell.slice_text(*span) for span in pairwise(sorted(edges)))
-    return [part for part in parts if part.words]
+    has_name_label = classify_label(panel.names.label) is Role.NAME
+    return ResultTable(rows, has_name_label or result_role in (Role.RESULT, Role.CLASS))

@@ -6,29 +6,28 @@ from functools import lru_cache
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
+PER_FIELD = re.compile(r"(?i)[hl]pf")
 _UNITS = (
     *("mg/dL", "g/dL", "µg/dL", "ng/dL", "g/L", "mg/L", "µg/L", "ng/L", "ng/mL", "pg/mL", "µg/mL"),
     *("mmol/L", "µmol/L", "nmol/L", "pmol/L", "mEq/L", "mOsm/kg", "mmHg", "µkat/L", "L/L"),
     *("U/L", "IU/L", "U/mL", "IU/mL", "mIU/L", "µIU/mL", "kU/L", "kUA/L", "AU/mL", "EU/dL"),
     *("K/µL", "M/µL", "/µL", "cells/µL", "/HPF", "/LPF", "fL", "pg", "%", "s", "sec", "seconds"),
-    *(
-        "EAU",
-        "EA units",
-        "HERBU",
-        "AU",
-        "EU",
-        "OD",
-        "epg",
-        "ratio",
-        "per 100 WBC",
-        "/100 WBC",
-    ),
+    *("mmol/kg", "kPa", "mU/L", "µU/mL", "%PCV", "mg/g", "ratio", "per 100 WBC", "/100 WBC"),
+    *("WBC/HPF", "RBC/HPF", "cells/HPF", "HPF", "LPF", "per HPF", "per LPF", "epg", "eggs/g"),
+    *("EAU", "EA units", "HERBU", "AU", "EU", "OD"),
 )
-_POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]{0,2})[l1i]", re.IGNORECASE)
+# Billions and trillions a liter.
+_CASE_SENSITIVE_UNITS = ("G/L", "G/l", "T/L", "T/l")
+# Anything per volume, mass, time or microscope field.
+_UNLISTED_UNIT = re.compile(
+    r"(?i)(?:[^\W\d]{0,9}/|per )(?:[mdµμuc]{0,2}l|[km]?g|m?mol|mm3|[hl]pf|field|min|h|hr|day)"
+)
+_POWER_OF_TEN = re.compile(r"([x×*]?)1[0o].{0,3}?(12|[369])/?([µuyp]{0,2})[l1i|]", re.IGNORECASE)
 # The analytes that are measured in picomoles. For any other, "pmol/L" is a misread "µmol/L".
-_PICOMOLAR_ANALYTES = frozenset({"free_t4", "probnp", "cobalamin"})
-_MICROGRAM_ANALYTES = frozenset({"sdma", "total_t4", "cortisol"})
+_PICOMOLAR_ANALYTES = frozenset({"free_t4", "probnp", "cobalamin", "insulin"})
+_MICROGRAM_ANALYTES = frozenset({"sdma", "total_t4", "cortisol", "iron"})
 _MIN_FUZZY_LENGTH = 4
+_PUNCTUATION = "()[].,:;_'‘’ "
 # Applied in order to a folded unit: a misread µ, a dropped µ, V for U, and a dropped "/L".
 _OCR_REPAIRS = (
     (r"(?:^|(?<=/))[pyjh]{1,2}u?(?=g|mol|l$)", "u"),
@@ -54,32 +53,56 @@ _UNITS_WITHOUT_SLASH = {
 @lru_cache(maxsize=4096)
 def match_unit(text: str, *, is_from_ocr: bool) -> str | None:
     """Return the standard spelling of the unit `text`, or None if it is not a unit."""
-    text = text.strip("()[].,:;_'‘’ ")
+    text = text.strip(_PUNCTUATION)
+    if unit := match_listed_unit(text, is_from_ocr=is_from_ocr):
+        return unit
+    if is_from_ocr:
+        return _guess_unit(text)
+    return text.replace("μ", "µ") if _UNLISTED_UNIT.fullmatch(text) else None
+
+
+def match_listed_unit(text: str, *, is_from_ocr: bool) -> str | None:
+    """Like `match_unit`, but only for a listed unit, allowing for OCR's usual mistakes."""
+    text = text.strip(_PUNCTUATION)
     key = _fold_unit(text)
+    # A lone "s" from OCR is more often a misread 5 or a speck than seconds.
+    if re.fullmatch(r"[\d.,<>+ -]*|\d{1,2}/\d+", text) or (key == "s" and is_from_ocr):
+        return None
     if power := _POWER_OF_TEN.fullmatch(text.replace("μ", "µ").replace(" ", "")):
         volume = "µL" if power[3] or power[2] in "36" else "L"
         return f"{'x' if power[1] else ''}10^{power[2]}/{volume}"
-    if re.fullmatch(r"[\d.,/<>+-]*", text):
-        return None
-    if key == "s" and is_from_ocr:
-        # A lone "s" from OCR is more often a misread 5 or a speck than seconds.
-        return None
-    if key in _UNITS_BY_KEY:
-        return _UNITS_BY_KEY[key]
-    if not is_from_ocr:
-        is_unit = re.fullmatch(r"[^\W\d]{1,6}/[^\W\d]{1,4}", text) and key != "n/a"
-        return text if is_unit else None
-    repaired = key
+    if text in _CASE_SENSITIVE_UNITS:
+        return text
+    if key in _UNITS_BY_KEY or not is_from_ocr:
+        return _UNITS_BY_KEY.get(key)
+    repaired = _repair_key(key)
+    return _UNITS_BY_KEY.get(repaired) or _UNITS_WITHOUT_SLASH.get(repaired)
+
+
+def is_guessed_unit(text: str) -> bool:
+    """Tell whether the OCR output `text`, which may start with a value, only resembles a unit."""
+    unit_text = re.sub(r"^[<>]?[\d.,]+(?=[a-zA-Z%/µ])", "", text)
+    return not any(match_listed_unit(part, is_from_ocr=True) for part in (text, unit_text))
+
+
+def _repair_key(key: str) -> str:
     for mistake, replacement in _OCR_REPAIRS:
-        repaired = re.sub(mistake, replacement, repaired)
-    if unit := _UNITS_BY_KEY.get(repaired) or _UNITS_WITHOUT_SLASH.get(repaired):
-        return unit
-    if re.match(r"x1[0o]", key):
+        key = re.sub(mistake, replacement, key)
+    return key
+
+
+def _guess_unit(text: str) -> str | None:
+    key = _fold_unit(text)
+    if re.match(r"x[1l][0o]", key):
         return "x10^12/L" if "2" in key else "x10^9/L"
-    if len(key) < _MIN_FUZZY_LENGTH or key[0].isdigit() or not re.search(r"/|mol|dl$", key):
+    is_unit_like = re.search(r"/|mol|dl$", key) and not text[0].isdigit()
+    if len(key) < _MIN_FUZZY_LENGTH or not is_unit_like:
         return None
     match = process.extractOne(
-        repaired, list(_UNITS_BY_KEY), scorer=Levenshtein.distance, score_cutoff=len(key) // 3 + 1
+        _repair_key(key),
+        list(_UNITS_BY_KEY),
+        scorer=Levenshtein.distance,
+        score_cutoff=len(key) // 3 + 1,
     )
     return _UNITS_BY_KEY[match[0]] if match else None
 

@@ -20,17 +20,20 @@ def restore_decimal_point(segment: Segment, words: list[Word]) -> list[Word]:
         return words
     text = number[0]
     glyphs = sorted(box for box in segment.glyphs.tolist() if box[3] > 0.6 * segment.height)
-    if len(glyphs) < len(text) or any(box[2] > segment.height for box in glyphs[: len(text)]):
+    # A typewriter font's dot takes the width of a digit, and can be read as one.
+    is_dot_read = len(words) == 1 and len(glyphs) == len(words[0].text) - 1
+    glyph_count = len(text) - is_dot_read
+    if len(glyphs) < glyph_count or any(box[2] > segment.height for box in glyphs[:glyph_count]):
         return words
     dots = _find_baseline_dots(segment)
-    for index in range(1, len(text)):
+    for index in range(1, glyph_count):
         gap_start, gap_end = glyphs[index - 1][0] + glyphs[index - 1][2], glyphs[index][0]
         is_wide = gap_end - gap_start > 0.28 * segment.height
         if is_wide and text[index - 1].isdigit() and any(gap_start <= x <= gap_end for x in dots):
             # Three digits after the mark can be a group of thousands.
-            if len(text) - index == 3:
+            if glyph_count - index == 3:
                 return words
-            restored = f"{text[:index]}.{words[0].text[index:]}"
+            restored = f"{text[:index]}.{words[0].text[index + is_dot_read :]}"
             return [replace(words[0], text=restored, confidence=_RESTORED_CONFIDENCE), *words[1:]]
     return words
 

@@ -20,6 +20,8 @@ _MARGIN = 16
 _SEGMENT_GAP = 70
 # A word belongs to the nearest segment, and seldom to one on another line.
 _DISTANCE_WEIGHTS = (1, 10)
+# The pixels of width that a gap must have for each pixel between it and a word's estimated end.
+_GAP_DISTANCE_WEIGHT = 0.15
 # Tesseract refuses an image with a side over 32,767 pixels.
 _MAX_SHEET_SIDE = 30_000
 
@@ -59,14 +61,22 @@ def recognize_segments(
 
 
 def _locate_words(segment: Segment, readings: Sequence[tuple[str, float]]) -> Iterator[Word]:
-    """Spread words over the segment by length, since Tesseract's word boxes can overlap."""
-    left = float(segment.glyphs[:, 0].min())
-    right = float((segment.glyphs[:, 0] + segment.glyphs[:, 2]).max())
-    character_width = (right - left) / max(sum(len(text) for text, _ in readings), 1)
+    """Divide the segment at its widest gaps, since Tesseract's word boxes can overlap."""
+    boxes = segment.glyphs[np.argsort(segment.glyphs[:, 0])]
+    lefts, rights = boxes[:, 0], np.maximum.accumulate(boxes[:, 0] + boxes[:, 2])
+    gap_widths, gap_centers = lefts[1:] - rights[:-1], (lefts[1:] + rights[:-1]) / 2
+    left, end = float(lefts[0]), float(rights[-1])
+    remaining_length = len(" ".join(text for text, _ in readings))
     for text, confidence in readings:
-        word_right = left + len(text) * character_width
-        yield Word(text, left, word_right, segment.baseline, segment.height, confidence)
-        left = word_right
+        right = next_left = min(left + (end - left) * (len(text) + 0.5) / remaining_length, end)
+        remaining_length -= len(text) + 1
+        scores = gap_widths - _GAP_DISTANCE_WEIGHT * np.abs(gap_centers - right)
+        scores[gap_centers <= left] = -np.inf
+        if remaining_length > 0 and len(scores) and scores.max() > 0:
+            right, next_left = float(rights[scores.argmax()]), float(lefts[scores.argmax() + 1])
+        yield Word(text, left, right, segment.baseline, segment.height, confidence)
+        # A gap inside a run, as around a dash, must not split its cell.
+        left = min(next_left, right + segment.height)
 
 
 def _place_segments(segments: Sequence[Segment], rendering: Rendering) -> Iterator[_Placement]:
