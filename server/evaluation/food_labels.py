@@ -1,22 +1,13 @@
 """Scores label scans: `python -m evaluation.food_labels [CASE_FILE ...]`."""
 
-import argparse
-import json
 from collections import Counter
-from datetime import date
-from pathlib import Path
-from typing import Any
 
+from evaluation.case_files import CASE_DATE, Case, report_case_files
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.nutrition.rating import RatedIngredient
 from pawlantern.clinical.nutrition.scan import assess_food
 from pawlantern.clinical.nutrition.table import IngredientRating
 from pawlantern.clinical.terms import Species
-
-DEFAULT_CASE_PATHS = sorted((Path(__file__).parent / "cases").glob("food-labels-*.jsonl"))
-CASE_DATE = date(2027, 1, 10)
-
-Case = dict[str, Any]
 
 
 def scan_case(case: Case) -> tuple[RatedIngredient, ...]:
@@ -57,27 +48,20 @@ def check_case(case: Case) -> list[tuple[str, str, bool]]:
     return checks
 
 
-def score_file(case_path: Path) -> None:
+def score_cases(file_name: str, cases: list[Case]) -> None:
     check_counts: Counter[str] = Counter()
     pass_counts: Counter[str] = Counter()
-    for case in map(json.loads, case_path.read_text().splitlines()):
+    for case in cases:
         for measure, name, has_passed in check_case(case):
             check_counts[measure] += 1
             pass_counts[measure] += has_passed
             if not has_passed:
                 print(f"{case['id']}: failed {measure!r} for {name!r}")
-    print(case_path.name)
+    print(file_name)
     for measure, check_count in check_counts.items():
         pass_count = pass_counts[measure]
         print(f"  {measure}: {pass_count}/{check_count} ({pass_count / check_count:.1%})")
 
 
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("case_paths", nargs="*", type=Path, default=DEFAULT_CASE_PATHS)
-    for case_path in parser.parse_args().case_paths:
-        score_file(case_path)
-
-
 if __name__ == "__main__":
-    main()
+    report_case_files(score_cases, "food-labels-*.jsonl", __doc__)

@@ -1,18 +1,11 @@
 """Scores pet introductions field by field: `python -m evaluation.pet_intake [CASE_FILE ...]`."""
 
-import argparse
-import json
 import math
-from datetime import date
-from pathlib import Path
 from typing import Any
 
+from evaluation.case_files import CASE_DATE, Case, report_case_files
 from pawlantern.clinical.pet_intake import PetDraft, update_draft
 from pawlantern.clinical.terms import WeightUnit
-
-DEFAULT_CASE_PATHS = sorted((Path(__file__).parent / "cases").glob("pet-intake-*.jsonl"))
-# The date as of which the cases' ages are labelled.
-CASE_DATE = date(2027, 1, 10)
 
 
 def get_field_values(draft: PetDraft) -> dict[str, Any]:
@@ -30,10 +23,9 @@ def is_correct(field_name: str, actual: Any, expected: Any) -> bool:  # noqa: AN
     return bool(actual == expected)
 
 
-def score_file(case_path: Path) -> None:
+def score_cases(file_name: str, cases: list[Case]) -> None:
     field_count = error_count = 0
-    for line in case_path.read_text().splitlines():
-        case = json.loads(line)
+    for case in cases:
         draft = update_draft(case["message"], None, CASE_DATE, WeightUnit.KG).draft
         values = get_field_values(draft)
         for field_name, expected in case["expected"].items():
@@ -42,15 +34,8 @@ def score_file(case_path: Path) -> None:
                 error_count += 1
                 print(f"{case['message']!r}: {field_name}={values[field_name]!r}, {expected=}")
     correct_count = field_count - error_count
-    print(f"{case_path.name}: {correct_count}/{field_count} ({correct_count / field_count:.1%})")
-
-
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("case_paths", nargs="*", type=Path, default=DEFAULT_CASE_PATHS)
-    for case_path in parser.parse_args().case_paths:
-        score_file(case_path)
+    print(f"{file_name}: {correct_count}/{field_count} ({correct_count / field_count:.1%})")
 
 
 if __name__ == "__main__":
-    main()
+    report_case_files(score_cases, "pet-intake-*.jsonl", __doc__)

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from pawlantern.clinical import questions
+from pawlantern.clinical.care_topics.question_forms import starts_as_question
 from pawlantern.clinical.context import HistoryEntry, Patient, PetContext
 from pawlantern.clinical.protocols import load_protocols
 from pawlantern.clinical.terms import Species, TriageLevel
@@ -11,6 +12,8 @@ from pawlantern.clinical.triage.conversation import (
     answer_conversation,
     find_care_answer,
     find_warning,
+    reports_missed_treatment,
+    summarize_warning,
 )
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
 from pawlantern.clinical.triage.people import answer_person_at_risk
@@ -160,13 +163,15 @@ def answer_new_subject(
 ) -> Turn:
     if hit := interpretation.find_red_flag():
         return report_red_flag(dialog, hit, interpretation.reading, context)
-    if not interpretation.is_readable:
+    # The dictionary lacks many clinical words, as in "what is megacolon".
+    is_english_question = starts_as_question(message.text) and not interpretation.may_report_symptom
+    if not (interpretation.is_readable or is_english_question):
         dialog = dialog.update(minimum_level=TriageLevel.SOON)
         return add_preface(ask_checklist(dialog, context.patient), UNREADABLE_NOTICE)
     if interpretation.may_report_symptom:
         needs_triage = (
             message.is_symptom_check
-            or interpretation.reports_missed_dose
+            or reports_missed_treatment(interpretation)
             or interpretation.has_visit_sign
         )
         if not needs_triage and (care_answer := find_care_answer(interpretation, context)):
@@ -174,7 +179,7 @@ def answer_new_subject(
         if interpretation.reports_symptom:
             turn = start_questions(dialog, interpretation, context)
             warning = find_warning(interpretation, context) if turn.answer.triage is None else None
-            return add_preface(turn, warning) if warning else turn
+            return add_preface(turn, summarize_warning(warning)) if warning else turn
         if message.is_symptom_check or interpretation.topic in ("not-health", "general-question"):
             return ask_intent(dialog, context.patient)
     answer = answer_conversation(interpretation, context)

@@ -60,10 +60,13 @@ def check_breed_name(breed_name: str) -> str:
     return breed_name
 
 
+BreedName = Annotated[str, AfterValidator(check_breed_name)]
+
+
 class RiskNote(DataModel):
     """A cited health risk. `{breeds}` in `text` is replaced by the plural of the pet's breed."""
 
-    breeds: tuple[Annotated[str, AfterValidator(check_breed_name)], ...]
+    breeds: tuple[BreedName, ...]
     complaints: tuple[str, ...] = ()
     text: str
     sources: tuple[PublicationId, ...] = Field(min_length=1)
@@ -72,6 +75,20 @@ class RiskNote(DataModel):
 @cache
 def load_risk_notes() -> list[RiskNote]:
     return load_entries("breeds/risk-notes.yaml", RiskNote)
+
+
+class Predisposition(DataModel):
+    """`problems` completes the sentence "Beagles are prone to ..."."""
+
+    breeds: tuple[BreedName, ...]
+    problems: str
+
+
+@cache
+def load_predispositions() -> dict[str, str]:
+    """Return the problems of each breed, by its name."""
+    entries = load_entries("breeds/predispositions.yaml", Predisposition)
+    return {name: entry.problems for entry in entries for name in entry.breeds}
 
 
 def normalize_name(text: str) -> str:

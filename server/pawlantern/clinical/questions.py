@@ -6,14 +6,20 @@ from operator import attrgetter
 
 from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.care_topics import TopicMatch, build_topic_answer, find_topic
+from pawlantern.clinical.care_topics.composition import is_covered, merge_answers
 from pawlantern.clinical.care_topics.examples import index_examples
 from pawlantern.clinical.care_topics.lookups import (
     add_lab_history,
     answer_analyte_question,
     answer_breed_question,
 )
-from pawlantern.clinical.care_topics.matching import compile_rules, find_rule_matches
+from pawlantern.clinical.care_topics.matching import (
+    MAX_SHORT_TEXT_LENGTH,
+    compile_rules,
+    find_rule_matches,
+)
 from pawlantern.clinical.care_topics.products import add_product_notes
+from pawlantern.clinical.care_topics.question_forms import split_questions
 from pawlantern.clinical.care_topics.similarity import index_topics
 from pawlantern.clinical.care_topics.substance_answers import (
     add_substance_notes,
@@ -25,7 +31,7 @@ from pawlantern.clinical.care_topics.substance_answers import (
 from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.pet_intake.vocabulary import get_words
-from pawlantern.clinical.substances import index_name_lengths
+from pawlantern.clinical.substances import Verdict, index_name_lengths
 from pawlantern.clinical.terms import Species
 from pawlantern.clinical.wording import fill_placeholders
 
@@ -79,7 +85,7 @@ def answer_question(text: str, context: PetContext) -> Answer | None:
         return Answer(HUMAN_HEALTH_REPLY)
     text = replace_pet_name(text, context.patient)
     subject = choose_subject(text, context.patient)
-    answer = find_answer(text, replace(context, patient=subject))
+    answer = answer_each_question(text, replace(context, patient=subject))
     is_this_pet = subject.name == context.patient.name
     return add_lab_history(answer, text, context) if answer and is_this_pet else answer
 
@@ -88,11 +94,24 @@ def answer_unknown_question(text: str, context: PetContext) -> Answer:
     """Return a decline when `text` is not about a pet, and otherwise say that it is not known."""
     if is_about_other_species(text):
         return Answer(OTHER_SPECIES_REPLY)
-    is_about_pet = has_term(replace_pet_name(text, context.patient), "$pet")
+    is_about_pet = has_term(replace_pet_name(text, context.patient), "$pet, $pet_care")
     # A bare "what is leishmaniasis?" names no pet, but may well be about one.
     is_definition = has_term(text, "what is, what are, whats") and len(text.split()) <= 4
     reply = UNKNOWN_REPLY if is_about_pet or is_definition else OUT_OF_SCOPE_REPLY
     return Answer(fill_placeholders(reply, context.patient))
+
+
+def answer_each_question(text: str, context: PetContext) -> Answer | None:
+    """Answer `text`, and also a second question in it that the first answer does not cover."""
+    answer = find_answer(text, context)
+    questions = split_questions(text)
+    if answer is None or len(questions) < 2 or len(text) > MAX_SHORT_TEXT_LENGTH:
+        return answer
+    for question in questions:
+        other_answer = find_answer(question, context)
+        if other_answer and not is_covered(other_answer, answer):
+            return merge_answers(answer, other_answer)
+    return answer
 
 
 def find_answer(text: str, context: PetContext) -> Answer | None:
@@ -114,7 +133,14 @@ def find_answer(text: str, context: PetContext) -> Answer | None:
     if not topic_match:
         return None
     answer = add_product_notes(build_topic_answer(topic_match.topic, text, context), text)
-    return add_substance_notes(answer, substances, context.patient)
+    # A topic whose rules name a substance gives its own verdict, unless the substance is toxic.
+    other_substances = [
+        match
+        for match in substances
+        if match.verdict is Verdict.TOXIC
+        or not topic_match.topic.has_rule_term(match.substance.name)
+    ]
+    return add_substance_notes(answer, other_substances, context.patient)
 
 
 def find_topic_for_patient(text: str, patient: Patient) -> TopicMatch | None:

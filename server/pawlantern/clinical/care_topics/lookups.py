@@ -4,8 +4,9 @@ import re
 from dataclasses import replace
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
-from pawlantern.clinical.breeds import find_breed, get_risk_statements
-from pawlantern.clinical.care_topics.matching import get_question_text
+from pawlantern.clinical.breeds import find_breed, get_risk_statements, load_predispositions
+from pawlantern.clinical.care_topics.composition import build_advice
+from pawlantern.clinical.care_topics.question_forms import get_question_text
 from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.lab_values import Analyte, find_analyte
@@ -15,16 +16,16 @@ BREED_RISK_CUE = (
     "prone to, predisposed, health problem, health issue, health risk, health concern, "
     "common problem, common issue, common illness*, healthy breed, unhealthy, what problem, "
     "what illness*, what disease, what condition, breed _ watch, watch _ breed, breed risk, "
-    "health wise"
+    "health wise, are _ healthy, known for, suffer from, look out for, watch out for, get ill"
 )
 MAX_RISK_NOTE_COUNT = 4
 BREED_STEP = (
     "These are risks across the breed, not a prediction for one pet. Ask your vet which checks "
-    "are worth doing, and keep to a lean weight."
+    "are worth doing, and keep to a lean weight. Before buying, ask for the parents’ health tests."
 )
 LAB_CUE = (
     "high, low, raised, elevated, level, result, value, reading, count, mean, bloodwork, "
-    "blood test, blood work, bloods, lab report, urinalysis"
+    "blood test, blood work, bloods, lab report, urinalysis, what is, whats, what are"
 )
 # These are lab values only in a message that mentions a test.
 EVERYDAY_WORDS = "sodium, calcium, potassium, magnesium, phosphorus, protein, cholesterol, folate"
@@ -44,15 +45,17 @@ def answer_breed_question(text: str, patient: Patient) -> Answer | None:
         return None
     is_about_own_breed = has_term(text, "breed, he prone, she prone")
     breed = find_breed(text) or (find_breed(patient.breed) if is_about_own_breed else None)
-    if not breed or not (risks := get_risk_statements(breed)):
+    if not breed:
         return None
-    return Answer(
-        text=f"Here is what studies have found in {breed.plural_name}.",
-        sections=(
-            Section(SectionKind.REASONS, tuple(risks[:MAX_RISK_NOTE_COUNT])),
-            Section(SectionKind.NEXT_STEPS, (Statement(BREED_STEP, tone=StatementTone.DO),)),
-        ),
-        is_health_advice=True,
+    risks, problems = get_risk_statements(breed), load_predispositions().get(breed.name)
+    if not risks and not problems:
+        return None
+    return build_advice(
+        f"{breed.plural_name} are prone to {problems}."
+        if problems
+        else f"Here is what studies have found in {breed.plural_name}.",
+        risks[:MAX_RISK_NOTE_COUNT],
+        [Statement(BREED_STEP, tone=StatementTone.DO)],
     )
 
 
@@ -82,15 +85,8 @@ def answer_analyte_question(text: str) -> Answer | None:
     facts = tuple(
         Statement(f"{label}: {meaning}") for label, meaning in meanings.items() if meaning
     )
-    sections = (
-        Section(SectionKind.REASONS, facts),
-        Section(SectionKind.NEXT_STEPS, (Statement(LAB_STEP, tone=StatementTone.DO),)),
-    )
-    return Answer(
-        text=f"{analyte.name}: {analyte.description}",
-        sections=tuple(section for section in sections if section.statements),
-        is_health_advice=True,
-    )
+    steps = [Statement(LAB_STEP, tone=StatementTone.DO)]
+    return build_advice(f"{analyte.name}: {analyte.description}", facts, steps)
 
 
 def add_lab_history(answer: Answer, text: str, context: PetContext) -> Answer:

@@ -11,11 +11,16 @@ from functools import cache
 from pawlantern.clinical.care_topics.examples import (
     ExampleIndex,
     Resemblance,
-    find_content_words,
     index_examples,
 )
+from pawlantern.clinical.care_topics.question_forms import get_question_text
 from pawlantern.clinical.care_topics.similarity import compute_similarities
-from pawlantern.clinical.care_topics.terms import compile_term, has_term, normalize_text
+from pawlantern.clinical.care_topics.terms import (
+    compile_term,
+    find_content_stems,
+    has_term,
+    normalize_text,
+)
 from pawlantern.clinical.care_topics.topics import CareTopic, load_topics
 from pawlantern.clinical.terms import Species
 
@@ -23,6 +28,7 @@ TERM_SCORE = 2.0
 STRONG_MATCH_BONUS = 5.0
 # For a rule that matches in the sentences that ask, rather than in the background story.
 QUESTION_BONUS = 1.5
+MIN_SPECIFIC_SCORE = 2 * TERM_SCORE + STRONG_MATCH_BONUS + QUESTION_BONUS
 # Break ties in favor of a subject that is repeated, and then of the longer phrase.
 REPEAT_BONUS = 0.4
 CHARACTER_BONUS = 0.01
@@ -34,6 +40,8 @@ MIN_STRONG_MATCH_SIMILARITY = 0.08
 SIMILARITY_WEIGHT = 80
 # In a short text, the similarity to a topic's examples ranks the topics whose rules match.
 CENTROID_WEIGHT = 15
+# Below this similarity, a rule that is not strong has matched a word in another sense.
+MIN_CENTROID_SIMILARITY = 0.07
 # A topic with no matching rule needs a paraphrase among its examples, or a clear lead.
 MIN_PARAPHRASE_SIMILARITY = 0.6
 MIN_CENTROID_LEAD = 0.27
@@ -43,11 +51,6 @@ EXAMPLE_MATCH_SCORE = 3.5
 MIN_CONTENT_WORD_COUNT = 2
 # From this similarity, an example counts as a strong rule, and a negative that names no pet vetoes.
 MIN_DUPLICATE_SIMILARITY = 0.8
-
-SENTENCE = re.compile(r"[^.!?\n]+[.!?]*")
-QUESTION_SENTENCE = re.compile(
-    r"\?|^\W*(?:how|what|when|why|which|is|are|can|could|should|do|does|any)\b", re.IGNORECASE
-)
 
 
 @dataclass(frozen=True)
@@ -63,16 +66,19 @@ class TopicMatch:
     score: float
 
     @property
+    def is_strong(self) -> bool:
+        return self.score >= TERM_SCORE + STRONG_MATCH_BONUS
+
+    @property
     def min_similarity(self) -> float:
-        is_strong = self.score >= TERM_SCORE + STRONG_MATCH_BONUS
-        return MIN_STRONG_MATCH_SIMILARITY if is_strong else MIN_SIMILARITY
+        return MIN_STRONG_MATCH_SIMILARITY if self.is_strong else MIN_SIMILARITY
 
 
 @cache
 def compile_rules() -> list[Rule]:
     rules = []
     for topic in load_topics():
-        for rule_texts, bonus in ((topic.match, 0), (topic.strong_match, STRONG_MATCH_BONUS)):
+        for rule_texts, bonus in ((topic.match, 0), (topic.strong_rules, STRONG_MATCH_BONUS)):
             for rule_text in rule_texts:
                 terms = tuple(compile_term(term) for term in rule_text.split(" + "))
                 rules.append(Rule(topic, terms, len(terms) * TERM_SCORE + bonus))
@@ -103,11 +109,6 @@ def score_rule(rule: Rule, text: str, question_text: str) -> float:
         + REPEAT_BONUS * repeat_count
         + CHARACTER_BONUS * len("".join(phrases))
     )
-
-
-def get_question_text(text: str) -> str:
-    """Return the sentences of `text` that ask something, or all of it when none does."""
-    return " ".join(filter(QUESTION_SENTENCE.search, SENTENCE.findall(text))) or text
 
 
 def find_rule_matches(text: str, species: Species | None) -> list[TopicMatch]:
@@ -148,8 +149,13 @@ def choose_short_text_match(
     nearest_similarity = max(MIN_DUPLICATE_SIMILARITY, *resemblance.to_nearest_example.values())
     if resemblance.to_nearest_negative > nearest_similarity and not has_term(text, "$pet"):
         return None
+    matches = [
+        match
+        for match in matches
+        if match.is_strong or resemblance.to_centroid[match.topic.id] >= MIN_CENTROID_SIMILARITY
+    ]
     # One word, as in "can you hear me", resembles an example too easily.
-    has_enough_words = len(find_content_words(text)) >= MIN_CONTENT_WORD_COUNT
+    has_enough_words = len(find_content_stems(text)) >= MIN_CONTENT_WORD_COUNT
     example_match = find_example_match(resemblance, species) if has_enough_words else None
     return max(
         [*matches, example_match] if example_match else matches,
@@ -173,6 +179,12 @@ def find_topic(text: str, species: Species | None) -> TopicMatch | None:
     if len(text) > MAX_SHORT_TEXT_LENGTH:
         return choose_long_text_match(matches, text)
     return choose_short_text_match(matches, text, species, index_examples())
+
+
+def has_specific_topic(text: str, species: Species | None) -> bool:
+    """Return whether the topic of `text` matches by a strong rule of two or more terms."""
+    match = find_topic(text, species)
+    return match is not None and match.score >= MIN_SPECIFIC_SCORE
 
 
 def compute_example_similarity(text: str, species: Species | None) -> float:

@@ -3,8 +3,8 @@
 from functools import cache
 
 from pawlantern.clinical.answers import Answer, Statement
+from pawlantern.clinical.care_topics.composition import prepend_facts
 from pawlantern.clinical.care_topics.terms import has_term, normalize_text
-from pawlantern.clinical.care_topics.topics import prepend_facts
 from pawlantern.clinical.data_files import DataModel, load_entries
 
 

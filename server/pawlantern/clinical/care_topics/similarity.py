@@ -6,10 +6,8 @@ from functools import cache
 from scipy.sparse import csr_matrix
 from sklearn.feature_extraction.text import ENGLISH_STOP_WORDS, TfidfVectorizer
 
+from pawlantern.clinical.care_topics.terms import STEM_LENGTH
 from pawlantern.clinical.care_topics.topics import CareTopic, load_topics
-
-# Words are cut to this length, so that "vaccine" and "vaccination" are one term.
-STEM_LENGTH = 6
 
 
 def split_stems(text: str) -> list[str]:
@@ -19,7 +17,8 @@ def split_stems(text: str) -> list[str]:
 
 def get_topic_text(topic: CareTopic) -> str:
     statements = (*topic.openings, *topic.facts, *topic.steps, *topic.go_now)
-    return " ".join([topic.id, *topic.match, *topic.strong_match, *(s.text for s in statements)])
+    texts = [item.text for item in statements] + [item.text for item in topic.direct_answers]
+    return " ".join([topic.id, *topic.match, *topic.strong_rules, *texts])
 
 
 @cache

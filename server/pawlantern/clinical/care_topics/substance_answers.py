@@ -4,10 +4,11 @@ from dataclasses import replace
 
 from rapidfuzz import fuzz
 
-from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement, StatementTone
-from pawlantern.clinical.care_topics.matching import MAX_SHORT_TEXT_LENGTH, get_question_text
+from pawlantern.clinical.answers import Answer, Statement, StatementTone
+from pawlantern.clinical.care_topics.composition import build_advice, prepend_facts
+from pawlantern.clinical.care_topics.matching import MAX_SHORT_TEXT_LENGTH
+from pawlantern.clinical.care_topics.question_forms import get_question_text
 from pawlantern.clinical.care_topics.terms import has_term
-from pawlantern.clinical.care_topics.topics import prepend_facts
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.phrases import join_words
 from pawlantern.clinical.substances import SubstanceKind, SubstanceMatch, Verdict, find_substances
@@ -40,7 +41,7 @@ OPENINGS_BY_KIND = {
 TREAT_STEPS = (
     DataStatement(text="Keep all treats and extras to about 10% of {their} daily calories."),
     DataStatement(
-        text="As many as 59% of dogs and cats are overweight, so go easy.",
+        text="Extra weight can shorten a pet’s life, so take treat calories out of meals.",
         sources=("brooks-2014-aaha-weight-management",),
     ),
 )
@@ -137,20 +138,13 @@ def build_substance_answer(matches: list[SubstanceMatch], patient: Patient) -> A
     if get_opening(matches[0]) == HARMLESS_FOOD_OPENING:
         steps = TREAT_STEPS
     go_now_text = GO_NOW_TEXTS.get(matches[0].verdict)
-    sections = (
-        Section(SectionKind.REASONS, list_facts(matches, patient)),
-        Section(SectionKind.NEXT_STEPS, render_statements(steps, patient)),
-        Section(
-            SectionKind.GO_NOW,
-            (Statement(fill_placeholders(go_now_text, patient)),) if go_now_text else (),
-        ),
+    answer = build_advice(
+        text,
+        list_facts(matches, patient),
+        render_statements(steps, patient),
+        [Statement(fill_placeholders(go_now_text, patient))] if go_now_text else [],
     )
-    return Answer(
-        text=text,
-        sections=tuple(section for section in sections if section.statements),
-        is_health_advice=True,
-        offers_poison_line=matches[0].verdict is Verdict.TOXIC,
-    )
+    return replace(answer, offers_poison_line=matches[0].verdict is Verdict.TOXIC)
 
 
 def add_substance_notes(answer: Answer, matches: list[SubstanceMatch], patient: Patient) -> Answer:
@@ -172,7 +166,7 @@ def add_substance_notes(answer: Answer, matches: list[SubstanceMatch], patient: 
 
 
 def list_facts(matches: list[SubstanceMatch], patient: Patient) -> tuple[Statement, ...]:
-    """Return one group's statements, or of several groups the first one and any warning."""
+    """Return one group's statements, or of several groups the first one and the warnings."""
     matches_by_group = {match.substance.group.id: match for match in matches}
     if len(matches_by_group) == 1:
         return matches[0].render_statements(patient)
@@ -181,5 +175,7 @@ def list_facts(matches: list[SubstanceMatch], patient: Patient) -> tuple[Stateme
         name = match.substance.name
         first, *others = match.render_statements(patient)
         facts.append(Statement(f"{name[0].upper()}{name[1:]}: {first.text}", first.sources))
-        facts += [statement for statement in others if statement.tone is StatementTone.AVOID]
+        is_toxic = match.verdict is Verdict.TOXIC
+        warnings = [statement for statement in others if statement.tone is StatementTone.AVOID]
+        facts += others[:1] if is_toxic else warnings
     return tuple(facts)

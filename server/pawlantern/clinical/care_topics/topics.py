@@ -5,7 +5,8 @@ from functools import cache
 
 from pydantic import Field
 
-from pawlantern.clinical.answers import Answer, Section, SectionKind, Statement
+from pawlantern.clinical.answers import Answer, Statement
+from pawlantern.clinical.care_topics.composition import build_advice, remove_repeats
 from pawlantern.clinical.care_topics.estimates import Estimate, build_estimate
 from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import Patient, PetContext
@@ -19,6 +20,8 @@ from pawlantern.clinical.wording import (
     render_statements,
 )
 
+MAX_DIRECT_ANSWER_COUNT = 2
+
 
 class DirectAnswer(DataModel):
     """A reply to one question within a topic. All the terms of the rule `asked` must occur."""
@@ -26,6 +29,8 @@ class DirectAnswer(DataModel):
     asked: str
     text: Template
     when: PatientCondition = PatientCondition()
+    # Whether `asked` is also a strong rule of the topic.
+    selects_topic: bool = False
 
     def applies_to(self, question: str, patient: Patient) -> bool:
         terms = self.asked.split(" + ")
@@ -39,7 +44,7 @@ class CareTopic(DataModel):
     species: Species | None = None
     match: tuple[str, ...] = ()
     strong_match: tuple[str, ...] = ()
-    # The first one that applies leads the answer, and the opening then becomes the first fact.
+    # The first one that applies leads the answer. A second one and the opening become facts.
     direct_answers: tuple[DirectAnswer, ...] = ()
     # The first one that applies to the pet opens the answer.
     openings: tuple[DataStatement, ...] = Field(min_length=1)
@@ -47,6 +52,16 @@ class CareTopic(DataModel):
     facts: tuple[DataStatement, ...] = ()
     steps: tuple[DataStatement, ...] = ()
     go_now: tuple[DataStatement, ...] = ()
+    offers_poison_line: bool = False
+
+    @property
+    def strong_rules(self) -> tuple[str, ...]:
+        direct_rules = (item.asked for item in self.direct_answers if item.selects_topic)
+        return (*self.strong_match, *direct_rules)
+
+    def has_rule_term(self, name: str) -> bool:
+        rules = (*self.match, *self.strong_rules)
+        return any(has_term(name, term) for rule in rules for term in rule.split(" + "))
 
     def is_for(self, species: Species | None) -> bool:
         return species is None or self.species in (None, species)
@@ -59,27 +74,19 @@ def load_topics() -> list[CareTopic]:
 
 def build_topic_answer(topic: CareTopic, question: str, context: PetContext) -> Answer:
     patient = context.patient
+    direct_answers = [
+        Statement(fill_placeholders(item.text, patient))
+        for item in topic.direct_answers
+        if item.applies_to(question, patient)
+    ]
     opening, *_ = render_statements(topic.openings, patient)
-    direct = next(
-        (item for item in topic.direct_answers if item.applies_to(question, patient)), None
-    )
-    facts = render_statements(topic.facts, patient)
+    lead, *other_openings = (*direct_answers[:MAX_DIRECT_ANSWER_COUNT], opening)
     estimates = build_estimate(topic.estimate, context) if topic.estimate else ()
-    sections = (
-        Section(SectionKind.REASONS, estimates + ((opening, *facts) if direct else facts)),
-        Section(SectionKind.NEXT_STEPS, render_statements(topic.steps, patient)),
-        Section(SectionKind.GO_NOW, render_statements(topic.go_now, patient)),
+    facts = (*estimates, *other_openings, *render_statements(topic.facts, patient))
+    answer = build_advice(
+        lead.text,
+        remove_repeats(facts, lead.text),
+        remove_repeats(render_statements(topic.steps, patient), lead.text),
+        render_statements(topic.go_now, patient),
     )
-    return Answer(
-        text=fill_placeholders(direct.text, patient) if direct else opening.text,
-        sections=tuple(section for section in sections if section.statements),
-        is_health_advice=True,
-    )
-
-
-def prepend_facts(answer: Answer, facts: tuple[Statement, ...]) -> Answer:
-    other_sections = [item for item in answer.sections if item.kind is not SectionKind.REASONS]
-    for section in answer.sections:
-        if section.kind is SectionKind.REASONS:
-            facts += section.statements
-    return replace(answer, sections=(Section(SectionKind.REASONS, facts), *other_sections))
+    return replace(answer, offers_poison_line=topic.offers_poison_line)

@@ -3,7 +3,8 @@
   alternatives: >-
     can, cant, could, should, shouldnt, damage, deal with, share, help, work, safe*, unsafe, ok, okay, alright, fine, bad, good, better, healthy, toxic*, poison*,
     danger*, harm*, hurt, deadly, kill, allowed, give, giving, feed*, eat, use, risk*, avoid, worry,
-    worried, dose, dosage, how much, how many, what is, whats, why, kill*, lethal, fatal, happen
+    worried, dose, dosage, how much, how many, what is, whats, why, kill*, lethal, fatal, happen,
+    side effect, expect, prescribed, will it, what does, how long, put on, a problem, an issue, treat, snack
 - id: amount
   alternatives: how much, how many, amount, portion, quantity, enough, too much, cups, grams
 - id: baby
@@ -29,6 +30,10 @@
     dog, puppy, puppies, pup, cat, kitten, kitty, pet, vet, he, hes, she, shes, him, his, her, paw,
     fur, tail, breed*, litter, leash, kibble, bark*, meow*, lab, labrador, bulldog, frenchie, pug,
     collie, spaniel, terrier, shepherd, retriever, husky, poodle, dachshund, chihuahua, beagle
+- id: pet_care
+  alternatives: >-
+    safe, toxic, poisonous, side effect, $vaccine, $neuter, $flea, worm*, lead, collar, harness,
+    groom*, treats, chew, disease, syndrome, infection, surgery, blood test, is _ ok, are _ ok
 - id: prevent
   alternatives: prevent*, avoid*, protect*, stop, risk, reduce
 - id: sign
@@ -70,3 +75,7 @@
   alternatives: poo, poop, pooing, pooping, stool, feces, faeces, turd, shit
 - id: teeth
   alternatives: teeth, tooth, plaque, tartar, gum
+- id: small_pet
+  alternatives: rabbit, bunny, hamster, guinea pig, gerbil, budgie, parakeet, parrot, ferret
+- id: parasite_preventive
+  alternatives: $flea, $parasite_product, heartworm, heartgard, interceptor, wormer, dewormer, worming

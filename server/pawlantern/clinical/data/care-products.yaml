@@ -7,11 +7,15 @@
   description: a flea and tick spot-on for dogs only. Its permethrin can kill a cat.
 - names: [Bravecto, NexGard, Simparica, Credelio]
   description: a prescription flea and tick medicine of the isoxazoline class.
+- names: [Simparica Trio, NexGard Plus, NexGard Spectra]
+  description: a monthly tablet that covers heartworm and some gut worms as well as fleas and ticks.
+- names: [Advocate, Advantage Multi]
+  description: a monthly prescription spot-on for fleas, mites and several worms. It doesn’t cover ticks or tapeworms.
 - names: [Seresto]
   description: a flea and tick collar. Fakes are common, so buy it from a vet or an authorized seller.
 - names: [Capstar]
   description: a tablet that kills adult fleas for about a day, with no lasting protection.
-- names: [Heartgard]
+- names: [Heartgard, Interceptor]
   description: a monthly prescription heartworm preventive. It doesn’t cover fleas or ticks.
 - names: [Drontal, Milbemax, Panacur]
   description: a wormer that is dosed by species and weight.

@@ -20,7 +20,8 @@ ADVICE_REQUEST = re.compile(
     r"\b(can|could|should|shall) (i|we|s?he|dogs|cats) (give|feed|use|have|eat|take|get|be|weigh)\b"
     r"|\bhow (do|can|should|to)\b|\bhow often (do|should)\b|\bis it (ok|okay|safe|normal|bad)\b"
     r"|\bwhat does .* mean|^what('s| is| are) (an? )?(?!(his|her|my|the)\b)[\w-]+\W*$"
-    r"|\b(do|does) (dogs|cats|puppies|kittens)\b"
+    r"|\b(do|does) (dogs|cats|puppies|kittens)\b|\b(will|would) (it|that|they|s?he)\b"
+    r"|\bcan you prescribe\b|\bside effects?\b|\bshould (i|we)\b|\bworth\b"
 )
 SCHEDULE_REQUEST = re.compile(r"\bnext\b|due\b")
 MONTH_NAME = re.compile(rf"\b(?:in|since|from|last) ({'|'.join(month_name[1:])})\b", re.IGNORECASE)

@@ -5,7 +5,14 @@ from dataclasses import replace
 from functools import cache
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind
-from pawlantern.clinical.care_topics.matching import QUESTION_SENTENCE, compute_example_similarity
+from pawlantern.clinical.care_topics.composition import get_statements
+from pawlantern.clinical.care_topics.matching import compute_example_similarity, has_specific_topic
+from pawlantern.clinical.care_topics.question_forms import (
+    PERMISSION_REQUEST,
+    URGENCY_REQUEST,
+    is_care_request,
+    is_question,
+)
 from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.data_files import DataModel, load_entries
@@ -15,7 +22,7 @@ from pawlantern.clinical.protocols import build_cannot_reach_vet_answer
 from pawlantern.clinical.protocols.catalog import load_red_flags
 from pawlantern.clinical.protocols.triage_answer import build_go_now_signs
 from pawlantern.clinical.questions import answer_question, answer_unknown_question
-from pawlantern.clinical.triage.interpretation import QUESTION_TOPICS, Interpretation
+from pawlantern.clinical.triage.interpretation import MISSED_DOSE, QUESTION_TOPICS, Interpretation
 from pawlantern.clinical.triage.patterns import PatternList
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.wording import Template, fill_placeholders
@@ -26,10 +33,20 @@ MIN_REMARK_SIMILARITY = 0.3
 MIN_REPORT_SIMILARITY = 0.55
 MIN_OVERRULED_WORD_COUNT = 5
 OWN_REPLY_TOPICS = ("small-talk", "cannot-reach-vet")
-PERMISSION_REQUEST = re.compile(
-    r"\b(can|could|should|shall|do) (i|we) |\b(ok|okay|safe|alright) (if|to)\b", re.IGNORECASE
-)
 WARNING = re.compile(r"Never |Don’t |Keep .* away |Use .* only as ")
+# A message that affirms one of these concepts is triaged, whatever it asks.
+SIGN_CONCEPTS = (
+    *("VOMITING", "RETCHING", "DIARRHOEA", "NOT_EATING", "NOT_DRINKING", "LETHARGIC", "WEAK"),
+    *("UNSTEADY", "TREMBLING", "JERKING", "PANTING", "COUGHING", "LIMPING", "STRAINING"),
+    *("THIRSTY", "WEIGHT_LOSS", "SWOLLEN", "BLOOD", "DISCHARGE", "FALL_OR_BLOW", "ATTACKED"),
+    *("SWALLOWED_OBJECT", "UNKNOWN_INGESTION"),
+)
+# Complaints that are usually no illness, so that a question about one is a care question.
+NORMAL_FINDINGS = (
+    *("normal-anatomy", "normal-behaviour", "reverse-sneeze-hiccup", "dreaming", "stress-mild"),
+    *("teething-shedding", "healthy-puppy-kitten", "healthy-senior", "skunk-dirt-grooming"),
+    *("eye-ear-normal", "gas-tummy-noises", "hairball"),
+)
 
 
 class SmallTalk(DataModel):
@@ -72,28 +89,67 @@ def resembles_care_question(interpretation: Interpretation, context: PetContext)
     return is_candidate and compute_example_similarity(reading.text, species) >= min_similarity
 
 
-def find_care_answer(interpretation: Interpretation, context: PetContext) -> Answer | None:
-    """Answer a short message that asks about the history or about care, whatever its intent.
-
-    A long post mentions care topics only in passing.
-    """
+def reports_sign(interpretation: Interpretation) -> bool:
+    """Return whether the rules, rather than the classifier, find a sign or an exposure."""
     reading = interpretation.reading
-    if reading.is_long:
-        return None
+    is_exposed = bool(reading.substances) and reading.has_affirmed("MOUTHED")
+    has_sign_concept = any(map(reading.has_affirmed, SIGN_CONCEPTS))
+    has_rule_hit = interpretation.has_visit_sign or bool(interpretation.affirmed_hits)
+    return is_exposed or has_sign_concept or has_rule_hit
+
+
+def names_preventive(interpretation: Interpretation) -> bool:
+    return has_term(interpretation.reading.text, "$parasite_preventive")
+
+
+def reports_missed_treatment(interpretation: Interpretation) -> bool:
+    """Return whether a dose was missed, other than one of a routine parasite preventive."""
+    return interpretation.reports_missed_dose and not names_preventive(interpretation)
+
+
+def is_about_care(interpretation: Interpretation, context: PetContext) -> bool:
+    """Return whether a question that the classifier takes for a symptom report is about care."""
+    text, complaint = interpretation.reading.text, interpretation.complaint
+    return (
+        is_care_request(text)
+        or complaint in NORMAL_FINDINGS
+        or (complaint == MISSED_DOSE and names_preventive(interpretation))
+        or (has_specific_topic(text, context.patient.species) and not URGENCY_REQUEST.search(text))
+    )
+
+
+def is_care_question(interpretation: Interpretation, context: PetContext) -> bool:
+    reading = interpretation.reading
+    is_asking = is_question(reading.text) and interpretation.topic not in OWN_REPLY_TOPICS
     is_harmless = interpretation.possible_emergency is None
-    # "Is garlic ok" has no question mark and no pronoun.
-    is_bare_question = QUESTION_SENTENCE.match(reading.text) and not interpretation.reports_symptom
-    is_question = interpretation.topic not in OWN_REPLY_TOPICS and (
-        interpretation.may_be_care_question or is_bare_question
+    has_no_sign = is_harmless and not reports_sign(interpretation)
+    if reading.is_long:
+        # A long post mentions care topics in passing, and may bury a symptom among them.
+        return is_asking and has_no_sign and not interpretation.reports_symptom
+    if is_asking and (not interpretation.reports_symptom or interpretation.may_be_care_question):
+        return True
+    if is_question(reading.text) and has_no_sign and is_about_care(interpretation, context):
+        return True
+    return is_harmless and resembles_care_question(interpretation, context)
+
+
+def find_care_answer(interpretation: Interpretation, context: PetContext) -> Answer | None:
+    """Answer a message that asks about the history or about care, whatever its intent."""
+    reading = interpretation.reading
+    is_care = is_care_question(interpretation, context)
+    is_history_question = is_care and interpretation.topic == "history-question"
+    is_recall = (is_history_question and not interpretation.reports_symptom) or (
+        interpretation.possible_emergency is None
+        and is_recall_question(reading.text, context.patient)
     )
-    is_recall = (is_question and interpretation.topic == "history-question") or (
-        is_harmless and is_recall_question(reading.text, context.patient)
-    )
-    if is_recall and (answer := answer_history_question(reading.text, context)):
+    is_short_recall = is_recall and not reading.is_long
+    if is_short_recall and (answer := answer_history_question(reading.text, context)):
         return answer
-    if is_question or (is_harmless and resembles_care_question(interpretation, context)):
+    if is_care:
         return answer_question(reading.text, context)
-    return None
+    # The classifier takes a dangerous plan for a poisoning. The warning says when to go at once.
+    warning = None if reports_sign(interpretation) else find_warning(interpretation, context)
+    return warning if warning and get_statements(warning, SectionKind.GO_NOW) else None
 
 
 def answer_topic(interpretation: Interpretation, context: PetContext) -> Answer:
@@ -128,10 +184,17 @@ def answer_conversation(interpretation: Interpretation, context: PetContext) -> 
     return replace(answer, sections=(*answer.sections, Section(SectionKind.GO_NOW, signs)))
 
 
-def find_warning(interpretation: Interpretation, context: PetContext) -> str | None:
-    """Return the warning against what the owner proposes, which must precede any question."""
+def find_warning(interpretation: Interpretation, context: PetContext) -> Answer | None:
+    """Return the answer that warns against what the owner proposes, if there is one."""
     reading = interpretation.reading
     if reading.is_long or not PERMISSION_REQUEST.search(reading.text):
         return None
     answer = answer_question(reading.text, context)
-    return answer.text if answer is not None and WARNING.match(answer.text) else None
+    return answer if answer is not None and WARNING.match(answer.text) else None
+
+
+def summarize_warning(warning: Answer) -> str:
+    """Return the warning with its first reason and its first step, to precede a question."""
+    reasons = get_statements(warning, SectionKind.REASONS)[:1]
+    steps = get_statements(warning, SectionKind.NEXT_STEPS)[:1]
+    return " ".join([warning.text, *(statement.text for statement in reasons + steps)])

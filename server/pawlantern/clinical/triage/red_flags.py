@@ -63,11 +63,13 @@ def match_sign(sign: Sign, reading: Reading, profile: set[str]) -> tuple[Scope, 
 
 
 def get_toxin_complaint(match: Match, reading: Reading) -> str:
-    return next(
+    """Return the complaint of the toxin in `match`. Gum, for one, is no listed toxin for a cat."""
+    complaints = (
         substance.complaint
         for location, substance in reading.substances.items()
         if location[0] in match and get_substance_concept(substance) == "TOXIN"
     )
+    return next(complaints, "suspected-poisoning")
 
 
 def find_rule_hits(reading: Reading) -> list[RuleHit]:

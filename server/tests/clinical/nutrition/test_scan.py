@@ -1,14 +1,14 @@
-import json
 from datetime import date
 
 import pytest
 
-from evaluation.food_labels import DEFAULT_CASE_PATHS, check_case
+from evaluation.case_files import CASE_DIRECTORY, load_cases
+from evaluation.food_labels import check_case
 from pawlantern.clinical.context import LabResult, RecordedAllergy, Weighing
 from pawlantern.clinical.nutrition.scan import assess_food
 from pawlantern.clinical.terms import Species
 
-CASES = [json.loads(line) for path in DEFAULT_CASE_PATHS for line in path.read_text().splitlines()]
+CASES = [case for path in CASE_DIRECTORY.glob("food-labels-*.jsonl") for case in load_cases(path)]
 
 
 def rate_name(name, context):

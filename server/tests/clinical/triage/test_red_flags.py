@@ -110,6 +110,10 @@ def test_every_rule_selects_an_emergency_protocol():
     assert {load_protocols()[complaint].level for complaint in complaints} == {EMERGENCY}
 
 
+def test_swallowed_gum_is_a_suspected_poisoning_in_a_cat(create_chat):
+    assert create_chat(species=Species.CAT).send("she ate a piece of gum").triage is EMERGENCY
+
+
 def test_panting_is_an_emergency_in_a_cat(create_chat):
     assert create_chat(species=Species.CAT).send("she's panting").triage is EMERGENCY
 

@@ -5,11 +5,19 @@
     - $amount, how long, how far, $frequency, need + $walk
     - exercis*, mental stimulation, tire _ out, is bored, seems bored, boredom, enrichment, hyper
     - wear _ out, tire him, tire her, burn off energy, how much activity, round the block, around the block
+  strong_match:
+    - 5 minute rule, five minute rule
   direct_answers:
+    - asked: $young, how long, how far, how much + walk*, exercis*
+      text: Keep walks short and frequent, at {their} own pace. Five minutes per month of age, once or twice a day, is a rough guide.
+      when: {under_age_months: 12}
+    - asked: treadmill
+      text: A treadmill can add exercise if {name} is introduced slowly, never tied on and always supervised. It doesn’t replace sniffing on walks.
+      selects_topic: true
     - asked: rain*, indoor*, inside, mental*
       text: Training games, food puzzles and hiding treats to sniff out will tire {name} indoors.
   openings:
-    - text: A puppy needs short, frequent outings and free play at {their} own pace. Five minutes of walking per month of age, once or twice a day, is a rough guide.
+    - text: Growing joints are easily overloaded, so free play suits a puppy better than long walks. About five minutes of walking per month of age is a rough guide.
       when: {under_age_months: 12}
     - text: Most older dogs do best with two or three shorter, gentle walks every day.
       when: {senior: true}
@@ -34,7 +42,10 @@
     - run, running, jog*, 5 k, 10 k, bike, cycling, hike, hiking + with me, join me, come, beside, old enough, growing, too young, yet
   direct_answers:
     - asked: run*, jog*, bike, hik*
-      text: Not yet. Until {name} has finished growing, keep to short walks and free play.
+      text: Not yet. Keep to short walks and free play for now.
+      when: {under_age_months: 12}
+    - asked: stair*, steps
+      text: Carry a small puppy on long flights of stairs until about 3 to 4 months, then allow slow, supervised use. Limit jumping off furniture.
       when: {under_age_months: 12}
     - asked: run*, jog*, bike, hik*
       text: A healthy adult can run with you, if you build up gradually and avoid the heat. Flat-faced dogs shouldn’t.
@@ -84,8 +95,16 @@
     - lead, leash, harness + walk*, train*, outside, take
     - let* him out, let* her out, let* them out, let* _ kitten out, let* _ cat out
   direct_answers:
+    - asked: neighbours cat, neighbors cat, other cats, strange cat, another cat + flap, cat door, coming in, getting in, comes in
+      text: Fit a microchip cat flap that opens only for {name}, and keep food away from it.
+      selects_topic: true
+    - asked: lead, leash, harness
+      text: Many cats can learn to walk on a well-fitted harness, never a collar. Start indoors with treats, over weeks, and let {name} set the pace.
+    - asked: cat flap, catflap, cat door + teach*, train*, use, using, wont
+      text: Prop the flap open and lure {name} through with treats, lowering it a little each day. Never push {them} through.
+      selects_topic: true
     - asked: when, what age, how old, first time
-      text: Wait until {name} is neutered, fully vaccinated and microchipped, usually at about 6 months, and start with short, supervised outings.
+      text: Wait until {name} is neutered, fully vaccinated and microchipped, usually at about 6 months, and start with short, supervised outings in daylight.
   openings:
     - Cats can live happily indoors if they have enough to do, and are safer there.
   facts:
@@ -93,7 +112,8 @@
       sources: [tan-2020-outdoor-cats]
   steps:
     - do: Provide daily play, climbing space and scratching posts. A catio, or a harness introduced slowly indoors, gives safe time outside.
-    - do: Before any roaming, have {name} neutered, vaccinated and microchipped, which usually means about 6 months old. Wait three to four weeks in a new home, and keep {them} in at night.
+    - do: In a new home, wait three to four weeks. Keep {them} in at night, with flea and worm control up to date.
+    - do: "{name} should be neutered, vaccinated and microchipped before any roaming, usually at about 6 months."
 
 - id: hot-weather
   match:
@@ -108,6 +128,10 @@
     - pavement, asphalt, tarmac, sidewalk + hot, burn*, temperature
     - too warm, too hot, how hot, what temp* + $walk, walkies, outside, out
   direct_answers:
+    - asked: ice bath, wet towel, cold water + cool*, overheat*, heatstroke, hot
+      text: Cold water is safe and best for cooling an overheated dog. Pour it over the body and fan, rather than covering {them} with a wet towel.
+      when: {species: dog}
+      selects_topic: true
     - asked: $sign
       text: Heatstroke shows as heavy panting, drooling, red gums, vomiting, wobbling and collapse. It is an emergency.
     - asked: pavement, sidewalk, asphalt, tarmac, paw
@@ -162,30 +186,38 @@
     - cold + night, sleep*, outside, walk*, weather + $pet
     - heating on, heated bed, heat pad
     - feel the cold, get cold, gets cold, in the cold, is he cold, is she cold, keep _ warm
-    - winter, snow, freezing, sweater, jumper, jacket + $pet
     - too cold, how cold, cold weather, frostbite, hypothermia, need a coat, wear a coat
     - too cold, how cold, snow + $walk, outside
     - need, wear + jumper, sweater, jacket
     - minus, below zero, below freezing, in the snow + go out, walk*, play, outside
+    - winter, snow, freezing + $pet
+    - sweater, jumper, jacket, coat + wear*, winter, cold, buy, put
+  direct_answers:
+    - asked: eat* snow, eat* _ snow
+      text: A little clean snow is harmless, but a lot upsets the stomach, and it can hide road salt or antifreeze.
+      selects_topic: true
+    - asked: coat, jumper, sweater, jacket
+      text: Small, lean, thin-coated, very young and old dogs benefit from a coat in the cold. Thick-coated breeds rarely need one.
+      when: {species: dog}
   openings:
     - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
-  facts:
-    - text: A cat that swallows antifreeze needs the antidote within about three hours.
-      sources: [connally-2010-ethylene-glycol]
-      when: {species: cat}
   steps:
     - do: Use a coat for a small or short-haired dog, dry {them} off afterward, and stay off frozen ponds.
       when: {species: dog}
-    - do: Provide a warm place to sleep indoors, and head in if {name} shivers or lifts {their} paws. Wipe paws after time outside.
-    - avoid: Clean up antifreeze spills, since a few licks can kill.
+    - do: Provide a warm place to sleep indoors, and head in if {name} shivers or lifts {their} paws. Wipe salt and grit off paws after time outside.
     - do: Keep {them} in on freezing nights, and check under the car before starting it.
+      when: {species: cat}
+    - avoid: Clean up antifreeze spills, since a few licks can kill.
+      when: {species: dog}
+    - avoid: Clean up antifreeze spills. A cat that swallows any needs the antidote within about three hours.
+      sources: [connally-2010-ethylene-glycol]
       when: {species: cat}
   go_now:
     - "{name} is cold and weak, confused or no longer shivering."
 
 - id: road-salt
   match:
-    - paw balm, booties, boots
+    - booties, boots + $pet
   strong_match:
     - road salt, ice melt, rock salt, grit, gritted, de icer, deicer, sidewalk salt
     - salt + paw, pavement, sidewalk, road
@@ -217,7 +249,13 @@
   species: dog
   match:
     - swim*, lake, pool, beach, life jacket
+  strong_match:
+    - lake, pond, river, reservoir + swim*, paddl*
   direct_answers:
+    - asked: lake, pond, river, reservoir
+      text: Check for warning signs, and keep {name} out of water with green scum or a strong current. Don’t let {them} drink it.
+    - asked: pool, chlorine
+      text: A well-kept pool is safe for a supervised swim. Show {name} the way out, don’t let {them} drink it, and rinse off afterward.
     - asked: green, algae, scum
       text: Keep {name} out of green or scummy water. Toxic algae can kill within hours.
   openings:
@@ -226,7 +264,22 @@
     - text: Some blue-green algae can kill dogs that swim in or drink the water.
       sources: [backer-2013-blue-green-algae]
   steps:
-    - do: Use a life jacket for a flat-faced, short-legged or new swimmer. Bring fresh water, take breaks, then rinse the coat and dry the ears.
+    - do: Use a life jacket for a flat-faced, short-legged or new swimmer. Bring fresh water and take breaks, since swallowing a lot while playing is dangerous, then rinse the coat and dry the ears.
     - avoid: Don’t let {name} drink sea or pool water, or go near water with scum on it.
   go_now:
     - "{name} coughs, vomits, or is wobbly or breathing hard after swimming."
+
+- id: camping
+  species: dog
+  match:
+    - hike, hiking, trail + bring, pack, need, tips, know
+  strong_match:
+    - camping, campsite, backpacking, caravan
+  openings:
+    - Before a trip outdoors, update {name}’s tick prevention, vaccines, ID tag and microchip details.
+  facts:
+    - text: Some blue-green algae can kill a dog that swims in or drinks the water.
+      sources: [backer-2013-blue-green-algae]
+  steps:
+    - do: Bring water, the usual food and a first-aid kit, and note the nearest emergency vet. Check for ticks and sore paws daily.
+    - avoid: Keep {them} leashed near wildlife and fires, and never leave {them} in a hot tent or car.

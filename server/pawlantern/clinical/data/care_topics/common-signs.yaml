@@ -22,6 +22,12 @@
 - id: vomiting
   match:
     - vomit*, throw up, throwing up, throws up, puke, puking, being sick, yellow bile
+  strong_match:
+    - vomit*, being sick, throwing up + emergency, when to worry, when should i worry, how often is normal
+  direct_answers:
+    - asked: yellow, bile + morning, empty stomach, before breakfast
+      text: Bringing up yellow bile on an empty stomach is often eased by a small bedtime meal. See your vet if it continues.
+      selects_topic: true
   openings:
     - Regular or repeated vomiting isn’t normal and needs a vet. One vomit in an otherwise bright pet is usually harmless.
   facts:
@@ -41,6 +47,8 @@
 - id: diarrhea
   match:
     - diarr*, diarh*, loose stool, soft stool, runny poo*, the runs
+  strong_match:
+    - diarr*, diarh* + emergency, when to worry, when should i worry, see a vet, how long
   openings:
     - Mild diarrhea in a bright adult usually settles in two or three days.
   facts:
@@ -91,8 +99,8 @@
 
 - id: paw-licking
   match:
-    - lick*, chew*, nibbl* + paws, paw, his feet, her feet
     - overgroom*, over groom*
+    - lick*, chew*, nibbl* + paws, his paw, her paw, his feet, her feet
   openings:
     - A little licking is ordinary grooming. Constant licking usually means an itch or pain, rather than a habit.
   facts:
@@ -182,6 +190,8 @@
     - Both testicles usually descend by about 8 weeks, and almost always by 6 months.
   facts:
     - One that stays inside is more likely to twist or become cancerous.
+    - text: An undescended one is most often in the groin, and is more common in dogs than in cats.
+      sources: [yates-2003-cryptorchidism]
   steps:
     - call: If either is missing at 6 months, ask your vet about neutering. The trait is inherited, so don’t breed from him.
 
@@ -191,11 +201,11 @@
   openings:
     - Heat, exercise and dry food raise thirst, but a lasting increase needs a vet, with blood and urine tests.
   facts:
-    - Common causes are kidney disease, diabetes, hormone disorders and, in unspayed females, a womb infection.
+    - Common causes are kidney disease, diabetes, thyroid or other hormone disorders and, in unspayed females, a womb infection.
     - text: Drinking and urinating more than usual can be a sign of kidney disease.
       sources: [oneill-2013-chronic-kidney-disease-dogs]
       when: {species: dog}
-    - text: Screening found hidden disease in 21% of seemingly healthy cats aged 7 or older.
+    - text: Kidney disease and an overactive thyroid are often found in older cats that seem well.
       sources: [mortier-2024-older-cat-screening]
       when: {species: cat}
   steps:
@@ -221,3 +231,25 @@
     - avoid: Don’t scold {name} or restrict water. Change any diaper often.
   go_now:
     - "{name} strains and passes little or no urine."
+
+- id: constipation
+  strong_match:
+    - constipat*, megacolon
+    - constipat* + oil, pumpkin, laxative, miralax, milk, give, help, remed*
+  direct_answers:
+    - asked: megacolon
+      text: In megacolon, the bowel is stretched and can’t push stool out, causing severe constipation. It needs lifelong diet and medicine, and sometimes surgery.
+    - asked: oil, milk, butter
+      text: Don’t give oil or milk for constipation. They upset the stomach, and oil can be inhaled.
+  openings:
+    - Constipation shows as straining, small hard stools or none for two days. More water, wet food and exercise help a mild case.
+  facts:
+    - text: It is more likely in older or overweight cats and those with kidney disease.
+      sources: [benjamin-2020-constipation-cats]
+      when: {species: cat}
+  steps:
+    - do: A little plain canned pumpkin can add fiber.
+    - avoid: Give a laxative only on your vet’s advice, and never a human enema, which can be fatal.
+    - call: See your vet after two days with no stool, or if it keeps coming back.
+  go_now:
+    - "{name} strains and passes little or no urine, which looks similar, or is vomiting."

@@ -16,16 +16,22 @@
   strong_match:
     - breeder + health test*, choose, choosing, reputable, responsible, good, ask
     - puppy farm, puppy mill, kitten farm, backyard breeder
+  direct_answers:
+    - asked: merle + breed*, two, double
+      text: Never breed two merles together. About a quarter of the puppies are double merles, which are often deaf or blind.
+      selects_topic: true
+    - asked: teacup, micro puppy
+      text: “Teacup” pets are bred to be abnormally small, and are prone to low blood sugar, fragile bones and liver, heart and dental problems.
+      selects_topic: true
+    - asked: mutt, mixed breed, crossbreed, mongrel, doodle + healthier
+      text: Crossbreeds have fewer of some inherited diseases, but aren’t always healthier. The parents’ health matters most.
+      selects_topic: true
   openings:
     - A good breeder shows you the mother with the litter, and the parents’ health test certificates.
   facts:
     - The tests depend on the breed, and commonly cover hips, elbows, eyes, heart and DNA. Ask me what a specific breed is prone to.
-    - text: Popular poodle crosses were neither healthier nor sicker overall than their parent breeds.
-      sources: [bryson-2024-poodle-crosses]
-      when: {species: dog}
-    - text: A cat without a known gene variant can still develop heart disease.
-      sources: [mary-2010-maine-coon-cardiomyopathy]
-      when: {species: cat}
+    - text: Life expectancy varies widely between breeds, so look into a breed’s health before choosing.
+      sources: [teng-2022-dog-life-tables, teng-2024-cat-life-tables]
   steps:
     - do: Don’t take a puppy or kitten home before 8 weeks, and book a vet check in the first days.
     - avoid: Walk away from a seller who offers delivery, has many litters or has no vaccine records.
@@ -45,6 +51,17 @@
   match:
     - collar + wear, put, tight, safe, bell, need, fit, should
     - id tag, collar or harness, harness or collar
+  direct_answers:
+    - asked: retractable, flexi lead, extendable lead, extending lead
+      text: Retractable leashes give little control near roads, reward pulling and can cause cuts. A fixed leash or a long line on a harness is safer.
+      selects_topic: true
+    - asked: airtag, gps collar, gps tracker, tractive
+      text: A tracker on a collar can help you find {name}, but doesn’t replace a microchip. Secure it well, since a swallowed battery is dangerous.
+      selects_topic: true
+    - asked: invisible fence, electric fence, wireless fence
+      text: Electric fences rely on shocks, can cause fear or aggression, and don’t keep other animals out. A physical fence is safer.
+      when: {species: dog}
+      selects_topic: true
   openings:
     - text: A collar with an ID tag is useful, as long as it is a quick-release (breakaway) one that opens if it snags.
       when: {species: cat}
@@ -64,37 +81,10 @@
   openings:
     - Docking, cropping and debarking are painful surgeries with no health benefit for a pet. Veterinary bodies oppose them, and they are illegal in many places.
   facts:
-    - Dogs use their tails, ears and voice to communicate.
+    - text: Docking hinders a dog’s communication for life, and can cause lasting pain.
+      sources: [mellor-2018-tail-docking]
   steps:
     - call: If you are worried about injuries, ear infections or barking, ask your vet about other options.
-
-- id: allergies-in-people
-  strong_match:
-    - hypoallergenic + breed, dog, cat, are, is there
-    - im allergic, i am allergic, allergic to cats, allergic to dogs, allergic to the cat, allergic to the dog, allergic to my
-    - boyfriend, girlfriend, partner, husband, wife, son, daughter, roommate, people, someone + is allergic, with allergies, has allergies
-    - dander, allergy sufferer, makes me sneeze
-  openings:
-    - No breed is truly hypoallergenic, because the allergens are in skin flakes and saliva rather than the hair.
-  facts:
-    - text: Homes with “hypoallergenic” dogs had just as much allergen in the air.
-      sources: [vredegoor-2012-hypoallergenic-dogs]
-      when: {species: dog}
-  steps:
-    - do: Keep pets out of the bedroom, use a HEPA filter and vacuum, and wash your hands and their bedding often.
-    - call: Ask a doctor about testing and treatment for the person affected.
-    - do: Spend time with the individual animal before adopting, since reactions vary.
-
-- id: grieving-pets
-  strong_match:
-    - other dog died, other cat died, brother died, sister died, companion died, passed away, grieve, grieving, mourn*  + depress*, sad, miss*, grie*, mourn*, looking for, lonely, dogs, cats
-  openings:
-    - I’m sorry for your loss. Pets can be quieter, clingier or off their food for some weeks after a companion dies.
-  steps:
-    - do: Keep routines steady, offer extra company and play, and don’t rush into getting another pet.
-    - call: A change in behavior can also be the only sign of illness, so see your vet if it lasts.
-      sources: [camps-2019-medical-behaviour]
-    - call: Call sooner if {name} eats nothing for a day or is losing weight.
 
 - id: accident-cleanup
   strong_match:
@@ -120,40 +110,45 @@
   steps:
     - do: For time outdoors, provide a secure fence, shade, water and a dry, insulated shelter, and bring {name} in when it is hot or cold.
 
-- id: stray-cats
-  strong_match:
-    - stray, feral + found, feed*, keep*, take in, taking in, visit*, what should
-  openings:
-    - Have a vet or shelter scan a found animal for a microchip first, and ask around locally, since many have an owner.
-  facts:
-    - text: Shelters found the owners of 74% of chipped stray dogs and 64% of chipped stray cats.
-      sources: [lord-2009-microchips]
-  steps:
-    - do: Keep it apart from your own pets until a vet has checked it, treated parasites and, for a cat, tested for FeLV and FIV.
-    - avoid: Don’t handle a frightened or feral animal. A rescue group can trap and neuter it.
-    - do: Offer water, food and shelter meanwhile, but no cow’s milk. With tiny kittens, watch first for the mother to return.
-
 - id: senses
   strong_match:
     - colorblind, colourblind, colo* blind, see colo*, see in the dark, night vision, black and white + see, are, do, can, is
     - what colo* + see
+  direct_answers:
+    - asked: watch tv, see tv, see the tv, watch television
+      text: Many dogs and cats can see and follow movement on a screen.
+      selects_topic: true
   openings:
     - Dogs and cats see blues and yellows, but confuse red with green. They see better than we do in dim light, though not in total darkness, and hear much higher sounds.
   facts:
     - They rely on smell and movement more than on fine detail.
   steps:
-    - call: A change in behavior can be the only sign of illness, so see your vet if {name} bumps into things or becomes hesitant in the dark.
-      sources: [camps-2019-medical-behaviour]
+    - call: See your vet if {name} bumps into things or becomes hesitant in the dark.
 
 - id: toy-safety
   match:
     - toy, rope, squeak*, plush*, kong + safe*, danger*, ok, harm*, hazard, swallow*
   strong_match:
     - rope toy
+  direct_answers:
+    - asked: string, wool, yarn, ribbon, hair tie
+      text: Don’t leave string, wool or ribbon out. If swallowed, it can cut through the gut and need emergency surgery.
+    - asked: tug, tug of war
+      text: Tug is a good game, and doesn’t make a dog aggressive. Teach a “drop” cue, pause if teeth touch skin, and be gentle with puppies.
+      when: {species: dog}
+      selects_topic: true
+    - asked: laser
+      text: Laser pointers aren’t a good game for dogs. Never catching the dot is frustrating, and can lead to compulsive chasing of lights and shadows.
+      when: {species: dog}
+      selects_topic: true
+    - asked: kong, lick mat, lickimat + what can, what should, what to, ideas
+      text: Fill it with some of {name}’s own food, soaked or wet, or a little plain yogurt, pumpkin or xylitol-free peanut butter. Freeze it to last longer.
+      when: {species: dog}
+      selects_topic: true
   openings:
     - Choose toys that are too big to swallow, and throw them out once they fray or crack.
   facts:
-    - text: Swallowed strands, like those of a rope or string toy, are more dangerous than compact objects.
+    - text: Swallowed string, wool or rope strands can be fatal, and are more dangerous than compact objects.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
   steps:
     - do: Supervise play with ropes, strings, squeakers and stuffing, and put them away afterward.
@@ -172,9 +167,30 @@
     - text: Kennel cough (Bordetella) and canine flu vaccines are given according to risk, on top of the core vaccines.
       sources: [ellis-2022-aaha-canine-vaccination]
       when: {species: dog}
-    - text: Meeting a cat’s needs for space and company reduces stress.
-      sources: [ellis-2013-feline-environmental-needs]
+    - text: A cattery will ask for proof of the core vaccines, which every cat needs.
+      sources: [stone-2020-aaha-aafp-feline-vaccination]
       when: {species: cat}
   steps:
     - do: Have vaccines up to date at least two weeks ahead. Leave {name}’s usual food, familiar bedding, any medicine and your vet’s number.
     - do: Tell the carer about any health problems, and keep flea and worm treatment current.
+
+- id: lawn-damage
+  species: dog
+  strong_match:
+    - lawn, grass + yellow, brown, burn*, kill*, dead, patch*, ruin* + pee*, wee*, urine
+  openings:
+    - Nitrogen in urine scorches grass. It is normal, and not a sign of illness.
+  steps:
+    - do: Pour water on the spot straight away, or teach {name} to use a gravel or mulch area.
+    - avoid: Skip supplements that claim to change the urine, which can encourage bladder stones.
+
+- id: finding-a-vet
+  strong_match:
+    - vet + near me, nearby, nearest, recommend a, find a, finding a, choose a, choosing a, pick a, second opinion, switch*, changing
+  direct_answers:
+    - asked: second opinion, switch*, changing
+      text: Asking for a second opinion or a referral is normal. Have the records sent over, so that tests aren’t repeated.
+  openings:
+    - I can’t recommend a particular clinic. Look for a licensed one nearby, with clear prices, gentle handling and cover out of hours.
+  steps:
+    - do: Register before you need it, and save the nearest 24-hour clinic’s number. For urgent care now, use “Find emergency vet”.

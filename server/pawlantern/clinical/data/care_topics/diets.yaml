@@ -25,6 +25,13 @@
   strong_match:
     - raw diet, raw food, raw feed*, raw fed, barf, feed* raw, on raw, go raw, going raw, raw meat, is raw better, to raw
     - raw + breeder, switch*, swear*, freeze dried, healthier, daily, kibble, feeding
+  direct_answers:
+    - asked: bird flu, avian flu, h5n1, h5 n1 + raw
+      text: Raw poultry and raw milk have given cats fatal bird flu, and freezing or freeze-drying doesn’t kill the virus. Feed cooked food.
+      when: {species: cat}
+      selects_topic: true
+    - asked: freez*, frozen
+      text: Freezing or freeze-drying doesn’t kill bacteria such as Salmonella in raw meat.
   openings:
     - Vets generally advise against raw feeding.
   facts:
@@ -36,7 +43,7 @@
     - text: A growing animal needs a complete and balanced diet, because mistakes can damage bones for life.
       when: {under_age_months: 12}
   steps:
-    - do: A complete cooked food is safer. If you still choose raw, use a complete commercial product, and wash hands, bowls and surfaces after every meal.
+    - do: Talk to your vet first, since a complete cooked food is safer. If you still choose raw, use a complete commercial product, and wash hands, bowls and surfaces after every meal.
 
 - id: homemade-diet
   match:
@@ -56,7 +63,7 @@
       sources: [wilson-2019-home-prepared-cat-diets]
       when: {species: cat}
     - Meat, rice and vegetables alone lack calcium and several vitamins and minerals.
-    - text: A long shortage of one vitamin, thiamine, can be fatal.
+    - text: Deficiencies build up unseen, and some, such as a lack of thiamine, can be fatal.
       sources: [kritikos-2017-thiamine]
       when: {species: dog}
   steps:
@@ -95,7 +102,12 @@
     - tennis ball, nylabone, bone + $teeth
   direct_answers:
     - asked: cooked, roast, leftover
-      text: Don’t give cooked bones. They splinter, and can pierce or block the gut.
+      text: Never give cooked bones, which splinter and can pierce or block the gut.
+    - asked: yak chew, himalayan, coffee wood, olive wood
+      text: Very hard chews can break teeth, and the last piece can be swallowed. Supervise, and skip any that you can’t dent with a thumbnail.
+      selects_topic: true
+    - asked: raw bone, marrow
+      text: Raw bones splinter less than cooked ones, but can still break teeth, get stuck or carry bacteria, so most vets advise against them.
     - asked: antler, hooves, nylabone
       text: Antlers, hooves and hard nylon chews are hard enough to break teeth, so they are best avoided.
     - asked: rawhide, raw hide
@@ -113,8 +125,8 @@
     - text: Bone was the object in 81% of dogs treated for something stuck in the esophagus.
       sources: [burton-2017-oesophageal-foreign-body]
   steps:
-    - avoid: Never give cooked bones, which splinter. Raw ones carry bacteria and can still do damage.
     - do: Try rubber toys or VOHC-accepted dental chews. Supervise, and take away small pieces.
+    - avoid: Raw bones carry bacteria and can still do damage. Never give cooked bones, which splinter and can pierce or block the gut.
   go_now:
     - "{name} is choking, retching or vomiting repeatedly after a chew."
 
@@ -136,6 +148,7 @@
     - do: Check labels for xylitol (birch sugar), which is in some gum, candy and peanut butter.
   go_now:
     - "{name} may have eaten any of these. Call a vet or a poison line without waiting for signs."
+  offers_poison_line: true
 
 - id: food-allergy
   match:
@@ -143,6 +156,12 @@
     - allerg* + $food, chicken, beef
   strong_match:
     - allergy test*, allergy blood test, elimination diet, intolerance test, sensitivity test
+  direct_answers:
+    - asked: hair, saliva, mail, online, blood test, intolerance test
+      text: Hair, saliva and blood tests can’t reliably diagnose a food allergy.
+    - asked: sensitive stomach, sensitive tummy + $food
+      text: Choose one complete, easily digested food, change to it gradually and cut out scraps. See your vet if upsets keep coming back.
+      selects_topic: true
   openings:
     - A food allergy can be confirmed only by a strict elimination diet, guided by your vet.
   facts:
@@ -177,98 +196,6 @@
     - call: See your vet if it isn’t better in two days, or sooner for a young or frail pet.
   go_now:
     - There is repeated vomiting, blood, weakness or a painful belly.
-
-- id: body-condition
-  match:
-    - weigh, weighs, weight + should, ideal, normal, right, average, ok, okay, healthy
-    - feel _ ribs, see _ ribs, waist, belly pouch, saggy belly
-    - too big, too small, too light, too much, normal, ok, okay, healthy + kg, kilo, lb, pound, weigh*
-    - too big, too small + $pet
-    - overweight, over weight, too fat, fat, obese, chubby, chonky, underweight, too thin, too skinny, skinny, ideal weight, healthy weight, right weight, normal weight, good weight, body condition, should _ weigh, too heavy
-    - chunky, chonk, big boned, podgy, tubby, plump, porky, healthy size
-  openings:
-    - Body shape tells you more than the scale does.
-  facts:
-    - At a healthy weight you can feel the ribs easily, see a waist from above, and see the belly tuck up from the side.
-    - text: Dogs that were overweight in middle age lived shorter lives in all 12 breeds studied.
-      sources: [salt-2019-overweight-life-span]
-      when: {species: dog}
-    - text: Both thin cats and very obese cats live shorter lives.
-      sources: [teng-2018-cat-body-condition-life-span]
-      when: {species: cat}
-    - Healthy weights vary widely, even within a breed.
-  steps:
-    - do: Ask your vet for a body condition score and a target weight.
-      sources: [cline-2021-aaha-nutrition-guidelines]
-    - do: If the ribs are hard to find, measure meals and cut treats. Any weight loss must be gradual.
-
-- id: weight-loss-plan
-  match:
-    - lose weight, lose _ weight, lose _ pounds, lose _ kg, lose _ lbs + $pet
-    - losing weight safely, slim down, on a diet, weight loss food, weight loss plan, diet food, weight off, weight down + $pet
-    - lose, shift, drop + a kilo, a pound, kg, kilos, lbs, pounds + $pet
-  strong_match:
-    - diet, slim*, slimm*, shed, shift + fat, chubby, overweight, obese, chonk*, tubby, podgy, pounds, kilos + $pet
-    - needs to lose, need to lose, has to lose, should lose + kilo, kg, pound, lb, weight, bit + $pet
-    - help, get, make, needs to, need to, how, has to + lose weight, lose _ weight, slim down, weight off, weight down + $pet
-    - slim _ down, drop _ kilo, drop _ pound, pounds off, kilos off, rate of weight loss, to slim, safely slim
-    - lose weight, weight loss, diet + how fast, how quickly, safe*, vet say*, vet said
-  openings:
-    - text: Aim for slow loss, of about 1 to 2% of body weight a week.
-      when: {species: dog}
-    - Aim for slow loss, of about 0.5 to 1% of body weight a week.
-  facts:
-    - text: A good plan combines fewer calories, a suitable food, exercise and changed habits.
-      sources: [brooks-2014-aaha-weight-management]
-  steps:
-    - do: Ask your vet for a target weight, since calories are worked out from the ideal weight.
-      sources: [cline-2021-aaha-nutrition-guidelines]
-    - do: Measure every meal, keep treats under 10% of calories, add daily walks or play, and weigh {name} every two to four weeks.
-    - avoid: Never crash-diet a cat. An overweight cat that stops eating can develop fatty liver disease.
-      sources: [webb-2018-hepatic-lipidosis]
-      when: {species: cat}
-    - avoid: Cut out table scraps and free feeding. A weight-loss food is safer than a big cut in portions.
-
-- id: growth
-  match:
-    - how big will, full grown, fully grown, stop growing, adult size, adult weight, growth chart, how big _ get
-    - full size, how big is _ going
-  strong_match:
-    - $young + should _ weigh, weigh
-    - $young + gain, put on + week, month, how much
-  openings:
-    - text: Small dogs finish growing at about 9 to 12 months, medium ones by 15 months, and large and giant breeds at 18 to 24 months.
-      when: {species: dog}
-    - Most cats are fully grown at 12 to 18 months, though large breeds such as Maine Coons take up to four years.
-  facts:
-    - text: Growth charts for five size groups describe healthy growth from 12 weeks to 2 years.
-      sources: [salt-2017-puppy-growth-standards]
-      when: {species: dog}
-    - text: A cat counts as a kitten until 1 year old.
-      sources: [quimby-2021-feline-life-stage]
-      when: {species: cat}
-    - text: A healthy kitten gains about 100 g a week, or a pound a month, until 5 or 6 months.
-      when: {species: cat, under_age_months: 12}
-  steps:
-    - do: Weigh {name} monthly. The gain should be steady, with ribs that stay easy to feel.
-    - do: Feed a complete growth food until then, and see your vet if the weight stalls or drops.
-      when: {under_age_months: 12}
-
-- id: gaining-weight
-  match:
-    - gain weight, put weight on, put on weight, fatten, bulk up + how, help, best, need
-    - weight loss, losing weight, get thin + cause*, old*, senior, normal
-  openings:
-    - Have a vet check a thin pet first. Unplanned weight loss isn’t normal, even in old age.
-  facts:
-    - Common causes include worms, dental pain, diabetes, and thyroid, kidney or gut disease.
-    - text: In cats, weight loss can begin three years before kidney disease is diagnosed.
-      sources: [freeman-2016-weight-loss-kidney-disease]
-      when: {species: cat}
-  steps:
-    - do: Ask your vet for a body condition score and a target weight.
-      sources: [cline-2021-aaha-nutrition-guidelines]
-    - do: Raise a complete food by about a tenth at a time, in small, frequent meals, rather than adding fatty scraps. Weigh {name} every two weeks.
 
 - id: carbohydrates
   match:

@@ -5,14 +5,17 @@
     - separation anxiety, seperation anxiety, separation
     - howl*, bark*, cries, cry, crying, whin*, destroy*, shred*, chew*, panic*, destruct*, wreck*, scream* + alone, we go, i go, we leave, i leave, im out, were out, im gone, were gone, im at work, left, go to work, the office
     - freak*, panic*, trash*, cries, crying, howl*, lose* it + when left, whenever i leave, my keys, without me, leave the house, go out
+  direct_answers:
+    - asked: second dog, another dog, companion
+      text: A second dog seldom cures separation anxiety, because the distress is about being apart from you.
   openings:
     - Howling, destruction or accidents when left alone suggest separation anxiety. It is distress, not spite.
   facts:
     - text: Typical signs are barking, destruction or toileting only while the owner is out, and spoiling a dog has not been linked to it.
       sources: [flannigan-2001-separation-anxiety]
       when: {species: dog}
-    - text: Meeting a cat’s needs for space and company reduces stress and unwanted behavior.
-      sources: [ellis-2013-feline-environmental-needs]
+    - text: Illness can cause the same signs, so start with a vet check.
+      sources: [camps-2019-medical-behaviour]
       when: {species: cat}
   steps:
     - do: Build up time alone gradually, from seconds, staying below the point of panic. Use a camera to check, and a sitter or daycare meanwhile.
@@ -48,12 +51,19 @@
   species: dog
   match:
     - other dogs, strangers, visitors, men + hates, barks at, goes for, lunges, doesnt like, snaps
-    - aggress*, growl*, snap*, reactive, reactivity, lunge*, lunging, snarl*, bit someone
+    - aggress*, growl*, snaps, snapped, snapping, snap at, reactive, reactivity, lunge*, lunging, snarl*, bit someone
   strong_match:
     - resource guard*, guards, guarding, food aggress*, possessive
   direct_answers:
-    - asked: bowl, food, guard*
-      text: Don’t take the bowl away to teach a lesson, which makes guarding worse. Toss treats as you pass, and trade instead of grabbing.
+    - asked: bowl, food + growl*, guard*, aggress*, snap*
+      text: Don’t take the bowl away to teach a lesson, which makes guarding worse. Give {name} space to eat, and toss treats as you pass.
+    - asked: guard*, possessive + toy, bone, chew, sofa, couch, bed, things
+      text: Don’t grab things from {name} or confront {them}, which makes guarding worse. Trade for something better, and put away what {they} guards.
+    - asked: break up, separate, stop + dog fight, dogs fighting, a fight, dogfight
+      text: Keep your hands away from their heads and collars. Use a loud noise, water or a barrier, then keep them apart and have a vet check any bite.
+      selects_topic: true
+    - asked: reactive, reactivity, lung*, other dogs
+      text: Stay far enough from other dogs that {name} can stay calm, and reward {them} for looking at them and back at you. Close the distance over weeks.
   openings:
     - Growling and snapping usually come from fear, pain or guarding, not dominance.
   facts:
@@ -73,6 +83,14 @@
     - bark, barks, barking
     - yap*, be quiet, so vocal
     - ballistic, berserk, goes mad, goes nuts, goes crazy, kicks off + door, mailman, postman, deliver*, amazon, window, knock*
+  strong_match:
+    - citronella, anti bark, bark collar + bark*, collar
+  direct_answers:
+    - asked: collar
+      text: Anti-bark collars, whether shock or citronella, aren’t recommended. They punish the barking without fixing its cause, and can add fear.
+    - asked: howl* + siren, music, ambulance, singing
+      text: Howling at sirens or music is a normal instinct to answer a similar sound.
+      selects_topic: true
   openings:
     - Find out why {name} barks, whether from alarm, boredom, fear or a wish for attention, and deal with that.
   steps:
@@ -110,8 +128,9 @@
     - text: About 16% of dogs do it often, with no link to diet, and owners report that commercial deterrents hardly ever work.
       sources: [hart-2018-coprophagy]
   steps:
-    - do: Pick up stools right away, block access to litter boxes, reward coming away, and keep worming up to date.
+    - do: It can spread worms, so pick up stools right away, block access to litter boxes, reward coming away, and keep worming up to date.
     - call: See your vet if it is new, or comes with weight loss, diarrhea or great hunger.
+    - avoid: Don’t punish it or chase {name}, which teaches gulping.
 
 - id: mounting
   strong_match:
@@ -138,9 +157,6 @@
     - text: Pairing noises with food or play is one of the most effective treatments, while most herbal and pheromone products are too weak for real fear.
       sources: [riemer-2023-noise-fears]
       when: {species: dog}
-    - text: A cat that feels secure in its surroundings suffers less stress.
-      sources: [ellis-2013-feline-environmental-needs]
-      when: {species: cat}
   steps:
     - do: Get outings done before dark, shut doors and windows, and check ID tags and the microchip. Between events, pair quiet recordings with treats.
     - call: For panic, ask your vet well ahead about prescription medicine. Don’t give human sedatives, and never punish.

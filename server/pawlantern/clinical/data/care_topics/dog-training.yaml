@@ -3,12 +3,17 @@
   match:
     - sit, stay, come, lie down, heel, tricks + teach*, train*, learn*
     - wont listen, doesnt listen, ignores me, clicker
-    - train, training, trainer + $pet
     - obedience, teach him, teach her, teach my dog, teach my pup*
+    - train him, train her, train my, train a, to train, training, trainer + $pet
   strong_match:
     - shock collar, electric collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, punish*, smack*, spank*, discipline
     - e collar + train*, ok, cruel, recall, shock
   direct_answers:
+    - asked: old dog, too old, too late, older
+      text: It is never too late. Older dogs learn well with short, reward-based sessions.
+    - asked: when, what age, start
+      text: Start as soon as {name} comes home, from about 8 weeks, with a few minutes of reward-based training at a time.
+      when: {under_age_months: 12}
     - asked: shock, prong, choke, e collar, electric
       text: Shock, prong and choke collars aren’t recommended. They work through pain, and can cause fear and aggression.
     - asked: alpha, dominan*, pack leader
@@ -33,6 +38,9 @@
     - pulls, pulling + prong, choke chain, leash, lead
     - drag*, pull*, yank* + down the street, down the road, on walks, my arm, like a train
   direct_answers:
+    - asked: head collar, halti, gentle leader, headcollar
+      text: A head collar can help with a strong dog if it is introduced slowly with treats and never jerked. It doesn’t replace training.
+      selects_topic: true
     - asked: prong, choke, shock, slip lead
       text: Prong, choke and shock collars aren’t recommended. Use rewards and a well-fitted harness.
   openings:
@@ -55,7 +63,15 @@
     - pees inside, wees inside, poos inside, pees indoors, poops inside, toilets inside, ask to go out, go potty
     - wee, wees, weeing, pee, pees, peeing, poo, poos, poops, pooping, accident + in the house, indoors, inside, on the floor, on the carpet + $young, month old, still, train*
     - potty train*, house train*, housetrain*, toilet train*, housebreak*, house break*, pee pad, puppy pad, hold _ bladder, hold _ pee, hold it
+    - wake, waking, alarm + pee, wee, toilet, potty + night, him, her, puppy
   direct_answers:
+    - asked: pee*, wee*, urinat*, piddl*, dribbl* + excit*, greet*, say hello, visitors, submissive, come home
+      text: Excitement or submissive urination is involuntary, and most puppies outgrow it. Keep greetings calm and low, ideally outside, and don’t scold.
+      selects_topic: true
+    - asked: overnight, through the night, at night
+      text: Most puppies can last the night by about 4 to 5 months. Until then, plan one or two quiet toilet trips.
+    - asked: pad
+      text: Pads can slow house-training, since they teach a puppy to go indoors. If you use them, move them gradually toward the door and then outside.
     - asked: nose
       text: Punishing accidents only teaches fear, and makes a puppy hide them.
   openings:
@@ -78,17 +94,25 @@
     - crate, crated, crating
     - $young + cries at night, crying at night, cry at night, through the night, whining at night, all night
   direct_answers:
+    - asked: cruel, mean, unkind
+      text: A crate isn’t cruel if it is introduced gently and used for short spells.
+    - asked: work, 8 hour*, eight hour*, all day, 9 hour*, full time
+      text: A working day is too long in a crate. Arrange a sitter, walker or daycare, since a young puppy needs a break every two to three hours.
+    - asked: crate rest, cage rest, strict rest
+      text: On crate rest, allow only short leashed toilet trips. Ease boredom with food puzzles, chews and company, and feed a little less.
+      selects_topic: true
+    - asked: how long, hours
+      text: Limit crating by day to three or four hours for an adult, and about an hour per month of age for a puppy.
     - asked: cry*, cries, whin*, scream*, ignore
       text: Don’t leave {name} to cry it out. Move the crate beside your bed, offer a calm toilet trip, and build up more slowly.
   openings:
     - Introduce a crate slowly, as a comfortable den, and never as a punishment.
-  facts:
-    - text: Most puppies choose to sleep near people when they can.
-      sources: [kinsman-2020-puppy-sleep]
   steps:
-    - do: Feed meals in it with the door open, then close it for slowly longer spells. At night, keep it by your bed at first and expect toilet trips.
     - avoid: Don’t leave {name} to cry in distress, or crate for more than three to four hours by day, and less for a young puppy.
     - do: Choose one big enough to stand, turn and stretch out in.
+    - do: Feed meals in it with the door open, then close it for slowly longer spells, with a chew. Expect night-time toilet trips at first.
+    - do: Keep it by your bed to begin with, since most puppies prefer to sleep near people.
+      sources: [kinsman-2020-puppy-sleep]
 
 - id: socialization
   strong_match:
@@ -101,11 +125,11 @@
     - text: Puppies that went to classes after one vaccination had no extra risk of parvovirus.
       sources: [stepita-2013-puppy-socialisation]
       when: {species: dog}
-    - text: Meeting a cat’s needs for social contact reduces stress and unwanted behavior.
-      sources: [ellis-2013-feline-environmental-needs]
+    - text: Experiences in those weeks are critical to how a cat’s behavior develops.
+      sources: [graham-2024-kitten-socialisation]
       when: {species: cat}
   steps:
-    - do: Offer short, happy meetings with people, sounds, handling and healthy vaccinated animals. Let {name} set the pace, at any age.
+    - do: Offer short, happy meetings, with treats, with people, places, sounds, handling and healthy vaccinated animals. Let {name} set the pace, at any age.
     - avoid: Avoid dog parks and unknown dogs until the vaccines are complete. Carry {them} in public meanwhile.
       when: {species: dog, under_age_months: 12}
 
@@ -113,10 +137,36 @@
   species: dog
   match:
     - wag, wags, wagging, body language, lick* me, follow* me, roll* in, tilt* _ head, yawn*
+  direct_answers:
+    - asked: tilt* _ head + why, cute
+      text: A brief head tilt while listening is normal. One that stays can mean ear or balance trouble, and needs a vet.
+      selects_topic: true
+    - asked: follow* me, follows, shadow
+      text: Following you is normal for a social animal. It is a problem only if {name} panics when left.
+    - asked: spin*, circl*, turn* around, scratch*, dig* + before lying, before laying, before he lies, before she lies, his bed, her bed, before poo*
+      text: Circling or scratching before settling is a normal nesting instinct.
+      selects_topic: true
+    - asked: guilt*
+      text: The “guilty look” is a response to your tone, not remorse. A dog can’t link a telling-off to something done earlier.
+      selects_topic: true
+    - asked: chas* _ tail, tail chasing, chas* shadows, chas* lights
+      text: Occasional tail chasing is play. If it is frequent or hard to interrupt, it can be compulsive or a sign of itch or pain, and needs a vet.
+      selects_topic: true
+    - asked: lick* + my feet, my hands, my legs, me so much, me all the time
+      text: Licking you is normal. It is a greeting, gets attention and tastes salty. Don’t let {name} lick wounds or skin creams.
+      selects_topic: true
+    - asked: roll* in
+      text: Rolling in smelly things is a normal instinct. Use a leash or a good recall near temptation, and wash with a dog shampoo.
+      selects_topic: true
+    - asked: kick* + after poo*, after he poo*, after she poo*, after pee*, after wee*, grass after
+      text: Kicking up the ground afterward is normal scent marking.
+      selects_topic: true
+    - asked: wag*
+      text: A wag means arousal, not always friendliness. Wide, loose wags are relaxed, and high, stiff ones are a warning.
   openings:
     - Read the whole dog. A loose, wiggly body means ease, while a stiff one means tension even if the tail is wagging.
   facts:
-    - Licking you, following you and rolling in smelly things are normal. Yawning, lip licking and turning away often mean “give me space”.
+    - Yawning, lip licking and turning away often mean “give me space”.
   steps:
     - call: A change in behavior is often the only sign of illness, so mention anything new to your vet.
       sources: [camps-2019-medical-behaviour]

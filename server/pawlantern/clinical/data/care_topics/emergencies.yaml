@@ -32,6 +32,14 @@
   strong_match:
     - peroxide, alcohol, dettol, iodine + a cut, his cut, her cut, wound, scrape, graze
     - antiseptic, neosporin, savlon, sudocrem, germolene + cut, graze, scrape, wound, safe
+  direct_answers:
+    - asked: neosporin, savlon, germolene, ointment, sudocrem
+      text: Ask your vet before using a human ointment. It gets licked off, and some contain painkillers or zinc that are toxic.
+    - asked: peroxide, alcohol, dettol
+      text: Don’t put peroxide, alcohol or household disinfectant on a wound. They sting and damage healing tissue.
+    - asked: bleed* + stop, first aid, how do i, what do i do
+      text: Press a clean pad firmly on the wound for 5 to 10 minutes without lifting it, adding layers if it soaks through. Don’t use a tourniquet.
+      selects_topic: true
   openings:
     - Rinse a small, shallow wound with saline or clean water, pat it dry and stop {name} from licking it.
   steps:
@@ -57,10 +65,15 @@
     - do: Note what it was, how much and when, and take the package. Don’t make {name} vomit.
   go_now:
     - "{name} may have swallowed anything toxic."
+  offers_poison_line: true
 
 - id: seizure-first-aid
   strong_match:
     - seizure, epilep*, convuls*, has a fit, have a fit, having a fit
+  direct_answers:
+    - asked: epilep* + manag*, live, life, cure*, diagnosed, treat*, medic*, trigger*
+      text: Epilepsy is managed rather than cured. With daily medicine, given on time and never stopped suddenly, most pets live well.
+      selects_topic: true
   openings:
     - During a seizure, clear the space, dim the lights and time it. Don’t hold {name} down or put anything in {their} mouth.
   facts:
@@ -108,8 +121,16 @@
   strong_match:
     - blocked bladder, urinary blockage, urinary obstruction, get blocked, gets blocked, getting blocked, blocked cat, cat is blocked, urethra*, flutd, cystitis, uti, urinary, bladder stone, crystals, bladder infection
   direct_answers:
+    - asked: $food + stone, crystal, struvite, oxalate
+      text: A prescription diet can dissolve struvite stones, and helps keep stones and crystals from returning. Oxalate stones have to be removed.
+    - asked: cranberry + uti, urin*, bladder, infection
+      text: Cranberry can’t cure a bladder infection, and there is little evidence that it prevents one.
+      selects_topic: true
+    - asked: stress*, idiopathic, fic
+      text: Most cystitis in cats is linked to stress rather than infection, so antibiotics seldom help.
+      when: {species: cat}
     - asked: $prevent
-      text: More water, through wet food and extra bowls, plus easy toilet access, a lean weight and less stress all lower the risk.
+      text: More water, easy toilet access, a lean weight and less stress all lower the risk, as does any urinary diet that your vet prescribes.
   openings:
     - text: Bladder trouble shows as straining, frequent small urinations or blood. A full blockage can kill within a day or two, and mostly affects males.
       when: {species: cat}
@@ -150,9 +171,6 @@
     - cpr, resuscitat*, chest compression, stopped breathing, stops breathing
   openings:
     - Start CPR only if a pet is unresponsive and not breathing, while someone calls an emergency vet.
-  facts:
-    - text: International guidelines cover basic life support for both dogs and cats.
-      sources: [burkitt-creedon-2024-cpr]
   steps:
     - do: Check the mouth and remove anything that you can see blocking it.
     - do: With the pet on its side, push on the chest 100 to 120 times a minute, by a third to half of its width. Press over the heart in cats and small dogs, and the widest part in large dogs.

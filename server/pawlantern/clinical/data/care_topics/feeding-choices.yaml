@@ -5,13 +5,28 @@
     - best, which, what, good, recommend*, choose, brand, cheap, expensive, premium, quality + dog food, cat food, kibble, best diet, food should, puppy food, kitten food, food is best, food for, brand of food, should i feed
     - best diet, by product, byproduct, aafco, complete and balanced, royal canin, purina
     - food, kibble + quality, decent, any good
+    - $food + is _ bad, is _ good, is _ ok, any good, rubbish, junk + bakers, pedigree, whiskas, felix, iams, hills, blue buffalo, friskies, fancy feast, meow mix, harringtons, wagg, kirkland, orijen, acana, go cat
+  strong_match:
+    - bakers, pedigree, whiskas, iams, blue buffalo, friskies, fancy feast, meow mix, harringtons, wagg, kirkland, orijen, acana, go cat + bad, good, ok, okay, rubbish, junk, healthy, decent
   direct_answers:
+    - asked: insect + $food, protein
+      text: A complete insect-based food is an acceptable option, though long-term studies are few.
+      selects_topic: true
+    - asked: farmers dog, butternut box, fresh food, ollie, nom nom
+      text: Gently cooked fresh foods are fine if they are complete and balanced, but there is no good evidence that they beat a good kibble.
+      selects_topic: true
+    - asked: complementary + $food, complete, mean*
+      text: A “complete” food has every nutrient that a pet needs. A “complementary” one doesn’t, and is only a treat or topper.
+      selects_topic: true
+    - asked: breed specific
+      text: Breed-specific foods aren’t necessary. Life stage and size matter more.
+      selects_topic: true
     - asked: by product, byproduct
       text: By-products are nutritious organ meats, and not a sign of poor food.
   openings:
     - Choose a food labeled “complete and balanced” for {name}’s species and life stage. Price and marketing words say little about quality.
   facts:
-    - text: The right food is the one that meets an individual pet’s needs and keeps a healthy weight.
+    - text: No one brand is best. The right food meets the individual pet’s needs and keeps a healthy weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
   steps:
     - do: Look for an AAFCO or FEDIAF statement, from a maker that employs nutritionists and tests its foods. By-products are nutritious organ meats, not filler.
@@ -47,6 +62,15 @@
     - still + kitten food, puppy food
     - adult food, adult kibble, adult dog food, adult cat food, off puppy food, off kitten food, stop _ puppy food, stop _ kitten food, stay on puppy food, stay on kitten food
     - grown up food, junior food
+  direct_answers:
+    - asked: $young + have adult, eat adult, eating adult, feed adult
+      text: A meal of adult food won’t hurt, but {name} needs a complete growth food until fully grown.
+      when: {under_age_months: 12}
+      selects_topic: true
+    - asked: adult, older, grown + eat* _ kitten food, eat* _ puppy food, have _ kitten food, have _ puppy food
+      text: A few bites of growth food are harmless for an adult, but it is too rich as a regular diet.
+      when: {min_age_months: 12}
+      selects_topic: true
   openings:
     - text: "Move to adult food when growth is finished: about 12 months for small and medium dogs, and 15 to 24 months for large and giant breeds."
       when: {species: dog}
@@ -62,6 +86,7 @@
   strong_match:
     - senior food, senior diet, senior kibble, senior formula, senior dog food, senior cat food
     - $old + what _ eat, what _ feed, best diet, best food, formula
+    - 9, 10, 11, 12, 13, 14, 15, 16, 17, 18 + year old, years old + be eating, should _ eat, feed, food
   openings:
     - A healthy older pet doesn’t have to change to a “senior” food. The term has no fixed nutritional meaning.
   facts:
@@ -82,6 +107,12 @@
   strong_match:
     - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
   direct_answers:
+    - asked: kibble, dry food, commercial + processed, junk, bad for, unhealthy, toxic, cause cancer
+      text: Complete kibble is a safe, balanced diet. There is no good evidence that processing makes it harmful.
+      selects_topic: true
+    - asked: soak*, add water, adding water, moisten, soften, water to, water on + kibble, biscuits, dry food, food
+      text: Adding warm water to kibble is fine. It softens it for young or sore mouths and adds fluid. Throw away leftovers within an hour or so.
+      selects_topic: true
     - asked: $teeth
       text: Ordinary kibble does little for teeth, so that is no reason to choose it. Brushing works far better.
   openings:
@@ -93,8 +124,9 @@
     - text: Wet food is a good choice for a cat with urinary or kidney trouble or extra weight.
       when: {species: cat}
     - Wet food adds water, while dry food is cheaper and has more calories per bite. Ordinary kibble does little to clean teeth.
-    - text: A feeding plan should meet the individual pet’s needs and keep a healthy weight.
+    - text: Either can suit, as long as it meets {name}’s needs and keeps a healthy weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
+      when: {species: dog}
   steps:
     - do: If you mix them, reduce each so that the day’s calories stay the same. Keep fresh water available.
     - do: Make any change gradually, over about a week.
@@ -119,6 +151,11 @@
     - kitten food, puppy food, special food + need, until, how long, why
     - $young + what _ feed, what _ eat
     - $young + what + be eating, should _ eat, to feed
+  direct_answers:
+    - asked: large breed + puppy food, formula, kibble
+      text: Large-breed puppy food limits calories and calcium, so that bones grow steadily. It lowers the risk of joint disease.
+      when: {species: dog}
+      selects_topic: true
   openings:
     - text: Until about 12 months, a kitten needs a complete food labeled for growth. Adult food isn’t rich enough.
       when: {species: cat}
@@ -127,7 +164,7 @@
     - text: Too much or too little of a mineral can disturb a puppy’s bone development.
       sources: [dobenecker-2011-excess-calcium-puppies]
       when: {species: dog}
-    - text: A cat counts as a kitten until 1 year old.
+    - text: The kitten stage lasts until 1 year old.
       sources: [quimby-2021-feline-life-stage]
       when: {species: cat}
   steps:
@@ -140,8 +177,17 @@
   strong_match:
     - wet food, canned food, opened, kibble, tin, pouch + fridge, refrigerat*, store, storing, stay out, sit out, left out, go bad, go off, expire*
     - open can, open tin, opened can, dry food + fridge, keep, store
+  direct_answers:
+    - asked: expire*, out of date, best before, past
+      text: Don’t feed food that is well past its date or smells off. Fats turn rancid and vitamins fade.
+    - asked: bowl + plastic, steel, ceramic, metal, wash*, clean*, material
+      text: Stainless steel or ceramic bowls are best, washed daily. Scratched plastic holds bacteria and is linked to chin acne.
+      selects_topic: true
   openings:
     - Opened wet food keeps for about three days, covered, in the fridge. Throw away any left in the bowl after about two hours.
+  facts:
+    - text: Warmth turns the fats in pet food rancid.
+      sources: [morelli-2021-pet-food-storage]
   steps:
     - do: Keep dry food sealed in its own bag, somewhere cool, and use it within about six weeks of opening. Wash bowls daily.
     - avoid: Don’t feed anything moldy or rancid.

@@ -1,13 +1,12 @@
 - id: feeding-amount
-  estimate: calories
   match:
-    - cup, cups, scoop, gram, tin, pouch, pouches, sachet, can + a day, per day, daily, enough, too much
     - feed*, food + enough, too little, right amount
     - how much + he eat, she eat, they eat, dogs eat, cats eat, need to eat
     - $amount + feed*, food, kibble, fed, wet, pouch*, tin, cans, meal, dry, should _ eat, should _ be eating
     - calories, kcal, overfeed*, underfeed*, feeding guide, feeding chart, portion size
     - portion, how big _ meals, what amount
     - how much + should + eat, be eating
+    - cup, cups, scoop, gram, tin, pouch, pouches, sachet, cans, a can, one can + a day, per day, daily, enough, too much
   strong_match:
     - bag says, packet says, label says, pack says, on the bag + g, gram, cup, lot, much, day
   openings:
@@ -16,6 +15,7 @@
     - text: Feed a complete kitten food, starting from the feeding guide on the package for {their} age and weight.
       when: {species: cat, under_age_months: 12}
     - Start from the feeding guide on a complete food, then adjust to keep {name} lean.
+  estimate: calories
   facts:
     - text: Weight alone is only a rough guide, so one pet may need noticeably more or less.
       sources: [bermingham-2014-dog-energy-requirements, bermingham-2010-cat-energy-requirements]
@@ -47,6 +47,13 @@
     - meals + to 2, to two, to 3, to three, down to, drop, cut down
     - how many meals, meals a day, meals per day
     - how many times + feed*, fed, eat
+    - leave, leaving, left + food, kibble, biscuits + out all day, down all day, all the time
+  direct_answers:
+    - asked: free feed*, free fed, graze, leave _ out, leave _ down, left out
+      text: Measured meals are better than a bowl that is always full, which often leads to weight gain.
+    - asked: two cats, both cats, other cat, other dog, each other, one is + steal*, eats _ food, separate*, different food, on a diet
+      text: Feed them in separate rooms at set times, or use microchip feeders, and pick up leftovers.
+      selects_topic: true
   openings:
     - text: "Young animals need frequent meals: four a day until about 3 months, three until 6 months, then at least two."
       when: {under_age_months: 12}
@@ -81,6 +88,12 @@
     - how many + treats, dreamies, temptations, churu, dental sticks
     - fat off, fat from, fatty bits, the fat, gristle, drippings + steak, meat, roast, bacon, ham, chop, lamb, pork
   direct_answers:
+    - asked: dog treat, dog biscuit, dogs treats
+      text: One dog treat won’t harm a cat, but they lack what cats need and some contain ingredients that aren’t safe for cats, so use cat treats.
+      when: {species: cat}
+      selects_topic: true
+    - asked: train*
+      text: For training, use pea-sized pieces of plain chicken, carrot or {name}’s own kibble.
     - asked: fat, fatty, gristle, drippings + steak, meat, roast, bacon, ham, chop, lamb, pork
       text: Don’t give fat trimmings. They upset the stomach and can trigger pancreatitis.
     - asked: human food, people food
@@ -99,7 +112,6 @@
     - do: Take treat calories out of meals, and skip fatty, salty or seasoned scraps.
 
 - id: water
-  estimate: water
   match:
     - fountain
     - drink* + after _ run, after _ walk, after exercise, loads, lots, a lot, bottled, filtered, rain
@@ -114,6 +126,7 @@
       text: Wet food is the easiest way to get more water in. Add a fountain or several fresh bowls around the home.
   openings:
     - Most pets need about 40–60 ml of water per kilogram (about 1 fl oz per pound) each day, and drink less when they eat wet food.
+  estimate: water
   facts:
     - text: Cats take in about 40% more water in total on wet food than on dry.
       sources: [buckley-2011-dietary-water-urine]
@@ -183,7 +196,7 @@
   openings:
     - Begging is usually a habit that has been rewarded, rather than a sign of too little food.
   facts:
-    - text: Up to 59% of dogs and cats are overweight, which can shorten life.
+    - text: Giving in leads to extra weight, which can shorten life.
       sources: [brooks-2014-aaha-weight-management]
   steps:
     - do: Measure the daily ration, spread it over more meals or a food puzzle, and never feed from the table. Keep counters clear.
@@ -194,6 +207,7 @@
   species: cat
   strong_match:
     - dog food, dogs food, dog kibble, dogs kibble, dog biscuits, dogs biscuits, puppy food, dogs dinner
+    - eat the dogs, have the dogs, give him the dogs, give her the dogs, share the dogs + food, kibble, ran out, run out
   openings:
     - One meal of dog food won’t harm a cat, but it must not be the regular diet.
   facts:

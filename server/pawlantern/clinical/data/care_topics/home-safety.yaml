@@ -1,18 +1,24 @@
 - id: holiday-hazards
   match:
     - christmas, xmas, thanksgiving, halloween, easter, holiday season + danger*, safe*, hazard, watch, toxic, avoid, careful
+  strong_match:
+    - christmas, xmas, thanksgiving, halloween, easter + food, dinner, leftovers, keep away, danger*, toxic, hazard, avoid
+  direct_answers:
+    - asked: turkey + can, ok, have
+      text: A little plain, boneless, skinless turkey is fine, but no bones, skin, stuffing or gravy.
   openings:
     - The main holiday dangers are rich or toxic food, decorations, plants and doors left open.
   facts:
-    - text: Chocolate, raisins, onions, alcohol and xylitol are toxic.
+    - text: Chocolate, raisins, onions, macadamia nuts, alcohol and xylitol are toxic.
       sources: [cortinovis-2016-toxic-foods]
     - text: Swallowed string-like things, such as ribbon and tinsel, are especially dangerous.
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
     - text: Lilies cause kidney failure in cats.
       sources: [fitzgerald-2010-lily]
       when: {species: cat}
+    - Raisins are in mince pies, Christmas pudding and hot cross buns, and onions are in stuffing and gravy.
   steps:
-    - do: Keep bones, fatty leftovers, batteries and the trash out of reach, and give {name} a quiet room.
+    - do: Keep cooked bones, turkey skin and other fatty leftovers, batteries and the trash out of reach, and give {name} a quiet room.
     - do: Ask guests not to share food, and to keep bags and medicines shut away.
   go_now:
     - "{name} may have swallowed any of these."
@@ -23,7 +29,13 @@
     - plant, houseplant, flower, bouquet + pet friendly, cat friendly, dog friendly, bad for, shouldnt, can i have, cant i, ok
   strong_match:
     - which plants, what plants, which houseplants, what houseplants, which flowers, what flowers
+  direct_answers:
+    - asked: stop, keep + eating, chewing, digging, away from, off + plant, houseplant
+      text: Move plants out of reach, remove any toxic ones entirely, and offer more play, plus a pot of cat grass for a cat.
+      selects_topic: true
   openings:
+    - text: Lilies are the most dangerous plant for cats, so keep none in the home. Check any other against a reliable list, such as the ASPCA’s, or ask me about it.
+      when: {species: cat}
     - Check each plant against a reliable list, such as the ASPCA’s, before bringing it home. You can ask me about a specific one.
   facts:
     - text: Lilies cause kidney failure in cats. Every part is poisonous, even the pollen.
@@ -35,7 +47,7 @@
     - Also avoid oleander, azalea, foxglove, yew, lily of the valley and spring bulbs. Pothos, monstera and peace lily irritate the mouth.
   steps:
     - do: Safe choices include spider plants, Boston ferns, orchids, roses and sunflowers.
-    - do: Remove toxic plants and bouquets, since a high shelf may not be enough.
+    - do: Remove toxic plants and bouquets. A high shelf isn’t enough, and even vase water can be poisonous.
   go_now:
     - "{name} has chewed a toxic or unknown plant. Bring a piece or a photo."
 
@@ -45,12 +57,22 @@
     - mopping, floor cleaner, exterminator, to paint + ok, safe, walk, precaution, pet
   strong_match:
     - bleach, disinfectant, dettol, lysol, zoflora + clean*, mop*
+  direct_answers:
+    - asked: poison, bait + mice, mouse, rat, rats, rodent + safe, use, put, friendly
+      text: No rodent bait is safe around pets, and a poisoned rodent is a danger too. Use enclosed traps, and seal entry holes.
+      selects_topic: true
+    - asked: flea bomb, fogger, bug bomb, flea spray for _ house, household flea spray, indorex
+      text: Take every pet out first, and cover fish tanks. Many contain permethrin, which is toxic to cats, so return only when the rooms are dry and aired.
+      selects_topic: true
+    - asked: paint* + fumes, room, walls, house, decorat*
+      text: Keep {name} out until the paint is dry and the room is aired, and don’t sand old paint, which may hold lead.
+      selects_topic: true
   openings:
     - Store chemicals and medicines behind closed doors, and keep {name} away from treated areas until they are dry and aired.
   facts:
-    - text: Painkillers such as ibuprofen are a frequent cause of poisoning.
-      sources: [khan-2012-nsaids]
-    - The worst household hazards also include antifreeze, rodent and slug bait, drain cleaner and detergent pods.
+    - The worst are antifreeze, rodent and slug bait, drain cleaner and detergent pods.
+    - text: Pesticides, medicines and household products are leading causes of poisoning.
+      sources: [caloni-2012-animal-poisoning]
   steps:
     - do: Dilute cleaners as labeled, and rinse floors and bowls. After pest control, follow the company’s waiting time.
     - avoid: Avoid phenol and pine disinfectants, which are especially toxic to cats.

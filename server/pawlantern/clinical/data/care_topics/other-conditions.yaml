@@ -1,16 +1,3 @@
-- id: hot-spots
-  species: dog
-  strong_match:
-    - hot spot, hotspot, wet eczema, moist dermatitis
-  openings:
-    - A hot spot is a wet, painful patch of skin that spreads fast with licking. Fleas, allergies, ear trouble and a damp coat can set it off.
-  facts:
-    - text: Bacteria grew from nearly all of those tested in one study.
-      sources: [holm-2004-hot-spots]
-  steps:
-    - call: See your vet within a day or two, to have it clipped, cleaned and treated.
-    - do: Use a cone to stop the licking, keep it clean and dry, and keep up flea control. Don’t apply human creams.
-
 - id: cherry-eye
   species: dog
   strong_match:
@@ -42,8 +29,19 @@
 - id: chronic-gut-disease
   strong_match:
     - ibd, inflammatory bowel, enteropathy, colitis
+  direct_answers:
+    - asked: ibd, inflammatory bowel, enteropathy
+      text: Inflammatory bowel disease (IBD) is lasting inflammation of the gut. It is managed with a special diet, and sometimes steroids or vitamin B12.
+    - asked: colitis
+      text: Colitis is inflammation of the large bowel, with frequent, small stools and often mucus or fresh blood. Stress, diet and parasites are common causes.
+    - asked: epi, pancreatic insufficiency
+      text: In EPI, the pancreas makes too few digestive enzymes, causing weight loss despite hunger. Enzymes with every meal, for life, work well.
+      selects_topic: true
+    - asked: megaesophagus, megaoesophagus
+      text: In megaesophagus, the gullet can’t push food down, so it comes back up. Feed small meals with {name} upright, and treat a cough or fever as urgent.
+      selects_topic: true
   openings:
-    - Inflammatory bowel disease (IBD) causes weeks of vomiting, diarrhea or weight loss. It is usually controlled rather than cured, with diet and sometimes medicine.
+    - Long-term gut disease causes weeks of vomiting, diarrhea or weight loss. It is usually controlled rather than cured.
   facts:
     - text: Dogs that improve on a diet trial usually do well in the long run.
       sources: [dandrieux-2019-chronic-enteropathy]
@@ -73,20 +71,45 @@
   openings:
     - High blood pressure is common in older pets, often with kidney or thyroid disease. It has few signs, but can damage the eyes, kidneys, heart and brain.
   facts:
-    - text: Vets also use blood pressure to assess kidney disease.
+    - text: A reading is part of assessing any pet with kidney disease.
       sources: [iris-2019-kidney-disease-staging]
   steps:
     - call: Ask for a reading at senior checkups. It takes a small cuff on the leg or tail, and daily medicine controls it well.
   go_now:
     - "{name} suddenly seems blind, confused or unsteady."
 
-- id: chin-acne
-  species: cat
+- id: laryngeal-paralysis
+  species: dog
   strong_match:
-    - acne, blackhead
+    - laryngeal, lar par, golpp
   openings:
-    - Chin acne is blocked hair follicles that look like black specks. Mild cases are harmless.
+    - In laryngeal paralysis, the voice box no longer opens fully, mostly in older large dogs. It causes noisy breathing, a hoarse bark and tiring easily.
   steps:
-    - do: Use steel or ceramic bowls and wash them daily. Wipe the chin with a warm, damp cloth.
-    - avoid: Don’t squeeze the spots or use human acne products.
-    - call: See your vet if the chin is swollen, sore or bleeding.
+    - do: Use a harness, keep {name} lean, and avoid heat and hard exercise.
+    - call: Ask your vet about tie-back surgery if it is severe.
+  go_now:
+    - text: Breathing is a struggle or the gums turn blue. That is always an emergency.
+      sources: [rozanski-2005-respiratory-distress]
+
+- id: degenerative-myelopathy
+  species: dog
+  strong_match:
+    - myelopathy, cdrm
+  openings:
+    - Degenerative myelopathy is an inherited, painless disease of the spinal cord that slowly weakens the back legs of older dogs. It has no cure.
+  facts:
+    - text: Sudden weakness is different, and is most often a slipped disc.
+      sources: [olby-2022-disc-extrusion]
+  steps:
+    - do: Physical therapy, rugs, boots and a support harness or cart keep a dog mobile for longer.
+    - call: Have your vet rule out treatable causes, such as arthritis and disc disease.
+
+- id: hernias
+  strong_match:
+    - hernia
+  openings:
+    - A small, soft umbilical hernia is common in puppies and kittens and usually harmless. It is often repaired at neutering.
+  steps:
+    - call: Have your vet check it, since a larger hernia or one in the groin can trap the gut and needs surgery sooner.
+  go_now:
+    - The swelling turns hard, hot or painful, or {name} is vomiting.

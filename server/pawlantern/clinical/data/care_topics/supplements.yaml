@@ -34,6 +34,9 @@
     - vitamin, multivitamin, supplement, taurine, calcium
   strong_match:
     - need, should, give, add + calcium supplement, multivitamin, taurine, vitamins, extra calcium
+  direct_answers:
+    - asked: calcium
+      text: Don’t add calcium to a complete food, above all for a growing large-breed puppy.
   openings:
     - A healthy pet on a complete food doesn’t need vitamins or other supplements.
   facts:
@@ -88,6 +91,15 @@
     - turmeric, coconut oil, apple cider vinegar, golden paste + good, help, work, for
     - coconut oil, apple cider vinegar, acv, turmeric, golden paste, colloidal silver, homeopath*
     - turmeric, golden paste, coconut oil + arthrit*, skin, joints
+  direct_answers:
+    - asked: acupuncture, chiropract*, reiki, laser therapy
+      text: The evidence for this is limited. It may be an add-on for pain, from a qualified vet, but doesn’t replace proven treatment.
+      selects_topic: true
+    - asked: homeopath*, nosode
+      text: Homeopathy has no effect beyond placebo, and can’t replace vaccines or treatment.
+    - asked: rescue remedy, valerian, chamomile, zylkene, calming chew, calming treat
+      text: Most calming supplements are safe in pet versions, but the evidence is weak, and they aren’t enough for real fear. Check for xylitol and alcohol.
+      selects_topic: true
   openings:
     - Most home remedies have no good evidence behind them in pets, and “natural” doesn’t mean safe.
   facts:

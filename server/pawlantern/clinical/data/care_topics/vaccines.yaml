@@ -5,16 +5,44 @@
     - $vaccine + how long, when, $frequency, due, need, which, what, every year, yearly, annual*, overdue, late, missed, lapsed, first, second, last, $young
     - titer, titre
   direct_answers:
+    - asked: titer, titre
+      text: A titer test measures antibodies, and can stand in for some core boosters, such as parvovirus and distemper. It can’t replace leptospirosis or legally required rabies vaccines.
+      selects_topic: true
+    - asked: every year, yearly, annual*, over vaccinat*
+      text: Not every vaccine is yearly. Distemper and parvovirus usually last three years, while leptospirosis and kennel cough need a yearly booster.
+      when: {species: dog, min_age_months: 12}
+    - asked: $vaccine + $old, too old, at her age, at his age, still need
+      text: Older pets still need vaccines, since immunity can fade with age. Your vet can tailor them to {name}’s health and lifestyle.
+      selects_topic: true
+    - asked: dhpp, dapp, da2 pp, dhlpp, dhppi, 5 in 1
+      text: DHPP is the core combination vaccine for dogs. It covers distemper, hepatitis (adenovirus), parvovirus and parainfluenza.
+      selects_topic: true
+    - asked: fvrcp, 3 in 1
+      text: FVRCP is the core combination vaccine for cats. It covers herpesvirus, calicivirus and panleukopenia.
+      selects_topic: true
+    - asked: $vaccine + unknown, no records, no history, no paperwork, dont know if, not sure if
+      text: With no records, vets treat a pet as unvaccinated and start again. An extra dose is safe.
+      selects_topic: true
+    - asked: $vaccine + pregnant, sick, unwell, ill, has a cold
+      text: Vaccines are usually put off while a pet is unwell or pregnant, so tell your vet before the visit.
+      selects_topic: true
+    - asked: $vaccine + myself, at home, feed store, tractor supply
+      text: Have a vet give vaccines. Storage matters, reactions need prompt care, and a home rabies shot isn’t legally valid.
+      selects_topic: true
+    - asked: felv, leukemia, leukaemia + $vaccine
+      text: The FeLV (leukemia) vaccine is advised for all kittens, and for adults that go outside or live with an infected cat.
+      when: {species: cat}
+      selects_topic: true
     - asked: overdue, late, missed, lapsed, behind
       text: Book a vet visit now. An overdue pet often needs only a booster, though some vaccines need a repeat course.
     - asked: outdoor*, goes out*, outside
       text: A cat that goes outside needs the core vaccines plus the leukemia virus (FeLV) vaccine.
       when: {species: cat}
   openings:
+    - text: Kitten vaccines are a series from about 8 weeks, followed by a booster at 6 to 12 months. One injection is not full protection.
+      when: {species: cat, under_age_months: 12}
     - text: Puppy vaccines start at about 6–8 weeks and repeat every 2–4 weeks until at least 16 weeks. One injection is not full protection.
       when: {species: dog, under_age_months: 12}
-    - text: Kitten vaccines are a series, followed by a booster at 6 to 12 months. One injection is not full protection.
-      when: {species: cat, under_age_months: 12}
     - After the booster at about a year, core vaccines are usually repeated every three years, and some others yearly.
   facts:
     - text: Every dog needs distemper, adenovirus, parvovirus and rabies vaccines. Others depend on lifestyle and region.
@@ -23,7 +51,7 @@
     - text: Leptospirosis vaccination is recommended for all dogs every year.
       sources: [sykes-2023-leptospirosis-consensus]
       when: {species: dog, min_age_months: 12}
-    - text: The core vaccines are panleukopenia, herpesvirus, calicivirus and rabies, plus leukemia virus in the first year.
+    - text: The core vaccines are panleukopenia, the cat flu viruses (herpesvirus and calicivirus) and rabies, plus leukemia virus in the first year.
       sources: [stone-2020-aaha-aafp-feline-vaccination]
       when: {species: cat}
     - text: Kittens start at 6 weeks at the earliest, with a dose every 3 to 4 weeks until 16 to 20 weeks.
@@ -79,6 +107,12 @@
 - id: vaccine-side-effects
   strong_match:
     - $vaccine + side effect, reaction, react, safe, risk*, dangerous, sleepy, tired, sore, autism, cancer, expect after, normal after
+  direct_answers:
+    - asked: lump, bump + $vaccine, injection site
+      text: A small, firm lump at the site is common, and should shrink within a few weeks. See your vet if it grows, is over 2 cm, or is still there after a month.
+      selects_topic: true
+    - asked: autism
+      text: Vaccines don’t cause autism, in pets or in people.
   openings:
     - Being sleepy, sore or off food for a day or two after a vaccine is normal, and serious reactions are rare.
   facts:
@@ -100,6 +134,9 @@
   strong_match:
     - rabies, rabid
   direct_answers:
+    - asked: a bat, bats, raccoon + house, caught, found, room, contact
+      text: Any contact with a bat or wild carnivore needs a call to your vet today, even if {name} is vaccinated. Don’t touch it, and ask your health department about testing it.
+      selects_topic: true
     - asked: $frequency, how long + $vaccine
       text: After the first-year booster, rabies vaccine is repeated every one to three years, depending on the product and local law.
   openings:
@@ -120,8 +157,11 @@
     - lepto*
     - lepto* + $vaccine
     - lepto* + people, human, catch
+  direct_answers:
+    - asked: $vaccine
+      text: The leptospirosis vaccine is recommended for all dogs, above all those around fresh water or wildlife.
   openings:
-    - Leptospirosis is a bacterial infection, spread in wildlife urine and standing water, that damages the kidneys and liver.
+    - Leptospirosis is a bacterial infection, spread in wildlife urine and standing water, that damages the kidneys and liver and can be fatal.
   facts:
     - text: It affects all kinds of dogs, including small city dogs, and people can catch it. Experts advise vaccinating every dog each year.
       sources: [sykes-2023-leptospirosis-consensus]
@@ -136,6 +176,10 @@
     - kennel cough, bordetella, canine flu, dog flu, canine influenza
     - $vaccine + boarding, kennels, daycare, day care
   direct_answers:
+    - asked: still, even though, despite, anyway + $vaccine
+      text: Vaccinated dogs can still catch it, since many germs cause it, but they are usually less ill.
+    - asked: how long, contagious, isolate
+      text: Keep {name} away from other dogs while coughing and for one to two weeks after.
     - asked: need, necessary, worth, should + $vaccine, bordetella, thing
       text: The kennel cough vaccine is advised for dogs that board, go to daycare or groomers, or mix with many other dogs.
   openings:
@@ -143,10 +187,10 @@
   facts:
     - text: Most dogs are only mildly ill and recover in about a week.
       sources: [reagan-2020-kennel-cough]
-    - text: Bordetella and canine flu vaccines are given according to risk, on top of the core vaccines.
+    - text: The vaccine (Bordetella) is given according to risk, on top of the core vaccines.
       sources: [ellis-2022-aaha-canine-vaccination]
   steps:
-    - do: For boarding or daycare, ask what they require and vaccinate at least two weeks ahead. It reduces illness but can’t prevent every case.
+    - do: For boarding or daycare, check what they require and vaccinate two to three weeks ahead, then yearly. It reduces illness but can’t prevent every case.
     - do: Rest a coughing dog, use a harness, and stay away from other dogs until a week or two after it stops.
     - call: See your vet for fever, lethargy, loss of appetite or a cough lasting over 10 days.
       sources: [lappin-2017-respiratory-antimicrobials]

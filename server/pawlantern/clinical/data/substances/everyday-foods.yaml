@@ -1,114 +1,3 @@
-- id: vegetables
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - Plain vegetables like this are a safe, low-calorie treat. Skip butter and seasoning, and cut them small enough not to be a choking risk.
-  substances:
-    - carrots, carrot, baby carrot
-    - green beans, green bean, runner bean
-    - cucumber
-    - zucchini, courgette
-    - celery
-    - lettuce, salad leaf, salad leaves, arugula
-    - bell peppers, bell pepper, sweet pepper, red pepper, green pepper, capsicum
-    - peas, pea, snap pea, edamame
-    - asparagus
-    - beets, beet, beetroot
-    - parsnips, parsnip, turnip, swede
-    - radishes, radish
-    - store-bought mushrooms, store bought mushroom, button mushroom, cooked mushroom, portobello, portobello mushroom, chestnut mushroom, white mushroom, supermarket mushroom
-- id: leafy-vegetables
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - A few plain, bite-size pieces are safe. Larger amounts cause gas or an upset stomach.
-    - {text: "With {name}’s kidney or urinary history, check with your vet first.", when: {conditions: [kidney, urinary]}}
-  substances: [broccoli, cauliflower, cabbage, "Brussels sprouts, brussels sprout, brussel sprout, sprout", spinach, kale]
-- id: pumpkin
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - It is safe when plain and cooked, and its fiber can help firm up stools. Avoid pie filling and anything sweetened or spiced.
-  substances:
-    - pumpkin, canned pumpkin, pumpkin puree
-    - sweet potato, yam
-    - squash, butternut squash
-- id: potato
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - Plain cooked potato is safe. Raw, green or sprouting potato is not, because it contains solanine.
-  substances: ["cooked potato, potato, mashed potato, boiled potato"]
-- id: tomato
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - Ripe tomato is safe. The leaves, stems and green fruit can make a pet ill, and sauces often contain onion or garlic.
-  substances: ["ripe tomato, tomato, cherry tomato, grape tomato"]
-- id: corn
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - Plain kernels and plain popped corn are safe. Never give the cob, which can block the gut, and skip butter and salt.
-  substances: ["corn, sweetcorn, sweet corn", popcorn]
-- id: soft-fruit
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - A little fresh fruit like this is safe. Remove any peel or rind and large seeds, and keep portions small, because it is sugary.
-  substances:
-    - banana
-    - blueberries, blueberry
-    - strawberries, strawberry
-    - raspberries, raspberry
-    - blackberries, blackberry
-    - cranberries, cranberry
-    - watermelon, water melon
-    - melon, cantaloupe, honeydew
-    - pineapple
-    - kiwi
-    - papaya
-    - oranges, an orange, orange slice, orange segment, clementine, tangerine, satsuma, mandarin
-    - coconut
-    - blackcurrants, blackcurrant, black currant, redcurrant, red currant
-- id: cored-fruit
-  kind: food
-  dog: harmless
-  cat: harmless
-  statements:
-    - The flesh is safe. Slice it and remove the core, seeds or pit, which can choke a pet or block the gut.
-  substances: ["apple, apple slice, applesauce", pear, mango, "peach, nectarine", plum, apricot, "olives, an olive, black olive, green olive"]
-- id: cherries
-  kind: food
-  dog: caution
-  cat: caution
-  complaint: toxin-food
-  statements:
-    - The flesh is not toxic, but the pits, stems and leaves release cyanide when chewed, and pits can block the gut.
-  substances: ["cherries, cherry, cherry pit, cherry stone"]
-- id: sour-fruit
-  kind: food
-  dog: caution
-  cat: caution
-  complaint: toxin-food
-  statements:
-    - A taste is not dangerous, but it often causes vomiting or diarrhea, so it is best not offered.
-  substances: [grapefruit, lemon, lime, "figs, fig", pomegranate, "medjool dates, medjool date, prune"]
-- id: avocado
-  kind: food
-  dog: caution
-  cat: caution
-  complaint: toxin-food
-  statements:
-    - A little of the flesh is unlikely to do harm, but it is fatty and can upset the stomach. The pit can block the gut, and guacamole usually contains onion or garlic.
-  substances: ["avocado, guacamole"]
 - id: lean-meat
   kind: food
   dog: harmless
@@ -122,13 +11,16 @@
     - lamb
     - pork
     - venison
+    - cooked duck, duck meat, duck breast
+    - chicken hearts, chicken heart, gizzard, tripe
 - id: fish
   kind: food
   dog: harmless
   cat: harmless
   statements:
     - It is safe as an occasional treat when cooked plain, with no bones or shell. If canned, choose it in water, with no added salt. It is not a complete diet on its own.
-  substances: [salmon, "white fish, fish, cod, haddock", "sardines, sardine, mackerel", "shrimp, prawn", "tuna, canned tuna, tinned tuna"]
+    - Don’t give it raw, since raw fish can carry parasites and bacteria.
+  substances: [salmon, "white fish, fish, cod, haddock", "sardines, sardine, mackerel", "shrimp, prawn", "crab meat, crab stick, lobster, mussel, scallop", "trout, tilapia, sprat, anchovy, anchovies", "tuna, canned tuna, tinned tuna"]
 - id: liver
   kind: food
   dog: harmless
@@ -161,7 +53,16 @@
   cat: harmless
   statements:
     - It is safe when plain and cooked, with no raisins, chocolate, onion, garlic or xylitol. It adds calories and little else.
-  substances: ["rice, white rice, brown rice", "pasta, spaghetti, noodles", "bread, toast, bagel, tortilla, pizza crust", "oatmeal, oats, porridge", quinoa, "plain cereal, cereal, cheerios, cornflakes", "crackers, cracker, rice cake", tofu, "lentils, lentil, chickpea"]
+  substances: ["rice, white rice, brown rice", "pasta, spaghetti, noodles", "oatmeal, oats, porridge", quinoa, "plain cereal, cereal, cheerios, cornflakes", "crackers, cracker, rice cake", tofu, "lentils, lentil, chickpea, black bean, cooked bean", "couscous, barley, weetabix", "chia seeds, chia seed, flaxseed, pumpkin seed, sunflower seed, sesame seed"]
+- id: bread
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Plain baked bread is safe, though it adds calories and little else.
+    - avoid: Never give raw yeast dough, or bread with raisins, onion, garlic, chocolate or xylitol.
+      sources: [cortinovis-2016-toxic-foods]
+  substances: ["bread, toast, bagel, tortilla, pizza crust"]
 - id: peanut-butter
   kind: food
   dog: harmless
@@ -186,7 +87,7 @@
   dog: harmless
   cat: harmless
   statements:
-    - A small amount, plain and low in fat, is safe for most pets, though lactose gives some of them diarrhea. Avoid blue cheese and anything with xylitol, onion or garlic.
+    - A small amount, plain and low in fat, is safe for most pets, though lactose gives some of them diarrhea, and cheese is high in calories. Avoid blue cheese and anything with xylitol, onion or garlic.
   substances: ["cheese, cheddar, mozzarella, string cheese", "cottage cheese, cream cheese", "plain yogurt, yogurt, yoghurt, greek yogurt, kefir"]
 - id: milk
   kind: food
@@ -199,7 +100,17 @@
       sources: [mueller-2016-food-allergens]
       when: {species: dog}
     - {text: "Cow’s milk is no substitute for a puppy or kitten milk replacer.", when: {under_age_months: 4}}
-  substances: ["milk, cows milk, goat milk, goats milk", "whipped cream, saucer of cream, single cream, double cream, heavy cream", "puppuccinos, puppuccino, pup cup", "ice cream, icecream"]
+  substances: ["milk, cows milk, goat milk, goats milk", "whipped cream, saucer of cream, single cream, double cream, heavy cream", "puppuccinos, puppuccino, pup cup"]
+- id: ice-cream
+  kind: food
+  dog: caution
+  cat: caution
+  complaint: harmless-ingestion
+  statements:
+    - A lick of plain vanilla is not poisonous, but the lactose, fat and sugar often upset the stomach. A little frozen plain yogurt is a better treat.
+    - avoid: Never share one with chocolate, raisins, macadamia nuts or xylitol, which are toxic.
+      sources: [cortinovis-2016-toxic-foods]
+  substances: ["ice cream, icecream"]
 - id: plant-milk
   kind: food
   dog: caution
@@ -230,6 +141,10 @@
     - gravy, stuffing
     - mayonnaise, mayo, ketchup
     - hummus
+    - baked beans, baked bean
+    - jerky, corned beef, spam meat, smoked salmon, pork scratching, pork rind
+    - pastry, croissant, yorkshire pudding, sausage roll, pork pie
+    - marmite, vegemite
     - blue cheese, stilton, roquefort
 - id: sweet-food
   kind: food
@@ -240,7 +155,7 @@
     - Sugar is not poisonous, but it can upset the stomach and adds weight.
     - text: Check for chocolate, raisins, macadamia nuts and xylitol, which are toxic.
       sources: [cortinovis-2016-toxic-foods]
-  substances: ["cake, cupcake, muffin, birthday cake", "cookies, a cookie, sugar cookie, shortbread, digestive biscuit", "candy, sweets, gummy bear, jelly bean, skittles, haribo, candy cane, lollipop", "marshmallows, marshmallow", "pancakes, pancake, donut, doughnut", "jam, maple syrup"]
+  substances: ["cake, cupcake, muffin, birthday cake", "cookies, a cookie, sugar cookie, shortbread, digestive biscuit", "candy, sweets, gummy bear, jelly bean, skittles, haribo, candy cane, lollipop", "marshmallows, marshmallow", "pancakes, pancake, donut, doughnut", "jam, maple syrup", "custard, jello, waffle", "licorice, liquorice", "fruit juice, orange juice, apple juice, gatorade"]
 - id: honey
   kind: food
   dog: harmless
@@ -266,14 +181,6 @@
     - text: Signs of salt poisoning include weakness, drooling, an abnormal walk, vomiting and diarrhea.
       sources: [gulersoy-2021-salt]
   substances: ["salt, table salt", "salt lamps, salt lamp", soy sauce, "seawater, sea water, salt water, saltwater, ocean water", "baking soda, bicarbonate of soda, baking powder", "play dough, playdough, play doh, playdoh"]
-- id: unripe-nightshade
-  kind: food
-  dog: caution
-  cat: caution
-  complaint: toxin-plant
-  statements:
-    - This contains natural toxins. A nibble may cause drooling or an upset stomach, and a larger amount needs a vet.
-  substances: ["raw potato, green potato, potato plant, potato peel", "tomato plants, tomato plant, green tomato, tomato leaf, tomato leaves", "rhubarb, rhubarb leaves"]
 - id: broth
   kind: food
   dog: harmless
@@ -297,3 +204,10 @@
   statements:
     - Carob looks like chocolate but has none of its toxic stimulants in a meaningful amount.
   substances: [carob]
+- id: pet-milk
+  kind: food
+  dog: harmless
+  cat: harmless
+  statements:
+    - Lactose-free milk is easier to digest, and is safe as an occasional treat. It adds calories, and doesn’t replace water or a milk replacer for newborns.
+  substances: ["lactose-free milk, lactose free cat milk, cat milk, whiskas milk"]

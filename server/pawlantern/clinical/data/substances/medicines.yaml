@@ -10,11 +10,12 @@
     - text: No dose of acetaminophen (paracetamol) is safe for a cat.
       sources: [richardson-2000-paracetamol-ibuprofen]
       when: {species: cat}
+    - {text: "It destroys the blood’s ability to carry oxygen, and even a small amount can kill a cat.", when: {species: cat}}
     - Never give acetaminophen on your own. Ask a vet for pain relief made for pets.
   substances:
     - acetaminophen, paracetamol, tylenol, panadol, calpol, paracetemol, acetominophen, tylenal
-    - combination painkillers, excedrin, co codamol, cocodamol, midol, percocet, vicodin, norco
-    - cold and flu medicine, nyquil, dayquil, lemsip, theraflu, night nurse, cold medicine
+    - combination painkillers, excedrin, co codamol, cocodamol, midol, solpadeine, percocet, vicodin, norco
+    - cold and flu medicine, nyquil, dayquil, lemsip, theraflu, night nurse, beechams, cold medicine
 - id: ibuprofen
   kind: medicine
   dog: toxic
@@ -23,7 +24,7 @@
   statements:
     - text: Dogs and cats tolerate very little ibuprofen. It can cause vomiting, stomach ulcers and kidney failure.
       sources: [dunayer-2004-ibuprofen]
-  substances: ["ibuprofen, advil, motrin, nurofen, brufen, ibuprofin, ibuprophen, ibruprofen, neurofen"]
+  substances: ["ibuprofen, advil, motrin, nurofen, brufen, calprofen, ibuprofin, ibuprophen, ibruprofen, neurofen"]
 - id: human-anti-inflammatories
   kind: medicine
   dog: toxic
@@ -32,8 +33,8 @@
   statements:
     - text: Anti-inflammatory painkillers like this are a frequent cause of poisoning in pets.
       sources: [khan-2012-nsaids]
-    - They can cause stomach ulcers and kidney failure.
-  substances: ["aspirin, asprin, baby aspirin", "naproxen, aleve, naprosyn", "diclofenac, voltaren, voltarol", "celecoxib, celebrex", "indomethacin, flurbiprofen"]
+    - They can cause stomach ulcers and kidney failure, above all when combined with another anti-inflammatory or a steroid.
+  substances: ["aspirin, asprin, baby aspirin, disprin, anadin, alka seltzer, bayer aspirin", "naproxen, aleve, naprosyn", "diclofenac, voltaren, voltarol", "celecoxib, celebrex", "indomethacin, flurbiprofen, etodolac, mefenamic acid, ketorolac", "ibuprofen gel, ibuleve"]
 - id: ssri
   kind: medicine
   dog: toxic
@@ -44,7 +45,7 @@
       sources: [thomas-2012-ssri-antidepressants]
       when: {species: dog}
     - An overdose of an antidepressant can cause agitation, tremors and seizures.
-  substances: ["sertraline, zoloft", "citalopram, escitalopram, lexapro, celexa", "paroxetine, paxil", "antidepressants, antidepressant, anti depressant, ssri"]
+  substances: ["sertraline, zoloft", "citalopram, escitalopram, lexapro, celexa, cipralex, cipramil", "fluvoxamine, vortioxetine, trintellix", "paroxetine, paxil, seroxat", "antidepressants, antidepressant, anti depressant, ssri"]
 - id: stimulants
   kind: medicine
   dog: toxic
@@ -53,7 +54,7 @@
   statements:
     - text: Amphetamine medicines for ADHD can cause overheating, a racing heart, tremors and seizures, and can be life-threatening.
       sources: [fitzgerald-2013-amphetamine]
-  substances: ["amphetamines, amphetamine, adderall, adderal, vyvanse, elvanse, dexedrine", "ADHD medicine, adhd med, adhd medication, adhd pill, ritalin, concerta, methylphenidate"]
+  substances: ["amphetamines, amphetamine, adderall, adderal, vyvanse, elvanse, dexedrine", "ADHD medicine, adhd med, adhd medication, adhd pill, ritalin, concerta, methylphenidate, focalin, atomoxetine, strattera, guanfacine", "phentermine, modafinil"]
 - id: dangerous-human-medicines
   kind: medicine
   dog: toxic
@@ -63,19 +64,23 @@
     - A dose meant for a person can seriously affect a pet’s heart, brain, blood sugar or other organs, sometimes after a single pill.
   substances:
     - decongestants, decongestant, pseudoephedrine, sudafed, phenylephrine, claritin d, zyrtec d, allegra d, mucinex
-    - venlafaxine, effexor, duloxetine, cymbalta
+    - venlafaxine, effexor, duloxetine, cymbalta, desvenlafaxine, pristiq
+    - nortriptyline, imipramine, dosulepin
     - bupropion, wellbutrin
-    - sleeping pills, sleeping pill, sleeping tablet, zolpidem, ambien, zopiclone
-    - benzodiazepines, benzodiazepine, xanax, klonopin, clonazepam, ativan, lorazepam
-    - opioids, opioid, oxycodone, oxycontin, morphine, codeine, fentanyl, fentanyl patch, methadone, suboxone
-    - beta blockers, beta blocker, metoprolol, propranolol, bisoprolol
-    - blood pressure pills, blood pressure pill, blood pressure tablet, blood pressure med, blood pressure medication, lisinopril, ramipril, losartan, verapamil, nifedipine
-    - diabetes pills, metformin, glipizide, gliclazide, glyburide, ozempic
+    - sleeping pills, sleeping pill, sleeping tablet, zolpidem, ambien, zopiclone, lunesta, eszopiclone, sleep aid, unisom, doxylamine
+    - benzodiazepines, benzodiazepine, xanax, klonopin, clonazepam, ativan, lorazepam, temazepam
+    - opioids, opioid, oxycodone, oxycontin, morphine, codeine, fentanyl, fentanyl patch, methadone, suboxone, oramorph, dihydrocodeine, hydromorphone, tapentadol
+    - beta blockers, beta blocker, metoprolol, propranolol, bisoprolol, carvedilol, nebivolol, labetalol
+    - blood pressure pills, blood pressure pill, blood pressure tablet, blood pressure med, blood pressure medication, lisinopril, ramipril, losartan, verapamil, nifedipine, valsartan, candesartan, irbesartan, olmesartan, perindopril, felodipine, lercanidipine, doxazosin, indapamide, bendroflumethiazide
+    - diabetes pills, metformin, glipizide, gliclazide, glyburide, glimepiride, ozempic, wegovy, mounjaro, semaglutide, jardiance
     - blood thinners, blood thinner, warfarin, eliquis, apixaban, xarelto
-    - baclofen, muscle relaxer, muscle relaxant, cyclobenzaprine
-    - antipsychotics, antipsychotic, quetiapine, seroquel, olanzapine, lamotrigine
+    - baclofen, muscle relaxer, muscle relaxant, cyclobenzaprine, flexeril, tizanidine
+    - antipsychotics, antipsychotic, quetiapine, seroquel, olanzapine, lamotrigine, lamictal, risperidone, aripiprazole, abilify, carbamazepine, valproate
     - albuterol, salbutamol, ventolin
     - methotrexate, colchicine, isoniazid
+    - phenazopyridine, pyridium
+    - nasal decongestant spray, oxymetazoline, xylometazoline, afrin, otrivine, visine
+    - phosphate enemas, phosphate enema, fleet enema
     - 5-HTP
 - id: dangerous-supplements
   kind: medicine
@@ -100,7 +105,16 @@
   complaint: toxin-medication
   statements:
     - Vets sometimes use this, but whether it is safe, and how much, depends on {name}’s weight, health and other medicines. Some versions add a decongestant, a painkiller or xylitol, which are toxic.
-  substances: ["diphenhydramine, benadryl, benedryl", "cetirizine, zyrtec, piriteze", "loratadine, claritin, clarityn", "chlorpheniramine, piriton, antihistamine", "famotidine, pepcid", "omeprazole, prilosec", "antacids, antacid, tums, rennie, gaviscon", "laxatives, laxative, miralax, lactulose, senna", melatonin, "motion sickness pills, dramamine, meclizine", "simethicone, gas x", "cough syrup, cough medicine, robitussin, cough drop", "multivitamins, multivitamin, gummy vitamin, human vitamin"]
+  substances: ["famotidine, pepcid", "omeprazole, prilosec, esomeprazole, nexium, lansoprazole", "antacids, antacid, tums, rennie, gaviscon", "laxatives, laxative, miralax, lactulose, senna, dulcolax, movicol, stool softener", "psyllium, metamucil, fybogel", "rehydration drinks, pedialyte, dioralyte", "nytol, zzzquil, phenergan, promethazine", "buscopan", melatonin, "motion sickness pills, dramamine, meclizine", "simethicone, gas x", "cough syrup, cough medicine, robitussin, cough drop", "multivitamins, multivitamin, gummy vitamin, human vitamin"]
+- id: antihistamines
+  kind: medicine
+  dog: caution
+  cat: caution
+  complaint: toxin-medication
+  statements:
+    - Vets sometimes use plain antihistamines, at a dose set by weight and health. Versions with a decongestant, a painkiller or xylitol are toxic.
+    - They can cause drowsiness, and often do little for itching.
+  substances: ["diphenhydramine, benadryl, benedryl", "cetirizine, zyrtec, piriteze", "loratadine, claritin, clarityn", "chlorpheniramine, chlorphenamine, piriton, antihistamine", "fexofenadine, allegra"]
 - id: loperamide
   kind: medicine
   dog: caution
@@ -127,7 +141,7 @@
   complaint: toxin-medication
   statements:
     - Pets lick off whatever is put on their skin. A lick usually causes only an upset stomach, but a larger amount can be toxic, especially with zinc, camphor or a painkiller in it.
-  substances: ["antibiotic ointment, neosporin, polysporin, savlon, germolene", "zinc cream, sudocrem, desitin, diaper cream, nappy cream, zinc oxide, calamine", "hydrocortisone cream, hydrocortisone, cortisone cream", "vapor rub, vicks, vaporub, tiger balm, icy hot, deep heat", "lidocaine, orajel, bonjela"]
+  substances: ["antibiotic ointment, neosporin, polysporin, savlon, germolene", "zinc cream, sudocrem, desitin, diaper cream, nappy cream, zinc oxide, calamine", "hydrocortisone cream, hydrocortisone, cortisone cream", "vapor rub, vicks, vaporub, tiger balm, icy hot, deep heat", "lidocaine, orajel, bonjela", "antifungal cream, canesten, clotrimazole, daktarin, monistat, lotrimin", "bepanthen, aquaphor, preparation h, anusol", "estrogen cream, estrogen gel, oestrogel, hrt gel, hrt patch"]
 - id: low-risk-pills
   kind: medicine
   dog: caution
@@ -135,25 +149,7 @@
   complaint: toxin-medication
   statements:
     - One or two rarely do harm, but a vet or poison line should check the exact product and amount.
-  substances: ["birth control pills, birth control, contraceptive pill", "statins, statin, atorvastatin, lipitor, simvastatin"]
-- id: veterinary-anti-inflammatories
-  kind: medicine
-  dog: caution
-  cat: caution
-  complaint: toxin-medication
-  statements:
-    - text: Veterinary anti-inflammatories can poison pets just as human ones can, so give only what was prescribed for {name}.
-      sources: [khan-2012-nsaids]
-    - Never combine one with a steroid or another anti-inflammatory. Stop and call your vet if you see vomiting, black stools or loss of appetite.
-  substances: ["carprofen, rimadyl, novox, vetprofen", "meloxicam, metacam, loxicom", "grapiprant, galliprant", "firocoxib, previcox, deracoxib, deramaxx", "robenacoxib, onsior"]
-- id: prescribed-medicines
-  kind: medicine
-  dog: caution
-  cat: caution
-  complaint: toxin-medication
-  statements:
-    - Vets prescribe this for pets, but the dose is set for one animal. Too much, or another pet’s or person’s supply, can be dangerous.
-  substances: ["gabapentin, neurontin, pregabalin, lyrica", trazodone, tramadol, "fluoxetine, prozac", "amitriptyline, mirtazapine", "diazepam, valium, alprazolam", "prednisone, prednisolone", "phenobarbital, phenobarb, epiphen, levetiracetam, keppra", "levothyroxine, synthroid, thyforon", "methimazole, felimazole, thyronorm", "insulin, vetsulin, caninsulin, prozinc, lantus", "pimobendan, vetmedin", "furosemide, lasix", "amlodipine, benazepril, enalapril, atenolol", "oclacitinib, apoquel", "trilostane, vetoryl", "amoxicillin, clavamox, synulox, doxycycline, metronidazole, cephalexin", ivermectin]
+  substances: ["birth control pills, birth control, contraceptive pill", "statins, statin, atorvastatin, lipitor, simvastatin, rosuvastatin, crestor", "montelukast, singulair", "folic acid, vitamin c, vitamin b12"]
 - id: livestock-wormers
   kind: medicine
   dog: toxic

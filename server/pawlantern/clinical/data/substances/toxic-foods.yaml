@@ -8,11 +8,11 @@
       sources: [gwaltney-brant-2001-chocolate]
     - text: The risk rises with the cocoa content, so dark and baking chocolate are the worst.
       sources: [hayes-2024-chocolate-toxicosis]
-    - The amount and {name}’s size matter too.
+    - The amount and {name}’s size matter too. Signs include vomiting, restlessness, tremors and seizures.
   substances:
     - chocolate, choc, choccy, chocolat, choclate, chocolote, chocalate, chocolate bar, chocolate chip, easter egg, advent calendar, chocolate coin, chocolate orange
     - dark chocolate, baking chocolate, bakers chocolate, semisweet chocolate, cooking chocolate, bournville, ghirardelli, green and blacks, dove dark, dark truffle
-    - milk chocolate, m&m, m and m, hershey, cadbury, dairy milk, kitkat, kit kat, snickers, reeses, malteser, lindt, lindor, toblerone, ferrero rocher, mars bar, twix, peanut butter cup, quality street, halloween candy, after eights, selection box, tim tam, tub of celebrations, box of celebrations
+    - milk chocolate, galaxy bar, kinder egg, kinder bueno, creme egg, mini eggs, smarties, m&m, m and m, hershey, cadbury, dairy milk, kitkat, kit kat, snickers, reeses, malteser, lindt, lindor, toblerone, ferrero rocher, mars bar, twix, peanut butter cup, quality street, halloween candy, after eights, selection box, tim tam, tub of celebrations, box of celebrations
     - cocoa, cacao, cocoa powder, hot chocolate, cacao nib
     - chocolate baking, brownie, chocolate cake, chocolate chip cookie, chocolate cookie, chocolate biscuit, chocolate muffin, chocolate ice cream, fudge, tiramisu, devils food
     - chocolate spread, nutella
@@ -65,11 +65,11 @@
       sources: [cortinovis-2016-toxic-foods]
     - text: They can cause sudden kidney injury in dogs.
       sources: [reich-2020-grapes-raisins]
-    - No amount is known to be safe, so don’t wait for signs.
+    - No amount or form is known to be safe, whether peeled, seedless or cooked, so don’t wait for signs.
   substances:
     - grapes, grape, grape juice
     - raisins, raisin, rasin, raisen, sultana, currant, dried fruit, trail mix, sun maid
-    - fruit cake, fruitcake, christmas cake, christmas pudding, mince pie, hot cross bun, raisin bread, raisin bagel, raisin cookie, raisin bran, stollen, panettone, malt loaf, fruit loaf, fruit scone, teacake, muesli
+    - fruit cake, fruitcake, christmas cake, christmas pudding, mince pie, hot cross bun, raisin bread, raisin bagel, raisin cookie, raisin bran, stollen, panettone, malt loaf, fruit loaf, fruit scone, teacake, muesli, eccles cake, simnel cake, garibaldi biscuit, cinnamon raisin
 - id: tartaric-acid
   kind: food
   dog: toxic
@@ -204,6 +204,7 @@
     - text: Poisonous mushrooms can affect the gut or nervous system or cause liver failure, and some can kill.
       sources: [puschner-2018-mushrooms]
     - Treat every wild mushroom as poisonous. Plain ones from the grocery store are not toxic.
+    - avoid: Remove any that grow where {name} can reach them.
   substances:
     - wild mushrooms, wild mushroom, mushroom, toadstool, fungi, capped fungus
     - death caps, death cap, amanita, fly agaric

@@ -15,6 +15,15 @@
     - is the garden enough exercise
     - how much should an old dog walk
     - how do I tire out a high energy dog
+    - is one long walk better than two short ones
+    - does he need walking every single day
+    - can he use a treadmill
+    - how long should her walks be
+    - is 20 minutes a day enough
+    - can you over walk a puppy
+    - how much exercise does a collie need
+    - how do I tire him out when it's raining
+    - is it ok to miss a walk
 
 - topic: running-with-dogs
   questions:
@@ -45,6 +54,9 @@
     - how tall should a cat tree be
     - how do I get my overweight cat to move more
     - how to exercise a cat
+    - how much playtime does she need
+    - what toys do cats like best
+    - he seems bored in the flat
 
 - topic: outdoor-access
   questions:
@@ -57,6 +69,12 @@
     - he cries at the door, should I let him out
     - is she missing out being indoors only
     - what age can he start going outside
+    - how do I teach her to use the cat flap
+    - is it mean to keep her inside
+    - should he be an indoor or outdoor cat
+    - should I shut her in at night
+    - how do I let him out for the first time
+    - is a catio a good idea
 
 - topic: hot-weather
   questions:
@@ -73,6 +91,10 @@
     - how do I cool her down
     - best time to walk in summer
     - is a fan enough on hot days
+    - is 25 degrees too hot for a walk
+    - how do I know if the pavement is too hot
+    - are cooling coats any good
+    - how do I keep the cat cool in summer
 
 - topic: parked-car
   questions:
@@ -98,6 +120,9 @@
     - can she stay out in freezing weather
     - how do I keep him warm in winter
     - is snow bad for paws
+    - does a whippet need a jumper
+    - is it too cold for her to be out overnight
+    - how long can he play in the snow
 
 - topic: road-salt
   questions:
@@ -123,3 +148,8 @@
     - anything to know before taking him to the beach
     - is it safe to let her in the lake
     - is swimming in the sea alright
+
+- topic: camping
+  questions:
+    - taking him camping what should I know
+    - what to pack for hiking with a dog

@@ -1,88 +1,3 @@
-- topic: declawing
-  questions:
-    - should I have him declawed
-    - is declawing really that bad
-    - landlord wants her claws taken out
-    - what does declaw surgery involve
-    - is laser declawing more humane
-
-- topic: furniture-scratching
-  questions:
-    - how do I save my couch from her claws
-    - he's ripping up the carpet
-    - why won't she use the scratching post
-    - stop cat clawing the armchair
-    - what kind of scratcher is best
-    - my new sofa is in shreds, help
-    - she scratches everything except the post
-    - how do I stop him destroying the furniture
-    - he claws the bed frame every morning
-    - the couch is getting destroyed by her claws
-    - how do I get him to use the scratcher
-    - stop scratching the stairs carpet
-
-- topic: litter-box
-  questions:
-    - how many trays do three cats need
-    - how often do I change the litter
-    - covered or open box
-    - where should the litter tray go
-    - which litter is best
-    - how do I teach a kitten to use the tray
-    - how often should I scoop
-    - do I really need two litter boxes
-    - how often should the tray be cleaned out
-    - scented litter ok?
-    - can two cats share a box
-    - how deep should the litter be
-    - is it ok to put the tray by the food
-    - what size litter box
-    - do I need one tray or two
-
-- topic: house-soiling
-  questions:
-    - why would a cat pee on the bed
-    - is she weeing on my clothes out of spite
-    - he poops next to the box instead of in it, why
-    - how do I get her back to using the tray
-    - why do cats go outside the litter box
-
-- topic: urine-marking
-  questions:
-    - how do I stop him spraying the walls
-    - do neutered cats still spray
-    - why does he mark the curtains
-    - he lifts his leg on the furniture, how to stop it
-    - will the territory marking ever end
-    - tom cat sprays the front door
-    - how to stop spraying in the house
-    - why is he backing up to things and squirting
-
-- topic: introducing-pets
-  questions:
-    - how do I introduce a kitten to my older cat
-    - getting a second dog, how should they meet
-    - does she need a friend
-    - bringing a puppy home to a house with a cat
-    - how long till the two of them accept each other
-    - best way to do the first meeting with the new one
-    - new kitten arrives friday, how do I do it with the resident cat
-    - can I just put them in a room together
-    - will my dog accept a cat
-    - is a second cat a good idea
-    - would he like a companion
-    - we're getting a puppy, how will the cat cope
-    - adding another dog to the family
-    - how do I stop the new puppy bothering the cat
-
-- topic: cats-fighting
-  questions:
-    - my two cats hate each other
-    - are they playing or fighting
-    - one cat bullies the other, what can I do
-    - they used to get on and now they hiss
-    - should I let them sort it out themselves
-
 - topic: cat-biting
   questions:
     - why does she nip when I stroke her
@@ -111,6 +26,9 @@
     - wakes me every morning wanting food
     - why is she so loud at night
     - how to stop early morning meowing
+    - how do I get her to let me sleep
+    - he yowls outside the bedroom door
+    - she goes mad at 3am
 
 - topic: normal-cat-habits
   questions:
@@ -124,6 +42,10 @@
     - why does she make biscuits on the blanket
     - do cats only purr when happy
     - why does he rub his face on everything
+    - why does he suck on my blanket
+    - why does she put her butt in my face
+    - why does he dribble when he's purring
+    - why does she try to bury her food
 
 - topic: zoomies
   questions:
@@ -140,6 +62,8 @@
     - does eating grass mean he feels sick
     - should I stop her chewing grass on walks
     - why do cats munch grass
+    - should I stop him eating grass
+    - does eating grass mean she feels sick
 
 - topic: sleep
   questions:
@@ -150,6 +74,9 @@
     - is 16 hours of napping too much
     - how much should a kitten sleep
     - she sleeps 18 hours, normal?
+    - is 18 hours of sleep normal
+    - why does he twitch in his sleep
+    - should I wake her from a dream
 
 - topic: cat-training
   questions:
@@ -162,6 +89,10 @@
     - he's always on the dining table
     - how to keep a cat off the worktops
     - how do I discipline a cat
+    - how do I stop her climbing the curtains
+    - how do you tell a cat off
+    - he keeps jumping on the kitchen counters
+    - can you train a cat
 
 - topic: cat-body-language
   questions:

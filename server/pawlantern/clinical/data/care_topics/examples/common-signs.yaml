@@ -101,3 +101,11 @@
     - do old dogs lose bladder control
     - what is spay incontinence
     - are diapers ok for a leaky dog
+
+- topic: constipation
+  questions:
+    - what helps a constipated cat
+    - is pumpkin good for constipation
+    - how do I know if he's constipated
+    - natural laxative for dogs
+    - what is megacolon

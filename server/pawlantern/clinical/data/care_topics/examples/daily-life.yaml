@@ -13,6 +13,8 @@
     - what health tests should the parents have
     - how do I find a responsible breeder
     - red flags when buying a kitten
+    - is it ok to breed two merles
+    - are mutts healthier than purebreds
 
 - topic: wound-licking
   questions:
@@ -29,6 +31,8 @@
     - collar or harness, which is better
     - is a bell annoying for her
     - does he need an id tag
+    - are retractable leads bad
+    - should I get an airtag for her collar
 
 - topic: docking-and-cropping
   questions:
@@ -37,22 +41,6 @@
     - does docking hurt puppies
     - is debarking ok
     - any health reason to crop ears
-
-- topic: allergies-in-people
-  questions:
-    - my boyfriend is allergic to her, what helps
-    - are doodles really hypoallergenic
-    - which breed is best for allergy sufferers
-    - the cat makes me sneeze
-    - how do I cut down dander
-
-- topic: grieving-pets
-  questions:
-    - do dogs grieve
-    - her brother died and she keeps looking for him
-    - how do I help him after we lost our other dog
-    - do cats mourn each other
-    - should we get another after her companion passed
 
 - topic: accident-cleanup
   questions:
@@ -70,14 +58,6 @@
     - is a kennel in the garden fine overnight
     - can she stay out back while I work
 
-- topic: stray-cats
-  questions:
-    - a stray keeps visiting, what should I do
-    - found a cat, can I keep it
-    - should I feed a feral
-    - how do I find out if this cat has an owner
-    - taking in a street cat safely
-
 - topic: senses
   questions:
     - are dogs colorblind
@@ -93,6 +73,8 @@
     - which toys are safe to leave her with
     - he pulls the stuffing out of everything, does it matter
     - are cheap plastic toys ok
+    - is tug of war bad
+    - are laser pointers ok for dogs
 
 - topic: boarding
   questions:
@@ -101,3 +83,14 @@
     - first time at the cattery, what should I send
     - is a sitter better than boarding
     - what do I need before he stays at a dog hotel
+
+- topic: lawn-damage
+  questions:
+    - how do I stop her wee killing the grass
+    - yellow patches on the lawn from dog pee
+
+- topic: finding-a-vet
+  questions:
+    - can you recommend a vet near me
+    - how do I choose a good vet
+    - is it rude to get a second opinion

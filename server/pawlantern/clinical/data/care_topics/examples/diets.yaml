@@ -70,6 +70,9 @@
     - which foods are toxic for cats
     - foods to avoid giving him
     - what leftovers are dangerous
+    - what's on the do not feed list
+    - which foods can kill a dog
+    - what should I tell the grandparents not to feed him
 
 - topic: food-allergy
   questions:
@@ -87,57 +90,6 @@
     - what's a bland diet
     - does pumpkin firm up poo
     - gentle food for a dodgy tummy
-
-- topic: body-condition
-  questions:
-    - is she overweight
-    - how do I know if he's a healthy size
-    - should I be able to feel ribs
-    - is 6kg too heavy for a cat
-    - people say he's too skinny
-    - what should a beagle weigh
-    - is she fluffy or chunky
-    - is my cat fat
-    - how can I tell if she's the right weight
-    - is he a bit chunky or is that normal
-    - what's a healthy weight for him
-    - is he too thin
-    - how do I check her body condition
-    - the vet said she's a 7 out of 9, what's that mean
-
-- topic: weight-loss-plan
-  questions:
-    - how do I slim him down
-    - she needs to drop 2 kilos, how
-    - safe rate of weight loss
-    - best way to put a fat cat on a diet
-    - vet says he's obese, where do I start
-    - how to get the pounds off without starving her
-    - how do I help him lose weight
-    - she has to shed a few pounds
-    - how quickly can a cat safely slim
-    - diet tips for a chubby lab
-    - my cat is a chonker, what do I do
-    - how much less should I feed to lose weight
-    - are green beans good for a dieting dog
-
-- topic: growth
-  questions:
-    - when will he stop growing
-    - how big is she going to get
-    - at what age are cats full size
-    - how much should a kitten gain each week
-    - do big paws mean a big dog
-    - when is she fully grown
-    - how can I guess his adult weight
-
-- topic: gaining-weight
-  questions:
-    - how do I put weight on him
-    - how to fatten up a skinny rescue
-    - is it normal for old cats to get thin
-    - what causes weight loss in seniors
-    - best way to help her gain
 
 - topic: carbohydrates
   questions:

@@ -12,6 +12,10 @@
     - does he have separation anxiety
     - she follows me everywhere and cries if I go
     - how do I leave without her barking
+    - he cries as soon as I shut the door
+    - how do I get her used to being left
+    - going back to the office and he's never been alone
+    - she wrecks the house when we're out
 
 - topic: puppy-biting
   questions:
@@ -28,6 +32,10 @@
     - everything goes in her mouth including us
     - pup hangs off my sleeves
     - how do I stop him mouthing the kids
+    - my arms are covered in scratches from his teeth
+    - when does the biting stop
+    - she goes for my trouser legs
+    - is it aggression or just puppy nipping
 
 - topic: dog-aggression
   questions:
@@ -40,6 +48,7 @@
     - he guards his food, should I take the bowl away
     - barks and lunges on lead
     - she growled at my son, what do I do
+    - how do I break up a dog fight
 
 - topic: barking
   questions:
@@ -56,6 +65,10 @@
     - she loses it when the delivery driver comes
     - kicks off at every little sound
     - barks when we eat dinner
+    - he goes off at every noise outside
+    - the neighbours are complaining about the barking
+    - how do I teach quiet
+    - she barks for attention
 
 - topic: destructive-chewing
   questions:
@@ -92,6 +105,9 @@
     - fireworks next week and he shakes like a leaf
     - what helps with storms
     - she hides when it thunders, what can I do
+    - what can I do for him on new year's eve
+    - she hides in the bath during storms
+    - should I comfort him when he's scared of bangs
 
 - topic: anxiety
   questions:

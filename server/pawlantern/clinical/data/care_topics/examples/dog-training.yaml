@@ -22,6 +22,10 @@
     - she pulls so hard on walks
     - how do I get him to walk nicely
     - is a slip lead ok for a puller
+    - my shoulder is killing me from walking him
+    - what's the best no pull harness
+    - how do I teach heel
+    - is a head collar ok
 
 - topic: house-training
   questions:
@@ -37,6 +41,12 @@
     - how do I stop accidents in the house
     - toilet training is going nowhere
     - can I litter train a puppy
+    - why does my puppy wee when she's excited
+    - should I set an alarm to take him out at night
+    - she goes outside then comes in and wees
+    - how long does housebreaking take
+    - he still has accidents at 5 months
+    - should I use puppy pads
 
 - topic: crate-training
   questions:
@@ -49,6 +59,10 @@
     - first night in the crate, tips?
     - how many hours can he stay in the crate
     - she hates the crate
+    - is crating cruel
+    - what size crate
+    - he screams in his crate
+    - when can he stop sleeping in the crate
 
 - topic: socialization
   questions:
@@ -62,6 +76,9 @@
     - what should a puppy be exposed to
     - how do I get him used to other dogs and people
     - what age should socializing start
+    - how do I socialise him before his jabs
+    - is it too late to socialise a 1 year old
+    - what should a puppy be exposed to
 
 - topic: body-language
   questions:
@@ -71,6 +88,10 @@
     - why does he follow me to the bathroom
     - what does yawning mean in dogs
     - why do dogs tilt their heads
+    - why does he circle before lying down
+    - do dogs feel guilty
+    - why does he chase his tail
+    - why does she lick my feet
 
 - topic: adolescence
   questions:

@@ -65,6 +65,10 @@
     - what is stress cystitis
     - what food prevents crystals
     - how would I spot a blocked bladder
+    - how would I know if he's blocked
+    - are boy cats more likely to get blockages
+    - how do I stop her cystitis coming back
+    - can dogs get utis
 
 - topic: choking-first-aid
   questions:

@@ -9,6 +9,9 @@
     - what food should I buy
     - which kibble do vets recommend
     - how do I know if his food is any good
+    - is bakers bad
+    - is the farmers dog worth it
+    - what does complementary food mean
 
 - topic: changing-food
   questions:
@@ -23,6 +26,9 @@
     - how do I switch him to a new food
     - how do I change over to different kibble
     - do I have to transition slowly
+    - can I swap brands overnight
+    - what's the best way to move her onto a new kibble
+    - do I mix the old with the new
 
 - topic: adult-food
   questions:
@@ -44,6 +50,9 @@
     - what should an old cat eat
     - is senior kibble a gimmick
     - best diet for an ageing dog
+    - what should an elderly cat eat
+    - does he need different food now he's older
+    - when do I switch to senior kibble
 
 - topic: wet-or-dry
   questions:
@@ -56,6 +65,11 @@
     - is kibble bad for cats
     - should I give wet as well as dry
     - is tinned healthier than biscuits
+    - should I soak his kibble
+    - is kibble alone enough
+    - do cats need wet food
+    - can I mix wet and dry
+    - is tinned food bad for teeth
 
 - topic: safe-fruit-and-vegetables
   questions:
@@ -84,6 +98,8 @@
     - how long does an open can keep in the fridge
     - best way to store dry food
     - how often should I wash the bowls
+    - are plastic bowls bad
+    - how often should I wash his bowl
 
 - topic: protein
   questions:

@@ -15,6 +15,11 @@
     - how much wet food for a 4kg cat
     - is half a cup enough
     - how do I work out her portions
+    - how many cups should he get
+    - am I feeding her too much
+    - is one pouch a day enough
+    - the bag says 300g, is that right
+    - how many calories does she need
 
 - topic: meal-frequency
   questions:
@@ -27,6 +32,11 @@
     - how often should I feed her
     - one meal or two
     - how many times a day does a puppy eat
+    - can I just keep her bowl topped up
+    - when do I go from three meals to two
+    - one meal or two
+    - what time should dinner be
+    - is grazing bad for cats
 
 - topic: treats
   questions:
@@ -42,6 +52,10 @@
     - can she have bits of our dinner
     - is sharing my food with him ok
     - are dental sticks fattening
+    - how many treats a day is ok
+    - what are healthy snacks for him
+    - can she have bits off my plate
+    - low calorie rewards for training
 
 - topic: water
   questions:
@@ -57,6 +71,10 @@
     - how much water does she need a day
     - how many ml should he drink
     - she doesn't seem to drink much, how to encourage
+    - how much should she be drinking
+    - are fountains worth it
+    - should I take his water up at night
+    - is tap water ok
 
 - topic: fussy-eating
   questions:
@@ -65,6 +83,9 @@
     - she turns her nose up at every brand
     - should I add toppers for a fussy dog
     - he only eats if I hand feed, how do I break the habit
+    - she sniffs her food and walks away but takes treats
+    - how do I get a picky dog to eat kibble
+    - should I keep changing flavours for her
 
 - topic: eating-fast
   questions:

@@ -26,6 +26,8 @@
     - exterminator is coming, precautions?
     - what around the home is dangerous
     - can he walk on the floor after mopping
+    - is there a pet safe mouse poison
+    - is a flea bomb safe with cats
 
 - topic: falls
   questions:

@@ -1,11 +1,3 @@
-- topic: hot-spots
-  questions:
-    - what is a hot spot
-    - what causes hot spots
-    - how are hot spots treated
-    - is wet eczema contagious
-    - how do I prevent moist dermatitis
-
 - topic: cherry-eye
   questions:
     - what is cherry eye
@@ -29,6 +21,8 @@
     - what is chronic enteropathy
     - is ibd curable in cats
     - what is colitis
+    - what is epi
+    - what is megaesophagus
 
 - topic: anemia
   questions:
@@ -46,10 +40,17 @@
     - how is blood pressure measured in pets
     - is hypertension treatable
 
-- topic: chin-acne
+- topic: laryngeal-paralysis
   questions:
-    - what is feline acne
-    - do plastic bowls cause chin spots
-    - what are blackheads on a cat's chin
-    - how do you treat chin acne
-    - which bowl material is best
+    - what is laryngeal paralysis
+    - is tie back surgery worth it
+
+- topic: degenerative-myelopathy
+  questions:
+    - what is degenerative myelopathy
+    - is there a cure for dm in shepherds
+
+- topic: hernias
+  questions:
+    - does an umbilical hernia need fixing
+    - my puppy has a hernia what now

@@ -48,3 +48,4 @@
     - should I put apple cider vinegar in his water
     - does homeopathy work on pets
     - is colloidal silver safe
+    - does acupuncture work

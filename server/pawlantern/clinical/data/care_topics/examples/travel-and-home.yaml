@@ -12,6 +12,11 @@
     - can he stick his head out the window
     - is it ok for her to ride on my lap
     - does she need a crate in the car
+    - can I take him on the train
+    - can he ride in the front seat
+    - does she need a seatbelt
+    - driving ten hours with the cat
+    - how do I get him used to the car
 
 - topic: air-travel
   questions:
@@ -22,6 +27,9 @@
     - paperwork for going to france with the dog
     - taking her on a plane, what should I know
     - can I give him something to sleep on the flight
+    - is the hold safe for dogs
+    - what paperwork do I need to fly with her
+    - moving overseas with two cats
 
 - topic: carrier-and-vet-visits
   questions:
@@ -30,6 +38,10 @@
     - making vet trips less stressful
     - she vanishes when the basket comes out
     - can he have something to calm him before appointments
+    - he shakes the whole time at the vets, how can I make it easier
+    - she has to be muzzled at the vet
+    - getting the cat in her box is a war
+    - how do I get him used to the vet
 
 - topic: moving-house
   questions:
@@ -52,6 +64,10 @@
     - can she be left overnight
     - how many hours can he be home alone
     - going away for the weekend, will the cat be ok
+    - is 8 hours too long on his own
+    - can the cats manage a weekend
+    - how long can a puppy be left
+    - is it ok to leave her overnight
 
 - topic: microchips
   questions:
@@ -65,6 +81,11 @@
     - is microchipping safe
     - do I legally have to chip him
     - what do I do with the chip when we move
+    - is chipping compulsory
+    - does the chip hurt
+    - we moved, do I need to update the chip
+    - can the chip be used to find him
+    - does an indoor cat need a chip
 
 - topic: new-pet
   questions:
@@ -79,6 +100,13 @@
     - what do I need to buy for a puppy
     - how long does a rescue take to settle
     - new cat won't come out from under the bed, day two
+    - collecting our pup on saturday what should I have ready
+    - what do I need to buy for a kitten
+    - just adopted a greyhound, first week advice
+    - how long does a rescue take to settle
+    - new cat won't come out from under the bed
+    - how do I puppy proof the house
+    - what should I ask before adopting
 
 - topic: cost-and-insurance
   questions:
@@ -89,46 +117,3 @@
     - what does a dog cost a year
     - should I get insurance for her
     - is cover worth paying for
-
-- topic: zoonoses
-  questions:
-    - can I get worms from my dog
-    - is it ok if he licks my face
-    - what diseases can people catch from cats
-    - is sharing my bed with her unhygienic
-    - could the baby pick up parasites from him
-    - is a dog's mouth cleaner than ours
-    - can we catch anything from her
-    - can my toddler get worms off the puppy
-    - can humans catch things from dogs
-    - can I get sick from cat scratches
-    - is it safe to kiss my dog
-    - can dogs give you worms
-
-- topic: human-colds
-  questions:
-    - can I give her my flu
-    - I've got covid, can the cat get it
-    - do dogs catch colds from us
-    - I'm sick, should I stay away from him
-    - can cats get bird flu
-
-- topic: toxoplasmosis
-  questions:
-    - can I change the litter while pregnant
-    - expecting a baby, do I need to rehome the cat
-    - what is toxoplasmosis
-    - is cat poop dangerous in pregnancy
-    - trying to conceive, is the cat a risk
-
-- topic: children
-  questions:
-    - how do I prepare him for our newborn
-    - is the cat safe around the baby
-    - toddler keeps grabbing her
-    - how to introduce the dog to a baby
-    - will a cat smother a baby
-    - rules for kids around dogs
-    - we're expecting, how do I get her used to a baby
-    - can I leave him with the baby for a minute
-    - newborn coming home soon, what about the dog

@@ -15,6 +15,14 @@
     - which shots are actually essential
     - do I need to keep up boosters
     - how many rounds of puppy shots are there
+    - are titre tests an alternative to boosters
+    - does an old dog still need jabs
+    - what is in the dhpp
+    - which jabs does she actually need
+    - are annual boosters a scam
+    - we missed last year's booster
+    - when is the second vaccination
+    - what shots does a puppy get
 
 - topic: puppy-first-walks
   questions:

@@ -1,15 +1,3 @@
-- topic: checkups
-  questions:
-    - how often does he need to see the vet
-    - are yearly checks worth it if she seems fine
-    - what happens at an annual exam
-    - he hasn't been to a vet in 4 years, is that bad
-    - when should a new kitten have her first appointment
-    - how frequently should a senior get checked
-    - does she need a yearly vet visit
-    - how often are check ups for an old dog
-    - do healthy indoor cats need the vet
-
 - topic: senior-care
   questions:
     - at what age is a dog a senior
@@ -25,6 +13,9 @@
     - she's 14, what do I need to keep an eye on
     - anything special for an old cat
     - caring for an aging dog
+    - she's 11 now, anything I should be doing differently
+    - how do I keep an old cat comfortable
+    - when is a dog classed as senior
 
 - topic: life-span
   questions:
@@ -49,6 +40,7 @@
     - is there anything for doggy alzheimers
     - how do you care for a pet with cognitive decline
     - do old pets lose their memory
+    - is it normal for old dogs to pace at night
 
 - topic: quality-of-life
   questions:
@@ -64,53 +56,10 @@
     - how do we decide about putting him to sleep
     - is she still enjoying life
     - what should I expect at euthanasia
-
-- topic: signs-of-pain
-  questions:
-    - how can I tell if she's hurting
-    - do cats hide pain
-    - what does pain look like in a dog
-    - would I know if he was suffering
-    - subtle signs of discomfort to look for
-    - how do you know if a cat is in pain
-    - is he sore? he never cries
-    - how do dogs show they hurt
-
-- topic: temperature
-  questions:
-    - what should a cat's temp be
-    - how do I check for a fever
-    - does a dry nose mean he's ill
-    - can I use a human thermometer
-    - what counts as a fever in dogs
-    - how do you take a dog's temperature
-    - is 101.5 a fever
-    - warm nose, does that mean a temperature
-    - what's normal body temp for her
-
-- topic: breathing-and-pulse
-  questions:
-    - how many breaths a minute is normal
-    - what's a normal heart rate
-    - how do I take his pulse
-    - how do I count resting respiration
-    - what should her sleeping breathing rate be
-
-- topic: gums-and-hydration
-  questions:
-    - what color should gums be
-    - how do I check for dehydration
-    - are black spots on the gums normal
-    - what's the skin pinch test
-    - how would I know he's dehydrated
-
-- topic: normal-stools
-  questions:
-    - how many times a day should he poop
-    - what does healthy poo look like
-    - how often should a cat pee
-    - what helps prevent constipation
-    - is three poos a day normal
+    - how will I know when it's time
+    - am I keeping her going for me
+    - can it be done at home
+    - should my other dog be there when she's put to sleep
 
 - topic: sight-and-hearing
   questions:
@@ -119,3 +68,4 @@
     - how do I tell if he's going deaf
     - what are cataracts
     - tips for living with a deaf dog
+    - are white cats with blue eyes deaf

@@ -24,6 +24,9 @@
     - how do you give a cat a tablet
     - how to syringe medicine into a cat
     - can I hide the tablet in cheese
+    - he eats the cheese and spits the tablet
+    - can I crush it in her food
+    - how do I get a worming pill down a cat
 
 - topic: prescription-changes
   questions:
@@ -43,6 +46,7 @@
     - can he take my amoxicillin
     - are expired meds ok
     - can I buy antibiotics without a vet
+    - can you prescribe antibiotics
 
 - topic: making-a-pet-vomit
   questions:
@@ -63,62 +67,6 @@
     - is anesthesia safe at her age
     - scared about him going under
     - can she eat before her operation
-
-- topic: blood-tests
-  questions:
-    - what does routine bloodwork check
-    - is a senior panel worth the money
-    - what's a cbc
-    - why does the vet want bloods when she's fine
-    - does he need to fast for a blood test
-
-- topic: kidney-values
-  questions:
-    - what does high creatinine mean
-    - her bun is up, what is that
-    - explain sdma
-    - kidney numbers slightly raised, how bad
-    - what is iris staging
-
-- topic: liver-values
-  questions:
-    - what does raised alt mean
-    - his alp is high
-    - liver enzymes came back elevated
-    - what makes alk phos go up
-    - should I worry about liver numbers
-
-- topic: hyperthyroidism
-  questions:
-    - what does high t4 mean
-    - signs of an overactive thyroid
-    - radioactive iodine or tablets
-    - is hyperthyroidism treatable
-    - what's methimazole for
-
-- topic: hypothyroidism
-  questions:
-    - what does low t4 mean
-    - signs of an underactive thyroid
-    - is thyroid medication for life
-    - can thyroid make a dog fat
-    - how is hypothyroidism diagnosed
-
-- topic: urine-sample
-  questions:
-    - how do I collect a pee sample
-    - vet wants urine, how on earth
-    - how fresh does the wee need to be
-    - can I keep the sample in the fridge
-    - catching urine from a cat
-
-- topic: dna-tests
-  questions:
-    - are dna kits accurate
-    - is embark worth it
-    - how do I find out what breeds he is
-    - what is mdr1
-    - gene test says at risk, now what
 
 - topic: sharing-medicines
   questions:

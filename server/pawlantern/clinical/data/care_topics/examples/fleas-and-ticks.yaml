@@ -1,46 +1,3 @@
-- topic: worming
-  questions:
-    - how often should I deworm
-    - does an indoor cat need worming
-    - how would I know if he has worms
-    - what wormer should I use
-    - worming schedule for a pup
-    - do I need to worm if I never see any
-    - how often does he need worming
-    - when do I deworm a kitten
-    - do adult dogs need worm tablets
-    - how regularly should she be wormed
-    - is monthly deworming needed
-    - what are the signs of worms
-
-- topic: tapeworm
-  questions:
-    - how do cats get tapeworms
-    - what do tapeworm segments look like
-    - do fleas give them worms
-    - what kills tapeworm
-    - are rice like bits a type of worm
-
-- topic: heartworm
-  questions:
-    - does he need heartworm pills all year
-    - how do dogs get heartworm
-    - why test yearly if she's on prevention
-    - can cats get heartworm
-    - forgot last month's heartgard
-    - is heartworm prevention a scam
-    - can I skip heartworm meds over winter
-    - is the heartworm tablet necessary
-    - does an indoor cat need heartworm prevention
-
-- topic: lungworm
-  questions:
-    - are slugs dangerous to dogs
-    - what is lungworm
-    - does his wormer cover lungworm
-    - can snails make her ill
-    - signs of lungworm
-
 - topic: flea-prevention
   questions:
     - what's the best flea treatment
@@ -56,6 +13,10 @@
     - which flea product should I get
     - is it ok to stop flea treatment over winter
     - do I treat even if there's no fleas
+    - what's the best flea treatment
+    - how often do I put the drops on
+    - does she need flea stuff if she's indoors
+    - tablets or spot on for fleas
 
 - topic: flea-infestation
   questions:
@@ -71,6 +32,10 @@
     - used the spot on last week and still see fleas, do I do another
     - how long until the fleas are gone
     - do I need to treat the house for fleas
+    - we have fleas in the carpet help
+    - why does he still have fleas after treatment
+    - do I need to spray the house
+    - how long does it take to get rid of fleas
 
 - topic: natural-flea-remedies
   questions:
@@ -118,6 +83,10 @@
     - how do I prevent ticks
     - should I check him for ticks after walks
     - is tick medicine necessary
+    - he tested positive for anaplasma
+    - how do I keep ticks off him
+    - we walk in woods a lot, what about ticks
+    - do cats get ticks
 
 - topic: ear-mites
   questions:
@@ -126,19 +95,3 @@
     - does olive oil kill ear mites
     - can the dog catch mites from the kitten
     - how are mites treated
-
-- topic: giardia
-  questions:
-    - what is giardia
-    - can I catch giardia from my puppy
-    - how do I stop giardia coming back
-    - stool test showed coccidia
-    - how do they pick up giardia
-
-- topic: ringworm
-  questions:
-    - is ringworm a worm
-    - can my kids get ringworm from the kitten
-    - how long is ringworm contagious
-    - how do you treat ringworm
-    - cleaning the house after ringworm

@@ -1,84 +1,3 @@
-- id: worming
-  match:
-    - parasite + $prevent, treatment, $frequency, need
-    - worming, wormer, deworm*, de worm*, wormed, worm, roundworm, hookworm, whipworm, drontal, milbemax, panacur, fecal test, stool sample
-    - $frequency + worm*, deworm*
-  strong_match:
-    - worm him, worm her, worm my, worm a, worm them
-    - get worms, have worms, has worms, catch worms
-    - worming, deworm*, wormer, wormed + $frequency, indoor*, need
-  direct_answers:
-    - asked: indoor*, inside, never goes out*
-      text: Indoor pets can still get worms, from fleas, prey or eggs carried in on shoes, though they may need treating less often.
-    - asked: $sign
-      text: Worms often cause no signs, so only a stool test can tell. Look for a pot belly, diarrhea, weight loss or worms in the stool.
-  openings:
-    - text: Young animals are usually wormed every two weeks until about 12 weeks old, then monthly until six months.
-      when: {under_age_months: 12}
-    - Most adults need worming at least every three months, or regular stool tests. Monthly is advised for those that hunt, eat raw food or live with young children.
-  facts:
-    - text: At least four treatments a year are needed to cut the shedding of roundworm eggs, which can infect people.
-      sources: [mcnamara-2018-deworming]
-    - Don’t wait to see worms before treating.
-  steps:
-    - do: Use a product that your vet recommends, dosed for {name}’s species and current weight. A hunter needs one that covers tapeworms too.
-    - do: Pick up stools promptly, wash your hands and keep up flea control.
-
-- id: tapeworm
-  strong_match:
-    - tapeworm, tape worm
-    - like rice, rice like, grains of rice + worm, bum, poo*, tail
-  openings:
-    - Tapeworms show up as segments like grains of rice near the tail. Pets get them by swallowing fleas or prey.
-  facts:
-    - text: Controlling fleas prevents the common tapeworm.
-      sources: [rust-2017-cat-fleas]
-  steps:
-    - call: Ask your vet for a wormer that covers tapeworms, since many don’t, and treat every pet for fleas at the same time.
-    - do: Wash bedding and your hands. It comes back unless the fleas or hunting stop.
-
-- id: heartworm
-  strong_match:
-    - heartworm + skip, stop, missed, late + winter, pill, tablet, med, dose
-    - heartworm, heart worm, heartgard
-  direct_answers:
-    - asked: winter, all year, year round, skip, really need*, necessary
-      text: Keep heartworm prevention going all year wherever heartworm occurs, including in winter.
-    - asked: test*
-      text: A yearly test is recommended even on prevention, since a missed or spat-out dose can let an infection in.
-      when: {species: dog}
-  openings:
-    - Heartworm is spread by mosquitoes and can be fatal. It is far easier to prevent than to treat.
-  facts:
-    - text: Experts recommend year-round prevention and regular testing.
-      sources: [drake-2018-heartworm-incidence]
-      when: {species: dog}
-    - text: It damages a cat’s lungs even with no signs, and treatment options are limited, so prevention matters.
-      sources: [alberigi-2022-feline-heartworm]
-      when: {species: cat}
-    - text: Mosquitoes get inside, so indoor cats are at risk too.
-      when: {species: cat}
-  steps:
-    - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old.
-    - call: If a dose is late, call your vet. Don’t double up, and ask whether a test is needed.
-    - do: Test before starting an adult dog on it, and then yearly.
-      when: {species: dog}
-
-- id: lungworm
-  strong_match:
-    - lungworm, lung worm
-    - slug, snail + eat*, lick*, danger*
-  openings:
-    - Pets can catch lungworm by eating slugs or snails. It can cause coughing, breathing trouble and bleeding.
-  facts:
-    - text: Contact with snails or prey is one of the risk factors that guidelines weigh when advising monthly worming.
-      sources: [mcnamara-2018-deworming]
-  steps:
-    - do: Ask your vet whether it occurs locally. Only some wormers cover it. Bring in toys and water bowls overnight.
-    - call: If {name} has eaten one or is coughing, call your vet. It is treatable when caught early.
-  go_now:
-    - "{name} has trouble breathing or unexplained bleeding."
-
 - id: flea-prevention
   match:
     - flea and tick, flea and worm, spot on, pipette
@@ -88,6 +7,26 @@
     - $flea + skip, stop + winter, tablet, treatment
     - $flea + indoor*, never goes out* + need, still
   direct_answers:
+    - asked: $flea + bite me, bite us, bite people, bite human*, live on human*, live on people, can i get, can i catch, in my hair
+      text: Fleas bite people, usually on the ankles, but don’t live on us. Treating every pet and the home stops the bites.
+      selects_topic: true
+    - asked: $flea, $parasite_product + worm*, deworm* + same day, same time, together
+      text: Many flea and worm products can be given together, but some overlap, so check the pair with your vet first.
+      selects_topic: true
+    - asked: $flea, $parasite_product + start, old enough, too young, what age, how old
+      text: Most flea products can start at 8 weeks, above a minimum weight. Before that, use a flea comb and ask your vet.
+      when: {under_age_months: 12}
+      selects_topic: true
+    - asked: winter, year round, all year
+      text: Keep flea treatment going in winter, because fleas thrive in heated homes.
+    - asked: $sign, check
+      text: Comb {name} over damp white paper. Black specks that turn red are flea dirt, even if you see no fleas.
+    - asked: $parasite_product + vs, versus, difference, better, or + $parasite_product
+      text: These products differ in which parasites they cover and for how long, so ask your vet which fits {name}’s risks.
+      selects_topic: true
+    - asked: $flea, $parasite_product + missed, late, forgot, overdue
+      text: Give the late dose now, without doubling up, and restart the schedule from today.
+      selects_topic: true
     - asked: indoor*, inside, never goes out*, house cat
       text: Indoor pets can still get fleas, which come in on people and other animals.
     - asked: collar
@@ -97,6 +36,8 @@
   facts:
     - text: Fleas turn up in every season, and are most common in pets under a year old.
       sources: [farrell-2023-fleas]
+    - text: Flea control also prevents tapeworms and flea allergy.
+      sources: [rust-2017-cat-fleas]
   steps:
     - do: Fleas come indoors on shoes, visitors and other pets. Match the product to {name}’s species, age and weight, and repeat it as the label says, often monthly. Many aren’t safe under 8 weeks old.
     - do: To check, comb over damp white paper. Black specks that turn red are flea dirt.
@@ -155,15 +96,26 @@
   strong_match:
     - $flea + get wet, getting wet, rain, swim*, bath after, bathe after
     - $parasite_product, flea treatment, flea medicine, flea med, flea collar, flea tablet + safe, side effect, seizure, dangerous, bath*, swim*
+  direct_answers:
+    - asked: split*, half, halve, divide, share + $parasite_product, flea tablet, flea treatment, flea chew, pipette + dogs, two, between, large, big
+      text: Don’t split a flea or tick dose. The medicine may be spread unevenly, so each pet needs the size labeled for its weight.
+      selects_topic: true
+    - asked: bath*, swim*, wet, rain
+      text: Avoid baths and swimming for about two days before and after a spot-on. Tablets aren’t affected by water.
+    - asked: $parasite_product, flea treatment + touch*, pet him, pet her, stroke, cuddle, kids, children, bed
+      text: Don’t touch the spot until it is dry, usually within a day, and keep children and other pets away from it until then.
+      selects_topic: true
   openings:
     - Licensed flea and tick products are safe for most pets when used as labeled.
   facts:
-    - Side effects are usually mild, such as skin irritation or vomiting. Isoxazolines (Bravecto, NexGard, Simparica, Credelio) occasionally cause tremors or seizures, so tell your vet about any seizure history.
-    - text: A treatment that seems to fail has often been used the wrong way.
-      sources: [halos-2014-flea-control]
+    - Side effects are usually mild, such as skin irritation or vomiting.
+    - text: Isoxazolines (Bravecto, NexGard, Simparica, Credelio) occasionally cause tremors or seizures, so tell your vet about any seizure history.
+      sources: [gupta-2022-isoxazoline-toxicosis]
   steps:
     - do: Use only one made for {name}’s species and weight. Put spot-ons on the skin where {they} can’t lick, and avoid baths and swimming for two days either side.
     - avoid: Don’t split doses or combine products, and keep pets apart until a spot-on dries.
+    - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
+      sources: [sutton-2007-permethrin]
   go_now:
     - "{name} trembles, drools heavily or has a seizure after a dose."
 
@@ -172,6 +124,11 @@
     - get _ tick out, get _ tick off, take _ tick out, take _ tick off
     - tick + remov*, pull*, get _ off, get _ out, take _ off, take _ out, find, found, attached, head, burn, vaseline, tweezers
   direct_answers:
+    - asked: vaseline, burn*, match, alcohol, nail polish, oil
+      text: Don’t smother or burn a tick, which can make it release more germs. Remove it with a tick tool or fine tweezers.
+    - asked: tick + nipple, skin tag, wart, or a
+      text: A tick has tiny legs where it meets the skin, and grows over days. If you can’t see legs, don’t pull, and ask your vet.
+      selects_topic: true
     - asked: head, mouthpart
       text: A leftover mouthpart usually works its way out. Don’t dig for it, and see your vet if the spot gets infected.
   openings:
@@ -180,9 +137,6 @@
     - text: Most dogs exposed to Lyme bacteria never become ill. When they do, it usually affects the joints or kidneys.
       sources: [littman-2006-lyme-disease]
       when: {species: dog}
-    - text: In Australia, paralysis ticks cause sudden weakness that moves up the body.
-      sources: [leister-2018-tick-paralysis]
-      when: {species: cat}
   steps:
     - do: Grip it close to the skin and ease it out steadily, without squeezing its body. Clean the spot, check for more, and use a tick preventive.
     - avoid: Don’t burn it or smother it with petroleum jelly or alcohol.
@@ -198,6 +152,12 @@
     - tick + skip, stop + winter, tablet, treatment
     - lyme, paralysis tick
   direct_answers:
+    - asked: anaplasm*, ehrlich*, lyme, 4 dx, snap test + positive
+      text: A positive test shows exposure to a tick-borne infection, not always illness. A pet with no signs often needs no treatment, but your vet may check blood and urine.
+      selects_topic: true
+    - asked: anaplasm*, ehrlich*, babesi*
+      text: This infection is spread by ticks, and can cause fever, tiredness, lameness or bleeding. It needs a vet’s treatment.
+      selects_topic: true
     - asked: lyme + $vaccine
       text: The Lyme vaccine is optional, for dogs in areas where the disease is common. It doesn’t replace tick prevention.
       when: {species: dog}
@@ -238,33 +198,3 @@
   steps:
     - call: Have your vet confirm it. Prescription treatments work well, and every pet in the home may need one.
     - avoid: Don’t put oil, vinegar or over-the-counter drops in the ear.
-
-- id: giardia
-  strong_match:
-    - giardia, coccidia
-    - giardia + catch, people, human, contagious
-  openings:
-    - Giardia and coccidia are gut parasites that spread through stool and dirty water, and cause diarrhea.
-  facts:
-    - text: Giardia is most common under 6 months of age. Pets can pass it to people, though the size of that risk is unclear.
-      sources: [bouzid-2015-giardia]
-  steps:
-    - do: Finish the treatment your vet prescribes, pick up stools at once, wash bedding and bathe {name} at the end. Wash your hands well.
-    - call: A stool test confirms it. Reinfection is common, so ask about a retest if diarrhea continues.
-
-- id: ringworm
-  strong_match:
-    - ringworm, ring worm
-  direct_answers:
-    - asked: catch, contagious, people, human, kid, me
-      text: People can catch ringworm from pets, so wash your hands after handling {name}, and start treatment promptly.
-  openings:
-    - Ringworm is a fungus, not a worm. It causes round, scaly patches of hair loss.
-  facts:
-    - text: It is contagious, and people can catch it, though it very rarely harms them seriously.
-      sources: [moriello-2017-ringworm]
-  steps:
-    - do: Clearing it takes antifungal medicine by mouth, treatment of the coat and thorough cleaning of the home.
-      sources: [moriello-2017-ringworm]
-    - call: See your vet to confirm it, wash your hands after handling, and see a doctor about any rash of your own.
-    - do: Treatment takes weeks. Keep {name} apart from children and other pets, and have those pets checked.
