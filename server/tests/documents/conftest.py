@@ -32,3 +32,16 @@ def read_page(today):
         return extract_record(build_rows(words, 0), today)
 
     return extract_page
+
+
+@pytest.fixture
+def read_doses(read_page):
+    def describe_doses(text):
+        return [f"{v.name} {v.given_on} {v.due_on}" for v in read_page(text).vaccines]
+
+    return describe_doses
+
+
+@pytest.fixture
+def read_allergies(read_page):
+    return lambda *arguments: [allergy.name for allergy in read_page(*arguments).allergies]

@@ -3,11 +3,6 @@ import pytest
 from pawlantern.documents.reading import Allergy
 
 
-@pytest.fixture
-def read_allergies(read_page):
-    return lambda text: [allergy.name for allergy in read_page(text).allergies]
-
-
 def test_only_a_positive_panel_result_is_an_allergy(read_page):
     reading = read_page("""
         Allergen     Score     Interpretation

@@ -62,3 +62,20 @@ def test_future_date_is_not_the_record_date(read_page):
 def test_practice_name_does_not_label_the_date_below_it(read_page):
     reading = read_page("Oak Veterinary Surgery\n18 May 2026\nAlfie was examined on 14 May 2026.")
     assert reading.record_date == date(2026, 5, 14)
+
+
+@pytest.mark.parametrize(
+    "other",
+    [
+        "Please book an appointment for 28 March 2026.",
+        "She was first seen by her own vet on 2 March 2026.",
+        "Sample received: 15 March 2026",
+    ],
+)
+def test_another_event_does_not_outrank_the_plain_date(read_page, other):
+    assert read_page(f"Oak Vets\nDate: 14 March 2026\n{other}").record_date == date(2026, 3, 14)
+
+
+@pytest.mark.parametrize("misread", ["3(14(26", "03/14,2026", "Mar l4, 2026", "14 Mar 2O26"])
+def test_misread_character_in_a_date_is_repaired(read_page, misread):
+    assert read_page(f"Oak Vets\nDate: {misread}").record_date == date(2026, 3, 14)

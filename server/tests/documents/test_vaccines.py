@@ -46,14 +46,6 @@ def test_dose_in_visit_notes_takes_the_visit_date(read_page):
     assert reading.vaccines == (Vaccine(name="Rabies vaccine", given_on=date(2026, 1, 15)),)
 
 
-@pytest.fixture
-def read_doses(read_page):
-    def describe_doses(text):
-        return [f"{v.name} {v.given_on} {v.due_on}" for v in read_page(text).vaccines]
-
-    return describe_doses
-
-
 def test_course_on_one_row_gives_each_dose(read_doses):
     assert read_doses("""
         Vaccine     1st dose       2nd dose       Booster due

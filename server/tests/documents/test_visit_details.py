@@ -74,3 +74,53 @@ def test_medicine_is_read_before_a_dose_instruction(read_page, line, expected):
 def test_supplement_is_not_also_a_lab_value(read_page):
     items = read_page("Prescription\nPatient: Cleo\nVitamin B12 250 mcg weekly").items
     assert [item.unit for item in items] == ["mcg"]
+
+
+@pytest.mark.parametrize(
+    "name",
+    [
+        "Vets at the Park",
+        "Route 66 Animal Clinic",
+        "College Park Animal Hospital",
+        "GoodDog Community Vaccine Clinic",
+        "Kalamaja Tee Loomakliinik",
+    ],
+)
+def test_unusual_letterhead_is_the_clinic(read_page, name):
+    assert read_page(f"{name}\nPatient: Bo").clinic == name
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Oak Ridge Vets Laboratory Report",
+        "Bo has been a patient of Oak Ridge Vets since 2020.",
+        "From: Oak Ridge Vets <hello@oakridge.example>",
+        "Senior Pet Wellness\n\n\nOak Ridge Vets",
+        "Oak Ridge Vets\nAfter hours: Harborlight Emergency Animal Hospital",
+        "Southern Cross Vetpath\n4 Elm St\nReferring vet: Dr. Hale (Oak Ridge Vets)",
+    ],
+)
+def test_clinic_is_told_from_the_titles_and_names_around_it(read_page, text):
+    assert read_page(f"{text}\nPatient: Bo").clinic == "Oak Ridge Vets"
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Last weight: 13.0 kg   Current weight: 12.4 kg",
+        "Her weight has dropped from 13.0 kg to 12.4 kg.",
+        "Target weight 10 kg; weight today 12.4 kg",
+        "Date           Weight\n14 Mar 2025    13.0 kg\n14 Mar 2026    12.4 kg",
+    ],
+)
+def test_current_weight_is_chosen_among_several(read_page, text):
+    assert read_page(f"Patient: Bo\n{text}").weight_kg == 12.4
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Weight loss of 0.6 kg", "For dogs weighing 10-20 kg", "Cat litter, 10 kg", "Rye TN38 5LB"],
+)
+def test_other_quantity_is_not_the_weight(read_page, text):
+    assert read_page(f"Patient: Bo\n{text}").weight_kg is None

@@ -48,6 +48,7 @@ _MIXED_LABEL = compile_words(
     r"|alerts? [/&] \w+|\w+ [/&] alerts?"
 )
 _OTHER_SUBJECT = compile_words(r"no|(?:owner|client|family|handler)(?:['’]s)?|common|side effects")
+_CULTURE = compile_words(r"culture|susceptib\w+|resistant|antibiotic sensitiv\w+|isolate")
 _TOPIC_FIELD = compile_words(r"reason|complaint|services?|department|visit type|problem|concern")
 _QUESTION = compile_words(r"any|known|have|is your")
 _FOLLOW_UP_LABEL = re.compile(r"(?i)(?:if (?:yes|so)|please (?:list|specify))[\w, ]*[:?]")
@@ -68,16 +69,19 @@ def iterate_field_allergens(rows: Sequence[Row]) -> Iterator[str]:
         yield from _read_table(rows, row_index)
         for cell in row.cells:
             for label in _LABEL.finditer(cell.text):
-                if _is_field_label(row, cell, label):
+                if _is_field_label(rows, row, cell, label):
                     yield from _read_field(rows, row_index, cell, label)
 
 
-def _is_field_label(row: Row, cell: Cell, label: re.Match[str]) -> bool:
+def _is_field_label(rows: Sequence[Row], row: Row, cell: Cell, label: re.Match[str]) -> bool:
     before, after = cell.text[: label.start()], cell.text[label.end() :]
     phrase = re.split(r"[.:;,|]", before)[-1]
     delimiter = _DELIMITER.match(after)
     lead_in = " ".join(phrase.split()[-2:])
     if _OTHER_SUBJECT.search(lead_in) or SUSPICION.search(lead_in):
+        return False
+    is_culture = "sensitiv" in label[0].lower() and "allerg" not in cell.text.lower()
+    if is_culture and any(_CULTURE.search(other.text) for other in rows):
         return False
     if "?" in after[:30] and not after.lstrip().startswith(":"):
         # "Any allergies?" is a form's question, and "Food allergy?" is a vet's doubt.
@@ -146,6 +150,8 @@ def _iterate_lines_below(
         remarks = [other.text for other in row.cells[row.cells.index(cell) + 1 :][:2]]
         is_doubted = any(SUSPICION.match(remark.lstrip("(")) for remark in remarks)
         yield "" if is_doubted else text
+        if DENIAL.match(text) and not re.search(r"(?i)drug|food|nkda", text):
+            return
         previous = cell
 
 
@@ -154,6 +160,9 @@ def _is_list_line(text: str, cell: Cell, previous: Cell | None, top: Cell) -> bo
         return False
     if CATEGORY_LABEL.match(text) and not re.match(r"(?i)medic|vacc|other|contact", text):
         return previous is not top or top.left < cell.left or "allerg" in text.lower()
+    # A sentence is left to the reader of sentences.
+    if re.search(r"(?i)^\w+(?: \w+)? (?:is|was|has|were|will)\b|\bdiet for\b", text):
+        return False
     if previous is None:
         return not _is_label(cell)
     if previous is top and cell.left < top.left + top.height and ":" in top.text:
@@ -208,7 +217,8 @@ def _read_table(rows: Sequence[Row], row_index: int) -> Iterator[str]:
 
 def _is_label(cell: Cell) -> bool:
     name = re.split(r"[,(;]| [-–] ", re.sub(r"(?i)^yes\W+", "", cell.text))[0].strip()
-    if starts_with_known_allergen(name) or DENIAL.search(name) or CATEGORY_LABEL.match(name):
+    has_value = CATEGORY_LABEL.match(name) and not name.endswith(":")
+    if starts_with_known_allergen(name) or DENIAL.search(name) or has_value:
         return False
     return ":" in name or is_other_label(name)
 

@@ -3,6 +3,12 @@
 import re
 from collections.abc import Sequence
 
+from pawlantern.documents.extraction.allergen_lexicon import (
+    find_known_allergens,
+    starts_with_known_allergen,
+)
+from pawlantern.documents.extraction.allergen_names import is_other_label
+from pawlantern.documents.extraction.allergy_keys import PanelKey, Verdict, parse_key, parse_verdict
 from pawlantern.documents.extraction.patterns import compile_words
 from pawlantern.documents.extraction.result_items import LabResult
 from pawlantern.documents.extraction.result_tokens import NUMBER, parse_number
@@ -10,28 +16,16 @@ from pawlantern.documents.reading import Allergy, Item, ResultFlag, ReviewReason
 
 _PANEL_WORDS = compile_words(
     r"s?[il]g[e]|allergens?|intradermal|allerg\w+ (?:\w+ )?(?:panel|test\w*|screen\w*|profile"
-    r"|report|results?|lab\w*)|food (?:panel|sensitivity)"
+    r"|report|results?|lab\w*|serology)|(?:food|environmental) (?:panel|sensitivity|intolerance)"
 )
-_HISTORY = compile_words(r"^(?:history|comments?|notes?)|consider|recommend\w*")
-_NEGATIVE = compile_words(r"neg(?:ative)?|not?n?e?-? (?:detected|reacti\w+)|absent|normal|none")
-_BORDERLINE = compile_words(r"borderline|equivocal|doubtful|indeterminate|bl|bdl|equiv")
-_POSITIVE = compile_words(
-    r"pos(?:itive)?|\w+positive|reactive|detected|high|elevated|\+{2,}|[2-4]\+"
+_HISTORY = compile_words(r"^(?:history|comments?|notes?|allergies:)|consider|recommend\w*")
+_SUSCEPTIBILITY = compile_words(r"resistant|susceptib\w+|culture|mic")
+_NOT_AN_ALLERGEN = compile_words(
+    r"control|histamine|saline|total|ccd|heartworm|felv|fiv|of|or|is|are|and above|class|grades?"
+    r"|negative|positive|borderline|scores?|cut-?off|threshold"
 )
-_NOT_AN_ALLERGEN = compile_words(r"control|histamine|saline|total|ccd|heartworm|felv|fiv")
-_KEY_WORD = r"(?:(?:low|weak|mild)\w* )?(?:positive|significant|pos\b)"
-# "150 and above Positive", "Class 2-4 = positive", "Positive: > 150".
-_KEY_BEFORE_WORD = re.compile(
-    rf"(?P<sign>[>≥]=?|above|over|than)?\s*(?P<limit>{NUMBER})(?:\s*(?:[-–]|to)\s*{NUMBER})?"
-    rf"(?:[\s+=:(-]|and|or|above|over|more|higher|greater|is|are|considered|\w+/\w+|EAU?|AU|units)*"
-    rf"{_KEY_WORD}",
-    re.IGNORECASE,
-)
-_KEY_AFTER_WORD = re.compile(
-    rf"{_KEY_WORD}(?:[\s=:(]|is|if|at|from|class(?:es)?|score)*"
-    rf"(?P<sign>[>≥]=?|above|over)?\s*(?P<limit>{NUMBER})",
-    re.IGNORECASE,
-)
+_FLAGS = {Verdict.POSITIVE: ResultFlag.POSITIVE, Verdict.BORDERLINE: ResultFlag.BORDERLINE}
+_ROMAN_CLASSES = {"i": 1, "ii": 2, "iii": 3, "iv": 4, "v": 5, "vi": 6}
 # On the usual 0-6 scale, class 1 is equivocal.
 _DEFAULT_POSITIVE_CLASS = 2
 _MAX_CLASS = 6
@@ -44,45 +38,84 @@ def mentions_allergy_test(text: str) -> bool:
 
 
 def is_allergy_panel(results: Sequence[LabResult], text: str) -> bool:
-    allergen_count = sum(result.item.analyte_id is None for result in results)
-    return allergen_count > len(results) / 2 and mentions_allergy_test(text)
+    """Recognize a panel by its wording, or by results that are mostly known allergens."""
+    names = [result.item.name for result in results if result.item.analyte_id is None]
+    known_count = sum(map(starts_with_known_allergen, names))
+    is_implied = known_count > max(2, len(results) / 2) and not _SUSCEPTIBILITY.search(text)
+    return len(names) > len(results) / 2 and (is_implied or mentions_allergy_test(text))
 
 
 def interpret_panel(results: Sequence[LabResult], text: str) -> tuple[list[Item], list[Allergy]]:
     """Return the panel's items, flagged, and an allergy for each positive one."""
+    names = [result.item.name for result in results if _is_allergen(result.item)]
     lines = re.sub(r"\n(?=[a-z]{2})", " ", text).splitlines()
-    key_lines = [line for line in lines if not any(line.startswith(r.item.name) for r in results)]
-    limit = _find_positive_limit("\n".join(key_lines))
+    remarks = {name: remark for line in lines for name, remark in _split_remarks(line, names)}
+    key = parse_key([line for line in lines if not _split_remarks(line, names)])
+    items = [
+        _flag_result(result, remarks.pop(result.item.name, []), key)
+        if _is_allergen(result.item)
+        else result.item
+        for result in results
+    ]
+    positives = [item.name for item in items if item.flag is ResultFlag.POSITIVE]
+    # A row whose result is only a code or a symbol gives no item, but it can give an allergy.
+    positives += [
+        name for name, words in remarks.items() if _judge_remarks(words, key) is Verdict.POSITIVE
+    ]
     is_blood_panel = "intradermal" not in text.lower()
-    items, allergies = [], {}
-    for result in results:
-        if result.item.analyte_id or _NOT_AN_ALLERGEN.search(result.item.name):
-            items.append(result.item)
-            continue
-        item = _flag_result(result, limit)
-        items.append(item)
-        if item.flag is ResultFlag.POSITIVE:
-            name = re.sub(r"\s*\(.*|^[a-z]\d+\s+", "", item.name.lower())
-            allergies[name] = Allergy(name=name, is_from_blood_panel=is_blood_panel)
-    return items, list(allergies.values())
+    allergens = (re.sub(r"\s*\(.*|^[a-z]\d+\s+", "", name.lower()) for name in positives)
+    return items, [
+        Allergy(name=name, is_from_blood_panel=is_blood_panel) for name in dict.fromkeys(allergens)
+    ]
 
 
-def _flag_result(result: LabResult, limit: float | None) -> Item:
+def _is_allergen(item: Item) -> bool:
+    name = re.sub(r"\(.*", "", item.name)
+    is_other = _NOT_AN_ALLERGEN.search(name) or is_other_label(name)
+    return not (item.analyte_id or is_other) or starts_with_known_allergen(name)
+
+
+def _split_remarks(line: str, names: Sequence[str]) -> list[tuple[str, list[str]]]:
+    """Return each allergen that starts a cell of `line`, with the text that follows it."""
+    entries: list[tuple[str, list[str]]] = []
+    for cell in line.split("  "):
+        known = [m[0] for m in find_known_allergens(cell) if m.start() == 0]
+        name = max((n for n in (*names, *known) if cell.startswith(n)), key=len, default=None)
+        rest = re.sub(r"\(.*?\)", "", cell[len(name or "") :]).strip(" .:")
+        if name and (name in names or not rest or re.fullmatch(r"[\d.,]+ \w+", rest)):
+            entries.append((name, rest.split()[-1:]))
+        elif entries:
+            entries[-1][1].append(cell)
+    return entries
+
+
+def _judge_remarks(remarks: Sequence[str], key: PanelKey) -> Verdict | None:
+    """Return the verdict of the first cell that has one, as a key's code, a word or a grade."""
+    for remark in map(str.lower, remarks):
+        if verdict := key.codes.get(remark) or parse_verdict(remark):
+            return verdict
+        if re.fullmatch(r"\+{2,}|[2-4]\+|h?p|\*+", remark) or _ROMAN_CLASSES.get(remark, 0) >= 2:
+            return Verdict.POSITIVE
+    return None
+
+
+def _flag_result(result: LabResult, remarks: Sequence[str], key: PanelKey) -> Item:
     item = result.item
+    numbers = [remark for remark in remarks if re.fullmatch(NUMBER, remark)]
+    has_own_limit = key.has_limit_column and len(numbers) == 2
+    limit = parse_number(numbers[1]) if has_own_limit else key.positive_limit
     is_above_limit = _reaches_limit(result, limit)
-    if _BORDERLINE.search(result.interpretation):
-        flag = ResultFlag.BORDERLINE
-    elif _NEGATIVE.search(result.interpretation):
-        flag = None
-    elif _POSITIVE.search(result.interpretation):
-        flag = ResultFlag.POSITIVE
-    else:
-        is_positive = item.flag is ResultFlag.HIGH if is_above_limit is None else is_above_limit
-        is_moderate = is_above_limit is None and "moderate" in result.interpretation.lower()
-        flag = ResultFlag.POSITIVE if is_positive or is_moderate else None
-    is_contradicted = is_above_limit is (flag is not ResultFlag.POSITIVE) and limit is not None
+    # The table's reader knows which cell is a previous result, but not every word.
+    is_negated = any(re.match(r"(?i)(?:not?|non)\b", remark) for remark in remarks[-1:])
+    printed = [result.interpretation] if result.interpretation and not is_negated else remarks
+    verdict = _judge_remarks([*printed, *result.interpretation.split()], key)
+    if verdict is None:
+        is_flagged = item.flag is ResultFlag.HIGH or "moderate" in result.interpretation.lower()
+        is_positive = is_flagged if is_above_limit is None else is_above_limit
+        verdict = Verdict.POSITIVE if is_positive else Verdict.NEGATIVE
+    is_contradicted = limit and is_above_limit is (verdict is not Verdict.POSITIVE)
     reason = ReviewReason.DISAGREES_WITH_RANGE if is_contradicted else item.review_reason
-    return item.model_copy(update={"flag": flag, "review_reason": reason})
+    return item.model_copy(update={"flag": _FLAGS.get(verdict), "review_reason": reason})
 
 
 def _reaches_limit(result: LabResult, limit: float | None) -> bool | None:
@@ -92,20 +125,7 @@ def _reaches_limit(result: LabResult, limit: float | None) -> bool | None:
         return result.allergy_class >= (
             limit if limit and is_class_limit else _DEFAULT_POSITIVE_CLASS
         )
+    limit = limit if limit is not None else result.item.range_high
     if limit is None or not re.fullmatch(rf">?{NUMBER}", result.item.value):
         return None
     return parse_number(result.item.value) >= limit
-
-
-def _find_positive_limit(key_text: str) -> float | None:
-    """Return the lowest score or class that the printed key calls positive."""
-    limits = []
-    for line in key_text.splitlines():
-        # A key lists either "0-99 Negative" or "Negative 0-99", and its first entry shows which.
-        first_verdict = re.search(r"(?i)\bneg|borderline|equivocal|\bpos", line)
-        is_number_first = re.search(r"\d", line[: first_verdict.start()] if first_verdict else line)
-        pattern = _KEY_BEFORE_WORD if is_number_first else _KEY_AFTER_WORD
-        for match in pattern.finditer(line):
-            is_exclusive = (match["sign"] or "").lower() in (">", "above", "over", "than")
-            limits.append(parse_number(match["limit"]) + (0.001 if is_exclusive else 0))
-    return min(limits, default=None)

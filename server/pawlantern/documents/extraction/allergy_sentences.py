@@ -24,7 +24,7 @@ _CLOSED_CUES = [
     re.compile(pattern, re.IGNORECASE)
     for pattern in (
         rf"{_KNOWN_NAMES}(?: protein| food| drug)?[ -]?(?:allerg(?:y|ies)|hypersensitivity)\b"
-        r"(?! (?:panel|test|screen|diet|to\b|dermatitis|serology|profile))",
+        r"(?! (?:panel|test|screen|diet|to (?!her|his|the)|dermatitis|serology|profile))",
         rf"{_KNOWN_NAMES}-allergic\b(?! \w)",
         r"\ballerg(?:y|ies)(?: \(| [-–—] | (?:is|are) |, (?:namely|specifically) )"
         r"(?=(?P<names>[^.;:!]+))",
@@ -32,24 +32,25 @@ _CLOSED_CUES = [
         r"(?:\w+ )?reactions?|react(?:s|ed)(?: badly)?|known to react) to (?=(?P<names>[^.;:!]+))",
         r"\b(?:allergy|ige|intradermal|serum|skin) (?:test\w*|panel|serology)[\w ]{0,25}? "
         r"positives? (?:for|to) (?=(?P<names>[^.;:!]+))",
-        rf"\b(?:confirmed|identified) {_KNOWN_NAMES} as (?:\w+ ){{0,2}}allergens?",
+        rf"\b(?:confirmed|identified|recorded|listed) {_KNOWN_NAMES} as (?:\w+ ){{0,3}}allerg\w+",
+        r"^\W*reactions? to (?=(?P<names>[^.;:!]+))",
     )
 ]
 _ALERT = re.compile(r"(?i)\b(?:alerts?|warnings?|caution):(?:.*[,;])? (?P<names>\w+) allergy\W*$")
 # The allergen comes first and the verdict last, as in "Avoid beef: allergic".
 _TRAILING_VERDICT = re.compile(
-    rf"(?:^\W*|\b(?:avoid|(?:not|never) (?:give|feed|use|administer)|no"
-    rf"|after(?: \w+)??) ){_KNOWN_NAMES}"
-    r"(?P<link>\W+(?:(?:because|as|since|due to) )?|[^.]{0,60}? )"
-    r"(?:(?:s?he is |confirmed |known )?allerg(?:ic|y)\W*$|allergic to (?:it|them|this)"
-    r"|true allergy)",
+    r"(?:^\W*|\b(?:avoid|(?:not|never|cannot) (?:give|feed|use|administer|have)|no|after(?: \w+)??)"
+    rf" ){_KNOWN_NAMES}(?:(?: must be avoided)?\W+(?:(?:because|as|since|due to|of|a) )*"
+    r"(?:s?he is |confirmed |known |previous )?(?:allerg(?:y|ic(?: reaction)?)|anaphylaxis)\W*$"
+    r"|(?P<link>[^.]{0,60}?) (?:allergic to (?:it|them|this)|(?:true|as an?) (?:drug )?allergy))",
     re.IGNORECASE,
 )
 _GENERAL_STATEMENT = compile_words(
     r"if|whether|unless|can|watch|monitor|signs of|risk|common\w*|some|many|pets|dogs|cats|animals"
     r"|patients|people|persons?|anyone|those|cases of|in case|test(?:ed|ing)? for|check for|such as"
     r"|contra-?indicat\w+|rare\w*|occasional\w*|sometimes|discuss\w*|asked|should s?he|is your"
-    r"|has your|does your|to (?:prevent|determine|confirm)|suitable for|approved for|event of"
+    r"|has your|does your|to (?:prevent|determine|confirm)|ask|tell your|your pet|suitable for"
+    r"|approved for|event of"
 )
 _OTHER_SUBJECT = re.compile(
     r"(?i)\b(?:son|daughter|child|husband|wife|partner|littermate|sibling|brother|sister|housemate"
@@ -67,9 +68,10 @@ _CLAUSE_BOUNDARY = re.compile(
 _RETRACTION = re.compile(
     r"\?|\b(?:is|was|has|were) not|^\W*(?:no|none|negative)\b"
     r"|\b(?:is|are) (?:\w+ ){0,2}(?:common|uncommon|rare|frequent|usual)|\b(?:occurs?|includes?"
-    r"|can)\b",
+    r"|can|season|peaks?)\b",
     re.IGNORECASE,
 )
+_DOUBT = re.compile(r"(?i)possibl|suspect|\bmay\b(?! \d)|might|rather than|\?")
 _PREDICATE_END = re.compile(r"[,(]|\b(?:and (?:possibl|prob|susp|may|perh)|so |which |avoid)")
 
 
@@ -89,15 +91,11 @@ def iterate_sentence_allergens(rows: Sequence[Row]) -> Iterator[str]:
 def _read_paragraph(text: str) -> Iterator[str]:
     for sentence in re.split(r"(?<!\bMr\.)(?<!\bMrs\.)(?<!\bMs\.)(?<=[.!?])\s|\|", text):
         for match in _TRAILING_VERDICT.finditer(sentence):
-            link = match["link"]
-            is_direct = len(link.split()) < 4 or re.search(
-                r"(?i)to (?:it|them|this)|true", match[0]
-            )
             is_general = _GENERAL_STATEMENT.search(sentence[: match.end()])
-            is_doubted = DENIAL.search(link) or re.search(
-                r"(?i)possibl|suspect|may|might|\?", sentence
-            )
-            if is_direct and link.strip() and not (is_general or is_doubted):
+            is_doubted = DENIAL.search(match["link"] or "") or _DOUBT.search(sentence)
+            # "No beef allergy" is a denial, and "No beef (allergy)" is an instruction.
+            is_compound = re.match(r" allerg", sentence[match.end("names") :].lower())
+            if not (is_general or is_doubted or is_compound):
                 yield from split_allergen_names(match["names"], accepts_unknown=False)
         if alert := _ALERT.search(sentence):
             yield from split_allergen_names(alert["names"])

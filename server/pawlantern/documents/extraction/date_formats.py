@@ -15,31 +15,38 @@ _MONTH_NAMES = (
     "apr(?:il)?|avril|abril",
     "may|mei|mai|mayo",
     "jun(?:e|i|io)?|juin",
-    "jul(?:y|i|io)?|juillet",
+    "ju[li1](?:y|i|io)?|juillet",
     "aug(?:ust|ustus)?|ao[ûu]t|agosto",
     "sep(?:t|tember|tembre|tiembre)?",
-    "o[ck]t(?:ober|obre|ubre)?",
+    "[o0][ck]t(?:ober|obre|ubre)?",
     "nov(?:ember|embre|iembre)?",
     "de[cz](?:ember)?|d[ée]cembre|diciembre",
 )
 _MONTH = rf"(?P<month>{'|'.join(_MONTH_NAMES)})"
 _DAY = r"(?P<day>\d{1,2})(?:st|nd|rd|th)?"
 _FULL_YEAR = r"(?:19|20)\d\d"
-_YEAR = rf"(?P<year>{_FULL_YEAR}|\d\d(?!:\d))(?!\d)"
+_YEAR = rf"(?P<year>{_FULL_YEAR}|\d\d(?!:\d))(?!\d(?!\d?:\d\d))"
 _FORMATS = [
     re.compile(pattern, re.IGNORECASE)
     for pattern in (
         rf"(?<![\d/-])(?P<year>{_FULL_YEAR})([-/.])(?P<month>\d\d?)\2(?P<day>\d\d?)(?![\d-])",
-        rf"(?<![\d/-])(?P<day>\d\d?) ?([-/.]) ?(?P<month>\d\d?) ?\2 ?{_YEAR}(?![-/]\d)",
+        rf"(?<![\d/-])(?P<day>\d\d?) ?([-/.]) ?(?P<month>\d\d?) ?\2 ?{_YEAR}(?![-/]\d(?!\d?:))",
         rf"(?<![\d/:]){_DAY}[-/. ]*(?:(?:day )?of |de )?{_MONTH}[-/., ]*(?:de )?"
         rf"{_YEAR}(?!,? {_FULL_YEAR})",
         rf"(?<![a-z]){_MONTH}[-. ]*{_DAY}[-,. ]*(?P<year>{_FULL_YEAR})(?!\d)",
+        rf"^(?P<day>\d\d?) (?P<month>\d\d?) (?P<year>{_FULL_YEAR})$",
+        rf"(?<![a-z]){_MONTH}[-. ]*{_DAY}(?:-|,? ['’]){_YEAR}",
+        rf"(?<!\d)(?P<year>{_FULL_YEAR})[-/ ]{_MONTH}[-/ ](?P<day>\d\d?)(?!\d)",
     )
 ]
-_NUMERIC_FORMAT = _FORMATS[1]
 _CENTURY_PIVOT = 70
 _MISREAD_DIGITS = re.compile(
     r"\b[\dOIlS]{1,2}(?:([/.-])[\dOIlS]{1,2}\1[\dOIlS]{2,4}\b|(?=(?:th|st),? \d{4}|th [A-Z]))"
+    r"|\b2O\d\d\b|(?<=[A-Z][a-z]{2} )(?:[lI]\d|\d[lIO])(?=, \d{4})"
+)
+_MISREAD_SLASHES = re.compile(
+    r"(?<![\w/(.,])(\d\d?)(?:[/(\\|)](\d\d?)[/(\\|)](?=\d\d)|/(\d\d)[,1](?=20\d\d)"
+    r"|[,1](\d\d)/(?=20\d\d))"
 )
 
 _US_STATES = (
@@ -52,7 +59,9 @@ _US_ADDRESS = re.compile(rf"\b(?:{_US_STATES}),? ?\d{{5}}\b|[a-z], (?:{_US_STATE
 _DAY_FIRST_COUNTRY = re.compile(
     r"[£€]|\b(?:VAT|ABN|BTW|MwSt|TVA|IBAN|GBP|EUR|AUD|NZD|[MF]RCVS|BVSc|Ltd|GmbH)\b"
     r"|\b[A-Z]{1,2}\d[\dA-Z]? ?\d[A-Z]{2}\b|\b(?:NSW|VIC|QLD|SA|WA|TAS|ACT|NT) \d{4}\b"
-    r"|\b(?:Australia|New Zealand|Ireland|United Kingdom|Netherlands|Germany|France|Spain)\b"
+    r"|\b(?:Australia|New Zealand|Ireland|United Kingdom|Netherlands|Germany|France|Spain|Belgium"
+    r"|Italy|Portugal|Austria|Switzerland|Denmark|Sweden|Norway|Finland|Poland|England|Scotland"
+    r"|Wales|UK|India|Singapore|South Africa)\b|\b\d+,\d\d? +(?:kg|mmol/[lL])\b"
     r"|\b\d\d?\.\d\d?\.\d{4}\b"
 )
 _US_HABITS = compile_words(r"lbs?|Ibs?|mg/dl|dvm|color|\(\d{3}\) \d{3}-\d{4}|\d{3}-\d{3}-\d{4}")
@@ -76,6 +85,8 @@ class DateOrder:
 
 
 def find_printed_dates(text: str) -> list[PrintedDate]:
+    if not re.search(r"\d\d", text):
+        return []
     dates: list[PrintedDate] = []
     for candidate in _iterate_candidates(_repair_digits(text)):
         is_separate = all(candidate.end <= d.start or d.end <= candidate.start for d in dates)
@@ -100,6 +111,7 @@ def infer_date_order(text: str) -> DateOrder:
 
 def _repair_digits(text: str) -> str:
     """Replace letters that OCR put in place of a date's digits, keeping the length of `text`."""
+    text = _MISREAD_SLASHES.sub(lambda m: f"{m[1]}/{m[2] or m[3] or m[4]}/", text)
     return _MISREAD_DIGITS.sub(lambda match: match[0].translate(DIGIT_LOOKALIKES), text)
 
 
@@ -110,7 +122,8 @@ def _iterate_candidates(text: str) -> Iterator[PrintedDate]:
             if year < 100:
                 year += 2000 if year < _CENTURY_PIVOT else 1900
             day_first = _build_date(year, month, day)
-            month_first = _build_date(year, day, month) if pattern is _NUMERIC_FORMAT else day_first
+            is_ambiguous = match["month"].isdigit() and match.start("day") < match.start("year")
+            month_first = _build_date(year, day, month) if is_ambiguous else day_first
             yield PrintedDate(match.start(), match.end(), day_first, month_first)
 
 

@@ -14,7 +14,11 @@ from pawlantern.documents.extraction.patterns import (
     measure_gap,
     measure_row_gap,
 )
-from pawlantern.documents.extraction.vaccine_names import names_vaccine, remove_vaccine_names
+from pawlantern.documents.extraction.vaccine_names import (
+    VACCINE_WORDS,
+    names_vaccine,
+    remove_vaccine_names,
+)
 from pawlantern.documents.layout import Cell, Row
 
 _MAX_LABEL_WORD_COUNT = 6
@@ -53,7 +57,8 @@ class DateLabel:
 _ROLE_WORDS = {
     DateRole.UNRELATED: compile_words(
         r"(?:date of )?birth\w*|born|d\.?o\.?b|geb\w*|naissance|nacimiento|print(?:ed)?|generated"
-        r"|exported|downloaded|payment due|pay by|implant\w*|microchip\w*|since|revised|rev"
+        r"|exported|downloaded|payment due|pay by|implant\w*|microchip\w*|(?<!due.)since"
+        r"|(?:balance|amount|total) due|(?:tag|licen[sc]e) exp\w*|revised|rev"
         r"|manufactured|date of manufacture|mfg date|whelped|registered|adopted|updated|faxed"
     ),
     DateRole.LOT_EXPIRY: compile_words(
@@ -65,7 +70,8 @@ _ROLE_WORDS = {
         r"|through$|re-?vacc?(?:inat\w*)?|renew\w*|re-?check|follow-?up|return|reminders?|repeat"
         r"|recalls?|^booster(?: date| on)?$|prochain\w*|rappel|n[äa]chste\w*|volgende|pr[óo]xim\w+"
         r"|upcoming|coming up|scheduled|needed|by$|before$|geldig tot|g[üu]ltig bis|vervaldatum"
-        r"|f[äa]llig|jusqu\w*|hasta|ends?$|lapse[sd]|runs out"
+        r"|f[äa]llig|jusqu\w*|hasta|ends?$|lapse[sd]|runs out|book|will|stop|suture removal"
+        r"|revisit"
     ),
     DateRole.EXPIRY: compile_words(r"expir\w+"),
     DateRole.VALID_FROM: compile_words(
@@ -73,7 +79,7 @@ _ROLE_WORDS = {
         r"|g[üu]ltig ab|geldig vanaf|^from$"
     ),
     DateRole.PREVIOUS: compile_words(
-        r"previous\w*|prior|prev|last (?:visit|result|seen|exam\w*|weigh\w*|test\w*)"
+        r"previous\w*|prior|prev|last (?:visit|result|seen|treat\w+|exam\w*|weigh\w*|test\w*)"
     ),
     DateRole.GIVEN: compile_words(
         r"(?:date )?(?:given|administered|vaccinated|immuni[sz]ed|injected|inoculated|done)|gave"
@@ -83,9 +89,10 @@ _ROLE_WORDS = {
         r"|dose \d|(?:received|had|got) (?!on\b).*\bon$"
     ),
     DateRole.VISIT: compile_words(
-        r"visit(?:ed)?|(?:date )?coll(?:ect(?:ed|ion))?|sampled?|sampling|drawn?|taken|seen|service"
+        r"visit(?:ed)?|(?:date )?coll(?:ect(?:ed|ion))?|(?:sampled?|specimen)(?! (?:rec|arriv))"
+        r"|sampling|drawn?|taken|seen|service"
         r"|exam(?:ined|ination)?|consult(?:ation)?|admi(?:t|tted|ssion)|presented|appointment|saw"
-        r"|(?<!veterinary\s)(?<!vet\s)surgery|encounter|attended|specimen|obtained"
+        r"|(?<!veterinary\s)(?<!vet\s)surgery|encounter|attended|obtained"
         r"|check-?(?:ed )?in"
         r"|treat(?:ed|ment)|procedure|dos|\w*entnahme\w*|afname\w*|study"
     ),
@@ -121,10 +128,16 @@ def find_inline_label(before: str, after: str) -> DateLabel | None:
     role = classify_label(" ".join(words[-3:]))
     if role in (None, DateRole.VISIT, DateRole.PLAIN, DateRole.EXPIRY, DateRole.RECEIVED):
         # "Next annual wellness visit on" is a due date, though its last words name a visit.
-        wider_role = classify_label(" ".join(words[-7:]))
+        wider_role = classify_label(" ".join(words[-9:]))
         is_decisive = wider_role in (DateRole.DUE, DateRole.LOT_EXPIRY, DateRole.GIVEN)
         role = wider_role if is_decisive else role or classify_label(clause)
-    if role is DateRole.RECEIVED and names_vaccine(before[start:]):
+    if role is DateRole.VISIT and re.search(
+        r"(?i)\b(?:first|own vet|referring vet|history)\b", clause
+    ):
+        role = DateRole.PREVIOUS
+    if role is DateRole.RECEIVED and (
+        names_vaccine(before[start:]) or VACCINE_WORDS.search(clause)
+    ):
         role = DateRole.GIVEN
     if role is None and re.fullmatch(r"(?i)\W*(?:and )?on\s*", clause):
         _, end = next(iterate_sentence_spans(after))
@@ -139,13 +152,16 @@ def find_neighbor_label(rows: Sequence[Row], row_index: int, cell: Cell) -> Date
     left = _read_label(cells[-1]) if cells else None
     header = _find_caption(rows, row_index, cell) or _find_column_header(rows, row_index, cell)
     if left and header and not left.text.endswith(":"):
-        # "Wellness exam" or "Due" on the left may be a table's row name or status.
+        if names_vaccine(rows[row_index].text) or find_printed_dates(cells[0].text):
+            return header
+        # "Wellness exam" on the left may be the name of a table's row.
         is_data = left.role is DateRole.VISIT and not _ROLE_WORDS[DateRole.PLAIN].search(left.text)
         if is_data:
             return header if header.role in (DateRole.DUE, DateRole.EXPIRY) else left
-        if left.text.lower() == "due" and header.role in (DateRole.GIVEN, DateRole.PLAIN):
-            return header
     row_labels = [c for c in cells if count_letters(c.text) > 2 and not find_printed_dates(c.text)]
+    is_overdue = cells and _STATUS.search(cells[-1].text) and "due" in cells[-1].text.lower()
+    if not (left or header) and is_overdue and len(find_printed_dates(rows[row_index].text)) == 1:
+        return DateLabel(DateRole.DUE, cells[-1].text)
     return left or header or (_read_label(row_labels[-1]) if row_labels else None)
 
 
@@ -159,7 +175,8 @@ def is_in_reminder_list(rows: Sequence[Row], row_index: int, cell: Cell) -> bool
         if find_printed_dates(row.text) or names_vaccine(row.text):
             continue
         heading = find_cell_in_column(row, cell) if len(row.cells) > 1 else row.cells[0]
-        if heading and (len(row.cells) == 1 or heading is not row.cells[-1]):
+        is_sentence = row.text.endswith(".")
+        if heading and not is_sentence and (len(row.cells) == 1 or heading is not row.cells[-1]):
             role = classify_label(heading.text)
             if role in (DateRole.DUE, DateRole.GIVEN):
                 is_mixed = re.search(r"(?i)history|record|\band\b|&", heading.text)
@@ -204,9 +221,13 @@ def _find_column_header(rows: Sequence[Row], row_index: int, cell: Cell) -> Date
             if previous and previous[0].text.endswith(":"):
                 return None
         elif not _is_body_cell(row, above):
-            text = _join_header(rows, index, _slice_header(above, rows[row_index], cell))
-            if len(text.split()) <= 2 * _MAX_LABEL_WORD_COUNT and (role := _classify_header(text)):
-                return DateLabel(role, text, is_column_header=True)
+            following = row.cells[row.cells.index(above) + 1 :][:1]
+            is_sentence = len(above.words) > _MAX_LABEL_WORD_COUNT and above.text.endswith(".")
+            if is_sentence or (following and find_printed_dates(following[0].text)):
+                return None
+            lines = _collect_header_lines(rows, index, _slice_header(above, rows[row_index], cell))
+            if role := _classify_header(lines):
+                return DateLabel(role, " ".join(lines), is_column_header=True)
             if not above.is_unclear:
                 return None
     return None
@@ -215,6 +236,8 @@ def _find_column_header(rows: Sequence[Row], row_index: int, cell: Cell) -> Date
 def _is_body_cell(row: Row, cell: Cell) -> bool:
     """Tell whether `cell` is a table's entry, such as "Declined", "N/A" or an illegible date."""
     if count_letters(cell.text) < 3 or re.search(r"\d{3}", cell.text) or _STATUS.search(cell.text):
+        return True
+    if re.fullmatch(r"(?i)(?:(?:month|day|year|dd|mm|yyyy)\W*)+", cell.text):
         return True
     is_remark = not (names_vaccine(cell.text) or classify_label(cell.text))
     return is_remark and names_vaccine(row.cells[0].text)
@@ -231,9 +254,9 @@ def _slice_header(header: Cell, row: Row, cell: Cell) -> Cell:
     return Cell(words) if words else header
 
 
-def _join_header(rows: Sequence[Row], row_index: int, header: Cell) -> str:
+def _collect_header_lines(rows: Sequence[Row], row_index: int, header: Cell) -> list[str]:
     """Return a header with the lines that it wraps from, as "Lot" over "expiry"."""
-    text = header.text
+    lines = [header.text]
     for row in reversed(rows[max(row_index - 4, 0) : row_index]):
         above = find_cell_in_column(row, header)
         if above is None:
@@ -246,14 +269,17 @@ def _join_header(rows: Sequence[Row], row_index: int, header: Cell) -> str:
             or names_vaccine(above.text)
         ):
             break
-        text, header = f"{above.text} {text}", above
-    return text
+        lines, header = [above.text, *lines], above
+    return lines
 
 
-def _classify_header(text: str) -> DateRole | None:
+def _classify_header(lines: Sequence[str]) -> DateRole | None:
     """A header for several dates, as "Vaccination date / Valid until", leaves them unlabeled."""
-    roles = {classify_label(part) for part in re.split(r"/|(?i:(?=valid ))", text)}
-    is_dose = roles & {DateRole.GIVEN, DateRole.VALID_FROM}
-    if is_dose and roles & {DateRole.DUE, DateRole.EXPIRY}:
+    parts = [part for line in lines for part in re.split(r"/|(?i:(?= valid ))", line)]
+    if any(len(part.split()) > _MAX_LABEL_WORD_COUNT for part in parts):
+        return None
+    first, *others = map(classify_label, parts)
+    is_dose = first in (DateRole.GIVEN, DateRole.VALID_FROM)
+    if is_dose and {DateRole.DUE, DateRole.EXPIRY} & set(others):
         return DateRole.UNLABELED
-    return classify_label(text)
+    return classify_label(" ".join(lines))

@@ -102,8 +102,8 @@ def _iterate_labeled_dates(
                 and _SIGNATURE.search(rows[row_index].text)
             ):
                 label = replace(label, role=DateRole.ISSUED)
-            if label.role in (DateRole.GIVEN, DateRole.DUE):
-                first_label = first_label or label
+            if printed is in_sentence[0] and label.role in (DateRole.GIVEN, DateRole.DUE):
+                first_label = label
             start = printed.end
             yield printed, label
 
@@ -112,7 +112,7 @@ def _find_outer_label(rows: Sequence[Row], row_index: int, cell: Cell) -> DateLa
     label = find_neighbor_label(rows, row_index, cell) or DateLabel(DateRole.UNLABELED)
     # "Date" as a header and "Wellness exam" as a row's name also occur in a list of reminders.
     is_vague = (
-        label.role is DateRole.UNLABELED
+        not label.text
         or (label.role is DateRole.PLAIN and label.is_column_header)
         or (label.role is DateRole.VISIT and not re.search(r"(?i):|date", label.text))
     )

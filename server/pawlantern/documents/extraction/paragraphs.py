@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
-from pawlantern.documents.extraction.patterns import LIST_MARKER, measure_gap
+from pawlantern.documents.extraction.patterns import LIST_MARKER, iterate_cell_offsets, measure_gap
 from pawlantern.documents.layout import Cell, Row
 
 # Distances are multiples of the height of a capital letter.
@@ -15,6 +15,7 @@ _OPEN_END = re.compile(
     r"(?:\w[,/;]|\),|\s(?:[&|–-]|and|or))$|\([^)]*$"
     r"|(?:\S{2,} ){3}(?:to|on|of|for|with|by|the|an?|is|was|her|his|until|due|given|expires)$"
 )
+_BOXED_DATE = re.compile(r"(?<![^ ])\d\d?(?: */ *\d\d? */ *|  \d\d?  )20\d\d\b")
 _FIELD_START = re.compile(r"[A-Z][\w/'’-]*(?: [\w/&]+){0,2}:")
 _SENTENCE_END = re.compile(
     r"(?<!\b(?:Dr|Mr|Ms|St|No|no|Wt))(?<!\b(?:Mrs|Exp|exp))(?<!\.)(?<!^\d)[.!?] (?=[A-Z])"
@@ -24,6 +25,7 @@ _SENTENCE_END = re.compile(
 
 def join_paragraphs(rows: Sequence[Row]) -> list[Row]:
     """Move each continuation line into the cell that it continues, column by column."""
+    rows = [_join_date_boxes(row) for row in rows]
     cells_by_row: list[list[Cell]] = []
     # (last printed line, row index, cell index) of each paragraph that reaches the previous row.
     open_lines: list[tuple[Cell, int, int]] = []
@@ -58,6 +60,18 @@ def iterate_sentence_spans(text: str) -> Iterator[tuple[int, int]]:
     yield start, len(text)
 
 
+def _join_date_boxes(row: Row) -> Row:
+    """Make one cell of a date that a form prints in separate boxes."""
+    spans = [match.span() for match in _BOXED_DATE.finditer(row.text)]
+    cells: list[Cell] = []
+    for offset, cell in iterate_cell_offsets(row):
+        if any(start < offset < end for start, end in spans):
+            cells[-1] = Cell(cells[-1].words + cell.words)
+        else:
+            cells.append(cell)
+    return replace(row, cells=tuple(cells))
+
+
 def _is_next_line(first_row: Row, line: Cell, row: Row, cell: Cell) -> bool:
     distance = measure_gap(line, cell)
     return first_row.page_index == row.page_index and distance < _MAX_LINE_DISTANCE
@@ -86,6 +100,8 @@ def _is_full_line(line: Cell, cell: Cell, rows: Sequence[Row]) -> bool:
     has_sentence_words = re.search(r" (?:the|an?|is|was|and|to|of|with) |[,;|] .*[,;|] ", line.text)
     if not (is_running_text and has_sentence_words) or abs(line.left - cell.left) > 2 * line.height:
         return False
+    if re.search(r" [a-z]+ [a-z]+$", line.text):
+        return True
     neighbors = (other for row in rows for other in row.cells if abs(measure_gap(line, other)) < 5)
     margin = max(other.right for other in neighbors if abs(other.left - line.left) < line.height)
     return line.right + 2 * line.height + cell.words[0].right - cell.left > margin

@@ -20,10 +20,15 @@ from pawlantern.documents.extraction.classification import (
     has_vaccine_heading,
     is_food_label,
     is_veterinary,
+    mentions_billing,
 )
 from pawlantern.documents.extraction.clinic import find_clinic, format_clinic
 from pawlantern.documents.extraction.date_labels import DateRole
-from pawlantern.documents.extraction.dates import choose_record_date, find_date_mentions
+from pawlantern.documents.extraction.dates import (
+    DateMention,
+    choose_record_date,
+    find_date_mentions,
+)
 from pawlantern.documents.extraction.invoices import find_invoice_lines
 from pawlantern.documents.extraction.lab_results import find_lab_results
 from pawlantern.documents.extraction.medications import find_medications
@@ -65,7 +70,8 @@ def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
     rows = join_wrapped_cells(printed_rows)
     text = join_text(rows)
     paragraphs = join_paragraphs(rows)
-    content = _extract_content(printed_rows, rows, paragraphs, today)
+    mentions = find_date_mentions(paragraphs, today)
+    content = _extract_content(printed_rows, rows, paragraphs, mentions, today)
     stated_allergies = _find_stated_allergies(paragraphs)
     is_label = (
         content.type is DocumentType.OTHER and not find_note_title(rows) and is_food_label(text)
@@ -79,8 +85,8 @@ def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
             allergies=() if is_label else tuple(stated_allergies),
             text=text,
         )
-    clinic = find_clinic(rows)
-    weight = find_weight(rows)
+    clinic = find_clinic(rows, is_lab_report=content.type is DocumentType.LAB)
+    weight = find_weight(paragraphs, mentions)
     allergies = {a.name: a for a in (*content.allergies, *stated_allergies)}
     return DocumentReading(
         type=content.type,
@@ -99,17 +105,20 @@ def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
 
 
 def _extract_content(
-    printed_rows: Sequence[Row], rows: Sequence[Row], paragraphs: Sequence[Row], today: date
+    printed_rows: Sequence[Row],
+    rows: Sequence[Row],
+    paragraphs: Sequence[Row],
+    mentions: Sequence[DateMention],
+    today: date,
 ) -> _Content:
     """Tables of items are read from `printed_rows`, in which no wrapped line is joined yet."""
     text = join_text(rows)
-    mentions = find_date_mentions(paragraphs, today)
     results = find_lab_results(printed_rows)
     lines = find_invoice_lines(printed_rows)
     if sum(result.is_known_measurement for result in results) >= len(lines):
         # Lab values with two decimals look like amounts.
         lines = []
-    charges = {line.last_word: line.item.name for line in lines}
+    charges = {line.last_word: line.item.name for line in lines} if mentions_billing(text) else {}
     doses = find_doses(
         paragraphs, mentions, today, charges=charges, is_vaccine_record=has_vaccine_heading(rows)
     )
@@ -119,7 +128,9 @@ def _extract_content(
     dose_count = sum(
         dose.has_own_date or dose.given.role is DateRole.GIVEN or not is_one_visit for dose in doses
     )
-    allergens = find_summarized_allergens(rows) if mentions_allergy_test(text) else []
+    allergens = find_summarized_allergens(paragraphs) if mentions_allergy_test(text) else []
+    if not results and mentions_allergy_test(text):
+        allergens += [allergy.name for allergy in interpret_panel([], text)[1]]
     result_count = sum(result.is_measurement for result in results) + len(allergens)
     document_type = classify_document(
         rows, charge_count=len(lines), result_count=result_count, dose_count=dose_count

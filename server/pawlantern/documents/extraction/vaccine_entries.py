@@ -35,6 +35,9 @@ _MAX_BLOCK_ROW_COUNT = 9
 
 _BATCH = re.compile(r"(?i)\b(?:lot|batch|exp|serial)|[a-z]\d{3}|^\(|^\W*\w{0,2}\W*$")
 
+_DITTO = re.compile(r"(?i)[\"”“〃]|''|ditto|same|as above")
+_AMOUNT = re.compile(r"  \W?[\d,]+\.\d\d$")
+
 _Token = VaccineMention | DateMention
 
 
@@ -262,6 +265,8 @@ def _find_entry_above(
     gaps = [measure_row_gap(rows, index) for index in range(start + 1, mention.row_index + 1)]
     if len(gaps) > _MAX_BLOCK_ROW_COUNT or any(gap > _MAX_BLOCK_GAP for gap in gaps):
         return None
+    if any(_AMOUNT.search(row.text) for row in rows[start + 1 : mention.row_index]):
+        return None
     return entry if _continues_entry(rows, entry, mention) else None
 
 
@@ -291,7 +296,7 @@ def _continues_entry(rows: Sequence[Row], entry: Entry, mention: DateMention) ->
 
 
 def _fill_date_column(rows: Sequence[Row], entries: Sequence[Entry]) -> None:
-    """Repeat the date in a table's first column for the rows that leave it blank."""
+    """Repeat a table's date for a row with a ditto mark, or with a blank first column."""
     for above, entry in pairwise(entries):
         row = rows[entry.head.row_index]
         if not entry.is_undated or entry.head.row_index - above.head.row_index > 2:
@@ -299,5 +304,7 @@ def _fill_date_column(rows: Sequence[Row], entries: Sequence[Entry]) -> None:
         for given in above.dose_dates[-1:]:
             is_first_column = given.offset == 0 and len(rows[given.row_index].cells) > 1
             is_later = all(mention.value > given.value for mention in entry.dates)
-            if is_first_column and is_later and given.cell.right < row.cells[0].left:
+            is_blank = is_first_column and given.cell.right < row.cells[0].left
+            mark = find_cell_in_column(row, given.cell)
+            if is_later and (is_blank or (mark and _DITTO.fullmatch(mark.text))):
                 entry.dates += [given] if entry.dates else above.dates

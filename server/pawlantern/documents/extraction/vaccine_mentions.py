@@ -29,7 +29,7 @@ from pawlantern.documents.layout import Cell, Row, Word
 _NOT_A_VACCINE = compile_words(
     r"test(?:s|ing|ed)?|tit(?:er|re)s?|snap|screen\w*|antigen|antibod\w+|pcr|elisa|serology|4dx"
     r"|igg|(?:felv|fiv|heartworm|hw) combo|(?:rabies|county|city) (?:tag|licen[sc]e)|diagnos\w+"
-    r"|infection|treated|exposure|exposed|certificate fee"
+    r"|infection|treat(?:ed|ment)(?!:)|exposure|exposed|certificate fee"
 )
 _NOT_GIVEN = compile_words(
     r"declin\w+|deferred|refused|not (?:yet |been )*(?:given|administered|vaccinated|done)"
@@ -50,6 +50,15 @@ _OTHER_CARE = compile_words(
 )
 _DATED_CARE = re.compile(rf"{_OTHER_CARE.pattern}(?=(?:[ :(-]+[a-z]+){{0,6}}[ :(-]+\d)", re.I)
 _UNCHECKED_BOX = re.compile(r"(?:\[ ?\]|☐|\( \))\s*$")
+_MISREAD_BOX = re.compile(r"[0OC][0OJ1I]? ")
+_EXCLUDING_REMARK = re.compile(
+    rf"(?i)(?:^|  )(?:owner |client |o )?(?:{_NOT_GIVEN.pattern}|[<>]?1:\d|[\d.]+ IU/mL)"
+)
+_ILLNESS_LEAD_IN = re.compile(
+    r"(?i)\b(?:admitted|presented|ill|sick|hospitali[sz]ed)\b.* (?:with|for) $"
+)
+_EARLIER = compile_words(r"last (?:year|month|spring|visit)|in 20\d\d|ago|as a (?:puppy|kitten)")
+_PACKAGE = re.compile(r"(?i)\b(?:package|bundle|plan|course)\b.*\d\.\d\d$")
 _NO_CHARGE = compile_words(r"included|incl\.?|no charge|n/c|free")
 _NAME_HEADER = compile_words(r"^(?:vaccine|vaccination$|immuni[sz]ation$|impfstoff|vaccin$)")
 _NAME_FIELD = re.compile(r"vaccine(?: name| used| given)?: +(\S+(?: \S+){0,4})(?=  |$)", re.I)
@@ -82,11 +91,16 @@ class VaccineMention:
 def find_vaccine_mentions(rows: Sequence[Row], charges: Mapping[Word, str]) -> list[VaccineMention]:
     """`charges` maps the last word of each charged row of an invoice to its description."""
     mentions: list[VaccineMention] = []
+    doses = [name for name in charges.values() if _is_vaccine_charge(name)]
+    # Beside named vaccines, "Health check and booster" is the fee for the visit.
+    if any(map(names_vaccine, doses)):
+        doses = [name for name in doses if names_vaccine(name) or name.lower().endswith("vaccine")]
     for row_index, row in enumerate(rows):
         if charge := charges.get(row.cells[-1].words[-1]):
-            status = Status.GIVEN if _is_vaccine_charge(charge) else Status.EXCLUDED
+            status = Status.GIVEN if charge in doses else Status.EXCLUDED
             cell = next((c for c in row.cells if charge[:4] in c.text), row.cells[0])
-            mentions.append(VaccineMention(charge, status, row_index, 0, cell))
+            name = re.split(r"(?i)\W+(?:next due|due|lot|batch)\b", charge)[0]
+            mentions.append(VaccineMention(name, status, row_index, 0, cell))
         else:
             mentions += list(_iterate_known_names(rows, row_index)) or _find_other_name(
                 rows, row_index
@@ -104,14 +118,18 @@ def _is_vaccine_charge(name: str) -> bool:
 
 
 def _iterate_known_names(rows: Sequence[Row], row_index: int) -> Iterator[VaccineMention]:
-    for offset, cell in iterate_cell_offsets(rows[row_index]):
+    cells = [(o, c) for o, c in iterate_cell_offsets(rows[row_index]) if names_vaccine(c.text)]
+    if len(cells) > 1:
+        # A column of diseases or of brands can repeat the column of vaccines.
+        cells = [(o, c) for o, c in cells if _is_in_name_column(rows, row_index, c)] or cells
+    for offset, cell in cells:
         for start, end in iterate_name_spans(cell.text):
             status = _find_status(rows, row_index, cell, (start, end))
             name = clean_name(cell.text[start:end])
             yield VaccineMention(
                 name, status, row_index, offset + start, cell.slice_text(start, end)
             )
-        for other in _DATED_CARE.finditer(cell.text) if names_vaccine(cell.text) else ():
+        for other in _DATED_CARE.finditer(cell.text):
             words = cell.slice_text(*other.span())
             yield VaccineMention(
                 other[0], Status.EXCLUDED, row_index, offset + other.start(), words
@@ -126,24 +144,33 @@ def _find_status(rows: Sequence[Row], row_index: int, cell: Cell, span: tuple[in
     # In a row with one vaccine, the other cells describe it.
     remarks = "" if any(map(names_vaccine, others)) else "  ".join(others)
     previous = "".join(other.text for other in row.cells[: row.cells.index(cell)][-1:])
-    phrase = re.split(r"[,|.]| and ", before)[-1] + name + re.split(r"[,|.(]| and |\d", after)[0]
-    if (
-        _NOT_A_VACCINE.search(phrase)
-        or _NOT_GIVEN.search(f"{before}{name}{re.split(r'[,|] [A-Z]', after)[0]}  {remarks}")
-        or _UNCHECKED_BOX.search(before or previous)
-    ):
+    is_unchecked = _UNCHECKED_BOX.search(before or previous) or (
+        cell.is_from_ocr and _MISREAD_BOX.match(name)
+    )
+    if is_unchecked or _is_excluded(before, name, after) or _EXCLUDING_REMARK.search(remarks):
         return Status.EXCLUDED
     statement = before + re.split(r"[,-] *(?i:next|due)", re.sub(r"\(.*?\)", "", after))[0]
-    if _GIVEN.search(statement) and not _OWED.search(before) and not _is_owed(statement):
+    if _GIVEN.search(statement) and not (_OWED.search(before) or _is_owed(statement)):
+        return Status.MENTIONED if _EARLIER.search(statement) else Status.GIVEN
+    if _NO_CHARGE.fullmatch(row.cells[-1].text) or re.search(r"(?i)(?<!due )\btoday\b", remarks):
         return Status.GIVEN
-    if _NO_CHARGE.fullmatch(row.cells[-1].text) or re.search(r"(?i)\btoday\b", remarks):
-        return Status.MENTIONED if re.search(r"(?i)due today", remarks) else Status.GIVEN
-    is_overdue = re.search(
-        r"(?i)overdue|never|due (?:now|soon)|^ (?:is|are) due", f"{after} {remarks}"
-    )
-    if is_overdue or _OWED.search(before) or is_running_text(before + after):
+    is_overdue = re.search(r"(?i)overdue|never|due (?:now|soon|today)", f"{after} {remarks}")
+    is_subject = re.match(r" (?:is|are|was|were|can|may|has|protects)\b", after)
+    if is_overdue or is_subject or _OWED.search(before) or is_running_text(before):
         return Status.MENTIONED
     return _find_heading_status(rows, row_index, cell, previous)
+
+
+def _is_excluded(before: str, name: str, after: str) -> bool:
+    """Tell whether the name's own clause makes it a test, an illness or a declined dose."""
+    phrase = re.split(r"[,|.]| and ", before)[-1] + name + re.split(r"[,|.(]| and |\d", after)[0]
+    # In "Test negative, gave DHPP, owner declined Lyme", each verb governs up to the next.
+    if verb := re.search(
+        r"(?i)(?:^|, )(?:\w+ )?(?:gave|given|administered|received)\b[^,]*$", before
+    ):
+        before, after = verb[0], after.partition(",")[0]
+    is_declined = _NOT_GIVEN.search(before + name + re.split(r"[,|] [A-Z]", after)[0])
+    return bool(is_declined or _NOT_A_VACCINE.search(phrase) or _ILLNESS_LEAD_IN.search(before))
 
 
 def _is_owed(statement: str) -> bool:
@@ -172,9 +199,11 @@ def _find_heading_status(rows: Sequence[Row], row_index: int, cell: Cell, label:
         above = row.cells[0] if len(row.cells) == 1 else find_cell_in_column(row, cell)
         if above and not (names_vaccine(above.text) or _LOT.match(above.text)):
             if find_printed_dates(row.text):
-                if not find_printed_dates(rows[row_index].text):
+                if len(row.cells) > 1 and not find_printed_dates(rows[row_index].text):
                     break
                 continue
+            if _PACKAGE.search(row.text):
+                return Status.GIVEN
             headings.append(above.text)
             if len(row.cells) == 1:
                 break

@@ -50,23 +50,31 @@ _MODIFIERS = compile_words(
     r"|combination|disease|vaccines?|vaccinations?|booster|toxoid|y(?:ea)?rs?|way|serovars?|in"
     r"|(?:one|three)(?=-)"
 )
+# These name an illness as well as its vaccine.
+_ILLNESSES = compile_words(
+    r"parvo\w*|kennel cough|hepatitis|enteritis|lyme|influenza|leuka?emia|distemper|lepto\w*|fiv"
+    r"|felv|cat flu|calici\w*|chlamyd\w+|leishmani\w+|rattlesnake|panleu\w+|bordetella|rage"
+)
 _FUNCTION_WORDS = compile_words(
     r"an?|the|her|his|their|your|our|its?|she|he|we|i|this|that|these|both|is|are|was|were|has|had"
-    r"|have|will|be|been|with|for|against|on|at|by|to|from|as|of|not?|also|which"
+    r"|have|will|be|been|with|for|against|on|at|by|to|from|as|of|not?|also|which|but|or"
 )
 _STOP_WORDS = compile_words(
     r"^(?:lot|batch|serial|s/n|sn|tag|exp\w*|g[ai]ven?|admin\w*|received?|vaccinated|immuni[sz]ed"
     r"|due|overdue|next|last|today|date|valid|good|until|dr|sq|sc|im|subcut\w*|mfr|declined"
     r"|deferred|discussed|recommend\w*|reminders?|plan|current|done|included|revaccinate|renewal"
-    r"|repeat|protected|effective|injected|needed|required|product|name|qty|route|site|left|right)|\w+['’]s$"
+    r"|repeat|protected|effective|injected|needed|required|product|name|qty|route|site|left"
+    r"|right)|\w+['’]s$"
 )
 _CODE = re.compile(r"#?(?=\w*\d{3})[\w-]{4,}|[$£€]?\d+[.,]\d\d")
+_POSTCODE = re.compile(r"\b(?:[A-Z]\d \d[A-Z]{2}|\d[A-Z]\d|[A-Z]\d[A-Z](?= \d[A-Z]\d))\b")
 _CONNECTOR = re.compile(r"and|&|\+|/|[-–—]")
 _MAX_LABEL_WORD_COUNT = 8
 
 
 @lru_cache(maxsize=1024)
 def identify_diseases(text: str) -> frozenset[str]:
+    text = _POSTCODE.sub("", text)
     return frozenset(disease for disease, names in _DISEASES.items() if names.search(text))
 
 
@@ -77,6 +85,14 @@ def has_brand(text: str) -> bool:
 def names_vaccine(text: str) -> bool:
     """Tell whether `text` has a vaccine's brand, abbreviation or disease."""
     return bool(identify_diseases(text)) or has_brand(text)
+
+
+def mentions_vaccination(text: str) -> bool:
+    """Tell a text about vaccines from one that only names an illness such as parvovirus."""
+    has_dose_word = re.search(r"(?i)\b(?:due|expir\w+|lot|batch|valid)\b", text)
+    return bool(VACCINE_WORDS.search(text) or has_dose_word) or names_vaccine(
+        _ILLNESSES.sub("", text)
+    )
 
 
 def is_running_text(text: str) -> bool:

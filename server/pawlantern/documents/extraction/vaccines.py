@@ -1,6 +1,5 @@
 """Turns the entries of a document into doses, each with the date on which the next is due."""
 
-import re
 from collections import Counter
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -17,12 +16,18 @@ from pawlantern.documents.extraction.vaccine_mentions import (
     VaccineMention,
     find_vaccine_mentions,
 )
-from pawlantern.documents.extraction.vaccine_names import VACCINE_WORDS, identify_diseases
-from pawlantern.documents.layout import Row, Word
+from pawlantern.documents.extraction.vaccine_names import (
+    VACCINE_WORDS,
+    has_brand,
+    identify_diseases,
+    mentions_vaccination,
+)
+from pawlantern.documents.layout import Row, Word, join_text
 from pawlantern.documents.reading import ReviewReason, Vaccine
 
 _TITLE_WORDS = compile_words(r"certificates?|records?|proof|history|card")
 _APPOINTMENT = compile_words(r"appointment|re-?check|follow-?up|visit|return|exam\w*|payment")
+_COMPLETED = compile_words(r"completed|received")
 _DOSE_ROLES = (DateRole.GIVEN, DateRole.VALID_FROM)
 _MIN_NAME_SIMILARITY = 85
 _DAYS_PER_HALF_YEAR = 182.625
@@ -57,9 +62,11 @@ def find_doses(
     is_vaccine_record: bool,
 ) -> list[Dose]:
     """Return the doses given. `charges` is as for `find_vaccine_mentions`."""
+    if not (charges or mentions_vaccination(join_text(rows))):
+        return []
     dates = [mention for mention in mentions if _may_concern_vaccine(rows, mention)]
     names = find_vaccine_mentions(rows, charges)
-    if dose := _read_rabies_form(rows, names, dates, today):
+    if dose := _read_form(rows, names, dates, today):
         return [dose]
     names = [name for name in names if not _TITLE_WORDS.search(name.name)]
     entries, shared = build_entries(rows, names, dates)
@@ -92,26 +99,29 @@ def _may_concern_vaccine(rows: Sequence[Row], mention: DateMention) -> bool:
             VACCINE_WORDS.search(text) or identify_diseases(text)
         )
     if mention.role in (DateRole.RECEIVED, DateRole.ISSUED):
-        return mention.label.is_column_header
+        return mention.label.is_column_header or bool(_COMPLETED.search(mention.label.text))
     return mention.role is not DateRole.UNRELATED
 
 
-def _read_rabies_form(
+def _read_form(
     rows: Sequence[Row], names: Sequence[VaccineMention], dates: Sequence[DateMention], today: date
 ) -> Dose | None:
-    """Read a certificate for one rabies dose, whose fields can be anywhere on the page."""
-    cells = (cell.text.lower() for row in rows for cell in row.cells if len(cell.words) < 9)
-    if not any("rabies" in text and _TITLE_WORDS.search(text) for text in cells):
+    """Read a certificate for one dose, whose title names it and whose fields can be anywhere."""
+    cells = (cell.text for row in rows for cell in row.cells if len(cell.words) < 9)
+    titles = (text for text in cells if _TITLE_WORDS.search(text))
+    diseases = next(filter(None, map(identify_diseases, titles)), frozenset())
+    if len(diseases) != 1 or diseases & {"canine_core", "feline_core"}:
         return None
-    doses = list(_pair_dates("Rabies", dates, today))
+    disease = next(iter(diseases)).capitalize()
+    doses = list(_pair_dates(disease, dates, today))
     labeled = {dose.given.value for dose in doses if dose.given.role is DateRole.GIVEN}
     listed = [name.name for name in names if name.status in (Status.LISTED, Status.GIVEN)]
-    if not doses or len(labeled) > 1 or any(identify_diseases(n) - {"rabies"} for n in listed):
+    if not doses or len(labeled) > 1 or any(identify_diseases(n) - diseases for n in listed):
         return None
     # A product's name, such as "Imrab 3 TF", tells an owner little.
-    fields = (n for n in listed if re.search(r"Rabies.|.Rabies", n) and not _TITLE_WORDS.search(n))
-    given = doses[0].given
-    return Dose(next(fields, "Rabies"), given, _choose_due(given, dates))
+    fields = (n for n in listed if disease in n and n != disease and not _TITLE_WORDS.search(n))
+    given = next((dose.given for dose in doses if dose.given.value in labeled), doses[0].given)
+    return Dose(next(fields, disease), given, _choose_due(given, dates))
 
 
 def _pair_dates(name: str, dates: Sequence[DateMention], today: date) -> Iterator[Dose]:
@@ -148,7 +158,10 @@ def _select_given_dates(dates: Sequence[DateMention], today: date) -> list[DateM
     # With no labels, the earliest date of a row or of a stack is the dose.
     row_indexes = [mention.row_index for mention in dates]
     is_stack = len(set(row_indexes)) == len(row_indexes)
+    is_series = len(past) > 2 and len(set(row_indexes)) in (1, len(row_indexes))
     if is_stack and all(mention.role is DateRole.PLAIN for mention in past):
+        return past
+    if is_series and not any(mention.label.text for mention in past):
         return past
     earliest: dict[int | None, DateMention] = {}
     for mention in sorted(past, key=lambda mention: mention.value):
@@ -170,7 +183,10 @@ def _is_anniversary(given: DateMention, due: DateMention) -> bool:
     days = (due.value - given.value).days
     half_year_count = round(days / _DAYS_PER_HALF_YEAR)
     error = abs(days - half_year_count * _DAYS_PER_HALF_YEAR)
-    return half_year_count in (1, 2, 4, 6) and error <= _MAX_ANNIVERSARY_ERROR_DAYS
+    is_usual = half_year_count in (2, 4, 6) or (
+        half_year_count == 1 and due.role is not DateRole.LOT_EXPIRY
+    )
+    return is_usual and error <= _MAX_ANNIVERSARY_ERROR_DAYS
 
 
 def _select_heading_dates(dates: Sequence[DateMention]) -> list[DateMention]:
@@ -230,17 +246,28 @@ def _merge_duplicates(doses: Sequence[Dose]) -> list[Dose]:
     merged: list[Dose] = []
     for dose in doses:
         for other in merged:
-            is_restated = not (dose.has_own_date and other.has_own_date) or (
-                dose.given.role is not other.given.role
-            )
-            is_same_day = dose.given.value == other.given.value
-            similarity = _measure_similarity(dose.name, other.name)
-            if is_same_day and similarity > (0 if is_restated else 100):
+            if _is_same_dose(dose, other):
                 other.due = other.due or dose.due
+                # "Date of Rabies Vaccination" and "against distemper" are the less exact names.
+                is_label = other.given.label.text.lower().startswith("date of")
+                is_disease = other.name.islower() and other.name != "rabies"
+                if (is_label and dose.has_own_date) or (is_disease and has_brand(dose.name)):
+                    other.name = dose.name
                 break
         else:
             merged.append(dose)
     return merged
+
+
+def _is_same_dose(first: Dose, second: Dose) -> bool:
+    """Keep "Distemper" and "Parvovirus" apart where a list gives them one after the other."""
+    similarity = _measure_similarity(first.name, second.name)
+    if first.given.value != second.given.value or not similarity:
+        return False
+    if first.given is second.given:
+        return similarity > _MIN_NAME_SIMILARITY or has_brand(first.name) != has_brand(second.name)
+    has_own_rows = first.has_own_date and second.has_own_date
+    return similarity > 100 or not (has_own_rows and first.given.role is second.given.role)
 
 
 def _apply_reminders(doses: Sequence[Dose], reminders: Sequence[tuple[str, DateMention]]) -> None:
@@ -264,7 +291,13 @@ def _apply_shared_due_date(
 ) -> None:
     """Give a date such as "Next vaccination due" to the doses of the latest visit."""
     latest = max((dose.given.value for dose in doses), default=None)
-    for dose in (dose for dose in doses if dose.due is None and dose.given.value == latest):
+    for dose in (dose for dose in doses if dose.due is None):
+        if dose.given.value != latest:
+            regular = [
+                m for m in shared if m.role is DateRole.DUE and _is_anniversary(dose.given, m)
+            ]
+            dose.due = None if dose.has_own_date else next(iter(regular), None)
+            continue
         candidates = [
             mention
             for mention in shared
