@@ -11,19 +11,21 @@ from pawlantern.documents.extraction.patterns import compile_words
 
 DENIAL = compile_words(
     r"no|not|none|nil|never|neither|nothing|denies|denied|without|negative|nk[df]?a|n/a|unknown"
-    r"|\w+n['’]t|keine|geen|aucune|ninguna"
+    r"|\w+n['’]t|kein\w?|nein|nee|geen|aucune|ninguna"
 )
 SUSPICION = compile_words(
     r"may(?! \d)|might|could|possibl[ey]|possibility|suspect\w*|suspicio\w+|r/o|unlikely|query"
     r"|rul(?:ed?|ing)(?: this| it)?-? outs?|differentials?|ddx|unconfirmed|unverified|unproven"
     r"|not (?:yet |been )*(?:confirmed|proven|verified|tested)|borderline|equivocal|probabl[ey]"
     r"|likely|presum\w+|pending|excluded|refuted|disproved|resolved|thinks?|thought|wonder\w*"
-    r"|believe\w*|concern\w*|investigat\w+|in error|removed|inactive|potential|questionable|perhaps"
+    r"|believe\w*|concern\w*|investigat\w+|too early|unclear|in error|removed|inactive|potential"
+    r"|questionable|perhaps"
     r"|awaiting|tb[cd]|unsure|uncertain|outgrown|outgrew|worrie[sd]|appears?|seems?|suggest\w*"
     r"|consistent with|vs|versus|consider(?:ing)?"
 )
 CATEGORY_LABEL = re.compile(
-    r"(?:(?:food|drug|medication|medicine|environment(?:al)?|contact|vaccine|insect|other|list"
+    r"(?:(?:food|drug|medication|medicine|environment(?:al)?|contact|vaccine|insect|antibiotic"
+    r"|other|list"
     r"|details?|confirmed|specify|if yes[\w, ]*)s?(?: allerg\w+)? ?(?::|[-–—] ))\s*",
     re.IGNORECASE,
 )
@@ -42,7 +44,8 @@ _NOT_A_NAME = compile_words(
     r"|you|of|for|with|to|in|on|at|by|as|if|so|do|be|is|was|has|had|will|can|should|must|please|all"
     r"|known|yes|others?|see|ask|under|file|record(?:ed)?|reported|noted|listed|reviewed|list|true"
     r"|^(?:foods?|drugs?|skin|seasonal|environment(?:al)?|contact|anything|everything|things)$"
-    r"|severe|mild|moderate|confirmed|chronic|following|recommended|discussed|observed|seen|spring"
+    r"|active|normal|most|your|noise|sound|touch|light|severe|mild|moderate|confirmed|chronic"
+    r"|following|recommended|discussed|observed|seen|spring"
     r"|summer|autumn|fall|winter|controlled|avoid|use|feed|needs?|eats?|takes?|gets?|tolerat\w+"
     r"|muzzle\w*|bites?|caution|nervous|aggressi\w+|diabet\w+|anxious|fearful|fractious|murmur|deaf"
     r"|\w{3,}[^e]ed|blind|epilep\w+|seizures?|disease|arthritis|obes\w+|atop\w+|\w+itis|\w+ism"
@@ -93,7 +96,9 @@ def split_allergen_names(text: str, *, accepts_unknown: bool = True) -> Iterator
     With `accepts_unknown`, the first sentence may have names that the lexicon lacks.
     """
     text = _UNCHECKED_OPTION.sub("", text.lower().replace("’", "'"))
-    text = re.sub(r"\([^)]*\)?", _replace_remark, re.sub(r"^\W*(?:x\] )?yes\b\W*", "", text))
+    text = re.sub(r"\b(food|drug|environmental)s? \(([^)]*)\)", r"\2", text)
+    text = re.sub(r"[^;.]*\((?:both|all) (?:suspected|unconfirmed|possible)[^)]*\)", "", text)
+    text = re.sub(r"\([^)]*\)?", _replace_remark, re.sub(r"^\W*(?:x\] )?y(?:es)?\b\W*", "", text))
     text = re.sub(r"(?<!\d)\).*", "", text).replace("n/a", "none").replace("r/o", "possible")
     for index, sentence in enumerate(re.split(r"(?<!\b\d)[.!]+(?:\s|$)", text)):
         for clause in map(str.strip, sentence.split(";")):

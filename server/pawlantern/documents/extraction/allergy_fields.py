@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
+from itertools import pairwise
 
 from pawlantern.documents.extraction.allergen_lexicon import (
     find_known_allergens,
@@ -24,8 +25,10 @@ from pawlantern.documents.extraction.patterns import (
 from pawlantern.documents.layout import Cell, Row
 
 _TOPIC = (
-    r"(?:allerg(?:ies|y|ie[ëe]?n?|y ?\(ies\))|allergic(?: to(?: the following(?: \w+)?)?|(?=:))"
-    r"|alergias?|(?:adverse|drug|medication|vaccine) (?:drug )?reactions?|adrs?|sensitivit(?:ies|y)"
+    r"(?:allerg(?:ies|y|ie[ëe]?n?|y ?\(ies\))|allergic(?: to(?: the following(?: \w+)?)?|(?=:"
+    r"| [-–] ))"
+    r"|alergias?|(?:adverse|drug|food|medication|vaccine) (?:drug |food )?reactions?|adrs?"
+    r"|sensitivit(?:ies|y)"
     r"|hypersensitivities|(?:known|confirmed) (?:\w+ )?allergens?"
     r"|allergens? (?=identified|confirmed|to avoid)(?:to )?\w+)"
 )
@@ -35,7 +38,7 @@ _LABEL = re.compile(
     r"| ?\([^)]*\)(?=:|$))*",
     re.IGNORECASE,
 )
-_DELIMITER = re.compile(r"\s*(?:\??:|\?|[*!]+|[-–—=]+ |$)[\s*!]*")
+_DELIMITER = re.compile(r"\s*(?:\??:|\?|[*!|]+|[-–—=>]+ |$)[\s*!]*")
 _QUALIFIERS = re.compile(
     r"(?:\W|\b(?:known|confirmed|documented|recorded|reported|current|active|drug|food|medication"
     r"|environmental|medical|patient|pet|alerts?|warnings?|and|or|other|previous|important)\b)*",
@@ -47,8 +50,13 @@ _MIXED_LABEL = compile_words(
     r"|vaccine reactions?"
     r"|alerts? [/&] \w+|\w+ [/&] alerts?"
 )
-_OTHER_SUBJECT = compile_words(r"no|(?:owner|client|family|handler)(?:['’]s)?|common|side effects")
+_OTHER_SUBJECT = compile_words(
+    r"no|(?:owner|client|family|handler)(?:['’]s)?|common|side effects|about|for"
+)
 _CULTURE = compile_words(r"culture|susceptib\w+|resistant|antibiotic sensitiv\w+|isolate")
+_GENERAL_REMARK = compile_words(
+    r"common\w*|main causes?|are the|can be|(?:in|many|some) (?:dogs|cats|pets)"
+)
 _TOPIC_FIELD = compile_words(r"reason|complaint|services?|department|visit type|problem|concern")
 _QUESTION = compile_words(r"any|known|have|is your")
 _FOLLOW_UP_LABEL = re.compile(r"(?i)(?:if (?:yes|so)|please (?:list|specify))[\w, ]*[:?]")
@@ -85,7 +93,7 @@ def _is_field_label(rows: Sequence[Row], row: Row, cell: Cell, label: re.Match[s
         return False
     if "?" in after[:30] and not after.lstrip().startswith(":"):
         # "Any allergies?" is a form's question, and "Food allergy?" is a vet's doubt.
-        return bool(_QUESTION.search(cell.text))
+        return bool(_QUESTION.search(cell.text)) or label[0].lower() == "allergies"
     if delimiter is None:
         # OCR drops colons.
         is_label = not before.strip() or _QUALIFIERS.fullmatch(before)
@@ -117,10 +125,14 @@ def _read_field(
         lines = [beside.text, *_iterate_lines_below(rows, row_index, beside, beside.text)]
     else:
         lines = list(_iterate_lines_below(rows, row_index, cell, None))
-    lines += [other.text for other in cells[cells.index(cell) + 1 :] if _OPTION.match(other.text)]
+    for previous, other in pairwise(cells[cells.index(cell) :]):
+        is_answer = _FOLLOW_UP_LABEL.fullmatch(previous.text)
+        lines += [other.text] if is_answer or _OPTION.match(other.text) else []
     if re.search(r"(?i)vaccine reactions?$", label[0]):
         lines = [re.sub(r"(?i)^(\w+)(?! vacc)\b", r"\1 vaccine", line) for line in lines]
     for line in _join_split_names(lines):
+        if _GENERAL_REMARK.search(line):
+            return
         yield from split_allergen_names(line, accepts_unknown=accepts_unknown)
 
 
@@ -145,7 +157,11 @@ def _iterate_lines_below(
             for other in row.cells[: row.cells.index(cell)][-1:]
             for label in rows[row_index].cells[: rows[row_index].cells.index(top) + 1][-2:]
         )
-        if has_own_label or not (marker or _is_list_line(text, cell, previous, top)):
+        # A bullet flush with "Allergies: beef" starts the next point of the notes.
+        is_next_point = first_line and ":" in top.text and cell.left < top.left + top.height
+        if has_own_label or not (
+            (marker and not is_next_point) or _is_list_line(text, cell, previous, top)
+        ):
             return
         remarks = [other.text for other in row.cells[row.cells.index(cell) + 1 :][:2]]
         is_doubted = any(SUSPICION.match(remark.lstrip("(")) for remark in remarks)

@@ -9,7 +9,7 @@ from pawlantern.documents.extraction.allergen_lexicon import (
 )
 from pawlantern.documents.extraction.allergen_names import is_other_label
 from pawlantern.documents.extraction.allergy_keys import PanelKey, Verdict, parse_key, parse_verdict
-from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.patterns import compile_words, count_letters
 from pawlantern.documents.extraction.result_items import LabResult
 from pawlantern.documents.extraction.result_tokens import NUMBER, parse_number
 from pawlantern.documents.reading import Allergy, Item, ResultFlag, ReviewReason
@@ -22,7 +22,7 @@ _HISTORY = compile_words(r"^(?:history|comments?|notes?|allergies:)|consider|rec
 _SUSCEPTIBILITY = compile_words(r"resistant|susceptib\w+|culture|mic")
 _NOT_AN_ALLERGEN = compile_words(
     r"control|histamine|saline|total|ccd|heartworm|felv|fiv|of|or|is|are|and above|class|grades?"
-    r"|negative|positive|borderline|scores?|cut-?off|threshold"
+    r"|negative|positive|borderline|scores?|values?|results?|key|cut-?off|threshold"
 )
 _FLAGS = {Verdict.POSITIVE: ResultFlag.POSITIVE, Verdict.BORDERLINE: ResultFlag.BORDERLINE}
 _ROMAN_CLASSES = {"i": 1, "ii": 2, "iii": 3, "iv": 4, "v": 5, "vi": 6}
@@ -42,36 +42,57 @@ def is_allergy_panel(results: Sequence[LabResult], text: str) -> bool:
     names = [result.item.name for result in results if result.item.analyte_id is None]
     known_count = sum(map(starts_with_known_allergen, names))
     is_implied = known_count > max(2, len(results) / 2) and not _SUSCEPTIBILITY.search(text)
-    return len(names) > len(results) / 2 and (is_implied or mentions_allergy_test(text))
+    is_stated = mentions_allergy_test(text) and any(map(find_known_allergens, names))
+    return len(names) > len(results) / 2 and (is_implied or is_stated)
 
 
 def interpret_panel(results: Sequence[LabResult], text: str) -> tuple[list[Item], list[Allergy]]:
     """Return the panel's items, flagged, and an allergy for each positive one."""
-    names = [result.item.name for result in results if _is_allergen(result.item)]
-    lines = re.sub(r"\n(?=[a-z]{2})", " ", text).splitlines()
-    remarks = {name: remark for line in lines for name, remark in _split_remarks(line, names)}
-    key = parse_key([line for line in lines if not _split_remarks(line, names)])
+    remarks, key = _parse_panel(results, text)
     items = [
-        _flag_result(result, remarks.pop(result.item.name, []), key)
+        _flag_result(result, remarks.get(result.item.name, []), key)
         if _is_allergen(result.item)
         else result.item
         for result in results
     ]
     positives = [item.name for item in items if item.flag is ResultFlag.POSITIVE]
-    # A row whose result is only a code or a symbol gives no item, but it can give an allergy.
-    positives += [
-        name for name, words in remarks.items() if _judge_remarks(words, key) is Verdict.POSITIVE
-    ]
+    names = [*map(_format_name, positives), *find_coded_positives(results, text)]
     is_blood_panel = "intradermal" not in text.lower()
-    allergens = (re.sub(r"\s*\(.*|^[a-z]\d+\s+", "", name.lower()) for name in positives)
     return items, [
-        Allergy(name=name, is_from_blood_panel=is_blood_panel) for name in dict.fromkeys(allergens)
+        Allergy(name=name, is_from_blood_panel=is_blood_panel) for name in dict.fromkeys(names)
     ]
+
+
+def find_coded_positives(results: Sequence[LabResult], text: str) -> list[str]:
+    """Return the positive allergens that are not in `results`, because they have only a code."""
+    remarks, key = _parse_panel(results, text)
+    read_names = {result.item.name for result in results}
+    return [
+        _format_name(name)
+        for name, words in remarks.items()
+        if name not in read_names and _judge_remarks(words, key) is Verdict.POSITIVE
+    ]
+
+
+def _parse_panel(results: Sequence[LabResult], text: str) -> tuple[dict[str, list[str]], PanelKey]:
+    """Return the cells that follow each allergen's name, and the key in the other lines."""
+    names = [result.item.name for result in results if _is_allergen(result.item)]
+    lines = re.sub(r"\n(?=[a-z]{2})", " ", text).splitlines()
+    entries = {line: _split_remarks(line, names) for line in lines}
+    remarks = dict(entry for line in lines for entry in entries[line])
+    return remarks, parse_key([line for line in lines if not entries[line]])
+
+
+def _format_name(name: str) -> str:
+    """Drop a laboratory's code, a Latin name, and a line of the key that ran into the name."""
+    name = re.sub(r"\s*\(.*|^[a-z]\d+\s+", "", name.lower())
+    known = find_known_allergens(name)
+    return known[0][0] if known and _NOT_AN_ALLERGEN.search(name) else name
 
 
 def _is_allergen(item: Item) -> bool:
     name = re.sub(r"\(.*", "", item.name)
-    is_other = _NOT_AN_ALLERGEN.search(name) or is_other_label(name)
+    is_other = _NOT_AN_ALLERGEN.search(name) or is_other_label(name) or count_letters(name) < 3
     return not (item.analyte_id or is_other) or starts_with_known_allergen(name)
 
 

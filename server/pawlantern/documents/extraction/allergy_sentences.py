@@ -29,7 +29,8 @@ _CLOSED_CUES = [
         r"\ballerg(?:y|ies)(?: \(| [-–—] | (?:is|are) |, (?:namely|specifically) )"
         r"(?=(?P<names>[^.;:!]+))",
         r"\b(?:(?:previous|prior|past|severe|known|documented|history of|had an?|showed \w+) "
-        r"(?:\w+ )?reactions?|react(?:s|ed)(?: badly)?|known to react) to (?=(?P<names>[^.;:!]+))",
+        r"(?!good|positive)(?:\w+ )?reactions?|react(?:s|ed)(?: badly)?"
+        r"|known to react) to (?=(?P<names>[^.;:!]+))",
         r"\b(?:allergy|ige|intradermal|serum|skin) (?:test\w*|panel|serology)[\w ]{0,25}? "
         r"positives? (?:for|to) (?=(?P<names>[^.;:!]+))",
         rf"\b(?:confirmed|identified|recorded|listed) {_KNOWN_NAMES} as (?:\w+ ){{0,3}}allerg\w+",
@@ -39,9 +40,10 @@ _CLOSED_CUES = [
 _ALERT = re.compile(r"(?i)\b(?:alerts?|warnings?|caution):(?:.*[,;])? (?P<names>\w+) allergy\W*$")
 # The allergen comes first and the verdict last, as in "Avoid beef: allergic".
 _TRAILING_VERDICT = re.compile(
-    r"(?:^\W*|\b(?:avoid|(?:not|never|cannot) (?:give|feed|use|administer|have)|no|after(?: \w+)??)"
-    rf" ){_KNOWN_NAMES}(?:(?: must be avoided)?\W+(?:(?:because|as|since|due to|of|a) )*"
-    r"(?:s?he is |confirmed |known |previous )?(?:allerg(?:y|ic(?: reaction)?)|anaphylaxis)\W*$"
+    r"(?:^\W*|\b(?:avoid|(?:not|never|cannot) (?:be )?(?:given?|fee?d|use|administer|have)|no"
+    rf"|after(?: \w+)??):? (?:all |any )?){_KNOWN_NAMES}(?:(?: must be avoided| products)?\W+"
+    r"(?:(?:because|as|since|due to|of|an?|to which|his|her) )*"
+    r"(?:s?he is |confirmed |known |previous )?(?:allerg(?:y|ies|ic(?: reaction)?)|anaphylaxis)\W*$"
     r"|(?P<link>[^.]{0,60}?) (?:allergic to (?:it|them|this)|(?:true|as an?) (?:drug )?allergy))",
     re.IGNORECASE,
 )
@@ -66,7 +68,7 @@ _CLAUSE_BOUNDARY = re.compile(
     re.IGNORECASE,
 )
 _RETRACTION = re.compile(
-    r"\?|\b(?:is|was|has|were) not|^\W*(?:no|none|negative)\b"
+    r"\?|\b(?:is|was|has|were) not|^\W*(?:no|none|negative)\W*$"
     r"|\b(?:is|are) (?:\w+ ){0,2}(?:common|uncommon|rare|frequent|usual)|\b(?:occurs?|includes?"
     r"|can|season|peaks?)\b",
     re.IGNORECASE,
@@ -89,7 +91,9 @@ def iterate_sentence_allergens(rows: Sequence[Row]) -> Iterator[str]:
 
 
 def _read_paragraph(text: str) -> Iterator[str]:
-    for sentence in re.split(r"(?<!\bMr\.)(?<!\bMrs\.)(?<!\bMs\.)(?<=[.!?])\s|\|", text):
+    for sentence in re.split(
+        r"(?<!\bMr\.)(?<!\bMrs\.)(?<!\bMs\.)(?<=[.!?])\s(?!ALLERGIC\W*$)|\|", text
+    ):
         for match in _TRAILING_VERDICT.finditer(sentence):
             is_general = _GENERAL_STATEMENT.search(sentence[: match.end()])
             is_doubted = DENIAL.search(match["link"] or "") or _DOUBT.search(sentence)
@@ -125,4 +129,9 @@ def _is_finding(before: str, after: str) -> bool:
     label, _, subject = before.rpartition(": ")
     subject = subject if DENIAL.search(label) else before
     is_doubted = any(words.search(subject) for words in (DENIAL, SUSPICION, _GENERAL_STATEMENT))
-    return not (is_doubted or is_retracted or _OTHER_SUBJECT.search(before) or before.endswith("?"))
+    return not (
+        is_doubted
+        or is_retracted
+        or _OTHER_SUBJECT.search(before)
+        or re.search(r"\?\w* ?$", before)
+    )

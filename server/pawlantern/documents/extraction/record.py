@@ -7,6 +7,7 @@ from datetime import date
 
 from pawlantern.documents.extraction.allergy_fields import iterate_field_allergens
 from pawlantern.documents.extraction.allergy_panels import (
+    find_coded_positives,
     interpret_panel,
     is_allergy_panel,
     mentions_allergy_test,
@@ -128,9 +129,9 @@ def _extract_content(
     dose_count = sum(
         dose.has_own_date or dose.given.role is DateRole.GIVEN or not is_one_visit for dose in doses
     )
-    allergens = find_summarized_allergens(paragraphs) if mentions_allergy_test(text) else []
-    if not results and mentions_allergy_test(text):
-        allergens += [allergy.name for allergy in interpret_panel([], text)[1]]
+    allergens: list[str] = []
+    if mentions_allergy_test(text):
+        allergens = find_summarized_allergens(paragraphs) or find_coded_positives(results, text)
     result_count = sum(result.is_measurement for result in results) + len(allergens)
     document_type = classify_document(
         rows, charge_count=len(lines), result_count=result_count, dose_count=dose_count
