@@ -28,7 +28,7 @@ test('long names in chat, the tools, reminders and Emergency', async ({ page, ow
 
   for (const path of ['emergency', 'health-check', 'nutrition', 'live-check']) {
     await page.goto(`/${path}`);
-    await expect(page.getByText(PET_NAME).first()).toBeVisible();
+    await expect(page.getByText(PET_NAME).filter({ visible: true }).first()).toBeVisible();
     await inspectScreen(page, `long-${path}`);
   }
 });
