@@ -74,5 +74,4 @@ async def verify_sign_in_code(services: Services, email: str, code: str) -> Sign
 
 def _hash_code(services: Services, email: str, code: str) -> str:
     """Keyed, because an unkeyed hash of six digits is reversed by enumeration."""
-    secret_key = services.settings.secret_key.get_secret_value()
-    return hmac.new(secret_key.encode(), f"{email}:{code}".encode(), "sha256").hexdigest()
+    return services.settings.compute_signature(f"{email}:{code}")

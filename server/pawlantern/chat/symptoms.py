@@ -4,7 +4,7 @@ from dataclasses import asdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.chat.context import build_pet_context
@@ -24,6 +24,15 @@ CHECK_IN_MINIMUM_AGE = timedelta(days=1)
 CHECK_IN_MAXIMUM_AGE = timedelta(days=30)
 # A check-in must not interrupt a conversation that is under way.
 CHECK_IN_IDLE_PERIOD = timedelta(minutes=30)
+
+
+def select_visible_symptoms(caller: Caller, pet: Pet) -> Select[SymptomEntry]:
+    """Newest first."""
+    return (
+        select(SymptomEntry)
+        .where(match_visible_history(caller, SymptomEntry, pet))
+        .order_by(SymptomEntry.created_at.desc())
+    )
 
 
 async def add_symptom_entry(
@@ -82,12 +91,7 @@ async def delete_symptom_entry(caller: Caller, message_id: UUID) -> None:
 
 async def add_check_in_if_due(caller: Caller, pet: Pet) -> Message | None:
     """Ask once about the latest result, if it was "wait" or "soon" and is a day old or more."""
-    entry = await caller.session.scalar(
-        select(SymptomEntry)
-        .where(match_visible_history(caller, SymptomEntry, pet))
-        .order_by(SymptomEntry.created_at.desc())
-        .limit(1)
-    )
+    entry = await caller.session.scalar(select_visible_symptoms(caller, pet).limit(1))
     if (
         entry is None
         or entry.checked_in_at is not None

@@ -16,6 +16,11 @@ from pawlantern.core.errors import ApiError, ErrorCode
 logger = structlog.get_logger()
 
 
+MAX_BODY_BYTES = 2**20
+# Room for the multipart framing around a file of exactly the limit.
+FRAMING_BYTES = 2**14
+
+
 class RequestLogMiddleware:
     """Gives each request an id, logs it, and answers an unexpected exception with a typed error."""
 
@@ -98,9 +103,8 @@ class BodyLimitMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
             return await self.app(scope, receive, send)
-        limit_bytes = self.max_upload_bytes if scope["path"] == self.upload_path else 2**20
-        # Leaves room for the multipart framing around a file of exactly the limit.
-        max_body_bytes = limit_bytes + 2**14
+        limit_bytes = self.max_upload_bytes if scope["path"] == self.upload_path else MAX_BODY_BYTES
+        max_body_bytes = limit_bytes + FRAMING_BYTES
         if int(Headers(scope=scope).get("content-length", 0)) > max_body_bytes:
             message = f"the request body exceeds the limit of {limit_bytes // 2**20} MB"
             response = build_error_response(ApiError(ErrorCode.FILE_TOO_LARGE, message))

@@ -6,6 +6,8 @@ from typing import Annotated
 from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_TEXT_LENGTH = 4000
+
 
 class Schema(BaseModel):
     """A model with snake_case attributes and camelCase JSON keys."""
@@ -32,7 +34,9 @@ Name = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80), StorableText
 ]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200), StorableText]
-LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=4000), StorableText]
+LongText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH), StorableText
+]
 CalendarDate = Annotated[date, Field(ge=date(1980, 1, 1), le=date(2100, 1, 1))]
 Instant = Annotated[
     AwareDatetime, Field(ge=datetime(1980, 1, 1, tzinfo=UTC), le=datetime(2100, 1, 1, tzinfo=UTC))

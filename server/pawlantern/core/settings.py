@@ -1,5 +1,6 @@
 """Configuration, read from environment variables."""
 
+import hmac
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
@@ -27,6 +28,11 @@ class Settings(DatabaseSettings):
     def job_queue_name(self) -> str:
         """Named after the database, so that deployments can share a Redis server."""
         return f"jobs:{(self.database_url.path or '').lstrip('/')}"
+
+    def compute_signature(self, text: str) -> str:
+        """Return the HMAC of `text` under the secret key."""
+        key = self.secret_key.get_secret_value().encode()
+        return hmac.new(key, text.encode(), "sha256").hexdigest()
 
     @model_validator(mode="after")
     def check_language_model(self) -> Self:

@@ -11,7 +11,11 @@ from pawlantern.accounts.caller import Caller
 from pawlantern.chat.context import build_pet_context
 from pawlantern.chat.messages import add_assistant_message
 from pawlantern.chat.models import Message, SymptomEntry, Tool
-from pawlantern.chat.symptoms import add_symptom_entry, delete_symptom_entry
+from pawlantern.chat.symptoms import (
+    add_symptom_entry,
+    delete_symptom_entry,
+    select_visible_symptoms,
+)
 from pawlantern.clinical.live_check.aiming import EarlierReport
 from pawlantern.clinical.live_check.conversation import LiveConversation
 from pawlantern.clinical.triage.questioning import add_preface
@@ -20,7 +24,7 @@ from pawlantern.events.schemas import Resource
 from pawlantern.live_check.frames import BestFrames
 from pawlantern.media.models import Media
 from pawlantern.media.service import delete_media, store_media
-from pawlantern.pets.access import get_pet_row, get_writable_pet, lock_pet, match_visible_history
+from pawlantern.pets.access import get_pet_row, get_writable_pet, lock_pet
 from pawlantern.pets.models import Pet
 from pawlantern.timeline.models import TimelineEntry, TimelineKind
 
@@ -54,10 +58,7 @@ async def authorize_live_check(caller: Caller, pet_id: UUID) -> Pet:
 
 async def load_conversation(caller: Caller, pet: Pet) -> LiveConversation:
     entries = await caller.session.scalars(
-        select(SymptomEntry)
-        .where(match_visible_history(caller, SymptomEntry, pet))
-        .order_by(SymptomEntry.created_at.desc())
-        .limit(EARLIER_REPORT_COUNT)
+        select_visible_symptoms(caller, pet).limit(EARLIER_REPORT_COUNT)
     )
     reports = [
         EarlierReport(

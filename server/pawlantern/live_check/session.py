@@ -16,7 +16,7 @@ from pawlantern.clinical.turns import OwnerMessage, Turn
 from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.error_handlers import convert_unexpected_error
 from pawlantern.core.errors import ApiError, ErrorCode
-from pawlantern.core.schema import Schema
+from pawlantern.core.schema import MAX_TEXT_LENGTH, Schema
 from pawlantern.language_model.answers import refine_turn
 from pawlantern.language_model.client import LanguageModel
 from pawlantern.live_check.finding_store import FindingStore
@@ -24,8 +24,6 @@ from pawlantern.live_check.frames import BestFrames
 from pawlantern.live_check.schemas import ErrorEvent, ReplyEvent
 from pawlantern.live_check.service import Finding, authorize_live_check
 from pawlantern.services import Services
-
-MAX_UTTERANCE_LENGTH = 4000
 
 
 def build_error_event(error: Exception) -> ErrorEvent:
@@ -75,7 +73,7 @@ class LiveSession:
         """Answer `text`. An urgent answer waits for no limit, database or model."""
         if self._pending:
             self._pending.task.cancel()
-        turn = await run_engine(self._conversation.compose_turn, text[:MAX_UTTERANCE_LENGTH])
+        turn = await run_engine(self._conversation.compose_turn, text[:MAX_TEXT_LENGTH])
         is_new_emergency = turn.answer.triage is TriageLevel.EMERGENCY
         if self._emergency_reply and not is_new_emergency and not is_label(text, NOT_WHAT_I_MEANT):
             # Words that were already on their way must not take the banner off the screen.
@@ -86,7 +84,7 @@ class LiveSession:
         pending, self._pending = self._pending, None
         if pending and pending.text != text and not is_urgent(turn):
             # The owner has not heard an answer yet, so `text` continues what they said.
-            text = f"{pending.text}. {text}"[-MAX_UTTERANCE_LENGTH:]
+            text = f"{pending.text}. {text}"[-MAX_TEXT_LENGTH:]
             turn = await run_engine(self._conversation.compose_turn, text)
 
         model = self._services.language_model
@@ -107,8 +105,8 @@ class LiveSession:
         return self._findings.has_findings
 
     async def _check_limits(self, text: str) -> None:
-        if len(text) > MAX_UTTERANCE_LENGTH:
-            message = f"text exceeds the limit of {MAX_UTTERANCE_LENGTH} characters"
+        if len(text) > MAX_TEXT_LENGTH:
+            message = f"text exceeds the limit of {MAX_TEXT_LENGTH} characters"
             raise ApiError(ErrorCode.INVALID_REQUEST, message)
         user_id = self._access.user_id
         await self._services.rate_limiter.enforce_limit(MESSAGE_LIMIT, "messages", user_id)

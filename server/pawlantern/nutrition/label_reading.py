@@ -12,6 +12,7 @@ from limits import RateLimitItemPerMinute
 from pawlantern.accounts.caller import Credentials, open_caller_transaction
 from pawlantern.clinical.nutrition.label import extract_ingredient_text
 from pawlantern.core.errors import ApiError, ErrorCode
+from pawlantern.core.schema import MAX_TEXT_LENGTH
 from pawlantern.media.service import get_media
 from pawlantern.services import Services
 
@@ -20,7 +21,6 @@ logger = structlog.get_logger()
 READING_LIMIT = RateLimitItemPerMinute(10)
 OCR_TIMEOUT_SECONDS = 60
 MAX_LABEL_PAGE_COUNT = 2
-MAX_TEXT_LENGTH = 4000
 PACKAGE_PARENT_DIRECTORY = Path(__file__).parents[2]
 
 # OCR takes a whole core, so an API process runs one at a time.

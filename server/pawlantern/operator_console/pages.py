@@ -44,7 +44,7 @@ class PageInterrupt(Exception):  # noqa: N818
 
 
 @dataclass
-class Visit:
+class PageContext:
     request: Request
     transaction: Transaction
     # The session token, or before sign-in a random value that only anchors the CSRF token.
@@ -53,12 +53,11 @@ class Visit:
 
     @property
     def csrf_token(self) -> str:
-        secret_key = self.transaction.services.settings.secret_key.get_secret_value()
-        return hmac.new(secret_key.encode(), f"csrf:{self.cookie}".encode(), "sha256").hexdigest()
+        return self.transaction.services.settings.compute_signature(f"csrf:{self.cookie}")
 
     def render_page(self, template_name: str, status_code: int = 200, **values: object) -> Response:
         html = _templates.get_template(template_name).render(
-            visit=self, now=self.transaction.now, **values
+            context=self, now=self.transaction.now, **values
         )
         return self._attach_cookie(HTMLResponse(html, status_code, PAGE_HEADERS))
 
@@ -77,25 +76,27 @@ class Visit:
         return response
 
 
-async def open_visit(request: Request, transaction: TransactionDependency) -> Visit:
+async def build_page_context(request: Request, transaction: TransactionDependency) -> PageContext:
     """Identify the operator, if any, and refuse a form that lacks this cookie's CSRF token."""
     cookie = request.cookies.get(COOKIE_NAME) or secrets.token_urlsafe()
-    visit = Visit(request, transaction, cookie, await find_session_operator(transaction, cookie))
+    context = PageContext(
+        request, transaction, cookie, await find_session_operator(transaction, cookie)
+    )
     if request.method == "POST":
         submitted_token = str((await request.form()).get("csrf_token", ""))
-        if not hmac.compare_digest(submitted_token.encode(), visit.csrf_token.encode()):
+        if not hmac.compare_digest(submitted_token.encode(), context.csrf_token.encode()):
             text = "This form has expired, so nothing was changed. Open the page again and retry."
-            raise PageInterrupt(visit.render_page("problem.html", 403, text=text))
-    return visit
+            raise PageInterrupt(context.render_page("problem.html", 403, text=text))
+    return context
 
 
-VisitDependency = Annotated[Visit, Depends(open_visit)]
+PageContextDependency = Annotated[PageContext, Depends(build_page_context)]
 
 
-async def require_operator(visit: VisitDependency) -> Visit:
-    if visit.operator is None:
-        raise PageInterrupt(visit.redirect_to("/sign-in"))
-    return visit
+async def require_operator(context: PageContextDependency) -> PageContext:
+    if context.operator is None:
+        raise PageInterrupt(context.redirect_to("/sign-in"))
+    return context
 
 
-OperatorVisitDependency = Annotated[Visit, Depends(require_operator)]
+OperatorContextDependency = Annotated[PageContext, Depends(require_operator)]

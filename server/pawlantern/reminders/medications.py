@@ -1,6 +1,6 @@
 """A pet's current medication, which is its pending medication reminders."""
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.clinical.context import Medication
@@ -8,9 +8,9 @@ from pawlantern.pets.models import Pet
 from pawlantern.reminders.models import Reminder, ReminderCategory
 
 
-async def load_medications(caller: Caller, pet: Pet) -> tuple[Medication, ...]:
-    rows = await caller.session.execute(
-        select(Reminder.title, Reminder.dose, Reminder.last_given_at)
+def select_medication_reminders(pet: Pet) -> Select[Reminder]:
+    return (
+        select(Reminder)
         .where(
             Reminder.pet_id == pet.id,
             Reminder.done_at.is_(None),
@@ -18,7 +18,12 @@ async def load_medications(caller: Caller, pet: Pet) -> tuple[Medication, ...]:
         )
         .order_by(Reminder.title)
     )
+
+
+async def load_medications(caller: Caller, pet: Pet) -> tuple[Medication, ...]:
     return tuple(
-        Medication(title, dose, caller.get_local_date(last_given_at) if last_given_at else None)
-        for title, dose, last_given_at in rows
+        Medication(
+            item.title, item.dose, item.last_given_at and caller.get_local_date(item.last_given_at)
+        )
+        for item in await caller.session.scalars(select_medication_reminders(pet))
     )

@@ -10,10 +10,8 @@ from pawlantern.vet_summary.history_sections import (
     add_vaccines,
     add_weight,
 )
-from pawlantern.vet_summary.page import (
-    SummaryPage,
-)
-from pawlantern.vet_summary.profile_section import add_masthead, add_profile
+from pawlantern.vet_summary.page import SummaryPage
+from pawlantern.vet_summary.profile_section import add_page_header, add_profile
 from pawlantern.vet_summary.summary import VetSummary
 
 MAX_PAGE_COUNT = 2
@@ -37,7 +35,7 @@ def _lay_out_summary(summary: VetSummary, limits: Limits) -> SummaryPage:
     page = SummaryPage("Letter" if context.weight_unit is WeightUnit.LB else "A4", pet_name)
     page.set_title(f"{pet_name}: summary for the vet")
     page.set_lang("en-US")
-    add_masthead(page, summary)
+    add_page_header(page, summary)
     add_profile(page, summary)
     if summary.complaint:
         add_complaint(page, summary.complaint, limits)

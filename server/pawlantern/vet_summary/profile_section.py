@@ -1,4 +1,4 @@
-"""The top of the summary: the masthead, the patient, allergies and conditions."""
+"""The top of the summary: the header, the patient, allergies and conditions."""
 
 from collections.abc import Sequence
 
@@ -8,9 +8,7 @@ from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.phrases import format_date
 from pawlantern.clinical.protocols.vet_summary import format_age
 from pawlantern.clinical.terms import Sex
-from pawlantern.vet_summary.formatting import (
-    format_weight,
-)
+from pawlantern.vet_summary.formatting import format_weight
 from pawlantern.vet_summary.page import (
     BODY_SIZE,
     DANGER,
@@ -30,7 +28,7 @@ from pawlantern.vet_summary.summary import VetSummary
 NAMES_PER_ROW = 15
 
 
-def add_masthead(page: SummaryPage, summary: VetSummary) -> None:
+def add_page_header(page: SummaryPage, summary: VetSummary) -> None:
     with page.local_context(fill_color=HERO):
         page.rect(page.x, page.y, 10, 10, "F", round_corners=True, corner_radius=3)
         page.image(ASSETS_DIRECTORY / "logo.svg", page.x + 1, page.y + 0.8, 8)

@@ -11,6 +11,7 @@ from pawlantern.accounts.caller import Caller
 from pawlantern.chat.context import build_pet_context
 from pawlantern.chat.messages import build_message_responses
 from pawlantern.chat.models import Message, Role, SymptomEntry
+from pawlantern.chat.symptoms import select_visible_symptoms
 from pawlantern.clinical.answers import FollowUpKind
 from pawlantern.clinical.context import Weighing
 from pawlantern.clinical.triage.options import NONE_OF_THESE
@@ -21,7 +22,8 @@ from pawlantern.pets.access import get_history_row, match_visible_history
 from pawlantern.pets.models import Pet
 from pawlantern.records.findings import get_items
 from pawlantern.records.models import Record
-from pawlantern.reminders.models import Reminder, ReminderCategory
+from pawlantern.reminders.medications import select_medication_reminders
+from pawlantern.reminders.models import Reminder
 from pawlantern.reminders.schedule import Repeat
 from pawlantern.vet_summary.summary import (
     AbnormalResult,
@@ -69,13 +71,10 @@ async def _find_complaint_entry(
     caller: Caller, pet: Pet, message_id: UUID | None
 ) -> SymptomEntry | None:
     """Return the symptom that `message_id` triaged, or without it the latest recent one."""
-    statement = select(SymptomEntry).where(match_visible_history(caller, SymptomEntry, pet))
+    statement = select_visible_symptoms(caller, pet)
     if message_id is None:
-        return await caller.session.scalar(
-            statement.where(SymptomEntry.created_at >= caller.now - CURRENT_COMPLAINT_PERIOD)
-            .order_by(SymptomEntry.created_at.desc())
-            .limit(1)
-        )
+        is_current = SymptomEntry.created_at >= caller.now - CURRENT_COMPLAINT_PERIOD
+        return await caller.session.scalar(statement.where(is_current).limit(1))
     message, _ = await get_history_row(caller, Message, message_id)
     if message.pet_id != pet.id:
         raise NotFoundError("message", message_id)
@@ -118,15 +117,10 @@ async def _load_other_symptoms(
     caller: Caller, pet: Pet, complaint_entry: SymptomEntry | None
 ) -> tuple[tuple[Symptom, ...], int]:
     """Return the latest symptoms, and how many there are in all."""
-    statement = (
-        select(SymptomEntry, func.count().over())
-        .where(match_visible_history(caller, SymptomEntry, pet))
-        .order_by(SymptomEntry.created_at.desc())
-        .limit(SYMPTOM_COUNT)
-    )
+    statement = select_visible_symptoms(caller, pet).add_columns(func.count().over())
     if complaint_entry:
         statement = statement.where(SymptomEntry.id != complaint_entry.id)
-    rows = (await caller.session.execute(statement)).all()
+    rows = (await caller.session.execute(statement.limit(SYMPTOM_COUNT))).all()
     return tuple(_build_symptom(caller, entry) for entry, _ in rows), rows[0][1] if rows else 0
 
 
@@ -140,12 +134,7 @@ def _describe_frequency(reminder: Reminder) -> str:
 
 
 async def _load_prescriptions(caller: Caller, pet: Pet) -> tuple[Prescription, ...]:
-    reminders = await caller.session.scalars(
-        select(Reminder)
-        .where(Reminder.pet_id == pet.id, Reminder.done_at.is_(None))
-        .where(Reminder.category == ReminderCategory.MEDICATION)
-        .order_by(Reminder.title)
-    )
+    reminders = await caller.session.scalars(select_medication_reminders(pet))
     return tuple(
         Prescription(
             name=reminder.title,

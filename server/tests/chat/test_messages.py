@@ -75,9 +75,9 @@ async def test_concurrent_sends_of_one_id_store_one_exchange(owner, pet):
 async def test_message_id_of_another_user_is_not_found(owner, pet, sign_in):
     body = build_body("hello")
     await owner.post_json(f"/pets/{pet['id']}/messages", body)
-    stranger = await sign_in()
-    path = f"/pets/{(await stranger.create_pet())['id']}/messages"
-    assert await stranger.request_error_code("POST", path, body) == "not_found"
+    other_owner = await sign_in()
+    path = f"/pets/{(await other_owner.create_pet())['id']}/messages"
+    assert await other_owner.request_error_code("POST", path, body) == "not_found"
 
 
 async def test_message_over_the_limit_is_refused_with_the_limit(owner, pet):

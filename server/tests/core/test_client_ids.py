@@ -40,8 +40,8 @@ async def test_requests_without_a_client_id_each_add_a_row(owner, pet, path):
 
 @pytest.mark.parametrize("path", CREATIONS)
 async def test_another_users_ids_are_treated_as_unused(owner, pet, sign_in, path):
-    stranger = await sign_in()
-    foreign_id = (await create_row(stranger, await stranger.create_pet(), path))["id"]
+    other_owner = await sign_in()
+    foreign_id = (await create_row(other_owner, await other_owner.create_pet(), path))["id"]
     rows = [await create_row(owner, pet, path, clientId=key) for key in (CLIENT_ID, foreign_id)]
     assert foreign_id not in [row["id"] for row in rows]
 

@@ -16,23 +16,23 @@
   <body>
     <header>
       <a class="brand" href="/operator"><img src="/operator/assets/logo.svg" alt="" /><span>Pawlantern <span class="role">support</span></span></a>
-      {% if visit.operator %}
+      {% if context.operator %}
       <nav aria-label="Console">
         {% for path, label in [("/operator", "Deletions"), ("/operator/plans", "Plans"), ("/operator/audit", "Audit log")] %}
-        <a href="{{ path }}" {% if visit.request.url.path == path %}aria-current="page"{% endif %}>{{ label }}</a>
+        <a href="{{ path }}" {% if context.request.url.path == path %}aria-current="page"{% endif %}>{{ label }}</a>
         {% endfor %}
       </nav>
       <form method="post" action="/operator/sign-out">
         {% include "csrf_field.html" %}
-        <span class="username">{{ visit.operator.username }}</span>
+        <span class="username">{{ context.operator.username }}</span>
         <button>Sign out</button>
       </form>
       {% endif %}
     </header>
     <main class="{% block width %}{% endblock %}">
       <h1>{{ self.title() }}</h1>
-      {% if visit.request.query_params.get("done") in notices %}
-      <p class="notice success" role="status">{{ notices[visit.request.query_params["done"]] }}</p>
+      {% if context.request.query_params.get("done") in notices %}
+      <p class="notice success" role="status">{{ notices[context.request.query_params["done"]] }}</p>
       {% endif %}
       {% block content %}{% endblock %}
     </main>

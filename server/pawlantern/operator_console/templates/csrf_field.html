@@ -1,1 +1,1 @@
-<input type="hidden" name="csrf_token" value="{{ visit.csrf_token }}" />
+<input type="hidden" name="csrf_token" value="{{ context.csrf_token }}" />
