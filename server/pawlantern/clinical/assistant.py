@@ -180,8 +180,8 @@ def answer_new_subject(
             turn = start_questions(dialog, interpretation, context)
             warning = find_warning(interpretation, context) if turn.answer.triage is None else None
             return add_preface(turn, summarize_warning(warning)) if warning else turn
-        if message.is_symptom_check or interpretation.topic in ("not-health", "general-question"):
-            return ask_intent(dialog, context.patient)
+    if interpretation.is_intent_unclear(message.is_symptom_check):
+        return ask_intent(dialog, context.patient)
     answer = answer_conversation(interpretation, context)
     if message.has_photo and not answer.is_health_advice:
         return ask_for_description(dialog.update(description=""), context.patient)

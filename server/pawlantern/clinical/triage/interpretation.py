@@ -8,6 +8,12 @@ from pawlantern.clinical.context import Patient
 from pawlantern.clinical.protocols import UNRECOGNIZED_COMPLAINT, UNSPECIFIED_EMERGENCY
 from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.features import extract_features
+from pawlantern.clinical.triage.ingestion import (
+    HARMLESS_INGESTIONS,
+    is_bare_ingestion,
+    names_unfamiliar_object,
+    names_unknown_substance,
+)
 from pawlantern.clinical.triage.model import LEVEL_LABELS, Prediction
 from pawlantern.clinical.triage.model_cache import load_model
 from pawlantern.clinical.triage.plausibility import find_implausible_complaints
@@ -16,32 +22,36 @@ from pawlantern.clinical.triage.red_flags import RuleHit, affirms_visit_sign, fi
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.triage.spelling import is_english
 from pawlantern.clinical.triage.subject import (
-    is_about_dead_pet,
     is_about_unsupported_species,
     is_only_reassurance,
+    opens_with_death,
 )
 from pawlantern.clinical.triage.thresholds import (
     CLEARLY_NO_SYMPTOM_PROBABILITY,
-    LONG_MESSAGE_THRESHOLDS,
-    MAX_BARE_INGESTION_LENGTH,
     MAX_FOREIGN_WORD_SHARE,
     MAX_UNDOUBTED_KEYWORD_WORD_COUNT,
     MAX_UNDOUBTED_WORD_COUNT,
+    MESSAGE_THRESHOLDS,
     MIN_EMERGENCY_COMPLAINT_SCORE,
+    MIN_POST_LENGTH,
+    MIN_UNDOUBTED_VISIT_PROBABILITY,
+    NO_SYMPTOM_WEIGHT,
     PLAIN_QUESTION_PROBABILITY,
     POSSIBLY_NO_SYMPTOM_PROBABILITY,
+    POST_THRESHOLDS,
     PROBABLY_NO_SYMPTOM_PROBABILITY,
-    SHORT_MESSAGE_THRESHOLDS,
+    SYMPTOM_CHECK_NO_SYMPTOM_PROBABILITY,
     VAGUE_NO_SYMPTOM_WEIGHT,
     Thresholds,
 )
 from pawlantern.clinical.triage.tokens import tokenize_text
 
 QUESTION_TOPICS = ("general-question", "history-question")
+# The topics that the classifier confuses with a symptom report.
+OPEN_TOPICS = ("not-health", "general-question")
 MISSED_DOSE = "missed-dose"
 SUSPECTED_POISONING = "suspected-poisoning"
 UNKNOWN_INGESTION = "unknown-ingestion"
-HARMLESS_INGESTIONS = ("harmless-ingestion", "harmless-plant-exposure")
 
 
 @dataclass(frozen=True)
@@ -70,9 +80,20 @@ class Interpretation:
     def emergency_probability(self) -> float:
         return self.prediction.level_probabilities[TriageLevel.EMERGENCY]
 
+    @property
+    def visit_probability(self) -> float:
+        return self.prediction.level_probabilities[TriageLevel.SOON] + self.emergency_probability
+
+    @cached_property
+    def is_about_dead_pet(self) -> bool:
+        return (
+            opens_with_death(self.reading)
+            and self.prediction.level_probabilities["none"] >= self.thresholds.bereavement
+        )
+
     @cached_property
     def has_no_patient(self) -> bool:
-        return is_about_unsupported_species(self.reading) or is_about_dead_pet(self.reading)
+        return is_about_unsupported_species(self.reading) or self.is_about_dead_pet
 
     @property
     def reports_missed_dose(self) -> bool:
@@ -88,7 +109,8 @@ class Interpretation:
 
     @property
     def thresholds(self) -> Thresholds:
-        return LONG_MESSAGE_THRESHOLDS if self.reading.is_long else SHORT_MESSAGE_THRESHOLDS
+        is_post = len(self.reading.tokens) >= MIN_POST_LENGTH
+        return POST_THRESHOLDS if is_post else MESSAGE_THRESHOLDS
 
     @cached_property
     def is_readable(self) -> bool:
@@ -116,7 +138,7 @@ class Interpretation:
         return next((hit for hit in hits if not self.is_doubtful(hit)), None)
 
     def is_doubtful(self, hit: RuleHit) -> bool:
-        if is_about_dead_pet(self.reading):
+        if self.is_about_dead_pet:
             return True
         if self.emergency_probability >= self.thresholds.doubt:
             return False
@@ -124,6 +146,8 @@ class Interpretation:
         if is_question and self.no_symptom_probability >= PLAIN_QUESTION_PROBABILITY:
             return True
         is_keyword = hit.rule.is_keyword_category
+        if is_keyword and self.visit_probability >= MIN_UNDOUBTED_VISIT_PROBABILITY:
+            return False
         max_count = MAX_UNDOUBTED_KEYWORD_WORD_COUNT if is_keyword else MAX_UNDOUBTED_WORD_COUNT
         return len(self.reading.tokens) > max_count
 
@@ -149,7 +173,7 @@ class Interpretation:
         if self.swallowed_toxin:
             return self.swallowed_toxin
         is_unlikely = self.emergency_probability < self.thresholds.caution
-        if is_unlikely or self.is_bare_ingestion or not self.is_readable:
+        if is_unlikely or is_bare_ingestion(self.reading) or not self.is_readable:
             return None
         complaint, score = self.get_best_complaint(TriageLevel.EMERGENCY)
         named_complaints = {entry.complaint for entry in self.reading.substances.values()}
@@ -163,7 +187,7 @@ class Interpretation:
         is_vague = self.possible_emergency == UNSPECIFIED_EMERGENCY
         threshold = self.thresholds.vague_suspicion if is_vague else self.thresholds.suspicion
         # With no particular sign to ask about, the message must clearly be about a symptom.
-        no_symptom_weight = VAGUE_NO_SYMPTOM_WEIGHT if is_vague else 1
+        no_symptom_weight = VAGUE_NO_SYMPTOM_WEIGHT if is_vague else NO_SYMPTOM_WEIGHT
         threshold = max(threshold, no_symptom_weight * self.no_symptom_probability)
         is_probable = self.emergency_probability >= threshold
         return self.is_readable and (is_probable or self.swallowed_toxin is not None)
@@ -175,6 +199,14 @@ class Interpretation:
     @property
     def may_report_symptom(self) -> bool:
         return self.no_symptom_probability < CLEARLY_NO_SYMPTOM_PROBABILITY
+
+    def is_intent_unclear(self, is_symptom_check: bool) -> bool:
+        """Tell whether to ask if there is a symptom, for a message that probably reports none."""
+        if self.topic not in OPEN_TOPICS:
+            return is_symptom_check and self.may_report_symptom
+        if is_symptom_check:
+            return self.no_symptom_probability < SYMPTOM_CHECK_NO_SYMPTOM_PROBABILITY
+        return self.may_report_symptom
 
     @property
     def may_be_care_question(self) -> bool:
@@ -197,15 +229,17 @@ class Interpretation:
         """The complaint to follow once an emergency is ruled out."""
         if self.reports_missed_dose:
             return MISSED_DOSE
-        if self.is_bare_ingestion:
+        if is_bare_ingestion(self.reading):
             return UNKNOWN_INGESTION
-        probabilities = self.prediction.level_probabilities
-        visit_probability = probabilities[TriageLevel.SOON] + self.emergency_probability
-        is_mild = probabilities[TriageLevel.WAIT] > visit_probability and not self.has_visit_sign
+        wait_probability = self.prediction.level_probabilities[TriageLevel.WAIT]
+        is_mild = wait_probability > self.visit_probability and not self.has_visit_sign
         level = TriageLevel.WAIT if is_mild else TriageLevel.SOON
         complaint, score = self.get_best_complaint(level)
         is_guess = score < self.thresholds.complaint_score and not is_mild
-        if (is_guess or complaint in HARMLESS_INGESTIONS) and self.names_unknown_substance:
+        is_harmless = complaint in HARMLESS_INGESTIONS
+        if (is_guess or is_harmless) and names_unknown_substance(self.reading):
+            return UNKNOWN_INGESTION
+        if is_harmless and names_unfamiliar_object(self.reading, load_model().harmless_words):
             return UNKNOWN_INGESTION
         return UNRECOGNIZED_COMPLAINT if is_guess or not self.is_readable else complaint
 
@@ -214,32 +248,14 @@ class Interpretation:
         return affirms_visit_sign(self.reading)
 
     @property
-    def is_bare_ingestion(self) -> bool:
-        """True for a message such as "she ate something outside", which needs "what was it?"."""
-        is_bare = (
-            len(self.reading.tokens) <= MAX_BARE_INGESTION_LENGTH and "," not in self.reading.text
-        )
-        return (
-            is_bare and self.names_unknown_substance and "something" in self.reading.index.matches
-        )
-
-    @property
-    def names_unknown_substance(self) -> bool:
-        """True if a sentence reports something swallowed, and names no listed substance."""
-        reading = self.reading
-        known_sentences = {reading.tokens[match[0]].sentence for match in reading.substances}
-        return any(
-            reading.tokens[match[0]].sentence not in known_sentences
-            and reading.scopes.get_scope(match) is Scope.AFFIRMED
-            for match in reading.index.matches.get("UNKNOWN_INGESTION", ())
-        )
-
-    @property
     def minimum_level(self) -> TriageLevel:
         # A poisoning may show no sign yet, so a long message about one gets no extra allowance.
         is_ingestion = self.complaint in (*HARMLESS_INGESTIONS, "near-miss")
-        thresholds = SHORT_MESSAGE_THRESHOLDS if is_ingestion else self.thresholds
-        is_safe = self.is_readable and self.emergency_probability < thresholds.caution
+        thresholds = MESSAGE_THRESHOLDS if is_ingestion or self.affirmed_hits else self.thresholds
+        # A level is given only once there is known to be a symptom.
+        symptom_probability = 1 - self.prediction.level_probabilities["none"]
+        is_unlikely = self.emergency_probability < thresholds.caution * symptom_probability
+        is_safe = self.is_readable and is_unlikely
         return TriageLevel.WAIT if is_safe and not self.has_visit_sign else TriageLevel.SOON
 
 

@@ -86,6 +86,8 @@ class TriageModel:
     short_calibration: LogisticRegression
     # Reads the summarized scores of the message and of its opening, then its rule signals.
     long_calibration: LogisticRegression
+    # The words of the examples in which something harmless was swallowed.
+    harmless_words: frozenset[str]
 
     def predict(self, features: Features) -> Prediction:
         views = [features, features.opening] if features.opening else [features]

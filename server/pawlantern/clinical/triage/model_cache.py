@@ -20,7 +20,7 @@ CACHE_DIRECTORY = SERVER_DIRECTORY / ".cache"
 RETAINED_FILE_COUNT = 4
 
 TRAINING_MODULES = (
-    "features model patterns reading red_flags rule_data scope spelling tokens training"
+    "features ingestion model patterns reading red_flags rule_data scope spelling tokens training"
 )
 # The files that determine the trained model, relative to `CLINICAL_DIRECTORY`.
 INPUT_PATTERNS = (

@@ -85,11 +85,14 @@ class MatchIndex:
         self.matches.setdefault(symbol, []).append(match)
         self._matches_by_start[match[0]].append((symbol, match))
 
+    def has_required_symbols(self, pattern: Pattern) -> bool:
+        """Return False for most patterns that cannot match, far faster than matching them."""
+        return not any(map(self._symbols.isdisjoint, pattern.required_symbol_sets))
+
     def find_matches(self, patterns: Iterable[Pattern]) -> list[Match]:
         matches: set[Match] = set()
-        for pattern in patterns:
-            if not any(map(self._symbols.isdisjoint, pattern.required_symbol_sets)):
-                matches.update(self._match_pattern(pattern))
+        for pattern in filter(self.has_required_symbols, patterns):
+            matches.update(self._match_pattern(pattern))
         return sorted(matches)
 
     def _match_pattern(self, pattern: Pattern) -> set[Match]:

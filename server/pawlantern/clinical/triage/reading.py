@@ -33,9 +33,12 @@ class Reading:
     def is_question(self) -> bool:
         return "?" in self.text or "QUESTION" in self.index.matches
 
-    def has_affirmed(self, concept: str) -> bool:
+    def find_affirmed(self, concept: str) -> list[Match]:
         matches = self.index.matches.get(concept, ())
-        return any(self.scopes.get_scope(match) is Scope.AFFIRMED for match in matches)
+        return [match for match in matches if self.scopes.get_scope(match) is Scope.AFFIRMED]
+
+    def has_affirmed(self, concept: str) -> bool:
+        return bool(self.find_affirmed(concept))
 
     def quote_match(self, match: Match) -> str:
         """Return the owner's own words for `match`, with an ellipsis for each long gap."""

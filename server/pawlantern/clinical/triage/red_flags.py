@@ -40,6 +40,8 @@ def get_profile_concepts(reading: Reading) -> set[str]:
 
 def match_pattern(pattern: Pattern, reading: Reading) -> tuple[Scope, Match] | None:
     """Return the match of `pattern` that is nearest to affirmed, and the shortest of those."""
+    if not reading.index.has_required_symbols(pattern):
+        return None
     return min(
         ((reading.scopes.get_scope(m), m) for m in reading.index.find_matches([pattern])),
         key=lambda scoped: (SCOPE_ORDER.index(scoped[0]), scoped[1][-1] - scoped[1][0]),

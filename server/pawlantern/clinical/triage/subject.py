@@ -41,15 +41,14 @@ def is_about_unsupported_species(reading: Reading) -> bool:
     return all(match[0] > start for match in earlier_subjects)
 
 
-def is_about_dead_pet(reading: Reading) -> bool:
-    """Tell whether a long post opens with a pet's death, and mentions no animal that is alive."""
+def opens_with_death(reading: Reading) -> bool:
+    """Tell whether the text opens with a pet's death, and mentions no animal that is alive."""
     matches = reading.index.matches
-    opens_with_death = any(
+    return "SURVIVING_ANIMAL" not in matches and any(
         match[0] < OPENING_LENGTH
         and reading.scopes.get_scope(match) in (Scope.AFFIRMED, Scope.PAST)
         for match in matches.get("BEREAVEMENT", ())
     )
-    return reading.is_long and opens_with_death and "SURVIVING_ANIMAL" not in matches
 
 
 def is_only_reassurance(reading: Reading) -> bool:

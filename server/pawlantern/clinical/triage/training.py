@@ -8,14 +8,18 @@ from random import Random
 from typing import Literal
 
 import numpy as np
+from joblib import Parallel, cpu_count, delayed
+from scipy import sparse
 from sklearn.linear_model import LogisticRegression
 from sklearn.model_selection import KFold
+from sklearn.naive_bayes import MultinomialNB
 from sklearn.svm import LinearSVC
 
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.data_files import DATA_DIRECTORY, DataModel
 from pawlantern.clinical.terms import Species
 from pawlantern.clinical.triage.features import Features, extract_features
+from pawlantern.clinical.triage.ingestion import HARMLESS_INGESTIONS
 from pawlantern.clinical.triage.model import (
     FeatureVectorizer,
     Matrix,
@@ -28,10 +32,12 @@ from pawlantern.clinical.triage.red_flags import find_rule_hits
 
 TRAINING_DIRECTORY = DATA_DIRECTORY / "training"
 FOLD_COUNT = 3
+# Each worker process takes about 300 MB.
+WORKER_COUNT = min(cpu_count(), 4)
 # Forum-style examples are the nearest to what owners write at length.
 FORUM_FILE_PATTERN = "*forum*"
-FORUM_WEIGHT = 3
-PADDED_SHARE = 0.2
+FORUM_WEIGHT = 2
+PADDED_SHARE = 0.15
 MIN_PADDED_WORD_COUNT = 12
 BACKGROUND_SENTENCE_COUNTS = (3, 9)
 
@@ -62,9 +68,9 @@ def load_examples() -> list[Example]:
     return examples
 
 
-def extract_text_features(text: str, species: Species) -> Features:
+def build_sample(index: int, text: str, species: Species) -> Sample:
     reading = read_text(text, Patient(species=species))
-    return extract_features(reading, find_rule_hits(reading))
+    return Sample(index, extract_features(reading, find_rule_hits(reading)))
 
 
 def build_samples(examples: Sequence[Example]) -> tuple[list[Sample], list[Sample]]:
@@ -75,26 +81,40 @@ def build_samples(examples: Sequence[Example]) -> tuple[list[Sample], list[Sampl
     """
     background = (TRAINING_DIRECTORY / "background.txt").read_text(encoding="utf-8").splitlines()
     random = Random(0)
-    samples, padded_samples = [], []
+    texts, padded_texts = [], []
     for index, (example, default_species) in enumerate(zip(examples, cycle(Species))):
         species = default_species if example.species == "any" else example.species
-        samples.append(Sample(index, extract_text_features(example.text, species)))
+        texts.append((index, example.text, species))
         is_paddable = len(example.text.split()) >= MIN_PADDED_WORD_COUNT
         if is_paddable and random.random() < PADDED_SHARE * example.weight:
             padding = random.sample(background, random.randint(*BACKGROUND_SENTENCE_COUNTS))
-            features = extract_text_features("\n".join([example.text, *padding]), species)
-            padded_samples.append(Sample(index, features))
-    return samples, padded_samples
+            padded_texts.append((index, "\n".join([example.text, *padding]), species))
+    samples = Parallel(WORKER_COUNT)(delayed(build_sample)(*text) for text in texts + padded_texts)
+    return samples[: len(texts)], samples[len(texts) :]
+
+
+def compute_feature_scales(vectors: Matrix, levels: list[str]) -> Matrix:
+    """Return a factor for each feature that grows with how unevenly it occurs across `levels`.
+
+    Scaling by it keeps the SVMs from relying on a writer's style, which real posts do not share.
+    """
+    naive_bayes = MultinomialNB(alpha=2).fit(vectors > 0, levels)
+    scales: Matrix = np.sqrt(np.ptp(naive_bayes.feature_log_prob_, axis=0))
+    return scales
 
 
 def fit_scorer(vectors: Matrix, examples: Sequence[Example]) -> Scorer:
     weights = [example.weight for example in examples]
+    levels: list[str] = [example.level for example in examples]
+    scales = compute_feature_scales(vectors, levels)
+    scaled_vectors = vectors @ sparse.diags(scales)
     svms = [
-        LinearSVC(C=0.4, tol=0.3, dual=True, random_state=0).fit(vectors, labels, weights)
-        for labels in ([e.level for e in examples], [e.complaint for e in examples])
+        LinearSVC(C=0.3, tol=0.3, dual=True, random_state=0).fit(scaled_vectors, labels, weights)
+        for labels in (levels, [example.complaint for example in examples])
     ]
+    coefficients = np.vstack([svm.coef_ for svm in svms]) * scales
     return Scorer(
-        np.ascontiguousarray(np.vstack([svm.coef_ for svm in svms]).T, np.float32),
+        np.ascontiguousarray(coefficients.T, np.float32),
         np.concatenate([svm.intercept_ for svm in svms]),
     )
 
@@ -106,10 +126,12 @@ class OutOfFoldScorer:
         self, vectorizer: FeatureVectorizer, vectors: Matrix, examples: Sequence[Example]
     ) -> None:
         self._vectorizer = vectorizer
-        self._folds = [
-            (held_out, fit_scorer(vectors[kept], [examples[index] for index in kept]))
-            for kept, held_out in KFold(FOLD_COUNT, shuffle=True, random_state=0).split(vectors)
-        ]
+        splits = list(KFold(FOLD_COUNT, shuffle=True, random_state=0).split(vectors))
+        scorers = Parallel(WORKER_COUNT)(
+            delayed(fit_scorer)(vectors[kept], [examples[index] for index in kept])
+            for kept, _ in splits
+        )
+        self._folds = list(zip((held_out for _, held_out in splits), scorers, strict=True))
 
     def compute_scores(self, indexes: list[int], features: list[Features]) -> Matrix:
         vectors = self._vectorizer.transform(features)
@@ -162,5 +184,11 @@ def train_model(examples: Sequence[Example]) -> TriageModel:
         levels_by_complaint,
         short_calibration=fit_calibration(short_samples, 1.0),
         # Real posts differ from the examples far more than short messages do.
-        long_calibration=fit_calibration(long_samples, 0.03),
+        long_calibration=fit_calibration(long_samples, 0.1),
+        harmless_words=frozenset(
+            word
+            for sample in samples
+            if examples[sample.index].complaint in HARMLESS_INGESTIONS
+            for word in sample.features.reported_text.split()
+        ),
     )

@@ -2,6 +2,9 @@ import pytest
 
 from pawlantern.clinical.answers import SectionKind
 from pawlantern.clinical.assistant import is_symptom_report
+from pawlantern.clinical.context import Patient
+from pawlantern.clinical.triage.interpretation import Interpretation
+from pawlantern.clinical.triage.reading import read_text
 
 
 @pytest.mark.parametrize("is_symptom_check", [False, True])
@@ -54,3 +57,14 @@ def test_owner_who_cannot_afford_a_vet_gets_next_steps(chat):
 )
 def test_symptom_is_told_apart_from_a_pet_introduction(text, expected):
     assert is_symptom_report(text) is expected
+
+
+@pytest.mark.parametrize(("is_symptom_check", "is_unclear"), [(False, False), (True, True)])
+def test_symptom_check_asks_about_a_likelier_non_symptom(is_symptom_check, is_unclear):
+    class ProbablyNoSymptom(Interpretation):
+        topic = "general-question"
+        no_symptom_probability = 0.9
+
+    interpretation = ProbablyNoSymptom(read_text("any tips?", Patient()), hits=[])
+
+    assert interpretation.is_intent_unclear(is_symptom_check) is is_unclear

@@ -132,3 +132,30 @@ def test_account_of_a_pet_that_has_died_is_not_an_emergency(chat):
     )
 
     assert (answer.triage, answer.follow_up) == (None, None)
+
+
+def test_short_account_of_a_death_is_not_an_emergency(chat):
+    answer = chat.send("RIP my sweet boy, he was hit by a car and died yesterday, I miss him")
+
+    assert answer.triage is None
+
+
+def test_death_of_an_earlier_pet_does_not_hide_an_emergency(chat):
+    answer = chat.send(
+        "Our last dog died suddenly and I have never got over it, so I know that I worry too "
+        "much about every little thing. This one had her dinner at six as usual and a run in the "
+        "garden afterwards. Now her belly is swollen and she keeps retching."
+    )
+
+    assert answer.triage is EMERGENCY
+
+
+def test_keyword_in_a_long_account_of_a_chronic_illness_is_an_emergency(chat):
+    answer = chat.send(
+        "She was diagnosed with kidney disease last spring and has been on the special diet and "
+        "her tablets since then. Her last bloodwork was about the same and the next check is in "
+        "March. She drinks a lot and is getting thinner, and today she had a seizure. Should her "
+        "medication be reviewed?"
+    )
+
+    assert answer.triage is EMERGENCY

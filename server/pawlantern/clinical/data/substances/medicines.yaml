@@ -176,7 +176,7 @@
   complaint: toxin-recreational
   statements:
     - Nicotine is toxic and acts within an hour, causing vomiting, a racing heart, tremors and seizures.
-  substances: ["tobacco, cigarette, cigarette butt", "nicotine, nicotine gum, nicorette, nicotine patch, nicotine pouch, zyn, snus", "vape liquid, vape juice, e liquid, vape, vape pod"]
+  substances: ["tobacco, cigarette, cigarette butt", "nicotine, nicotine gum, nicorette, nicotine patch, nicotine pouch, zyn, snus", "vape liquid, vape juice, e liquid, vape, vape pod, e cig, e cigarette, elf bar, geek bar, lost mary, juul"]
 - id: street-drugs
   kind: chemical
   dog: toxic

@@ -141,6 +141,7 @@
     devoured/gulped/wolfed/guzzled/downed/lapped/lapping/slurped/hoovered/snaffled/demolished/inhaled,
     polished/finished off, has/had/have/is drunk, helped himself/herself/themselves to,
     him/her/them/did/was/been/is eat/eating/swallow/drink/drinking,
+    did/does/might/may/could eat/swallow/drink/ingest/snaffle/scoff/scarf/gobble, snapped/licked up,
     he/she/CAT_WORD/DOG_WORD eat/eats/swallow/drink, had a mouthful
 - name: MOUTHED
   patterns: >-
@@ -156,30 +157,42 @@
     wrapper/wrappers/punnet/pan/supply/container
 - name: EMPTIED
   patterns: missing/gone/empty/vanished/disappeared/shredded, ripped/torn open, bite/teeth/tooth marks
+- name: CHEWED_CONTAINER
+  patterns: >-
+    CONTAINER/foil/sachet*/pouch + chewed/mangled/punctured/shredded/destroyed,
+    CONTAINER/foil/sachet*/pouch + in pieces/bits/shreds, got the lid/cap/top off
+- name: RAIDED_CONTAINER
+  patterns: CHEWED_CONTAINER, CONTAINER/foil/sachet*/pouch + EMPTIED/torn
 - name: LARGE_AMOUNT
   patterns: whole/entire/loads/lots/tons/bunch/massive/huge/heaps, a lot, most/all/half of, half a/an/the
 - name: MEDICINE
   patterns: >-
     pill/pills/tablet/tablets/capsule/capsules/mg/medication/medications/meds/medicine/medicines,
     dose/doses/prescription/painkiller*/insulin/vitamins/supplements/antibiotic*/PET_MEDICINE
+- name: PILL_CONTAINER
+  patterns: >-
+    pill/pills/medicine/medication/meds/prescription/blister/tablet bottle*/organi*/box/boxes/pack*/case/minder,
+    pillbox/dosette
 - name: POISON
   patterns: >-
     poison/rodenticide/pesticide/insecticide/herbicide/weedkiller/antifreeze/coolant/chemical/chemicals,
     rat/mouse/mice/slug/snail/weed/roach/gopher/mole bait/killer/pellets/blocks, bait station/block*,
     toxic/poisonous plant/mushroom/berries/substance/flower*,
     toadstool*, wild mushroom*,
-    radiator fluid, hair dye/bleach/developer, horse wormer/dewormer, rat/mouse cubes
+    radiator fluid, hair dye/bleach/developer, horse/sheep/cattle wormer/dewormer/paste/drench, rat/mouse cubes
 - name: DANGEROUS_OBJECT
   patterns: >-
     battery/batteries/magnet/magnets/needle/needles/razor/razors/fishhook/skewer/skewers/toothpick*,
     pin/pins/thumbtack*/screw/screws, fish/fishing hook/line, coin/button cell, cocktail/kebab stick*,
-    broken glass, shard/shards/piece/pieces of glass, corn cob*, corncob*, water beads, gorilla glue
+    broken glass, key/car fob, glass ornament/bauble, shard/shards/piece/pieces of glass, corn cob*, corncob*, water beads, gorilla glue
 - name: STRING
   patterns: string/thread/yarn/ribbon/floss/tinsel/twine/elastic/shoelace/wool, fishing line
 - name: OBJECT
   patterns: >-
     STRING/sock/socks/underwear/toy/ball/stone/stones/rock/rocks/plastic/rubber/cloth/fabric/towel,
     tampon*/bone/bones/squeaker/cob/pit/foam/glove/coin/coins/stuffing/lego/earplug*, hair tie*/band*
+- name: SPIKE
+  patterns: stick/branch/railing/spike/arrow/pole/rod/knife/blade/rebar/stake/bolt
 - name: VEHICLE
   patterns: >-
     car/truck/van/bus/suv/lorry/vehicle/motorbike/motorcycle/bike/cyclist/tractor/atv/train/scooter,

@@ -22,11 +22,12 @@
     REFUSING/UNABLE eat/eating/eaten/ate/food, not been/had eating/food, off THEIR? food/dinner,
     REFUSING touch/touched/touching .. food/dinner/breakfast/tea/kibble/meal*, no/lost/poor THEIR? appetite,
     no food, no/not interest/interested in food/eating, eaten nothing, loss of appetite,
+    nothing eaten, hardly/barely eaten/eating/eats/ate, turning/turns/turned THEIR nose up,
     REFUSING THEIR dinner/breakfast/food/meals
 - name: LETHARGIC
   patterns: >-
     letharg*/listless/sluggish/dull/depressed/withdrawn/lifeless, no energy, VERY flat/quiet/sleepy/tired,
-    not himself/herself, just lying/laying/lies/lays, not/barely/hardly moving/move/moved
+    not himself/herself, quieter than normal/usual, just lying/laying/lies/lays, not/barely/hardly moving/move/moved
 - name: WEAK
   patterns: weak/weaker/weakness/floppy, UNABLE STAND, will/would not stand, will/would not get up
 - name: UNSTEADY
@@ -91,7 +92,7 @@
 - name: REPEAT_DOSE
   patterns: >-
     doubled/double up/dose/dosed/dosing, both GIVEN/injected, GIVEN/injected ... twice/again/extra,
-    already GIVEN/did/had/done, two/2/three/3/ten/10 times the
+    already GIVEN/did/had/done, did .. again/twice, did ... routine/lot/thing again, two/2/three/3/ten/10 times the
 - name: DARK_STOOL
   patterns: STOOL/DIARRHOEA + black/tar/tarry
 - name: SWOLLEN_FACE
@@ -131,6 +132,10 @@
   patterns: vaccin*/shots/jab/jabs/booster*/injection*
 - name: HEAT_EXPOSURE
   patterns: heatwave, in the heat/sun, hot day/walk/car/weather/out/outside/beach/afternoon/today
+- name: ALGAL_BLOOM
+  patterns: >-
+    blue green algae, algae/algal bloom/warning/sign*/advisory, cyanobacteria,
+    pond/lake/reservoir/canal ... scum/scummy/paint/soup
 - name: PREGNANT
   patterns: pregnant/whelping/contractions, in labor/labour, giving/gave birth, water/waters broke
 - name: NURSING
@@ -140,6 +145,8 @@
 - name: NEWBORN
   patterns: >-
     newborn*/neonat*/runt, bottle baby/fed, COUNT day/days old, 1/2/3/4/one/two/three/four week*/wk/wks old
+- name: YOUNG_ANIMAL
+  patterns: COUNT week*/wk/wks old, 1/2/3/4/one/two/three/four month*/mo/mos old
 - name: DIABETES
   patterns: diabet*/insulin/caninsulin/vetsulin/prozinc/lantus/glargine/bexacat/senvelgo
 - name: HEART_DISEASE
@@ -160,7 +167,6 @@
 - name: NO_URINE
   patterns: >-
     no/zero/without any/wet/new? pee/wee/urine/clump/clumps/puddle/output, not been/even/really? peed/weed/urinated/peeing/urinating,
-   
     not done a pee/wee, LITTER_BOX .. dry/clean/empty, URINATE + NOTHING_PRODUCED/drops/drips/drop/dribbles
 - name: URINATING_NORMALLY
   patterns: URINATE + fine/normal/normally/ok/okay/stream, normal/good/big .. clumps
@@ -235,11 +241,13 @@
   patterns: >-
     rip, rainbow bridge, had to put .. down/sleep, put him/her/my/our .. sleep/down today/yesterday/last,
     he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died/passed away/today/yesterday/last/on/this,
-    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, was/were euthanized/euthanised
+    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, and died, was killed, buried my/our/him/her,
+    he/she passed, lost my/our .. CAT_WORD/DOG_WORD/boy/girl today/yesterday/to, was/were euthanized/euthanised
 - name: SURVIVING_ANIMAL
   patterns: >-
-    other/another/second/new/remaining .. one/CAT_WORD/DOG_WORD, littermate*/sibling*/brother/sister,
-    same thing/symptoms/signs
+    other/another/second/new/remaining/this/current .. one/CAT_WORD/DOG_WORD, mine/ours, his/her/their mother/mom/mum/owner,
+    littermate*/sibling*/brother/sister, same thing/symptoms/signs,
+    last/previous/first/childhood/friend/neighbor/neighbour s? CAT_WORD/DOG_WORD
 - name: MISSED_DOSE
   patterns: >-
     forgot/forgotten/missed/skipped .. dose/doses/PET_MEDICINE/insulin/meds/medication/medicine

@@ -82,7 +82,8 @@
     i/me .. had/have/having? a heart attack, food poisoning, drowning in, i/me .. can/could not/barely/hardly breathe/stand/walk/get,
     EAR ... floppy, suffocat* me, i .. suffocat*, drowned out, like/think ... on fire, does eating,
     PERSON .. unresponsive/paralyzed/paralysed, PANTING .. after .. play*/zoomies/running/exercise/chasing,
-   
+    i/we broke/fractured my/our leg/arm/hip, broke/fractured my leg/arm/hip/jaw,
+    like he/she/it was/got/is/has been? .. electrocuted, post bloat/gdv,
     can not stand it/him/her/the/being/when/other/to/that/dogs/cats/water/bath/baths/seeing/having/people,
     not breathing VERY? LABOURED, not breathing through/with, not stand still, UNABLE walk him/her/them/past/by/nicely,
     ate/eaten/eating/drank/drinking VERY? fine/well/normally/ok/okay/less/more,

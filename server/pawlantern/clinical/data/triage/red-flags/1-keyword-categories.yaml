@@ -37,7 +37,7 @@
     collapse/collapsed/collapses/collapsing/unconscious/unresponsive/comatose/syncope/lifeless,
     fainted/fainting/faints, he/she/dog/cat faint, UNABLE feel/find a/THEIR pulse/heartbeat,
     passed/passing/passes/blacked/blacking out, keeled/keeling/keels over,
-    lost/losing/loses/loss of? consciousness, went/gone/goes/going/is VERY? limp/floppy, like a rag doll,
+    lost/losing/loses/loss of? consciousness, went/gone/goes/going/is/was/lying/lay/laying VERY? limp/floppy, like a rag doll,
     limp/floppy and cold/not/weak, UNABLE/REFUSING wake/rouse him/her/up, not waking up,
     UNABLE responsive/conscious/responding/alive, not responsive/conscious, not respond* at all,
     UNABLE stand, UNABLE get up, UNABLE/REFUSING lift/hold/raise up? THEIR head, no pulse/heartbeat,
@@ -79,7 +79,8 @@
     he/she/dog/cat/puppy/kitten has/is/just? had/got a/an/some/COUNT/half .. TOXIN,
     GIVEN .. him/her/them/CAT_WORD/DOG_WORD .. TOXIN, TOXIN + EMPTIED, eating/drinking .. TOXIN,
     got/had .. CONTAINER of .. TOXIN, GIVEN/feeding ... TOXIN .. to him/her/THEIR,
-    TOXIN ingestion, MOUTHED .. CONTAINER/piece/pieces/stick of .. gum, IS_CAT & put/applied/used/sprayed .. TOXIN .. on
+    TOXIN ingestion, TOXIN & RAIDED_CONTAINER, MOUTHED .. CONTAINER/piece/pieces/stick of .. gum,
+    IS_CAT & put/applied/used/sprayed .. TOXIN .. on
 
 - complaint: suspected-poisoning
   is_keyword_category: true
@@ -90,7 +91,8 @@
 - complaint: toxin-chemical
   is_keyword_category: true
   signs: >-
-    MOUTHED ... POISON, POISON ... and .. SWALLOWED, POISON ... MOUTHED it/them/some/one, exposed/exposure to .. POISON
+    MOUTHED ... POISON, POISON ... and .. SWALLOWED, POISON ... MOUTHED it/them/some/one, exposed/exposure to .. POISON,
+    POISON & RAIDED_CONTAINER
 
 - complaint: toxin-medication
   is_keyword_category: true
@@ -98,7 +100,7 @@
     overdos*, stole/stolen/raided/devoured/scoffed .. PET_MEDICINE, got/gotten into .. MEDICINE,
     MOUTHED .. my/our/human/dad/mom/mum/husband/wife/grandma/nan .. MEDICINE,
     MOUTHED/got .. CONTAINER of .. MEDICINE, GIVEN .. my own MEDICINE,
-    MOUTHED .. pill/medicine/medication/blister bottle/organi*/box/pack/packet,
+    PET_MEDICINE & CHEWED_CONTAINER, MOUTHED .. PILL_CONTAINER, PILL_CONTAINER & chewed/mangled/punctured/destroyed/shredded/crunched,
     SWALLOWED a/an/some/COUNT unknown/random/dropped/stray? pill/pills/tablets/capsules
 
 - complaint: toxin-plant
@@ -111,5 +113,5 @@
 - complaint: toxin-animal
   is_keyword_category: true
   signs: >-
-    MOUTHED/bit/caught/grabbed .. toad, toad in THEIR mouth, blue green algae & swam/swimming/SWALLOWED,
+    MOUTHED/bit/caught/grabbed .. toad, toad in THEIR mouth, ALGAL_BLOOM & swam/swim/swimming/SWALLOWED/drink/paddl*/waded,
     IS_CAT & put/used/applied/gave .. dog/dogs .. flea/spot/advantix, paralysis tick

@@ -19,9 +19,12 @@
     VEHICLE hit/struck/clipped/knocked him/her/my/our, ran/run/reversed/backed/drove over him/her/my/our,
     hit/ran/backed into/over? him/her/my/our & driveway/reversing/backing & accident*/VEHICLE,
     hit him/her/my/our .. with .. VEHICLE, car/road/traffic accident/crash, kicked/trampled .. by .. horse/cow, impaled/gunshot, been/was/got shot,
+    someone/somebody/neighbor/neighbour/farmer shot him/her/my/our,
+    SPIKE ... still/stuck/embedded/lodged/sticking in/out of? THEIR CHEST/BELLY/HEAD_OR_NECK/groin/side/armpit,
+    hole in THEIR CHEST/BELLY,
     fell/fallen/jumped/leapt off/from/out .. balcony/roof/cliff,
     fell/fallen/jumped/leapt ... second/third/fourth/fifth/sixth/upstairs/nd/rd/th floor/story/storey/window,
-    fell/fallen .. COUNT floors/stories/storeys, in the tumble? dryer/washer & running/cycle/minutes
+    fell/fallen .. COUNT floors/stories/storeys, in/inside the tumble/washing? dryer/drier/washer/machine & running/ran/cycle/min*/spin*/thump*
 
 - complaint: animal-attack
   signs: >-
@@ -36,7 +39,7 @@
     losing/lost a? lot/lots of blood, soaked/soaking through & BLOOD/WOUND, hemorrhaging/haemorrhaging,
     cough* up? bright/fresh? red? blood, arterial, hit/cut/severed/nicked an artery,
     BRUISING & gums/nose/mouth + BLOOD/oozing, covered in BRUISING,
-    gushing & WOUND/BLOOD
+    gushing & WOUND/BLOOD, it is spurting/gushing
 
 - complaint: fracture
   signs: >-
@@ -54,7 +57,7 @@
   signs: >-
     had/having a stroke, head pressing, pressing THEIR head against/into the/a wall/corner,
     SUDDENLY .. blind, blind overnight, SUDDENLY + UNABLE see/walk/balance, walking/acting like a? drunk,
-    walking like he/she is drunk
+    walking like he/she is drunk, pupils + huge/dilated/enormous/unequal & bumping/UNSTEADY/TREMBLING
 
 - complaint: heatstroke
   signs: >-
@@ -71,7 +74,7 @@
 
 - complaint: burn-electrocution
   signs: >-
-    electrocut*, electric/electrical shock, caught fire, caught on fire, scalded, boiling/scalding water/oil + on/over,
+    electrocut*, electric/electrical shock, caught fire, caught on fire, got/was/been scalded, scalded by/with/his/her/himself/herself, boiling/scalding water/oil + on/over,
     chewed/bit/bitten .. cord/cable/wire & shock/shocked/zapped/spark*/burn/burnt/burned
 
 - complaint: smoke-inhalation
@@ -108,6 +111,7 @@
     VOMITING & blood in it, blood in THEIR? vomit/puke/sick, bloody vomit, pure blood, raspberry jam,
     VOMITING non stop, VOMITING nonstop, can/will not stop VOMITING, UNABLE keep .. water down,
     bloody DIARRHOEA & VOMITING & LETHARGIC/WEAK, DARK_STOOL & WEAK/PALE, parvo & VOMITING/DIARRHOEA & LETHARGIC/WEAK/BLOOD,
+    has/have/got parvo/parvovirus/panleuk*, positive for parvo/parvovirus/panleuk*,
     VOMITING up? clots, VOMITING smells/smelling like/of STOOL,
     IS_INFANT & VOMITING & DIARRHOEA & LETHARGIC/WEAK/NOT_EATING
 
@@ -124,7 +128,8 @@
     double dose/dosed/dosing, GIVEN .. too much/many .. MEDICINE/DIABETES,
     both GIVEN/injected & MEDICINE/DIABETES, doubled up on,
     two/2/three/3/five/5/ten/10 times the/his/her .. MEDICINE,
-    accident*/mistake* & GIVEN ... MEDICINE/DIABETES .. twice
+    accident*/mistake* & GIVEN ... MEDICINE/DIABETES .. twice,
+    DIABETES & accident*/mistake*/mix/mixup/realiz*/realis* & REPEAT_DOSE
 
 - complaint: cardiac-crisis
   signs: >-
@@ -143,12 +148,15 @@
 - complaint: neonatal-weakness
   signs: >-
     NEWBORN & REFUSING nurse/nursing/latch*/suck*/feed/feeding/eat/eating, NEWBORN & WEAK/cold/fading,
-    IS_INFANT & WEAK/UNSTEADY & NOT_EATING/LETHARGIC/TREMBLING, fading kitten/puppy
+    IS_INFANT & WEAK/UNSTEADY & NOT_EATING/LETHARGIC/TREMBLING, fading kitten/puppy,
+    IS_INFANT/YOUNG_ANIMAL & NOT_DRINKING & NOT_EATING
 
 - complaint: cat-not-eating
-  signs: IS_CAT & NOT_EATING .. FOR_DAYS & LETHARGIC/HIDING/WEAK, JAUNDICE & NOT_EATING/LETHARGIC/VOMITING
+  signs: >-
+    IS_CAT & NOT_EATING .. FOR_DAYS & LETHARGIC/HIDING/WEAK/NOT_DRINKING,
+    JAUNDICE & NOT_EATING/LETHARGIC/VOMITING
 
 - complaint: wound-breakdown-prolapse
   signs: >-
     prolaps*/maggots/flystrike, intestine*/guts/insides/organs/rectum .. hanging/sticking/coming/come out,
-    intestines/guts are? showing/visible/exposed,    INCISION .. burst/gaping, INCISION .. split/ripped/torn/wide open
+    intestines/guts are? showing/visible/exposed, INCISION .. burst/gaping, INCISION .. split/ripped/torn/wide open
