@@ -104,3 +104,16 @@ def test_results_for_known_allergens_make_a_panel_with_no_title(read_allergies):
         Beef       3        Negative
         Lamb       5        Negative
     """) == ["chicken"]
+
+
+def test_answer_under_its_label_is_preferred_to_the_next_label(read_allergies):
+    form = "Patient: Juno\nAllergies           Submitted by\nCephalexin, Pork    Oak Vets"
+    assert read_allergies(form) == ["cephalexin", "pork"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Food allergies: the most common causes are beef and dairy.", "- Allergies: none\n- Bright"],
+)
+def test_handout_or_next_point_of_the_notes_gives_no_allergy(read_allergies, text):
+    assert read_allergies(f"Patient: Juno\n{text}") == []

@@ -35,7 +35,7 @@ _OTHER_LABEL = compile_words(
     r"|alerts?|colou?r|microchip|^(?:\w+ )?medications?|problems?|conditions?|notes?|instructions"
     r"|exam\w*|vitals|clinician|veterinarian|insurance|allerg\w+|test\w*|severity|status|current"
     r"|substance|^vaccin\w+|^(?:diet|name|vet|doctor|reactions?|type|agent|phone|address|id|meds)$"
-    r"|procedures?|description|complaint|rate$|^room|panel|ige|canine|feline|\w+ology"
+    r"|hospital|clinic|practice|account|visit|sample|collect\w+|procedures?|description|complaint|rate$|^room|panel|ige|\w+ology"
     r"|treatment|assessment|findings|summary|signature|comments?|reason|temp\w*|reminders?|follow"
 )
 # Words that no allergen's name contains: grammar, placeholders, other alerts, and reactions.
@@ -44,7 +44,7 @@ _NOT_A_NAME = compile_words(
     r"|you|of|for|with|to|in|on|at|by|as|if|so|do|be|is|was|has|had|will|can|should|must|please|all"
     r"|known|yes|others?|see|ask|under|file|record(?:ed)?|reported|noted|listed|reviewed|list|true"
     r"|^(?:foods?|drugs?|skin|seasonal|environment(?:al)?|contact|anything|everything|things)$"
-    r"|active|normal|most|your|noise|sound|touch|light|severe|mild|moderate|confirmed|chronic"
+    r"|canine|feline|such|active|normal|most|your|noise|sound|touch|light|severe|mild|moderate|confirmed|chronic"
     r"|following|recommended|discussed|observed|seen|spring"
     r"|summer|autumn|fall|winter|controlled|avoid|use|feed|needs?|eats?|takes?|gets?|tolerat\w+"
     r"|muzzle\w*|bites?|caution|nervous|aggressi\w+|diabet\w+|anxious|fearful|fractious|murmur|deaf"

@@ -121,7 +121,7 @@ def _read_field(
         lines = [below.text[follow_up.end() :]]
     elif value:
         lines = [_NEXT_FIELD.sub("", value), *_iterate_lines_below(rows, row_index, cell, value)]
-    elif beside and not _is_label(beside) and (cell.text.endswith(":") or not _is_header(cells)):
+    elif beside and _is_value_beside(cells, cell, beside, below):
         lines = [beside.text, *_iterate_lines_below(rows, row_index, beside, beside.text)]
     else:
         lines = list(_iterate_lines_below(rows, row_index, cell, None))
@@ -239,5 +239,17 @@ def _is_label(cell: Cell) -> bool:
     return ":" in name or is_other_label(name)
 
 
-def _is_header(cells: Sequence[Cell]) -> bool:
-    return sum(map(_is_label, cells)) > (len(cells) + 1) / 2
+def _is_value_beside(cells: Sequence[Cell], label: Cell, beside: Cell, below: Cell | None) -> bool:
+    """Tell whether a form prints the value beside `label`, and not under it."""
+    if _is_answer(beside) and not _is_label(beside):
+        return True
+    if below and below.measure_offset(label) < label.height:
+        is_larger = below.height > 1.2 * max(label.height, beside.height)
+        if is_larger or (_is_answer(below) and not _is_label(below)):
+            return False
+    is_header = sum(map(_is_label, cells)) > (len(cells) + 1) / 2
+    return not _is_label(beside) and (label.text.endswith(":") or not is_header)
+
+
+def _is_answer(cell: Cell) -> bool:
+    return starts_with_known_allergen(cell.text) or bool(DENIAL.match(cell.text))

@@ -114,6 +114,9 @@ def _read_clause(clause: str) -> Iterator[str]:
             names = match["names"]
             if re.match(r"other than|except|apart from", names):
                 yield from split_allergen_names(f"none {names}")
+            elif clause.startswith("allergic reaction"):
+                # The start of this sentence, and any "if" in it, was lost to the layout.
+                continue
             elif _is_finding(clause[: match.start()], clause[match.end() :]):
                 yield from split_allergen_names(names, accepts_unknown=cue is _OPEN_CUE)
 

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.patterns import compile_words, ends_with_amount
 from pawlantern.documents.extraction.vaccine_names import VACCINE_WORDS
 from pawlantern.documents.layout import Row, join_text
 from pawlantern.documents.reading import DocumentType, Item
@@ -147,7 +147,7 @@ def _get_headings(rows: Sequence[Row]) -> list[str]:
         for row in rows[:_HEADING_ROW_COUNT]
         for cell in row.cells
         if len(cell.words) <= _MAX_HEADING_WORD_COUNT
-        and not re.search(r"  \W?[\d,]+[.,]\d\d$", row.text)
+        and not ends_with_amount(row)
         and not _FIELD.match(cell.text)
     ]
     largest = max((cell.height for cell in cells if _classify_heading(cell.text)), default=0)

@@ -29,12 +29,17 @@ _OTHER_PRACTICE = compile_words(
     r"regular|primary|previous|after[- ]?hours|out[- ]of[- ]hours|emergencies|in an emergency|cc"
     r"|cop(?:y|ied) to|refer(?:red|ral)? to|transferred|member of|part of|registered in"
 )
+_OWNER_LABEL = compile_words(r"^(?:owner|client|patient|pet|animal|breed|species|bill to):?$")
 _PERSON = compile_words(r"dr|dvm|vmd|mrcvs|bvsc|mr|mrs|ms")
+_NOT_AN_ENDING = re.compile(r"(?i)vet|animal|pet|doctor|canine|feline|cat|dog|.*:")
 _ADDRESS = re.compile(r"\d+\w? [A-Z][a-z]+ |[a-z] \d+\w?,|\d{3}[- ]\d{3,4}")
 _LETTERHEAD_ROW_COUNT = 4
 _MAX_WRAP_DISTANCE = 3.5
+_FULL_NAME_SCORE = 2
 _LABEL_BONUS = 2
-_MIN_SCORE = 1.7
+_LETTERHEAD_BONUS = 1
+_ADDRESS_BONUS = 0.3
+_MIN_SCORE = 1.6
 
 
 def find_clinic(rows: Sequence[Row], *, is_lab_report: bool) -> Cell | None:
@@ -43,11 +48,7 @@ def find_clinic(rows: Sequence[Row], *, is_lab_report: bool) -> Cell | None:
     The referring practice ordered a lab report, but did not write a specialist's letter.
     """
     candidates = [
-        (
-            score_name(format_clinic(name))
-            + _score_context(rows, row_index, cell, name, is_lab_report),
-            name,
-        )
+        (_score_candidate(rows, row_index, cell, name, is_lab_report), name)
         for row_index, cell, name in _iterate_names(rows)
     ]
     score, name = max(candidates, key=lambda candidate: candidate[0], default=(0, None))
@@ -77,47 +78,52 @@ def _join_wrapped_name(rows: Sequence[Row], row_index: int, name: Cell) -> Cell:
         below = find_cell_in_column(row, line)
         if below is None:
             continue
-        is_open = score_name(name.text) < 1.5 or re.search(r"(?i)(?:veterinary|&|and)$", name.text)
+        is_open = score_name(name.text) < _MIN_SCORE or re.search(
+            r"(?i)(?:veterinary|&|and)$", name.text
+        )
         is_near = 0 < measure_gap(line, below) < _MAX_WRAP_DISTANCE
-        is_ending = is_generic(below.text) and (score_name(name.text) < 2 or len(below.words) < 3)
-        if not (is_open and is_near and is_ending) or _PERSON.match(name.text):
+        is_ending = is_generic(below.text) and (
+            score_name(name.text) < _FULL_NAME_SCORE or len(below.words) < 3
+        )
+        is_small = below.height < 0.85 * line.height and row_index >= _LETTERHEAD_ROW_COUNT
+        is_label = is_small or _NOT_AN_ENDING.fullmatch(below.text)
+        if not (is_open and is_near and is_ending) or is_label or _PERSON.match(name.text):
             break
         name, line = Cell(name.words + below.words), below
     return name
 
 
-def _score_context(
+def _score_candidate(
     rows: Sequence[Row], row_index: int, cell: Cell, name: Cell, is_lab_report: bool
 ) -> float:
+    """Return the score of the name's words, adjusted for what is printed around it."""
+    word_score = score_name(format_clinic(name))
     lead_in = _find_lead_in(rows, row_index, cell, name)
     below = find_cell_below(rows, row_index, cell)
-    is_letterhead = row_index < _LETTERHEAD_ROW_COUNT and not lead_in.endswith(":")
-    has_address = bool(below and _ADDRESS.search(below.text))
-    is_plain = score_name(name.text) == 0
-    if is_plain and (_PERSON.search(name.text) or re.search(r"\d|:", name.text)):
+    following = f"{cell.text.partition(name.text)[2]}  {below.text if below else ''}"
+    has_address = bool(_ADDRESS.search(following))
+    is_letterhead = row_index < _LETTERHEAD_ROW_COUNT and not lead_in
+    is_partial = word_score < _FULL_NAME_SCORE
+    is_excluded = (
+        (word_score == 0 and (_PERSON.search(name.text) or re.search(r"\d", name.text)))
+        or (word_score < _MIN_SCORE and _OWNER_LABEL.search(lead_in))
+        or (is_generic(name.text) and not (is_letterhead and has_address and len(name.words) > 2))
+        # "Senior Pet Wellness" may be a report's title, and "Meridian Animal Health" a laboratory.
+        or (re.search(r"(?i)(?:wellness|health)$", name.text) and not (has_address or lead_in))
+        or (is_partial and is_letterhead and below and LABORATORY_WORDS.search(below.text))
+    )
+    if is_excluded:
         return 0
-    score = 1 / (2 + row_index) + 0.3 * has_address
-    if is_generic(name.text) and not (is_letterhead and has_address and len(name.words) > 2):
-        return score - 2
     if _OTHER_PRACTICE.search(lead_in) or (_REFERRER.search(lead_in) and not is_lab_report):
         # Another practice is the answer only if the document names none of its own.
-        return _MIN_SCORE - 2
+        return min(word_score, _MIN_SCORE)
+    score = word_score + 1 / (2 + row_index) + _ADDRESS_BONUS * has_address
     if _LABEL.search(lead_in) or _REFERRER.search(lead_in):
-        return score + _LABEL_BONUS * (not is_plain or len(name.words) > 1)
-    if (
-        is_letterhead
-        and below
-        and LABORATORY_WORDS.search(below.text)
-        and score_name(name.text) < 2
-    ):
-        return score - 1
+        # A label such as "Issued by" can also introduce a person.
+        return score + _LABEL_BONUS if word_score else _MIN_SCORE * (len(name.words) > 1)
     is_headline = row_index == 0 or (below and cell.height > 1.1 * below.height)
-    if is_letterhead and is_headline and name.words == cell.words[: len(name.words)]:
-        # With no address, "Senior Pet Wellness" may be the title of a report.
-        is_title = is_plain or re.search(r"(?i)(?:wellness|health)$", name.text)
-        is_laboratory = is_lab_report and score_name(name.text) < 2
-        bonus = 1 if has_address else 0.9 * (not is_title)
-        score += min(bonus, 0.3) if is_laboratory else bonus
+    if is_letterhead and is_headline and (has_address or word_score):
+        return score + (_ADDRESS_BONUS if is_lab_report and is_partial else _LETTERHEAD_BONUS)
     return score
 
 
@@ -129,7 +135,7 @@ def _find_lead_in(rows: Sequence[Row], row_index: int, cell: Cell, name: Cell) -
     above = find_cell_in_column(rows[row_index - 1], cell) if row_index else None
     for label in filter(None, (*cells[: cells.index(cell)][-1:], above)):
         is_label = label.text.endswith(":") or any(
-            words.search(label.text) for words in (_LABEL, _REFERRER, _OTHER_PRACTICE)
+            words.search(label.text) for words in (_LABEL, _REFERRER, _OTHER_PRACTICE, _OWNER_LABEL)
         )
         is_name = score_name(label.text) > 0 and len(label.words) > 2 and ":" not in label.text
         has_value = label is above and ":" in label.text.rstrip(":")

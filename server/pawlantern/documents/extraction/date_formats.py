@@ -33,7 +33,7 @@ _FORMATS = [
         rf"(?<![\d/-])(?P<day>\d\d?) ?([-/.]) ?(?P<month>\d\d?) ?\2 ?{_YEAR}(?![-/]\d(?!\d?:))",
         rf"(?<![\d/:]){_DAY}[-/. ]*(?:(?:day )?of |de )?{_MONTH}[-/., ]*(?:de )?"
         rf"{_YEAR}(?!,? {_FULL_YEAR})",
-        rf"(?<![a-z]){_MONTH}[-. ]*{_DAY}[-,. ]*(?P<year>{_FULL_YEAR})(?!\d)",
+        rf"(?<![a-z]){_MONTH}[-., ]*{_DAY}[-,. ]*(?P<year>{_FULL_YEAR})(?!\d)",
         rf"^(?P<day>\d\d?) (?P<month>\d\d?) (?P<year>{_FULL_YEAR})$",
         rf"(?<![a-z]){_MONTH}[-. ]*{_DAY}(?:-|,? ['’]){_YEAR}",
         rf"(?<!\d)(?P<year>{_FULL_YEAR})[-/ ]{_MONTH}[-/ ](?P<day>\d\d?)(?!\d)",

@@ -122,6 +122,8 @@ def find_inline_label(before: str, after: str) -> DateLabel | None:
     """Classify the words of a date's own cell, up to the previous and the next date."""
     if (suffix := re.match(r"\s*\(([^()\d]+)\)", after)) and (role := classify_label(suffix[1])):
         return DateLabel(role, suffix[1])
+    # OCR reads a label's colon as a semicolon or a period.
+    before = re.sub(r"^([A-Za-z ]{3,20})[;.] $", r"\1: ", before)
     start, _ = list(iterate_sentence_spans(f"{before}X"))[-1]
     clause = re.split(r"[|;•·]|: (?=.*\w)", remove_vaccine_names(before[start:]))[-1]
     words = clause.split()
@@ -263,6 +265,7 @@ def _collect_header_lines(rows: Sequence[Row], row_index: int, header: Cell) -> 
             continue
         is_line = 0 < measure_gap(above, header) <= _MAX_WRAP_DISTANCE and len(above.words) <= 3
         is_aligned = above.measure_offset(header) < header.height
+        is_aligned = is_aligned and above.height < 1.28 * header.height
         if (
             not (is_line and is_aligned)
             or re.search(r"\d\d", above.text)

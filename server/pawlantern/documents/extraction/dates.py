@@ -110,10 +110,12 @@ def _iterate_labeled_dates(
 
 def _find_outer_label(rows: Sequence[Row], row_index: int, cell: Cell) -> DateLabel:
     label = find_neighbor_label(rows, row_index, cell) or DateLabel(DateRole.UNLABELED)
+    neighbors = rows[max(row_index - 2, 0) : row_index + 3]
+    is_near_vaccine = any(names_vaccine(row.text) for row in neighbors)
     # "Date" as a header and "Wellness exam" as a row's name also occur in a list of reminders.
     is_vague = (
         not label.text
-        or (label.role is DateRole.PLAIN and label.is_column_header)
+        or (label.role is DateRole.PLAIN and label.is_column_header and is_near_vaccine)
         or (label.role is DateRole.VISIT and not re.search(r"(?i):|date", label.text))
     )
     is_list_entry = len(rows[row_index].cells) > 1 or names_vaccine(cell.text)

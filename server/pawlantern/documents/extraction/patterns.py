@@ -78,6 +78,11 @@ def iterate_column(rows: Sequence[Row], row_index: int, header: Cell) -> Iterato
                 yield index, cell
 
 
+def ends_with_amount(row: Row) -> bool:
+    """Tell whether the last cell of a row of several is an amount, as on an invoice."""
+    return bool(re.search(r"  \W?[\d,]+[.,]\d\d$", row.text))
+
+
 def is_check_mark(cell: Cell) -> bool:
     return bool(re.fullmatch(r"[xX×✓✔√☑☒●•]{1,2}|(?i:yes)", cell.text))
 

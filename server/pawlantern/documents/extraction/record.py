@@ -34,6 +34,7 @@ from pawlantern.documents.extraction.invoices import find_invoice_lines
 from pawlantern.documents.extraction.lab_results import find_lab_results
 from pawlantern.documents.extraction.medications import find_medications
 from pawlantern.documents.extraction.paragraphs import join_paragraphs
+from pawlantern.documents.extraction.patterns import ends_with_amount
 from pawlantern.documents.extraction.result_items import LabResult
 from pawlantern.documents.extraction.spelling import repair_spelling
 from pawlantern.documents.extraction.vaccines import find_doses
@@ -50,7 +51,6 @@ from pawlantern.documents.reading import (
 )
 
 _DEFAULT_TITLE = "Document"
-_CHARGE_ROW = re.compile(r"(?i)(?!.*allergic to)[^:]*  \W?[\d,]+[.,]\d\d")
 
 
 @dataclass(frozen=True)
@@ -86,7 +86,7 @@ def extract_record(rows: Sequence[Row], today: date) -> DocumentReading:
             allergies=() if is_label else tuple(stated_allergies),
             text=text,
         )
-    clinic = find_clinic(rows, is_lab_report=content.type is DocumentType.LAB)
+    clinic = find_clinic(printed_rows, is_lab_report=content.type is DocumentType.LAB)
     weight = find_weight(paragraphs, mentions)
     allergies = {a.name: a for a in (*content.allergies, *stated_allergies)}
     return DocumentReading(
@@ -174,7 +174,11 @@ def _extract_content(
 
 def _find_stated_allergies(rows: Sequence[Row]) -> list[Allergy]:
     # "Allergy - Cytopoint injection" on an invoice is a charge.
-    rows = [row for row in rows if not _CHARGE_ROW.fullmatch(row.text)]
+    rows = [
+        row
+        for row in rows
+        if not ends_with_amount(row) or re.search(r"(?i):|allergic to", row.text)
+    ]
     names = dict.fromkeys([*iterate_field_allergens(rows), *iterate_sentence_allergens(rows)])
     return [Allergy(name=name, is_from_blood_panel=False) for name in names]
 

@@ -16,6 +16,9 @@ _VOCABULARY = (
     " influenza leukemia nobivac versican eurican canigen tricat imrab given administered weight"
     " veterinary animal hospital clinic collected invoice"
 )
+_SPECK = re.compile(
+    r"^[_‘]+(?=\w\w)|^\.(?=[a-zA-Z]{2})|^\|(?=20\d\d)|(?<=[^\W_]{2})_+$|(?<=\w[,:])[.,]$"
+)
 _LOOKALIKES = str.maketrans("i1|!0c5", "lllloes")
 
 
@@ -27,7 +30,7 @@ _WORDS_BY_SHAPE = {_fold(word): word for word in _VOCABULARY.split()}
 
 
 def repair_spelling(rows: Sequence[Row]) -> list[Row]:
-    """Replace "Penicil1in" and "Rables". The text of a PDF is left as printed."""
+    """Correct "Penicil1in", "Rables" and "due_". The text of a PDF is left as printed."""
     return [
         replace(row, cells=tuple(Cell(tuple(map(_repair_word, cell.words))) for cell in row.cells))
         if row.cells[0].is_from_ocr
@@ -37,6 +40,7 @@ def repair_spelling(rows: Sequence[Row]) -> list[Row]:
 
 
 def _repair_word(word: Word) -> Word:
+    word = replace(word, text=_SPECK.sub("", word.text))
     match = re.fullmatch(r"([(\"']*)(\w[\w|!]*\w)([).,:;!?]*)", word.text)
     spelling = _WORDS_BY_SHAPE.get(_fold(match[2])) if match else None
     if match is None or spelling is None or spelling == match[2].lower():

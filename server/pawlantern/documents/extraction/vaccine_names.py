@@ -134,7 +134,10 @@ def _iterate_word_runs(text: str) -> Iterator[list[re.Match[str]]]:
         is_name_word = _is_name_word(word[0], is_prose)
         if is_name_word:
             run.append(word)
-        if not is_name_word or re.search(r"(?:\w{3}|\d|\))\.$", word[0]):
+        is_sentence_end = re.search(r"(?:\w{3}|\d|\))\.$", word[0]) and not (
+            _is_bare_brand(word[0]) or text[word.end() :].lstrip()[:1].islower()
+        )
+        if not is_name_word or is_sentence_end:
             yield run
             run = []
     yield run
@@ -174,11 +177,18 @@ def _split_run(text: str, run: list[re.Match[str]]) -> list[tuple[int, int]]:
 
 
 def _extends_name(name: str, separator: str, part: str) -> bool:
+    if _is_bare_brand(name) and "and" not in separator:
+        return not has_brand(part)
     if not names_vaccine(part):
         return "and" not in separator and bool(_MODIFIERS.search(part))
     diseases, added = identify_diseases(name), identify_diseases(part) - {"parainfluenza"}
     is_component = "," in name and "canine_core" in diseases and added == {"leptospirosis"}
     return not has_brand(part) and (added <= diseases or is_component)
+
+
+def _is_bare_brand(text: str) -> bool:
+    """Tell whether `text` is a maker's range, such as "Nobivac", with no product yet."""
+    return bool(_BRANDS.fullmatch(text.rstrip(".,"))) and not identify_diseases(text)
 
 
 def _drop_open_parenthesis(text: str, start: int, end: int) -> tuple[int, int]:

@@ -1,15 +1,16 @@
 """Turns the entries of a document into doses, each with the date on which the next is due."""
 
 from collections import Counter
-from collections.abc import Iterator, Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
 from datetime import date
 
 from rapidfuzz import fuzz, utils
 
 from pawlantern.documents.extraction.date_labels import DateRole
 from pawlantern.documents.extraction.dates import FUTURE_ROLES, DateMention, choose_record_date
+from pawlantern.documents.extraction.doses import Dose, choose_due_date, is_anniversary, pair_dates
 from pawlantern.documents.extraction.patterns import compile_words
+from pawlantern.documents.extraction.vaccine_blocks import attach_loose_dates
 from pawlantern.documents.extraction.vaccine_entries import Entry, build_entries, get_position
 from pawlantern.documents.extraction.vaccine_mentions import (
     Status,
@@ -23,34 +24,12 @@ from pawlantern.documents.extraction.vaccine_names import (
     mentions_vaccination,
 )
 from pawlantern.documents.layout import Row, Word, join_text
-from pawlantern.documents.reading import ReviewReason, Vaccine
 
 _TITLE_WORDS = compile_words(r"certificates?|records?|proof|history|card")
 _APPOINTMENT = compile_words(r"appointment|re-?check|follow-?up|visit|return|exam\w*|payment")
 _COMPLETED = compile_words(r"completed|received")
 _DOSE_ROLES = (DateRole.GIVEN, DateRole.VALID_FROM)
 _MIN_NAME_SIMILARITY = 85
-_DAYS_PER_HALF_YEAR = 182.625
-_MAX_ANNIVERSARY_ERROR_DAYS = 2.5
-
-
-@dataclass(eq=False)
-class Dose:
-    name: str
-    given: DateMention
-    due: DateMention | None = None
-    # False where the date is the visit's or a heading's, and not printed with the name.
-    has_own_date: bool = True
-    is_inconsistent: bool = False
-
-    def build_vaccine(self) -> Vaccine:
-        reason = self.given.review_reason or (self.due.review_reason if self.due else None)
-        return Vaccine(
-            name=self.name,
-            given_on=self.given.value,
-            due_on=self.due.value if self.due else None,
-            review_reason=ReviewReason.UNCLEAR_TEXT if self.is_inconsistent else reason,
-        )
 
 
 def find_doses(
@@ -69,7 +48,8 @@ def find_doses(
     if dose := _read_form(rows, names, dates, today):
         return [dose]
     names = [name for name in names if not _TITLE_WORDS.search(name.name)]
-    entries, shared = build_entries(rows, names, dates)
+    entries, loose_dates = build_entries(rows, names, dates)
+    shared = attach_loose_dates(rows, entries, loose_dates, dates)
     past = [m for m in shared if m.role not in FUTURE_ROLES and m.value <= today]
     certified = (m for role in _DOSE_ROLES for m in past if m.role is role)
     default_date = next(certified, None) or choose_record_date(mentions, today)
@@ -78,10 +58,10 @@ def find_doses(
     reminders: list[tuple[str, DateMention]] = []
     for entry in entries:
         for name in (name for name in entry.names if name.status is not Status.EXCLUDED):
-            own_doses = list(_pair_dates(name.name, entry.dates, today))
+            own_doses = list(pair_dates(name.name, entry.dates, today))
             given = _find_heading_date(name, headings) or default_date
             if given and _may_share_date(name, entry, entries, given):
-                due = _choose_due(given, entry.dates)
+                due = choose_due_date(given, entry.dates)
                 if _is_dose_on(name, given, due, given in headings, is_vaccine_record):
                     own_doses = [Dose(name.name, given, due, has_own_date=False)]
             doses += own_doses
@@ -113,7 +93,7 @@ def _read_form(
     if len(diseases) != 1 or diseases & {"canine_core", "feline_core"}:
         return None
     disease = next(iter(diseases)).capitalize()
-    doses = list(_pair_dates(disease, dates, today))
+    doses = list(pair_dates(disease, dates, today))
     labeled = {dose.given.value for dose in doses if dose.given.role is DateRole.GIVEN}
     listed = [name.name for name in names if name.status in (Status.LISTED, Status.GIVEN)]
     if not doses or len(labeled) > 1 or any(identify_diseases(n) - diseases for n in listed):
@@ -121,72 +101,7 @@ def _read_form(
     # A product's name, such as "Imrab 3 TF", tells an owner little.
     fields = (n for n in listed if disease in n and n != disease and not _TITLE_WORDS.search(n))
     given = next((dose.given for dose in doses if dose.given.value in labeled), doses[0].given)
-    return Dose(next(fields, disease), given, _choose_due(given, dates))
-
-
-def _pair_dates(name: str, dates: Sequence[DateMention], today: date) -> Iterator[Dose]:
-    """Yield an entry's doses. A due date follows the dose in its row, else the latest before it."""
-    given_dates = sorted(_select_given_dates(dates, today), key=lambda mention: mention.value)
-    others = [mention for mention in dates if mention not in given_dates]
-    given_rows = {mention.row_index for mention in given_dates}
-    for given in given_dates:
-        candidates = []
-        for other in others:
-            rivals = [m for m in given_dates if m.row_index == other.row_index] or given_dates
-            earlier = [m for m in rivals if m.value < other.value] or rivals
-            if earlier[-1] is given and (other.row_index in given_rows or rivals is given_dates):
-                candidates.append(other)
-        due = _choose_due(given, candidates)
-        # A due date that is not after the dose means that one of the two was misread.
-        is_inconsistent = due is None and any(m.role is DateRole.DUE for m in candidates)
-        yield Dose(name, given, due, is_inconsistent=is_inconsistent)
-
-
-def _select_given_dates(dates: Sequence[DateMention], today: date) -> list[DateMention]:
-    past = [m for m in dates if m.role not in FUTURE_ROLES and m.value <= today]
-    if any(mention.role is DateRole.GIVEN for mention in past):
-        return [m for m in past if m.role in (DateRole.GIVEN, DateRole.PREVIOUS)]
-    if starts := [mention for mention in past if mention.role is DateRole.VALID_FROM]:
-        # Protection starts on the day of the dose, or up to a month after it.
-        others = [mention for mention in past if mention not in starts]
-        return [
-            next((m for m in others if 0 <= (start.value - m.value).days <= 31), start)
-            for start in starts
-        ]
-    if any(mention.role in (DateRole.DUE, DateRole.EXPIRY) for mention in dates):
-        return past
-    # With no labels, the earliest date of a row or of a stack is the dose.
-    row_indexes = [mention.row_index for mention in dates]
-    is_stack = len(set(row_indexes)) == len(row_indexes)
-    is_series = len(past) > 2 and len(set(row_indexes)) in (1, len(row_indexes))
-    if is_stack and all(mention.role is DateRole.PLAIN for mention in past):
-        return past
-    if is_series and not any(mention.label.text for mention in past):
-        return past
-    earliest: dict[int | None, DateMention] = {}
-    for mention in sorted(past, key=lambda mention: mention.value):
-        earliest.setdefault(None if is_stack else mention.row_index, mention)
-    return list(earliest.values())
-
-
-def _choose_due(given: DateMention, dates: Sequence[DateMention]) -> DateMention | None:
-    """Prefer a due label, then an anniversary of the dose. A lot's expiry is seldom either."""
-    later = [m for m in dates if m.value > given.value and m.role is not DateRole.VALID_FROM]
-    labeled = [mention for mention in later if mention.role is DateRole.DUE]
-    expiring = [mention for mention in later if mention.role is DateRole.EXPIRY]
-    regular = [m for m in labeled or [*expiring, *later] if _is_anniversary(given, m)]
-    unlabeled = [mention for mention in later if mention.role is DateRole.UNLABELED]
-    return next(iter(regular or labeled or expiring or unlabeled[::-1]), None)
-
-
-def _is_anniversary(given: DateMention, due: DateMention) -> bool:
-    days = (due.value - given.value).days
-    half_year_count = round(days / _DAYS_PER_HALF_YEAR)
-    error = abs(days - half_year_count * _DAYS_PER_HALF_YEAR)
-    is_usual = half_year_count in (2, 4, 6) or (
-        half_year_count == 1 and due.role is not DateRole.LOT_EXPIRY
-    )
-    return is_usual and error <= _MAX_ANNIVERSARY_ERROR_DAYS
+    return Dose(next(fields, disease), given, choose_due_date(given, dates))
 
 
 def _select_heading_dates(dates: Sequence[DateMention]) -> list[DateMention]:
@@ -228,7 +143,7 @@ def _is_dose_on(
     if name.status is Status.GIVEN or given.role in _DOSE_ROLES:
         return True
     if due:
-        return is_heading or (is_vaccine_record and _is_anniversary(given, due))
+        return is_heading or (is_vaccine_record and is_anniversary(given, due))
     is_adjacent = 0 < name.row_index - given.row_index <= 3
     return is_vaccine_record and (is_heading or is_adjacent or given.role is DateRole.VISIT)
 
@@ -281,7 +196,7 @@ def _apply_reminders(doses: Sequence[Dose], reminders: Sequence[tuple[str, DateM
             continue
         ranked = sorted(reminders, key=lambda r: -_measure_similarity(dose.name, r[0]))
         dues = (
-            _choose_due(dose.given, [m]) for n, m in ranked if _measure_similarity(dose.name, n)
+            choose_due_date(dose.given, [m]) for n, m in ranked if _measure_similarity(dose.name, n)
         )
         dose.due = next(filter(None, dues), None)
 
@@ -294,7 +209,7 @@ def _apply_shared_due_date(
     for dose in (dose for dose in doses if dose.due is None):
         if dose.given.value != latest:
             regular = [
-                m for m in shared if m.role is DateRole.DUE and _is_anniversary(dose.given, m)
+                m for m in shared if m.role is DateRole.DUE and is_anniversary(dose.given, m)
             ]
             dose.due = None if dose.has_own_date else next(iter(regular), None)
             continue
@@ -305,7 +220,7 @@ def _apply_shared_due_date(
             or (
                 mention.role in FUTURE_ROLES
                 and not mention.label.is_column_header
-                and (is_record or _is_anniversary(dose.given, mention))
+                and (is_record or is_anniversary(dose.given, mention))
             )
         ]
-        dose.due = _choose_due(dose.given, candidates)
+        dose.due = choose_due_date(dose.given, candidates)

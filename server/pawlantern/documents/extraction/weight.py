@@ -24,7 +24,7 @@ _MAX_PHRASE_WORD_COUNT = 6
 _UNIT = r"(?P<unit>k[gqa9]s?|kilo\w*|[l1i|]bs?|pounds?|#|g|grams)(?![a-z/\d])"
 _QUANTITY = re.compile(
     r"(?<![\w.,/#$£€])(?P<number>\d{1,4}?(?:(?:[.,]| \. )\d{1,3}?)?)"
-    rf"(?:[ -]*{_UNIT}(?:\W*(?P<ounces>\d+)\s*oz)?|(?=$|  | [/|] ))",
+    rf"(?:[ .|-]*{_UNIT}(?:\W*(?P<ounces>\d+)\s*oz)?|(?=[.,]?$|  | [/|] ))",
     re.IGNORECASE,
 )
 _LABEL = compile_words(
@@ -107,7 +107,9 @@ def _mask_dates(text: str) -> str:
 
 def _find_phrase(before: str) -> str:
     """Return the words that lead up to a quantity, within its field or clause."""
-    clause = re.split(r"[;|•·]|[a-z]{3}\. (?=[A-Z])|(?<=\d)(?: ?kg| ?lbs?)?(?:,| and) ", before)[-1]
+    clause = re.split(
+        r";(?! $)|[|•·]|[a-z]{3}\. (?=[A-Z])|(?<=\d)(?: ?kg| ?lbs?)?(?:,| and) ", before
+    )[-1]
     # In "dropped from 13 kg to 12 kg", the label also belongs to the second quantity.
     clause = re.sub(r"(?i)(?:from |down |up )(?:by )?[\d.,]+ ?\w+ to ", "", clause)
     if re.search(r"(?i)\d ?(?:kg|lb)", clause):
