@@ -2,6 +2,7 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import type { ChangeEvent, ReadyEvent, Resource } from '@/network/generated';
+import { refetchAllChats } from '@/query/messageCache';
 import { subscribeToEvents } from '@/services/eventService';
 import { useLiveUpdateStore } from '@/stores/liveUpdateStore';
 
@@ -33,7 +34,8 @@ export function useLiveUpdates(): void {
       setConnected(true);
       // Anything may have changed before the subscription became ready.
       for (const resource of event.type === 'ready' ? ALL_RESOURCES : event.resources) {
-        void queryClient.invalidateQueries({ queryKey: [resource] });
+        if (resource === 'messages') refetchAllChats(queryClient);
+        else void queryClient.invalidateQueries({ queryKey: [resource] });
       }
     }
 

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/r
 import { useEffect } from 'react';
 
 import type { MessagePage } from '@/network/generated';
-import { trimMessages } from '@/query/messageCache';
+import { isPagedBack, trimMessages } from '@/query/messageCache';
 import { cursorPagination, flattenPages } from '@/query/pagination';
 import { queryKeys } from '@/query/queryKeys';
 import { fetchMessages } from '@/services/messageService';
@@ -19,6 +19,9 @@ export function useMessages(petId: string) {
     // Without `signal`, a cancelled refetch would still request each remaining page.
     queryFn: ({ pageParam, signal }) => fetchMessages(petId, pageParam, signal),
     select: selectMessages,
+    // The socket reconnects on both events, and refetches such a chat's newest page.
+    refetchOnWindowFocus: ({ state }) => !isPagedBack(state.data),
+    refetchOnReconnect: ({ state }) => !isPagedBack(state.data),
   });
 }
 

@@ -11,6 +11,7 @@ export const queryKeys = {
   entitlement: () => ['store', 'entitlement'] as const,
   pets: () => ['pets'] as const,
   checkIn: (petId: string) => ['checkIn', petId] as const,
+  allMessages: () => ['messages'] as const,
   messages: (petId: string) => ['messages', petId] as const,
   timeline: (petId: string) => ['timeline', petId] as const,
   timelineEntries: (petId: string, kinds: readonly TimelineKind[]) =>

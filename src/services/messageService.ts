@@ -1,13 +1,13 @@
 import { apiClient } from '@/network/apiClient';
 import type { CheckIn, MessageCreation, MessageExchange, MessagePage } from '@/network/generated';
 
-// The server gives up on an answer after 30 s. This leaves time for its error to arrive.
+// The server's answer times out after 30 s. This leaves time for its error to arrive.
 const ANSWER_TIMEOUT_MS = 33_000;
 
 export async function fetchMessages(
   petId: string,
   cursor: string | null,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<MessagePage> {
   const config = { params: { cursor }, signal };
   return (await apiClient.get<MessagePage>(`/pets/${petId}/messages`, config)).data;

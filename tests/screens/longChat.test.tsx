@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { MessageList } from '@/components/chat/MessageList';
 import { StoredMessage } from '@/components/chat/StoredMessage';
+import type { ChatRow } from '@/domain/chatRows';
 
 import { DEFAULT_ANSWER_TEXT } from '../../dev/standInServer/handlers/messages';
 import { LongChatApp, NEWEST_TEXT } from '../support/LongChatApp';
@@ -27,6 +29,11 @@ async function countRefetchRequests(app: LongChatApp): Promise<number> {
   await app.reportMessageChange();
   await advanceTime(1000);
   return app.pageRequestCount - earlierCount;
+}
+
+function getListedIds(): string[] {
+  const rows: ChatRow[] = screen.UNSAFE_getByType(MessageList).props.rows;
+  return rows.filter(({ type }) => type === 'message').map(({ key }) => key);
 }
 
 it('re-renders no message row while the owner types', async () => {
@@ -57,4 +64,43 @@ it('refetches only the newest pages of a chat that the owner has left', async ()
   await pressControl(/Milo/, 'radio');
 
   expect(await countRefetchRequests(app)).toBe(2 + EMPTY_CHAT_PAGE_COUNT);
+});
+
+describe('a chat that is paged back', () => {
+  async function openPagedBackChat() {
+    const app = await openChat();
+    await app.loadAllPages();
+    return app;
+  }
+
+  async function expectServerMessagesListed(app: LongChatApp): Promise<void> {
+    await app.reportMessageChange();
+    await advanceTime(1000);
+    expect(getListedIds()).toEqual(app.server.state.messages.map(({ id }) => id));
+  }
+
+  it('refetches only its newest page', async () => {
+    expect(await countRefetchRequests(await openPagedBackChat())).toBe(1 + EMPTY_CHAT_PAGE_COUNT);
+  });
+
+  it('adds a message from another device and keeps the older pages', async () => {
+    const app = await openPagedBackChat();
+    app.addServerMessage('From another device');
+    await expectServerMessagesListed(app);
+  });
+
+  it('drops a recent message that was deleted on another device', async () => {
+    const app = await openPagedBackChat();
+    app.server.state.messages.splice(-3, 1);
+    await expectServerMessagesListed(app);
+  });
+
+  it('leaves no gap after more than a page of new messages', async () => {
+    const app = await openPagedBackChat();
+    for (let index = 0; index < 40; index += 1) app.addServerMessage(`New message ${index}`);
+    await app.reportMessageChange();
+    await advanceTime(1000);
+    await app.loadAllPages();
+    await expectServerMessagesListed(app);
+  });
 });

@@ -11,10 +11,13 @@ export const NEWEST_TEXT = 'Message 0';
 
 /** The app with `messageCount` messages in Luna's chat, and none in Milo's. */
 export class LongChatApp extends TestApp {
+  private readonly petId: string;
+
   constructor(messageCount: number) {
     super();
     this.signIn({ plan: 'family' });
     const { id: petId } = this.addPet();
+    this.petId = petId;
     this.addPet({ name: 'Milo', species: 'cat' });
     for (let index = messageCount - 1; index >= 0; index -= 1) {
       const role = index % 2 === 0 ? 'assistant' : 'user';
@@ -37,6 +40,11 @@ export class LongChatApp extends TestApp {
       await act(async () => screen.UNSAFE_getByType(MessageList).props.onStartReached());
       await advanceTime(10);
     } while (this.pageRequestCount > earlierCount);
+  }
+
+  /** Stores a message on the server only, as another device would. */
+  addServerMessage(text: string): void {
+    this.server.state.messages.push(buildMessage({ petId: this.petId, text }));
   }
 
   async reportMessageChange(): Promise<void> {
