@@ -17,6 +17,7 @@ export const browserFileStorage: FileStorage = {
   getSizeBytes: async (uri) => (await readBlob(uri)).size,
   // A blob URI ends with the page, and a data URI does not.
   keepFile: async (file) => ({ ...file, uri: await toDataUri(await readBlob(file.uri)) }),
+  resolveKeptUri: (storedUri) => storedUri,
   deleteKeptFile: async () => undefined,
   deletePickedFiles: async () => undefined,
 

@@ -32,6 +32,8 @@ export interface FileStorage {
   getSizeBytes(uri: string): Promise<number>;
   /** Copies `file` out of the cache directory, which the system may empty at any time. */
   keepFile(file: LocalFile): Promise<LocalFile>;
+  /** Returns the current URI of a kept file. iOS moves the app's directories on an update. */
+  resolveKeptUri(storedUri: string): string;
   deleteKeptFile(file: LocalFile): Promise<void>;
   /** Deletes the copies that the pickers and the camera have left in the cache directory. */
   deletePickedFiles(): Promise<void>;

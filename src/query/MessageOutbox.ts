@@ -48,7 +48,7 @@ export class MessageOutbox {
   /** Restores the stored messages and starts sending. Returns the function that stops it. */
   start(): () => void {
     this.isStarted = true;
-    this.additions = loadOutbox(this.userId)
+    this.additions = loadOutbox(this.fileStorage, this.userId)
       .then((messages) => this.setMessages(messages))
       .catch(logStorageError)
       .then(() => this.flushQueue());
@@ -240,7 +240,7 @@ export class MessageOutbox {
     if (this.isActive) await saveOutbox(this.userId, getMessages()).catch(logStorageError);
   }
 
-  /** With no room for a copy, the picked file is sent from the cache directory. */
+  /** Without disk space for a copy, the picked file is sent from the cache directory. */
   private keepFile(file: LocalFile): Promise<PendingFile> {
     return this.fileStorage.keepFile(file).catch((error: unknown) => {
       logStorageError(error);

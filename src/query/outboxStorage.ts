@@ -27,13 +27,19 @@ function deserializeMessage({ failure, ...fields }: StoredMessage): PendingMessa
   return { ...fields, status: 'failed', error };
 }
 
-async function readMessages(key: string): Promise<PendingMessage[]> {
+async function readMessages(fileStorage: FileStorage, key: string): Promise<PendingMessage[]> {
   const row = await AsyncStorage.getItem(key);
-  return (JSON.parse(row ?? '[]') as StoredMessage[]).map(deserializeMessage);
+  return (JSON.parse(row ?? '[]') as StoredMessage[]).map((message) => {
+    const files = message.files.map((file) => ({
+      ...file,
+      uri: fileStorage.resolveKeptUri(file.uri),
+    }));
+    return deserializeMessage({ ...message, files });
+  });
 }
 
-export function loadOutbox(userId: string): Promise<PendingMessage[]> {
-  return readMessages(getAccountKey(userId, OUTBOX_NAME));
+export function loadOutbox(fileStorage: FileStorage, userId: string): Promise<PendingMessage[]> {
+  return readMessages(fileStorage, getAccountKey(userId, OUTBOX_NAME));
 }
 
 export function saveOutbox(userId: string, messages: PendingMessage[]): Promise<void> {
@@ -46,7 +52,7 @@ export async function deleteOutboxFiles(fileStorage: FileStorage, keptUserId?: s
   const keptKey = keptUserId && getAccountKey(keptUserId, OUTBOX_NAME);
   for (const key of await AsyncStorage.getAllKeys()) {
     if (!key.endsWith(`:${OUTBOX_NAME}`) || key === keptKey) continue;
-    const files = (await readMessages(key)).flatMap((message) => message.files);
+    const files = (await readMessages(fileStorage, key)).flatMap((message) => message.files);
     await Promise.all(files.map((file) => fileStorage.deleteKeptFile(file)));
   }
 }

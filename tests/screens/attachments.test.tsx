@@ -5,7 +5,7 @@ import type { CitationStatus } from '@/network/generated';
 import { buildMessage } from '../../dev/standInServer/handlers/messages';
 import { buildRecord } from '../../dev/standInServer/handlers/records';
 import { advanceTime, enterText, pressControl, TestApp } from '../support/TestApp';
-import { buildFile, createTestFilePicker } from '../support/testFiles';
+import { buildFile, createTestFilePicker, testFileStorage } from '../support/testFiles';
 
 async function openChat(files = [buildFile()]) {
   const app = new TestApp({ filePicker: createTestFilePicker(files) });
@@ -109,4 +109,23 @@ describe('a record citation', () => {
     await openCitingAnswer('removed');
     expect(await screen.findByRole('button', { name: 'Source 1: Source removed' })).toBeDisabled();
   });
+});
+
+test('sends a queued attachment after an update has moved the app’s files', async () => {
+  const resolveKeptUri = (uri: string) => uri.replace('/cache/', '/moved/');
+  const app = new TestApp({ fileStorage: { ...testFileStorage, resolveKeptUri } });
+  app.signIn();
+  app.addPet();
+  await app.launch();
+  await pressControl('Attach a document');
+  await app.setOnline(false);
+  await pressControl('Send');
+
+  await app.restart();
+  await app.setOnline(true);
+  await advanceTime(1000);
+
+  expect(app.server.getRequests('POST /media')).toMatchObject([
+    { body: { uri: 'file:///moved/photo.jpg' } },
+  ]);
 });

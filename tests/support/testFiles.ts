@@ -13,6 +13,7 @@ export function createTestFilePicker(files: LocalFile[] = [buildFile()]): FilePi
 export const testFileStorage: FileStorage = {
   getSizeBytes: async () => 1000,
   keepFile: async (file) => file,
+  resolveKeptUri: (storedUri) => storedUri,
   deleteKeptFile: async () => undefined,
   deletePickedFiles: async () => undefined,
   // The stand-in server reads the file's description instead of its bytes.

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage } from '../files';
 
+const KEPT_FILE_PREFIX = 'upload-';
 const PICKER_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export const nativeFileStorage: FileStorage = {
@@ -10,9 +11,16 @@ export const nativeFileStorage: FileStorage = {
 
   async keepFile(file) {
     const source = new File(file.uri);
-    const copy = new File(Paths.document, `upload-${randomUUID()}${source.extension}`);
+    const copy = new File(Paths.document, `${KEPT_FILE_PREFIX}${randomUUID()}${source.extension}`);
     await source.copy(copy);
     return { ...file, uri: copy.uri };
+  },
+
+  resolveKeptUri(storedUri) {
+    const fileName = Paths.basename(storedUri);
+    return fileName.startsWith(KEPT_FILE_PREFIX)
+      ? new File(Paths.document, fileName).uri
+      : storedUri;
   },
 
   async deleteKeptFile({ uri }) {
