@@ -55,20 +55,23 @@ export function useRecordUploader() {
     }
   }
 
+  /** In sequence, because many large files sharing the connection would all time out. */
+  async function runUploads(uploads: RecordUpload[]): Promise<void> {
+    for (const upload of uploads) await runUpload(upload);
+  }
+
   function uploadRecords(petId: string, records: RecordFiles[]): void {
-    for (const files of records) {
-      const upload: RecordUpload = {
-        id: randomUUID(),
-        petId,
-        files,
-        progress: 0,
-        mediaIds: [],
-        error: null,
-        abortController: new AbortController(),
-      };
-      addUpload(upload);
-      void runUpload(upload);
-    }
+    const uploads = records.map((files): RecordUpload => ({
+      id: randomUUID(),
+      petId,
+      files,
+      progress: 0,
+      mediaIds: [],
+      error: null,
+      abortController: new AbortController(),
+    }));
+    uploads.forEach(addUpload);
+    void runUploads(uploads);
   }
 
   return { uploadRecords, retryUpload: runUpload };

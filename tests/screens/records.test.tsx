@@ -118,6 +118,16 @@ describe('adding a record', () => {
     expect(await screen.findByText(/wasn’t uploaded.*Use a JPEG, PNG, HEIC or PDF/)).toBeVisible();
   });
 
+  test('warns that signing out discards a failed upload', async () => {
+    const app = createApp();
+    app.server.failRoute('POST /media');
+    await app.launch('/records');
+    await addFile();
+    await pressControl('Settings', 'tab');
+    await pressControl('Sign out');
+    expect(await screen.findByText(/1 record hasn’t been uploaded yet/)).toBeOnTheScreen();
+  });
+
   test('does not upload a stored file again on retry', async () => {
     const app = createApp();
     app.server.failRoute('POST /pets/:petId/records');

@@ -16,6 +16,8 @@ export const outbox = {
     messages_other: '{{count}} messages haven’t been sent yet.',
     completions_one: '{{count}} reminder you marked hasn’t been saved yet.',
     completions_other: '{{count}} reminders you marked haven’t been saved yet.',
+    records_one: '{{count}} record hasn’t been uploaded yet.',
+    records_other: '{{count}} records haven’t been uploaded yet.',
     consequence_one: 'If you sign out now, it will be lost.',
     consequence_other: 'If you sign out now, they will be lost.',
   },
