@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { addHours } from 'date-fns/addHours';
 
 import type { ReminderResponse } from '@/network/generated';
@@ -7,6 +8,7 @@ import { FakePush } from '../../dev/FakePush';
 import { buildReminder } from '../../dev/standInServer/handlers/reminders';
 
 export const DONE_ROUTE = 'POST /reminders/:reminderId/done';
+export const MARK_LABEL = 'Mark Ear drops done';
 
 export const getTimeInHours = (hourCount: number) => addHours(new Date(), hourCount).toISOString();
 
@@ -27,4 +29,13 @@ export function createReminderApp() {
   }
 
   return { app, pet, push, addReminder };
+}
+
+/** Opens the Reminders tab with the default reminder. */
+export async function launchWithReminder() {
+  const context = createReminderApp();
+  const reminder = context.addReminder();
+  await context.app.launch('/reminders');
+  await screen.findByText('Ear drops');
+  return { ...context, reminder };
 }
