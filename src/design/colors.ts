@@ -63,7 +63,7 @@ export const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 
-/** A foreground and a background that are legible together. `hero` is for a dark ground. */
+/** A foreground and a background that are legible together. `hero` is for a dark background. */
 export const toneColors = {
   neutral: { foreground: 'textMuted', background: 'surfaceMuted' },
   primary: { foreground: 'primary', background: 'primarySurface' },

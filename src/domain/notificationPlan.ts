@@ -7,7 +7,7 @@ import type { Reminder } from './reminders';
 
 /** iOS drops scheduled notifications beyond this count. */
 const MAX_NOTIFICATION_COUNT = 64;
-/** Slots for each reminder's next occurrence, which frequent doses would otherwise crowd out. */
+/** Reserved for each reminder's next occurrence, so that frequent doses cannot fill the limit. */
 const RESERVED_COUNT = MAX_NOTIFICATION_COUNT / 2;
 
 const t = i18n.getFixedT(null, 'reminders');

@@ -2,13 +2,13 @@ import type { NutritionScanResponse, ScannedIngredient } from '@/network/generat
 
 /** Splits a scan's ingredients into the sections of its screen, keeping the server's order. */
 export function groupIngredients(ingredients: ScannedIngredient[]) {
-  // A supplement with a warning stays in the open list.
-  const isFolded = ({ isSupplement, rating }: ScannedIngredient) =>
+  // A supplement with a warning stays in the expanded list.
+  const isCollapsed = ({ isSupplement, rating }: ScannedIngredient) =>
     isSupplement && rating === 'good';
   return {
     conflicts: ingredients.filter((item) => item.hasAllergyConflict),
-    others: ingredients.filter((item) => !item.hasAllergyConflict && !isFolded(item)),
-    supplements: ingredients.filter(isFolded),
+    others: ingredients.filter((item) => !item.hasAllergyConflict && !isCollapsed(item)),
+    supplements: ingredients.filter(isCollapsed),
   };
 }
 

@@ -2,6 +2,7 @@ import { i18n } from '@/i18n';
 import type { PetDraftOutput, PetResponse } from '@/network/generated';
 
 import { formatAgeFromBirthDate, formatAgeInMonths } from './dates';
+import { joinDetails } from './text';
 import { formatWeight, type WeightUnit } from './weight';
 
 export function formatPetAge({
@@ -23,11 +24,9 @@ export function formatPetSex({
 
 /** "Beagle · 5 years · 11.5 kg" */
 export function formatPetSummary(pet: PetResponse, weightUnit: WeightUnit): string {
-  return [
+  return joinDetails(
     pet.breed ?? i18n.t(`pets:species.${pet.species}`),
     formatPetAge(pet),
-    pet.weightKg && formatWeight(pet.weightKg, weightUnit),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    pet.weightKg !== null && formatWeight(pet.weightKg, weightUnit),
+  );
 }

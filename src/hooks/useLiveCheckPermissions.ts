@@ -13,7 +13,7 @@ async function requestPermissions(recognizer: SpeechRecognizer): Promise<Limitat
   return (await recognizer.requestPermission()) ? null : 'microphoneDenied';
 }
 
-/** Asks on mount. The result is undefined until the owner has answered, and null if all is well. */
+/** Asks on mount. The result is undefined until the owner has answered, and null if all are granted. */
 export function useLiveCheckPermissions(): Limitation | null | undefined {
   const { speechRecognizer } = usePlatformServices();
   const [limitation, setLimitation] = useState<Limitation | null>();

@@ -27,7 +27,7 @@ export function useNotificationPermission() {
   const { openExactAlarmSettings } = push;
   return {
     permission,
-    /** Shows the system prompt, unless it has been answered for good. */
+    /** Shows the system prompt, unless it has been permanently denied or granted. */
     requestPermission: () => {
       if (permission === 'undetermined') runAndRefresh(push.requestPermission());
     },

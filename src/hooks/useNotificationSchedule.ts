@@ -21,7 +21,7 @@ function queueUpdate(update: () => Promise<void>): void {
   pendingUpdates = pendingUpdates.then(update).catch(logSchedulingError);
 }
 
-/** Leaves the notifications that stay in place, so that a kill midway loses none of them. */
+/** Cancels only obsolete notifications, so that an interrupted update loses none of the others. */
 async function replaceSchedule(push: Push, notifications: ScheduledReminder[]): Promise<void> {
   const plannedIds = new Set(notifications.map(({ id }) => id));
   const obsoleteIds = (await push.listScheduledIds()).filter((id) => !plannedIds.has(id));

@@ -20,19 +20,19 @@ export function isSavable(draft: PetDraftOutput | null): draft is SavableDraft {
 const TURN_MUTATION_KEY = ['petIntake'];
 
 function appendOwnerText(text: string): void {
-  usePetIntakeStore.setState(({ entries, question, unreadTexts }) => {
+  usePetIntakeStore.setState(({ entries, question, unansweredTexts }) => {
     const asked: IntakeEntry[] = question ? [{ type: 'assistant', text: question.text }] : [];
     return {
       entries: [...entries, ...asked, { type: 'owner', text }],
       question: null,
-      unreadTexts: [...unreadTexts, text],
+      unansweredTexts: [...unansweredTexts, text],
     };
   });
 }
 
 function applyReply(reply: PetDraftResponse, sentTexts: string[]): void {
   const { draft, replyText, followUp, emergencyAnswer, hasSymptom } = reply;
-  const { entries, symptomTexts, unreadTexts } = usePetIntakeStore.getState();
+  const { entries, symptomTexts, unansweredTexts } = usePetIntakeStore.getState();
   // A save or a sign-out reset the conversation during the request.
   if (entries.length === 0) return;
   usePetIntakeStore.setState({
@@ -42,7 +42,7 @@ function applyReply(reply: PetDraftResponse, sentTexts: string[]): void {
       ? [...entries, { type: 'emergency', answer: emergencyAnswer }]
       : entries,
     symptomTexts: hasSymptom ? [...symptomTexts, sentTexts.join('\n')] : symptomTexts,
-    unreadTexts: unreadTexts.slice(sentTexts.length),
+    unansweredTexts: unansweredTexts.slice(sentTexts.length),
   });
 }
 
@@ -53,27 +53,27 @@ function takeBatch(texts: string[]): string[] {
 }
 
 function applyFailure(error: Error, sentTexts: string[]): void {
-  const { entries, unreadTexts } = usePetIntakeStore.getState();
+  const { entries, unansweredTexts } = usePetIntakeStore.getState();
   if (entries.length === 0) return;
   // An invalid text would fail each later request that carried it.
   const droppedCount = hasErrorCode(error, 'invalid_request') ? sentTexts.length : 0;
-  usePetIntakeStore.setState({ error, unreadTexts: unreadTexts.slice(droppedCount) });
+  usePetIntakeStore.setState({ error, unansweredTexts: unansweredTexts.slice(droppedCount) });
 }
 
-/** Sends every unread text, so that one whose request failed goes out with the next. */
+/** Sends every unanswered text, so that one whose request failed goes out with the next. */
 async function runTurn(): Promise<void> {
-  const { entries, draft, question, unreadTexts } = usePetIntakeStore.getState();
-  const isAnswered = question !== null && unreadTexts.length === 0;
+  const { entries, draft, question, unansweredTexts } = usePetIntakeStore.getState();
+  const isAnswered = question !== null && unansweredTexts.length === 0;
   if (isAnswered || entries.length === 0) return;
 
-  const texts = takeBatch(unreadTexts);
+  const texts = takeBatch(unansweredTexts);
   usePetIntakeStore.setState({ error: null });
   try {
     applyReply(await updatePetDraft({ text: texts.join('\n'), draft }), texts);
   } catch (error) {
     return applyFailure(error as Error, texts);
   }
-  if (texts.length < unreadTexts.length) await runTurn();
+  if (texts.length < unansweredTexts.length) await runTurn();
 }
 
 function useIntakeTurn() {
@@ -90,11 +90,11 @@ export function useIntakeConversation() {
   const error = usePetIntakeStore((state) => state.error);
   const isOnline = useIsOnline();
 
-  const resendUnreachedTexts = useEffectEvent(() => {
+  const resendAfterNetworkError = useEffectEvent(() => {
     if (hasErrorCode(error, 'network_unreachable')) mutate();
   });
   useEffect(() => {
-    if (isOnline) resendUnreachedTexts();
+    if (isOnline) resendAfterNetworkError();
   }, [isOnline]);
 
   return {
@@ -126,8 +126,8 @@ export function useSaveDraft() {
   return useMutation({
     mutationFn: ({ askedField, skippedFields, ...pet }: SavableDraft) => createPet.mutateAsync(pet),
     onSuccess: (pet, draft) => {
-      const { symptomTexts, unreadTexts } = usePetIntakeStore.getState();
-      for (const text of [...symptomTexts, ...unreadTexts]) sendMessage(pet.id, { text });
+      const { symptomTexts, unansweredTexts } = usePetIntakeStore.getState();
+      for (const text of [...symptomTexts, ...unansweredTexts]) sendMessage(pet.id, { text });
       resetPetIntake();
       const hasAnswered = draft.conditions.length > 0 || draft.skippedFields.includes('conditions');
       if (!hasAnswered) usePetIntakeStore.setState({ healthQuestionPetId: pet.id });

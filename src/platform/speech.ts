@@ -1,7 +1,7 @@
 export interface RecognitionListener {
   /** Receives the whole utterance so far. */
   onTranscript(text: string, isFinal: boolean): void;
-  /** Recognition stopped by itself. Without `hasFailed` it can be started again. */
+  /** Recognition ended without a request to stop. Without `hasFailed` it can be started again. */
   onEnd(hasFailed: boolean): void;
 }
 

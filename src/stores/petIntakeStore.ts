@@ -16,7 +16,7 @@ interface PetIntakeState {
   question: { text: string; followUp: FollowUp | null } | null;
   draft: PetDraftOutput | null;
   /** The owner's messages that the server has not answered yet. */
-  unreadTexts: string[];
+  unansweredTexts: string[];
   /** The failure of the latest request. */
   error: Error | null;
   /** Messages that described a symptom, to be answered once the pet is saved. */
@@ -30,7 +30,7 @@ export const usePetIntakeStore = create<PetIntakeState>(() => ({
   entries: [],
   question: null,
   draft: null,
-  unreadTexts: [],
+  unansweredTexts: [],
   error: null,
   symptomTexts: [],
   healthQuestionPetId: null,

@@ -49,7 +49,7 @@ describe('start time', () => {
     expect(toReminderFields(getEditedValues(reminder), NOW, reminder).dueAt).toBe(reminder.dueAt);
   });
 
-  it('does not bring back a dose that was given early', () => {
+  it('does not restore a dose that was given early', () => {
     const reminder = buildTwiceDaily('10T20:00');
 
     const { dueAt } = toReminderFields(getEditedValues(reminder), NOW, reminder);

@@ -26,14 +26,14 @@ describe('planNotifications', () => {
     expect(plan.at(-1)?.dueAt).toEqual(addDays(NOW, 32));
   });
 
-  it('keeps a slot for a booster that is due after 64 doses', () => {
+  it('reserves a notification for a booster that is due after 64 doses', () => {
     const doses = createReminder({ upcomingOccurrences: listDays(1, 64) });
     const booster = createReminder({ upcomingOccurrences: listDays(300, 1) });
 
     expect(planNotifications([doses, booster], [], NOW).at(-1)?.seriesId).toBe(booster.seriesId);
   });
 
-  it('does not let 100 distant reminders crowd out this month’s doses', () => {
+  it('schedules this month’s doses before 100 distant reminders', () => {
     const doses = createReminder({ upcomingOccurrences: listDays(1, 64) });
     const boosters = listDays(200, 100).map((time) =>
       createReminder({ upcomingOccurrences: [time] }),
@@ -44,7 +44,7 @@ describe('planNotifications', () => {
     expect(plan.filter(({ seriesId }) => seriesId === doses.seriesId)).toHaveLength(33);
   });
 
-  it('asks to open the app in the last notification of a series that goes on', () => {
+  it('asks to open the app in the last notification of a series that continues', () => {
     const plan = planNotifications(
       [createReminder({ upcomingOccurrences: listDays(1, 64) })],
       [],

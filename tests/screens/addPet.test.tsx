@@ -147,7 +147,7 @@ it('sends a message typed offline once the connection returns', async () => {
   expect(await screen.findByRole('button', { name: 'Save Milo' })).toBeOnTheScreen();
 });
 
-it('sends unread messages apart when together they exceed the length limit', async () => {
+it('sends unanswered messages separately when together they exceed the length limit', async () => {
   const app = await launchWithReplies({}, { draft: MILO });
   const texts = ['a'.repeat(3000), 'b'.repeat(3000)] as const;
   app.server.failRoute('POST /pet-drafts');

@@ -20,7 +20,7 @@ describe('states', () => {
     expect(await screen.findByText('Beagle · 5 years · 11.5 kg')).toBeOnTheScreen();
   });
 
-  it('invites a first message in an empty chat', async () => {
+  it('shows the introduction in an empty chat', async () => {
     await createAppWithPet().app.launch();
 
     expect(await screen.findByRole('heading', { name: 'How is Luna today?' })).toBeOnTheScreen();

@@ -18,7 +18,7 @@ function createApp() {
 }
 
 describe.each(DETAIL_ROUTES)('a link to %s', (path, apiRoute) => {
-  it('leads back, without a retry, when its id is malformed', async () => {
+  it('offers to go back, without a retry, when its id is malformed', async () => {
     const app = createApp();
     app.server.failRoute(apiRoute, 422, 'invalid_request');
 

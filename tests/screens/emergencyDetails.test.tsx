@@ -59,7 +59,7 @@ it('switches the card to another pet', async () => {
   expect(screen.getByText('Asthma')).toBeOnTheScreen();
 });
 
-it('does not ask for the location by itself', async () => {
+it('does not request the location automatically', async () => {
   const maps = createMaps(CHICAGO);
   await new TestApp({ maps }).launch('/emergency');
 

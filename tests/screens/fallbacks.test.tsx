@@ -16,7 +16,7 @@ it('still offers an emergency vet after a render error', async () => {
   consoleError.mockRestore();
 });
 
-it('leads from an unknown link to Welcome', async () => {
+it('navigates from an unknown link to Welcome', async () => {
   await new TestApp().launch('/no-such-page');
 
   await pressControl('Go to Pawlantern');

@@ -74,7 +74,7 @@ describe('the steps', () => {
     expect(await screen.findByText(/Step 3 of 6/)).toBeOnTheScreen();
   });
 
-  it('start afresh when the draft was finished on another phone', async () => {
+  it('restart when the draft was finished on another phone', async () => {
     const app = await launchCheck();
     await completeSteps(2);
     await advanceTime(100);
@@ -178,7 +178,7 @@ describe('a red flag', () => {
     expect(screen.getByText(/Step 1 of 6/)).toBeOnTheScreen();
   });
 
-  it('can be taken back', async () => {
+  it('can be retracted', async () => {
     await launchCheck();
     await pressControl('Yes: Is it urgent?', 'radio');
     await pressControl('I tapped Yes by mistake');

@@ -181,7 +181,7 @@ describe('result', () => {
     ]);
   });
 
-  it('folds vitamins and minerals until they are pressed', async () => {
+  it('collapses vitamins and minerals until they are pressed', async () => {
     const ingredients = [buildIngredient({ name: 'Biotin', isSupplement: true })];
     const { app, scanUrl } = createAppWithScan({ ingredients });
     await app.launch(scanUrl);
@@ -193,7 +193,7 @@ describe('result', () => {
     expect(screen.getByText('Biotin')).toBeOnTheScreen();
   });
 
-  it('never folds a supplement with a caution', async () => {
+  it('never collapses a supplement with a caution', async () => {
     const fields = { name: 'Phosphate', isSupplement: true, rating: 'caution' } as const;
     const { app, scanUrl } = createAppWithScan({ ingredients: [buildIngredient(fields)] });
     await app.launch(scanUrl);
@@ -265,7 +265,7 @@ describe('result', () => {
 });
 
 describe('earlier checks', () => {
-  it('invites a first check when there is none', async () => {
+  it('shows the empty state when there is no check', async () => {
     await createApp().app.launch('/nutrition/history');
 
     expect(await screen.findByRole('button', { name: 'Check a food' })).toBeOnTheScreen();

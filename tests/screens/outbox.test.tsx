@@ -85,7 +85,7 @@ describe('offline', () => {
     expect(listOwnerTexts(app)).toEqual(['First', 'Second']);
   });
 
-  it('retries by itself when the server is unreachable on a connected phone', async () => {
+  it('retries automatically when the server is unreachable on a connected phone', async () => {
     const { app } = await launchChat();
     app.server.isReachable = false;
     await sendChatText('She is limping');

@@ -74,7 +74,7 @@ describe('after a downgrade', () => {
     expect(await screen.findByPlaceholderText(/Milo/)).toBeOnTheScreen();
   });
 
-  it('keeps emergency help within reach', async () => {
+  it('keeps the emergency button available', async () => {
     await openChoice();
     await pressControl(/emergency/i);
     expect(screen).toHavePathname('/emergency');
@@ -98,7 +98,7 @@ describe('after a downgrade', () => {
 });
 
 describe('an archived pet’s chat', () => {
-  it('makes the pet active when the plan has room', async () => {
+  it('makes the pet active when the plan’s pet limit allows it', async () => {
     const app = createApp('solo');
     app.addPet({ status: 'archived' });
     await app.launch();

@@ -73,7 +73,7 @@ describe('the detail screen', () => {
     expect(await screen.findByText('Beef')).toBeVisible();
   });
 
-  test('adds only the ticked facts to the profile', async () => {
+  test('adds only the checked facts to the profile', async () => {
     const { app } = await openRecord({ profileOffer: { allergies: ['chicken'], weightKg: 11.5 } });
     await pressControl('Weight: 11.5 kg', 'checkbox');
     await pressControl('Add to profile');
@@ -83,7 +83,7 @@ describe('the detail screen', () => {
     });
   });
 
-  test('turns the pages of the original', async () => {
+  test('shows the next page of the original', async () => {
     await openRecord({ fileRef: buildMedia({ mime: 'application/pdf', pageCount: 2 }) });
     await pressControl(/View original/);
     await pressControl('Next page');

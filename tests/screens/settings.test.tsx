@@ -135,7 +135,7 @@ test('notifications can be turned on', async () => {
   expect(await screen.findByText('On for reminders')).toBeVisible();
 });
 
-test('the account of kept data opens from Settings', async () => {
+test('the privacy screen opens from Settings', async () => {
   const { app } = createApp();
   await app.launch('/settings');
   await pressControl(/What we keep/);

@@ -10,12 +10,9 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { TabHeader } from '@/components/ui/Headers';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { spacing } from '@/design/tokens';
+import { sizes, spacing } from '@/design/tokens';
 import { usePets, useSelectedPet } from '@/hooks/usePets';
 import { selectPet } from '@/stores/selectedPetStore';
-
-// A narrower header leaves no room for the pet's name.
-const MIN_PILL_SCREEN_WIDTH = 360;
 
 export default function RemindersScreen() {
   const { t } = useTranslation(['reminders', 'common']);
@@ -37,7 +34,7 @@ export default function RemindersScreen() {
 
   const actions = (
     <>
-      {!hasSeveralPets && width >= MIN_PILL_SCREEN_WIDTH && <PetSwitcher variant="pill" />}
+      {!hasSeveralPets && width >= sizes.narrowWindow && <PetSwitcher variant="pill" />}
       {openForm && <IconButton icon="add" tone="solid" label={t('add')} onPress={openForm} />}
     </>
   );

@@ -6,9 +6,9 @@ import { createThemedStyles, useTheme } from '@/design/theme';
 import { radii } from '@/design/tokens';
 import type { BodyArea, Species } from '@/network/generated';
 
-type Spot = [centerX: number, centerY: number, radiusX: number, radiusY: number];
+type AreaEllipse = [centerX: number, centerY: number, radiusX: number, radiusY: number];
 
-const SPOTS: Record<Species, Record<BodyArea, Spot>> = {
+const AREA_ELLIPSES: Record<Species, Record<BodyArea, AreaEllipse>> = {
   dog: {
     noseMouth: [56, 68, 23, 20],
     eyes: [81, 46, 15, 15],
@@ -37,7 +37,7 @@ interface AreaIllustrationProps {
 export function AreaIllustration({ species, area, label }: AreaIllustrationProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const [cx, cy, rx, ry] = SPOTS[species][area];
+  const [cx, cy, rx, ry] = AREA_ELLIPSES[species][area];
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
       <Svg aria-hidden width="100%" height={150} viewBox="0 0 320 176">

@@ -69,7 +69,7 @@ export function LiveView({ check, voice, petName, limitation }: LiveViewProps) {
   const hasCamera = limitation !== 'cameraDenied' && !hasCameraFailed;
   const hasTorch = hasCamera && (reply?.allowsTorch ?? true);
   const isTyping = fallbackReason !== null || inputMode === 'typing';
-  const hasRoomForNotice = !isKeyboardOpen && !(isShortWindow && check.ownerText);
+  const isNoticeVisible = !isKeyboardOpen && !(isShortWindow && check.ownerText);
   const listeningState = voice.isSpeaking ? 'paused' : 'listening';
 
   return (
@@ -107,7 +107,7 @@ export function LiveView({ check, voice, petName, limitation }: LiveViewProps) {
               />
             )}
           </Row>
-          {fallbackReason && hasRoomForNotice && <FallbackNotice reason={fallbackReason} />}
+          {fallbackReason && isNoticeVisible && <FallbackNotice reason={fallbackReason} />}
           <Column style={styles.viewfinder}>
             {hasCamera ? (
               <CameraGuide check={check} petName={petName} />

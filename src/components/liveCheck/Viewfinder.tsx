@@ -32,7 +32,7 @@ interface PhotoGuideProps {
   onChoose: () => void;
 }
 
-/** Takes the place of the camera: the owner's photo, or the button that adds one. */
+/** Replaces the camera: the owner's photo, or the button that adds one. */
 export function PhotoGuide({ check, petName, photoUri, onChoose }: PhotoGuideProps) {
   const { t } = useTranslation('liveCheck', { keyPrefix: 'photo' });
   const styles = useStyles();

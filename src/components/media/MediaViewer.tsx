@@ -30,7 +30,7 @@ export function MediaViewer({ mediaId, filePageCount, laterIds }: MediaViewerPro
   const laterId = laterIds[pageNumber - filePageCount - 1];
   const pageLabel = t('viewer.page', { pageNumber, pageCount });
 
-  function turnPage(direction: number) {
+  function changePage(direction: number) {
     setPageNumber((current) => Math.min(Math.max(current + direction, 1), pageCount));
   }
 
@@ -47,7 +47,7 @@ export function MediaViewer({ mediaId, filePageCount, laterIds }: MediaViewerPro
         icon="chevron-back"
         label={t('viewer.previous')}
         isDisabled={pageNumber === 1}
-        onPress={() => turnPage(-1)}
+        onPress={() => changePage(-1)}
       />
       <Text variant="bodyStrong" aria-live="polite">
         {pageLabel}
@@ -56,7 +56,7 @@ export function MediaViewer({ mediaId, filePageCount, laterIds }: MediaViewerPro
         icon="chevron-forward"
         label={t('viewer.next')}
         isDisabled={pageNumber === pageCount}
-        onPress={() => turnPage(1)}
+        onPress={() => changePage(1)}
       />
     </Row>
   );
@@ -71,7 +71,7 @@ export function MediaViewer({ mediaId, filePageCount, laterIds }: MediaViewerPro
       header={<BackHeader title={t('viewer.title')} actions={zoomButton} />}
       footer={pageCount > 1 ? pager : hint}
     >
-      <ZoomableView key={`${pageNumber}:${attemptCount}`} ref={zoomHandle} onSwipe={turnPage}>
+      <ZoomableView key={`${pageNumber}:${attemptCount}`} ref={zoomHandle} onSwipe={changePage}>
         <MediaImage
           mediaId={laterId ?? mediaId}
           pageNumber={laterId ? 1 : pageNumber}

@@ -9,7 +9,7 @@ import type { ScannedIngredient } from '@/network/generated';
 
 import { IngredientRow } from './IngredientRow';
 
-/** The vitamins and minerals, folded into one row until it is pressed. */
+/** The vitamins and minerals, collapsed into one row until it is pressed. */
 export function SupplementList({ supplements }: { supplements: ScannedIngredient[] }) {
   const { t } = useTranslation('nutrition');
   const [isExpanded, setIsExpanded] = useState(false);

@@ -20,7 +20,7 @@ interface ProfileOfferCardProps {
   petName: string;
 }
 
-/** Offers the record's allergies and weight for the profile. With both, each can be unticked. */
+/** Offers the record's allergies and weight for the profile. With both, each can be unchecked. */
 export function ProfileOfferCard({ recordId, offer, petName }: ProfileOfferCardProps) {
   const { t } = useTranslation('records');
   const unit = useWeightUnit();

@@ -4,7 +4,6 @@ export const common = {
     add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
-    clear: 'Clear',
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
