@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 
 import { apiClient } from '@/network/apiClient';
 import type { PetResponse, UserResponse } from '@/network/generated';
@@ -11,6 +11,12 @@ import { createTestServices } from './testServices';
 import { StandInServer } from '../../dev/standInServer';
 import { signInUser } from '../../dev/standInServer/handlers/accounts';
 import { buildPet } from '../../dev/standInServer/handlers/pets';
+
+const ROUTE_DIRECTORY = './app';
+
+// Loading the routes at import keeps their transformation out of the first test's timeout.
+const routeContext = getMockContext(ROUTE_DIRECTORY);
+routeContext.keys().forEach(routeContext);
 
 /** The whole app, with its real routes, against the stand-in server. */
 export class TestApp {
@@ -40,7 +46,7 @@ export class TestApp {
 
   /** Renders the app at `initialUrl`, with fake timers. */
   async launch(initialUrl = '/'): Promise<void> {
-    renderRouter('./app', {
+    renderRouter(ROUTE_DIRECTORY, {
       initialUrl,
       wrapper: ({ children }) => (
         <PlatformServicesContext value={this.services}>{children}</PlatformServicesContext>
