@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from datetime import date
+from itertools import groupby
 from pathlib import Path
 
 from pawlantern.documents.errors import DocumentError, FailureCause
@@ -11,7 +12,7 @@ from pawlantern.documents.files import count_pages, is_pdf, load_page_image
 from pawlantern.documents.layout import Row, Word, build_rows, join_text
 from pawlantern.documents.ocr.page_reader import is_blank, read_image_words
 from pawlantern.documents.pdf_text import read_pdf_words
-from pawlantern.documents.reading import DocumentReading, DocumentType
+from pawlantern.documents.reading import DocumentReading, DocumentType, Vaccine
 
 _MAX_PHOTO_SIDE = 3000
 _SCANNED_PAGE_SIDE = 2400
@@ -27,7 +28,23 @@ def read_document(*paths: Path, today: date) -> DocumentReading:
     rows = read_rows(*paths)
     if not rows:
         return DocumentReading(type=DocumentType.OTHER, title="Photo", has_text=False)
-    return extract_record(rows, today)
+    reading = extract_record(rows, today)
+    return _add_findings_of_other_documents(reading, rows, today) if len(paths) > 1 else reading
+
+
+def _add_findings_of_other_documents(
+    reading: DocumentReading, rows: Sequence[Row], today: date
+) -> DocumentReading:
+    """Add the allergies and vaccines of each page that is another kind of document by itself."""
+    allergies = {allergy.name: allergy for allergy in reading.allergies}
+    vaccines: list[Vaccine] = []
+    for _, page_rows in groupby(rows, key=lambda row: row.page_index):
+        page = extract_record(list(page_rows), today)
+        if page.title != reading.title:
+            allergies |= {a.name: a for a in page.allergies if a.name not in allergies}
+            vaccines += page.vaccines
+    findings = {"allergies": allergies.values(), "vaccines": reading.vaccines or vaccines}
+    return reading.model_copy(update={name: tuple(found) for name, found in findings.items()})
 
 
 def read_text(path: Path) -> str:

@@ -99,3 +99,16 @@ def test_food_label_text_is_read(tmp_path, paper, ink):
     ImageDraw.Draw(image).text((80, 200), text, ink, ImageFont.load_default(44), spacing=14)
     image.save(tmp_path / "label.jpg")
     assert read_text(tmp_path / "label.jpg").split() == text.split()
+
+
+@pytest.mark.parametrize("other_name", ["vaccination-history.pdf", "invoice.pdf", "chemistry.pdf"])
+def test_allergy_panel_is_read_after_another_document(fixture_directory, today, other_name):
+    paths = [fixture_directory / other_name, fixture_directory / "allergy-panel.png"]
+    allergies = read_document(*paths, today=today).allergies
+    assert {allergy.name for allergy in allergies} >= {"chicken", "wheat"}
+
+
+def test_vaccines_are_read_after_a_lab_report(fixture_directory, today):
+    card_path = fixture_directory / "vaccination-history.pdf"
+    reading = read_document(fixture_directory / "chemistry.pdf", card_path, today=today)
+    assert reading.vaccines == read_document(card_path, today=today).vaccines != ()
