@@ -25,8 +25,9 @@ test('a record photographed page by page', async ({ page, owner }) => {
   await inspectScreen(page, 'record-pages-upload-failed');
 
   await page.getByRole('button', { name: 'Retry' }).click();
-  // The allergy is on the second page.
-  await page.getByRole('button', { name: /Allergy: .*chicken/ }).click({ timeout: 90_000 });
+  await page.getByRole('button', { name: /Vaccination record/ }).click({ timeout: 90_000 });
+  // The vaccine card is the first page, and the allergy is on the second.
+  await expect(page.getByText('Chicken', { exact: true })).toBeVisible();
   expect(await owner.callApi('GET', `/pets/${pet.id}/records`)).toHaveProperty('items.length', 1);
   await expect(page.getByText(/· 2 pages/)).toBeVisible();
   await inspectScreen(page, 'record-pages-detail');
