@@ -21,6 +21,7 @@ from pawlantern.clinical.care_topics.matching import (
 from pawlantern.clinical.care_topics.products import add_product_notes
 from pawlantern.clinical.care_topics.question_forms import split_questions
 from pawlantern.clinical.care_topics.similarity import index_topics
+from pawlantern.clinical.care_topics.spelling import correct_question, list_care_words
 from pawlantern.clinical.care_topics.substance_answers import (
     add_substance_notes,
     build_substance_answer,
@@ -57,8 +58,22 @@ SPECIES_WORDS = {
     Species.DOG: "dog, puppy, puppies, pup",
     Species.CAT: "cat, kitten, kitty",
 }
-OTHER_SPECIES_LEAD_INS = ("my", "our", "pet", "can", "can a", "do", "does a", "should a", "feed a")
+OTHER_SPECIES_LEAD_INS = (
+    "my",
+    "our",
+    "pet",
+    "can",
+    "can a",
+    "do",
+    "does a",
+    "should a",
+    "feed a",
+    "look after a",
+    "care for a",
+)
 PRONOUNS = "he, hes, she, shes, him, his, her"
+GENERAL_TOPIC_IDS = ("blood-tests", "protein", "vitamins")
+SPECIES_PRODUCT = re.compile(r"\b\w+ (?:food|kibble|flea|treat|shampoo|litter|poo)", re.IGNORECASE)
 OWNER_HEALTH = (
     "can i take, should i take, could i take, i have a $ailment, i have $ailment, "
     "ive got a $ailment, my own health, for myself, my doctor, my blood pressure is, my back hurts"
@@ -75,6 +90,7 @@ def warm_up() -> None:
     index_name_lengths()
     index_topics()
     index_examples()
+    list_care_words()
 
 
 def answer_question(text: str, context: PetContext) -> Answer | None:
@@ -85,7 +101,10 @@ def answer_question(text: str, context: PetContext) -> Answer | None:
         return Answer(HUMAN_HEALTH_REPLY)
     text = replace_pet_name(text, context.patient)
     subject = choose_subject(text, context.patient)
-    answer = answer_each_question(text, replace(context, patient=subject))
+    subject_context = replace(context, patient=subject)
+    answer = answer_each_question(text, subject_context)
+    if answer is None and (corrected_text := correct_question(text)) != text:
+        answer = answer_each_question(corrected_text, subject_context)
     is_this_pet = subject.name == context.patient.name
     return add_lab_history(answer, text, context) if answer and is_this_pet else answer
 
@@ -126,8 +145,8 @@ def find_answer(text: str, context: PetContext) -> Answer | None:
         or score_substances(substances) > topic_match.score
     ):
         return build_substance_answer(substances, context.patient)
-    # The general article on blood tests gives way to the explanation of a named value.
-    is_general = not topic_match or topic_match.topic.id == "blood-tests"
+    # A general article gives way to the explanation of a named value.
+    is_general = not topic_match or topic_match.topic.id in GENERAL_TOPIC_IDS
     if is_general and (analyte_answer := answer_analyte_question(text)):
         return analyte_answer
     if not topic_match:
@@ -179,7 +198,7 @@ def is_about_other_species(text: str) -> bool:
     subjects = [f"{lead_in} {animal}" for lead_in in OTHER_SPECIES_LEAD_INS for animal in animals]
     return (
         has_term(text, ", ".join(subjects))
-        and not has_term(text, ", ".join(SPECIES_WORDS.values()))
+        and not has_term(SPECIES_PRODUCT.sub("", text), ", ".join(SPECIES_WORDS.values()))
         and not has_term(text, "snake plant, rat poison, rat bait, rat terrier, rabbit food")
     )
 
@@ -188,6 +207,8 @@ def is_about_human_health(text: str, patient: Patient) -> bool:
     names_pet = has_term(text, "dog, puppy, pup, cat, kitten, pet, vet") or bool(
         patient.name and patient.name.lower() in text.lower()
     )
+    if has_term(text, "can i take") and has_term(text, "i have a $ailment, ive got a $ailment"):
+        return True
     if names_pet:
         return False
     is_about_owner = has_term(text, OWNER_HEALTH) and not has_term(text, PRONOUNS)
@@ -200,7 +221,7 @@ def choose_subject(text: str, patient: Patient) -> Patient:
         patient = replace(patient, age_months=ADULT_AGE_MONTHS)
     if has_term(text, PRONOUNS):
         return patient
-    animal_text = re.sub(r"(?i)\b\w+ (?:food|kibble|flea|treat|shampoo|litter|poo)", "", text)
+    animal_text = SPECIES_PRODUCT.sub("", text)
     named_species = [name for name, words in SPECIES_WORDS.items() if has_term(animal_text, words)]
     if len(named_species) == 1 and named_species[0] is not patient.species:
         patient = Patient(species=named_species[0], age_months=ADULT_AGE_MONTHS)

@@ -178,6 +178,13 @@ def test_two_questions_on_different_topics_are_both_answered():
     assert "only when dirty" in text
 
 
+def test_a_pair_of_routine_treatments_counts_as_two_questions():
+    text = get_full_text(ask("what age is she neutered and chipped", KITTEN))
+
+    assert "4 to 5 months" in text
+    assert "6 to 8 weeks" in text
+
+
 def test_a_topic_about_a_substance_does_not_repeat_its_verdict():
     assert ask("should he be on a multivitamin").text.startswith("A healthy pet on a complete food")
 
@@ -190,8 +197,16 @@ def test_a_topic_on_poisoning_offers_the_poison_line():
     assert ask("what are the signs of poisoning").offers_poison_line
 
 
+def test_a_breeds_alias_is_found_in_the_plural():
+    assert ask("what are frenchies prone to").text.startswith("French Bulldogs are prone to")
+
+
 def test_a_breed_with_no_study_gets_its_known_problems():
     assert ask("what are dalmatians prone to").text.startswith("Dalmatians are prone to deafness")
+
+
+def test_a_misspelled_question_is_corrected():
+    assert ask("can he eat bannana").text == "Rex can have banana in small amounts."
 
 
 def test_a_substance_has_the_owners_name_for_it():

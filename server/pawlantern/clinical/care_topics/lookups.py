@@ -16,8 +16,11 @@ BREED_RISK_CUE = (
     "prone to, predisposed, health problem, health issue, health risk, health concern, "
     "common problem, common issue, common illness*, healthy breed, unhealthy, what problem, "
     "what illness*, what disease, what condition, breed _ watch, watch _ breed, breed risk, "
-    "health wise, are _ healthy, known for, suffer from, look out for, watch out for, get ill"
+    "health wise, are _ healthy, known for, suffer from, look out for, watch out for, get ill, "
+    "know about _ health, are _ in pain"
 )
+# Only a breed's full name is listed in the plural, and not an alias such as "frenchies".
+PLURAL_SUFFIX = re.compile(r"s\b")
 MAX_RISK_NOTE_COUNT = 4
 BREED_STEP = (
     "These are risks across the breed, not a prediction for one pet. Ask your vet which checks "
@@ -29,7 +32,7 @@ LAB_CUE = (
 )
 # These are lab values only in a message that mentions a test.
 EVERYDAY_WORDS = "sodium, calcium, potassium, magnesium, phosphorus, protein, cholesterol, folate"
-TEST_WORDS = "blood*, test, result, lab, level, urine, urinalysis"
+TEST_WORDS = "blood*, test, result, lab, level, urine, urinalysis, is high, is low"
 # Abbreviations of analytes that are also English words.
 AMBIGUOUS_NAME = re.compile(r"[a-z]{1,2}|got|lip|ret|bas|mono?|seg|bands?|gran", re.IGNORECASE)
 MAX_UNMARKED_WORD_COUNT = 15
@@ -44,7 +47,8 @@ def answer_breed_question(text: str, patient: Patient) -> Answer | None:
     if not has_term(get_question_text(text), BREED_RISK_CUE):
         return None
     is_about_own_breed = has_term(text, "breed, he prone, she prone")
-    breed = find_breed(text) or (find_breed(patient.breed) if is_about_own_breed else None)
+    own_breed = find_breed(patient.breed) if is_about_own_breed else None
+    breed = find_breed(text) or find_breed(PLURAL_SUFFIX.sub("", text)) or own_breed
     if not breed:
         return None
     risks, problems = get_risk_statements(breed), load_predispositions().get(breed.name)

@@ -28,7 +28,6 @@ TERM_SCORE = 2.0
 STRONG_MATCH_BONUS = 5.0
 # For a rule that matches in the sentences that ask, rather than in the background story.
 QUESTION_BONUS = 1.5
-MIN_SPECIFIC_SCORE = 2 * TERM_SCORE + STRONG_MATCH_BONUS + QUESTION_BONUS
 # Break ties in favor of a subject that is repeated, and then of the longer phrase.
 REPEAT_BONUS = 0.4
 CHARACTER_BONUS = 0.01
@@ -40,8 +39,6 @@ MIN_STRONG_MATCH_SIMILARITY = 0.08
 SIMILARITY_WEIGHT = 80
 # In a short text, the similarity to a topic's examples ranks the topics whose rules match.
 CENTROID_WEIGHT = 15
-# Below this similarity, a rule that is not strong has matched a word in another sense.
-MIN_CENTROID_SIMILARITY = 0.07
 # A topic with no matching rule needs a paraphrase among its examples, or a clear lead.
 MIN_PARAPHRASE_SIMILARITY = 0.6
 MIN_CENTROID_LEAD = 0.27
@@ -68,6 +65,11 @@ class TopicMatch:
     @property
     def is_strong(self) -> bool:
         return self.score >= TERM_SCORE + STRONG_MATCH_BONUS
+
+    @property
+    def is_specific(self) -> bool:
+        """True for a strong rule of two or more terms that matches in the question."""
+        return self.score >= 2 * TERM_SCORE + STRONG_MATCH_BONUS + QUESTION_BONUS
 
     @property
     def min_similarity(self) -> float:
@@ -149,11 +151,6 @@ def choose_short_text_match(
     nearest_similarity = max(MIN_DUPLICATE_SIMILARITY, *resemblance.to_nearest_example.values())
     if resemblance.to_nearest_negative > nearest_similarity and not has_term(text, "$pet"):
         return None
-    matches = [
-        match
-        for match in matches
-        if match.is_strong or resemblance.to_centroid[match.topic.id] >= MIN_CENTROID_SIMILARITY
-    ]
     # One word, as in "can you hear me", resembles an example too easily.
     has_enough_words = len(find_content_stems(text)) >= MIN_CONTENT_WORD_COUNT
     example_match = find_example_match(resemblance, species) if has_enough_words else None
@@ -179,12 +176,6 @@ def find_topic(text: str, species: Species | None) -> TopicMatch | None:
     if len(text) > MAX_SHORT_TEXT_LENGTH:
         return choose_long_text_match(matches, text)
     return choose_short_text_match(matches, text, species, index_examples())
-
-
-def has_specific_topic(text: str, species: Species | None) -> bool:
-    """Return whether the topic of `text` matches by a strong rule of two or more terms."""
-    match = find_topic(text, species)
-    return match is not None and match.score >= MIN_SPECIFIC_SCORE
 
 
 def compute_example_similarity(text: str, species: Species | None) -> float:

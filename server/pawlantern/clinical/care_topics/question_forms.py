@@ -32,6 +32,8 @@ QUESTION_BOUNDARY = re.compile(
     rf"(?<=[?.!])\s+|,? (?:and also|and|also|plus),? (?=(?:{QUESTION_WORD}|{AUXILIARY})\b)",
     re.IGNORECASE,
 )
+ROUTINE_CARE = r"(?:flea|(?:de)?worm|vacc|jab|shot|neuter|spay|(?:micro)?chip|bath|brush)\w*"
+ROUTINE_CARE_PAIR = re.compile(rf"\b({ROUTINE_CARE}) (?:and|&) ({ROUTINE_CARE})", re.IGNORECASE)
 
 
 def is_question(text: str) -> bool:
@@ -54,5 +56,7 @@ def get_question_text(text: str) -> str:
 
 
 def split_questions(text: str) -> list[str]:
-    """Return each question of `text`, including one that follows "and" or "also"."""
+    """Return each question of `text`. "When is he neutered and chipped" also counts as two."""
+    if ROUTINE_CARE_PAIR.search(text):
+        return [ROUTINE_CARE_PAIR.sub(r"\1", text), ROUTINE_CARE_PAIR.sub(r"\2", text)]
     return [clause for clause in QUESTION_BOUNDARY.split(text) if QUESTION.search(clause)]

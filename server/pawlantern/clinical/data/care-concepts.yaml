@@ -24,7 +24,7 @@
 - id: parasite_product
   alternatives: >-
     frontline, advantage, advocate, bravecto, nexgard, simparica, credelio, seresto, revolution,
-    stronghold, capstar, spot on, isoxazoline
+    stronghold, capstar, $spot_on, isoxazoline
 - id: pet
   alternatives: >-
     dog, puppy, puppies, pup, cat, kitten, kitty, pet, vet, he, hes, she, shes, him, his, her, paw,
@@ -75,6 +75,10 @@
   alternatives: poo, poop, pooing, pooping, stool, feces, faeces, turd, shit
 - id: teeth
   alternatives: teeth, tooth, plaque, tartar, gum
+- id: spot_on
+  alternatives: >-
+    spot ons, spot on treatment, spot on flea, flea spot on, the spot on, his spot on, her spot on,
+    or spot on, spot on or, after spot on, after a spot on, use a spot on, is spot on
 - id: small_pet
   alternatives: rabbit, bunny, hamster, guinea pig, gerbil, budgie, parakeet, parrot, ferret
 - id: parasite_preventive

@@ -6,7 +6,7 @@ from functools import cache
 
 from pawlantern.clinical.answers import Answer, Section, SectionKind
 from pawlantern.clinical.care_topics.composition import get_statements
-from pawlantern.clinical.care_topics.matching import compute_example_similarity, has_specific_topic
+from pawlantern.clinical.care_topics.matching import compute_example_similarity, find_topic
 from pawlantern.clinical.care_topics.question_forms import (
     PERMISSION_REQUEST,
     URGENCY_REQUEST,
@@ -109,13 +109,17 @@ def reports_missed_treatment(interpretation: Interpretation) -> bool:
 
 def is_about_care(interpretation: Interpretation, context: PetContext) -> bool:
     """Return whether a question that the classifier takes for a symptom report is about care."""
-    text, complaint = interpretation.reading.text, interpretation.complaint
-    return (
-        is_care_request(text)
-        or complaint in NORMAL_FINDINGS
-        or (complaint == MISSED_DOSE and names_preventive(interpretation))
-        or (has_specific_topic(text, context.patient.species) and not URGENCY_REQUEST.search(text))
-    )
+    reading, complaint = interpretation.reading, interpretation.complaint
+    is_bare_substance = len(reading.tokens) == 1 and bool(reading.substances)
+    is_missed_preventive = complaint == MISSED_DOSE and names_preventive(interpretation)
+    if is_care_request(reading.text) or is_bare_substance or is_missed_preventive:
+        return True
+    match = find_topic(reading.text, context.patient.species)
+    if match is None:
+        return False
+    if complaint in NORMAL_FINDINGS:
+        return match.is_strong
+    return match.is_specific and not URGENCY_REQUEST.search(reading.text)
 
 
 def is_care_question(interpretation: Interpretation, context: PetContext) -> bool:

@@ -67,7 +67,10 @@
   strong_match:
     - dementia, cognitive, senile, alzheimer*, sundown*
     - pac*, wander*, confused, restless, yowl*, howl* + night + $old
+    - brain, mind + sharp, active, healthy, young
   direct_answers:
+    - asked: sharp, active, $prevent
+      text: Daily play, sniffing, food puzzles, short training games and gentle exercise help keep an aging brain active.
     - asked: selegiline, treat*, help, slow + dementia, cognitive
       text: Dementia can’t be cured, but routine, gentle enrichment, a special diet and medicine from your vet can slow it.
       selects_topic: true

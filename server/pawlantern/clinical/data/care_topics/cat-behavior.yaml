@@ -130,9 +130,9 @@
 - id: sleep
   match:
     - $amount, normal, all day, so much, a lot, hours + sleep*, nap
-    - dream*, twitch* _ sleep
     - twitch*, paddl*, whimper* + asleep, sleep*
     - napping + hours, too much
+    - dream, dreaming, twitch* _ sleep + he, she, do dogs, do cats, normal, wake
   openings:
     - text: Kittens often sleep 16 to 20 hours a day, and need undisturbed naps.
       when: {species: cat, under_age_months: 12}

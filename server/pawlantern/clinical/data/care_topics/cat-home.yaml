@@ -45,10 +45,12 @@
     - scoop* + $frequency
     - box, tray + share, covered, hooded, use the
   direct_answers:
+    - asked: automatic, self cleaning, robot
+      text: Self-cleaning boxes suit some cats, but can scare others and hide changes in urine or stool. Keep an ordinary box too.
     - asked: where should, where do, where to, where is, location, next to
       text: Put litter boxes somewhere quiet and easy to reach, away from food, water and noisy appliances.
     - asked: which litter, what litter, best litter, kind of litter, type of litter, scented, covered, hooded
-      text: Most cats prefer fine, unscented, clumping litter in a large, open box.
+      text: Choose fine, unscented, clumping litter and a large, open box, which most cats prefer.
     - asked: $frequency
       text: Scoop at least once a day, and empty and wash the box every week or two.
     - asked: train*, teach*

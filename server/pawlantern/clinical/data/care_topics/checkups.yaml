@@ -5,6 +5,7 @@
     - checkup, check up, wellness exam, wellness visit, annual exam, first vet visit, health check
     - vet + been to, every year, once a year, yearly, annual*, healthy + need, bad, should, worth, years
     - yearly check, first appointment, first visit, get checked + worth, when, should, $frequency
+    - annual check, yearly check, annual visit
   strong_match:
     - $frequency, when + $old + vet, check*, exam
   direct_answers:
@@ -125,3 +126,15 @@
     - call: Call your vet about blood, black stools, or two days of diarrhea or no stool.
   go_now:
     - "{name} strains and passes little or no urine."
+
+- id: home-checks
+  strong_match:
+    - check him over, check her over, health check, once over, nose to tail + at home, myself, weekly, monthly, look for
+  openings:
+    - Once a week or so, check {name} from nose to tail, somewhere calm and with treats.
+  facts:
+    - Eyes should be clear, ears clean, gums pink and breath inoffensive. Feel for lumps, sore spots, parasites and the ribs, and look at the paws and nails.
+    - text: Changes that you notice at home are especially important for spotting long-term pain.
+      sources: [gruen-2022-pain-guidelines]
+  steps:
+    - call: Tell your vet about any new lump, or a change in weight, thirst, appetite, toileting or movement.

@@ -27,6 +27,7 @@
     - protect*, look after + his back, her back, spine
   strong_match:
     - ivdd, slipped disc, disc disease, back problem, herniated disc
+    - dachshund, sausage dog, doxie + pick* up, pick _ up, carry, hold
   direct_answers:
     - asked: protect*, $prevent, look after
       text: Keep {name} lean and fit, and use ramps to limit jumping on and off furniture.

@@ -16,6 +16,7 @@
   strong_match:
     - breeder + health test*, choose, choosing, reputable, responsible, good, ask
     - puppy farm, puppy mill, kitten farm, backyard breeder
+    - health test* + breeder, parents
   direct_answers:
     - asked: merle + breed*, two, double
       text: Never breed two merles together. About a quarter of the puppies are double merles, which are often deaf or blind.
@@ -52,6 +53,9 @@
     - collar + wear, put, tight, safe, bell, need, fit, should
     - id tag, collar or harness, harness or collar
   direct_answers:
+    - asked: seat belt, seatbelt + collar
+      text: Never clip a seat belt to a collar, which can break the neck in a crash. Use a crash-tested harness.
+      selects_topic: true
     - asked: retractable, flexi lead, extendable lead, extending lead
       text: Retractable leashes give little control near roads, reward pulling and can cause cuts. A fixed leash or a long line on a harness is safer.
       selects_topic: true
@@ -159,6 +163,8 @@
 - id: boarding
   match:
     - kennels, cattery, boarding, board him, board her, pet hotel, pet sitter, cat sitter, dog sitter
+  strong_match:
+    - cattery, kennels, pet sitter, cat sitter, dog sitter + best, better, or, which, recommend*, choose, first time, happier, safest
   openings:
     - text: Most cats are calmest at home with a daily sitter. A good cattery also works.
       when: {species: cat}
@@ -171,7 +177,7 @@
       sources: [stone-2020-aaha-aafp-feline-vaccination]
       when: {species: cat}
   steps:
-    - do: Have vaccines up to date at least two weeks ahead. Leave {name}’s usual food, familiar bedding, any medicine and your vet’s number.
+    - do: Check which vaccines they require, and have them done at least two weeks ahead. Leave {name}’s usual food, familiar bedding, any medicine and your vet’s number.
     - do: Tell the carer about any health problems, and keep flea and worm treatment current.
 
 - id: lawn-damage

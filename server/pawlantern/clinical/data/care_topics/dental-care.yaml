@@ -8,6 +8,9 @@
     - brush* _ teeth
     - colgate, sensodyne, toothpaste, baking soda + $teeth, brush*, my
   direct_answers:
+    - asked: toothache, dental disease, gum disease, dental pain, tooth pain, bad teeth + $sign, tell
+      text: Signs of dental disease are bad breath, red gums, drooling, dropping food, chewing on one side or pawing at the mouth. Most pets keep eating despite the pain.
+      selects_topic: true
     - asked: toothpaste, colgate, sensodyne, baking soda
       text: Never use human toothpaste, which can contain fluoride or xylitol, or baking soda. Pet toothpaste is safe to swallow.
     - asked: resorp*, forl

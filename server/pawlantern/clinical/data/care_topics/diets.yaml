@@ -25,6 +25,7 @@
   strong_match:
     - raw diet, raw food, raw feed*, raw fed, barf, feed* raw, on raw, go raw, going raw, raw meat, is raw better, to raw
     - raw + breeder, switch*, swear*, freeze dried, healthier, daily, kibble, feeding
+    - feed, feeding + raw chicken, raw beef, raw mince + diet, daily, every day
   direct_answers:
     - asked: bird flu, avian flu, h5n1, h5 n1 + raw
       text: Raw poultry and raw milk have given cats fatal bird flu, and freezing or freeze-drying doesn’t kill the virus. Feed cooked food.
@@ -100,7 +101,10 @@
   strong_match:
     - raw bone, marrow bone, antler, rawhide
     - tennis ball, nylabone, bone + $teeth
+    - chicken neck, chicken feet, duck neck, turkey neck
   direct_answers:
+    - asked: neck, feet
+      text: Necks and feet contain bone that can choke a dog or block the gut, and raw ones carry bacteria. They don’t replace brushing.
     - asked: cooked, roast, leftover
       text: Never give cooked bones, which splinter and can pierce or block the gut.
     - asked: yak chew, himalayan, coffee wood, olive wood
@@ -157,8 +161,8 @@
   strong_match:
     - allergy test*, allergy blood test, elimination diet, intolerance test, sensitivity test
   direct_answers:
-    - asked: hair, saliva, mail, online, blood test, intolerance test
-      text: Hair, saliva and blood tests can’t reliably diagnose a food allergy.
+    - asked: hair, saliva, mail, online, intolerance test
+      text: Mail-in hair and saliva tests can’t diagnose an allergy.
     - asked: sensitive stomach, sensitive tummy + $food
       text: Choose one complete, easily digested food, change to it gradually and cut out scraps. See your vet if upsets keep coming back.
       selects_topic: true

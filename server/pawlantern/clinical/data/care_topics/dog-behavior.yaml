@@ -55,6 +55,9 @@
   strong_match:
     - resource guard*, guards, guarding, food aggress*, possessive
   direct_answers:
+    - asked: breed + aggressive, dangerous, vicious
+      text: Breed says little about an individual dog. Genes, early experience, health and training all shape behavior.
+      selects_topic: true
     - asked: bowl, food + growl*, guard*, aggress*, snap*
       text: Don’t take the bowl away to teach a lesson, which makes guarding worse. Give {name} space to eat, and toss treats as you pass.
     - asked: guard*, possessive + toy, bone, chew, sofa, couch, bed, things
@@ -151,6 +154,9 @@
     - vacuum, hoover, bangs, gunshot*, sirens + scared, afraid, terrified, fear, hates
     - firework, thunder*, bonfire night, loud noise, fourth of july, 4 th of july, new years eve, noise phobia, storms
     - july 4 th, july 4, diwali, guy fawkes, bangs
+  direct_answers:
+    - asked: vacuum, hoover
+      text: Let {name} leave the room, and never chase {them} with it. Pair the vacuum with treats, first switched off and then running at a distance.
   openings:
     - Keep {name} indoors with a cozy hiding place, closed curtains and background sound. It is fine to comfort {them}.
   facts:
@@ -167,7 +173,14 @@
     - anxious, anxiety, nervous, stress, stressed, scared, fearful, afraid, terrified, frightened, shy, timid + $pet
     - calming, feliway, adaptil, thundershirt, skittish
     - nervous rescue, confidence
+  strong_match:
+    - jealous + boyfriend, girlfriend, partner, husband, wife, baby, new
+    - shy, timid, scared, nervous + trust, bond, come round
   direct_answers:
+    - asked: feliway, adaptil, pheromone, thundershirt
+      text: It is safe to try and helps some pets a little, but works best alongside changes at home and training.
+    - asked: jealous
+      text: What looks like jealousy is usually insecurity about a change. Keep {name}’s routine, and have the new person give meals, treats and play.
     - asked: $sign, tell
       text: Stress shows as hiding, over-grooming, eating less, toileting outside the box or new aggression.
       when: {species: cat}
@@ -210,6 +223,8 @@
   match:
     - scaveng*, off the ground, off the street, off the pavement, off the sidewalk, raid* _ bin, raid* _ trash
     - drop it, leave it + teach*, train*, learn*, command, cue
+  strong_match:
+    - drop things, drop stuff, let go of, give things back, give it back + get, teach*, train*
   openings:
     - Teach “leave it” and “drop it” by trading for something better, every time.
   steps:

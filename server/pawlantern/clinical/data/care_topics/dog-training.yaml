@@ -6,9 +6,13 @@
     - obedience, teach him, teach her, teach my dog, teach my pup*
     - train him, train her, train my, train a, to train, training, trainer + $pet
   strong_match:
-    - shock collar, electric collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, punish*, smack*, spank*, discipline
+    - shock collar, electric collar, prong collar, choke chain, bark collar, alpha, dominan*, pack leader, boss, top dog, punish*, smack*, spank*, discipline
     - e collar + train*, ok, cruel, recall, shock
+    - the boss, whos boss, who is boss, top dog
   direct_answers:
+    - asked: own bed, off the bed, off the sofa, off the couch, off the furniture + sleep, get, teach*, train*, keep
+      text: Make {name}’s own bed the best place, with treats and chews there. Guide {them} back calmly each time, reward it, and keep the rule consistent.
+      selects_topic: true
     - asked: old dog, too old, too late, older
       text: It is never too late. Older dogs learn well with short, reward-based sessions.
     - asked: when, what age, start
@@ -16,7 +20,7 @@
       when: {under_age_months: 12}
     - asked: shock, prong, choke, e collar, electric
       text: Shock, prong and choke collars aren’t recommended. They work through pain, and can cause fear and aggression.
-    - asked: alpha, dominan*, pack leader
+    - asked: alpha, dominan*, pack leader, boss, top dog
       text: You don’t need to be the “alpha”. Dominance theory is outdated, and forcing a dog down causes fear.
   openings:
     - Reward the behavior you want, and prevent or ignore the rest. Dogs aren’t trying to dominate us.
@@ -38,6 +42,8 @@
     - pulls, pulling + prong, choke chain, leash, lead
     - drag*, pull*, yank* + down the street, down the road, on walks, my arm, like a train
   direct_answers:
+    - asked: harness + best, which, what, type
+      text: Choose a well-fitted, Y-shaped harness that leaves the shoulders free. It spares the neck, which matters most for flat-faced dogs.
     - asked: head collar, halti, gentle leader, headcollar
       text: A head collar can help with a strong dog if it is introduced slowly with treats and never jerked. It doesn’t replace training.
       selects_topic: true
@@ -48,9 +54,10 @@
   steps:
     - do: Stop when the leash tightens, move on when it slackens, and reward {name} often for being beside you.
     - do: A well-fitted harness with a front clip helps, and spares the neck.
-    - avoid: Avoid choke, prong and shock collars. Punishment can do harm and works no better than rewards.
-      sources: [ziv-2017-aversive-training]
     - do: Practice somewhere quiet first, and keep to the same rule on every walk.
+    - avoid: Prong, choke and shock collars aren’t recommended.
+    - avoid: Don’t jerk the leash or punish, which can do harm and works no better than rewards.
+      sources: [ziv-2017-aversive-training]
 
 - id: house-training
   species: dog
@@ -180,6 +187,7 @@
     - forgot* _ training, stopped listening
     - calm down, settle down, mellow + age, when, ever, will
     - adolescen*, teenage
+    - ignor*, stopped listening, naughty, regress*, forgot* + 7 months, 8 months, 9 months, 10 months, 11 months
   openings:
     - Adolescence runs from about 6 to 18 months, and most dogs settle between 1 and 3 years, large and working breeds later.
   facts:
@@ -250,4 +258,21 @@
     - do: Introduce it over days, letting {name} eat treats from it before you fasten it.
     - avoid: Don’t use a fabric muzzle for walks, since it stops panting, or any muzzle to stop barking or while {they} is alone.
     - call: A muzzle doesn’t treat aggression. Pain or illness can be the cause, so see your vet.
+      sources: [camps-2019-medical-behaviour]
+
+- id: reluctant-walking
+  species: dog
+  strong_match:
+    - refus*, wont, doesnt want, stops, sits down, lies down, plants + walk, walks, go out, go outside + how, why, tips, help
+    - sniff* + on walks, on the walk, everything
+  direct_answers:
+    - asked: sniff*
+      text: Let {name} sniff. It is good mental exercise, and calming.
+    - asked: rain*
+      text: Many dogs dislike rain. Go out with {name}, try a coat or a sheltered spot, keep it short and reward at once.
+  openings:
+    - A dog that stops on walks is usually afraid, sore, hot or tired rather than stubborn.
+  steps:
+    - do: Let {them} pause, reward moving on, and try a quieter route and a comfortable harness. Never drag or scold.
+    - call: If it is new, see your vet. A change in behavior is often the only sign of pain.
       sources: [camps-2019-medical-behaviour]

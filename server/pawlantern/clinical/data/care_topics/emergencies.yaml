@@ -20,7 +20,7 @@
   openings:
     - Keep a small kit at home and in the car. First aid buys time, but doesn’t replace a vet.
   steps:
-    - do: Pack gauze, non-stick pads, self-adhesive bandage, blunt scissors, tweezers or a tick tool, saline, a digital thermometer, gloves, a towel and a muzzle.
+    - do: Pack gauze, non-stick dressings, self-adhesive bandage, blunt scissors, tweezers or a tick tool, saline, a digital thermometer, gloves, a towel and a muzzle.
     - do: Add the numbers of your vet, an emergency clinic and a poison line.
     - avoid: Leave out human painkillers. Pets tolerate very little ibuprofen.
       sources: [dunayer-2004-ibuprofen]
@@ -32,7 +32,13 @@
   strong_match:
     - peroxide, alcohol, dettol, iodine + a cut, his cut, her cut, wound, scrape, graze
     - antiseptic, neosporin, savlon, sudocrem, germolene + cut, graze, scrape, wound, safe
+    - bandage + how, paw, leg, tail, ear
   direct_answers:
+    - asked: stitches + need, needs + cut, wound
+      text: A cut that is deep, gaping, longer than about 2 cm (1 inch) or keeps bleeding needs a vet within a few hours.
+      selects_topic: true
+    - asked: bandage
+      text: Pad the wound and between the toes, and wrap loosely, since a tight bandage cuts off the blood supply. Keep it dry, and have a vet check it within a day.
     - asked: neosporin, savlon, germolene, ointment, sudocrem
       text: Ask your vet before using a human ointment. It gets licked off, and some contain painkillers or zinc that are toxic.
     - asked: peroxide, alcohol, dettol
@@ -71,7 +77,7 @@
   strong_match:
     - seizure, epilep*, convuls*, has a fit, have a fit, having a fit
   direct_answers:
-    - asked: epilep* + manag*, live, life, cure*, diagnosed, treat*, medic*, trigger*
+    - asked: epilep* + manag*, live, life, cure*, curable, diagnosed, treat*, medic*, trigger*
       text: Epilepsy is managed rather than cured. With daily medicine, given on time and never stopped suddenly, most pets live well.
       selects_topic: true
   openings:
@@ -193,8 +199,11 @@
 - id: snake-bites
   strong_match:
     - snake bite, snakebite, rattlesnake, adder, copperhead, snakes, bitten by a snake
+  direct_answers:
+    - asked: $vaccine
+      text: The rattlesnake vaccine has little evidence behind it, and a bite is still an emergency.
   openings:
-    - Treat any snake bite as an emergency. The rattlesnake vaccine has little evidence behind it, and doesn’t change that.
+    - Treat any snake bite as an emergency. Go to a vet at once.
   facts:
     - text: Rattlesnake bites can be fatal to dogs and cats.
       sources: [hoose-2013-rattlesnake-bite]
@@ -220,3 +229,31 @@
     - avoid: Never pull on string from the mouth or bottom, or make {name} vomit.
   go_now:
     - "{name} may have swallowed something like this, or is vomiting, off food or sore in the belly."
+
+- id: injury-first-aid
+  strong_match:
+    - hit by a car, run over, road accident, broken leg, broken bone, leg is broken, fracture, sprain* + what, how, if, should
+    - carry, lift, move, transport + injured, hurt
+    - bitten by another dog, bitten by a dog, dog bite, cat fight, attacked by + what, if, should
+    - a burn, burned, burnt, scald* + what, if, first aid, treat
+  direct_answers:
+    - asked: burn*, scald*
+      text: Cool a burn under cool running water for at least 10 minutes, then call a vet. Don’t use ice, butter or creams.
+    - asked: bitten, bite, fight, attacked
+      text: Any bite that breaks the skin needs a vet the same day. Small punctures can hide deep damage, and often get infected.
+    - asked: broken, fracture, sprain*
+      text: Only an exam and X-rays can tell a sprain from a break. A leg that won’t bear weight, or is swollen or crooked, needs a vet right away. Don’t splint it.
+  openings:
+    - After any accident, keep {name} still and warm, and phone a vet on the way, even if {they} seems fine.
+  facts:
+    - text: After a heavy impact, most dogs have several injuries, most often to the chest.
+      sources: [simpson-2009-blunt-trauma]
+      when: {species: dog}
+    - text: Chest injuries in cats often give no outward sign.
+      sources: [griffon-1994-cat-chest-injury]
+      when: {species: cat}
+  steps:
+    - do: Press on any bleeding. Lift with the whole body supported, on a blanket or board or in a carrier.
+    - avoid: Give no painkillers or food, and keep your face away, since any pet in pain may bite.
+  go_now:
+    - "{name} has been hit, has fallen from a height, is bleeding heavily or can’t stand."

@@ -9,6 +9,12 @@
   strong_match:
     - bakers, pedigree, whiskas, iams, blue buffalo, friskies, fancy feast, meow mix, harringtons, wagg, kirkland, orijen, acana, go cat + bad, good, ok, okay, rubbish, junk, healthy, decent
   direct_answers:
+    - asked: label, ingredient* + read, understand, mean, look for + food, kibble, meal
+      text: Look first for a “complete” statement for the right species and life stage, then the calories. The ingredient list says little about quality.
+      selects_topic: true
+    - asked: meat meal, chicken meal, meat and animal derivatives, animal derivatives
+      text: Meat meal and animal derivatives are cooked, dried or mixed animal parts. They are legitimate sources of protein.
+      selects_topic: true
     - asked: insect + $food, protein
       text: A complete insect-based food is an acceptable option, though long-term studies are few.
       selects_topic: true
@@ -22,7 +28,7 @@
       text: Breed-specific foods aren’t necessary. Life stage and size matter more.
       selects_topic: true
     - asked: by product, byproduct
-      text: By-products are nutritious organ meats, and not a sign of poor food.
+      text: By-products are nutritious organ meats, not filler or a sign of poor food.
   openings:
     - Choose a food labeled “complete and balanced” for {name}’s species and life stage. Price and marketing words say little about quality.
   facts:
@@ -87,6 +93,10 @@
     - senior food, senior diet, senior kibble, senior formula, senior dog food, senior cat food
     - $old + what _ eat, what _ feed, best diet, best food, formula
     - 9, 10, 11, 12, 13, 14, 15, 16, 17, 18 + year old, years old + be eating, should _ eat, feed, food
+    - $old, old dogs, old cats + less food, more food, fewer calories
+  direct_answers:
+    - asked: less, more, how much, calories
+      text: Older dogs often need fewer calories, while very old cats may need more. Go by body condition.
   openings:
     - A healthy older pet doesn’t have to change to a “senior” food. The term has no fixed nutritional meaning.
   facts:
@@ -106,7 +116,16 @@
     - wet food, dry food, canned food + should, kidney, true, urinary
   strong_match:
     - wet or dry, dry or wet, wet vs dry, dry vs wet, wet and dry, wet versus dry, mixed feeding
+    - only feed, just feed, only eat, only on + biscuits, kibble, dry
+    - dry food, kibble, biscuits + $teeth
   direct_answers:
+    - asked: mix, mixing, combine + two, 2, different + kibble, brand, food
+      text: You can mix two foods if both are complete. Add the new one gradually, and keep the total calories the same.
+      selects_topic: true
+    - asked: dry food, kibble + cause*, bad for + kidney*
+      text: Dry food hasn’t been shown to cause kidney disease, though wet food does add water.
+      when: {species: cat}
+      selects_topic: true
     - asked: kibble, dry food, commercial + processed, junk, bad for, unhealthy, toxic, cause cancer
       text: Complete kibble is a safe, balanced diet. There is no good evidence that processing makes it harmful.
       selects_topic: true
@@ -114,7 +133,7 @@
       text: Adding warm water to kibble is fine. It softens it for young or sore mouths and adds fluid. Throw away leftovers within an hour or so.
       selects_topic: true
     - asked: $teeth
-      text: Ordinary kibble does little for teeth, so that is no reason to choose it. Brushing works far better.
+      text: Ordinary kibble does little to clean teeth, so that is no reason to choose it. Brushing works far better.
   openings:
     - Wet and dry foods are both fine if they are labeled complete, and you can mix them.
   facts:
@@ -134,6 +153,7 @@
 - id: safe-fruit-and-vegetables
   match:
     - fruit, vegetable, veggies, veg + need, can, good, ok, safe
+    - fruit, vegetable, veggies, veg + have, eat, should, give
   strong_match:
     - fruit, vegetable, veggies, veg + what, which, any, list, best
   openings:
@@ -176,7 +196,7 @@
 - id: storing-food
   strong_match:
     - wet food, canned food, opened, kibble, tin, pouch + fridge, refrigerat*, store, storing, stay out, sit out, left out, go bad, go off, expire*
-    - open can, open tin, opened can, dry food + fridge, keep, store
+    - open can, open tin, opened can, dry food + fridge, store, keep fresh, keep for
   direct_answers:
     - asked: expire*, out of date, best before, past
       text: Don’t feed food that is well past its date or smells off. Fats turn rancid and vitamins fade.

@@ -49,6 +49,11 @@
     - how many times + feed*, fed, eat
     - leave, leaving, left + food, kibble, biscuits + out all day, down all day, all the time
   direct_answers:
+    - asked: same bowl, share a bowl, share food bowls, sharing a bowl
+      text: Give each pet its own bowl, in a separate spot. It prevents squabbles, and shows who is eating what.
+      selects_topic: true
+    - asked: before bed, late, what time, best time
+      text: The time of day matters little, as long as meals are regular. Leave a couple of hours before bed or hard exercise.
     - asked: free feed*, free fed, graze, leave _ out, leave _ down, left out
       text: Measured meals are better than a bowl that is always full, which often leads to weight gain.
     - asked: two cats, both cats, other cat, other dog, each other, one is + steal*, eats _ food, separate*, different food, on a diet
@@ -87,7 +92,10 @@
     - human food, people food + what, which + can, safe
     - how many + treats, dreamies, temptations, churu, dental sticks
     - fat off, fat from, fatty bits, the fat, gristle, drippings + steak, meat, roast, bacon, ham, chop, lamb, pork
+    - from the table, off the table, table food, from our plates + give, giving, feed*, bad, harmless
   direct_answers:
+    - asked: table, scraps, plate
+      text: Table scraps add calories and teach begging. Fatty ones can trigger pancreatitis, and some hold onion or other toxic foods.
     - asked: dog treat, dog biscuit, dogs treats
       text: One dog treat won’t harm a cat, but they lack what cats need and some contain ingredients that aren’t safe for cats, so use cat treats.
       when: {species: cat}
@@ -122,6 +130,16 @@
   strong_match:
     - water + overnight, at night, take away, limit, restrict*
   direct_answers:
+    - asked: bottled water, filtered water, distilled water, tap water
+      text: Tap water that is safe for you is fine for {name}. Bottled or filtered water isn’t needed.
+      selects_topic: true
+    - asked: fountain
+      text: A fountain encourages many pets to drink. Clean it at least weekly, and keep a bowl out too.
+    - asked: tap, faucet, sink, running
+      text: Many pets prefer fresh, moving water, and tap water is fine for them. A fountain often goes down well.
+    - asked: water + next to, beside, near + food, litter
+      text: Put water a little away from food, and well away from any litter box.
+      selects_topic: true
     - asked: more, encourage, barely, hardly, never, hydrat*
       text: Wet food is the easiest way to get more water in. Add a fountain or several fresh bowls around the home.
   openings:

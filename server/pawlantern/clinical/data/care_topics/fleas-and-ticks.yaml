@@ -1,6 +1,6 @@
 - id: flea-prevention
   match:
-    - flea and tick, flea and worm, spot on, pipette
+    - flea and tick, flea and worm, pipette
     - $flea, $parasite_product
     - $flea + $prevent, treatment, $frequency, winter, year round, indoor*, best, collar, recommend*, tablet, $young, $sign
   strong_match:
@@ -20,7 +20,7 @@
     - asked: winter, year round, all year
       text: Keep flea treatment going in winter, because fleas thrive in heated homes.
     - asked: $sign, check
-      text: Comb {name} over damp white paper. Black specks that turn red are flea dirt, even if you see no fleas.
+      text: To check, comb {name} over damp white paper. Black specks that turn red are flea dirt, even if you see no fleas.
     - asked: $parasite_product + vs, versus, difference, better, or + $parasite_product
       text: These products differ in which parasites they cover and for how long, so ask your vet which fits {name}’s risks.
       selects_topic: true
@@ -48,6 +48,10 @@
   strong_match:
     - $flea + still, again, not working, isnt working, didnt work, doesnt work, keep coming, another, reapply, get rid, getting rid, infest*, house, home, carpet, everywhere
     - $flea, $parasite_product + did nothing, isnt _ working, not _ working, crawling, redo, for good
+  direct_answers:
+    - asked: $flea + live, survive + without, empty, how long, carpet
+      text: Flea pupae can wait in carpets for months, even with no pet in the home.
+      selects_topic: true
   openings:
     - Seeing fleas after a treatment is common, because about 95% of them live in the home as eggs, larvae and pupae.
   facts:
@@ -64,6 +68,10 @@
     - $flea, tick + garlic, natural*, essential oil, tea tree, vinegar, diatomaceous, brewers yeast, coconut oil, home remed*, chemical free, lavender, herbal, dish soap, dawn, amber, ultrasonic
     - $flea, tick + garlic, tea tree, essential oil, coconut oil, vinegar + work, natural*, good, use, help, repel*, safe
     - diatomaceous
+  direct_answers:
+    - asked: $flea + dawn, dish soap, washing up liquid + kitten, puppy, bath*
+      text: A dish soap bath removes some fleas, but gives no lasting protection and can chill a young animal. Use a flea comb, and ask your vet for a product for {their} age.
+      selects_topic: true
   openings:
     - Natural remedies such as garlic, vinegar and essential oils don’t control fleas or ticks, and some are dangerous.
   facts:
@@ -102,7 +110,7 @@
       selects_topic: true
     - asked: bath*, swim*, wet, rain
       text: Avoid baths and swimming for about two days before and after a spot-on. Tablets aren’t affected by water.
-    - asked: $parasite_product, flea treatment + touch*, pet him, pet her, stroke, cuddle, kids, children, bed
+    - asked: $parasite_product, flea treatment + touch*, pet him, pet her, stroke, cuddle, kids, children, bed, go near, apart
       text: Don’t touch the spot until it is dry, usually within a day, and keep children and other pets away from it until then.
       selects_topic: true
   openings:
@@ -132,7 +140,7 @@
     - asked: head, mouthpart
       text: A leftover mouthpart usually works its way out. Don’t dig for it, and see your vet if the spot gets infected.
   openings:
-    - Remove a tick promptly, with fine tweezers or a tick tool.
+    - Remove a tick promptly. Twist it out with a tick hook, or pull straight up with fine tweezers.
   facts:
     - text: Most dogs exposed to Lyme bacteria never become ill. When they do, it usually affects the joints or kidneys.
       sources: [littman-2006-lyme-disease]
@@ -152,6 +160,11 @@
     - tick + skip, stop + winter, tablet, treatment
     - lyme, paralysis tick
   direct_answers:
+    - asked: winter, cold, frost
+      text: Ticks stay active on mild winter days, so prevention is best kept up all year.
+    - asked: tick + look like, looks like
+      text: A tick looks like a small brown or gray wart, from a pinhead to a pea in size, with legs where it meets the skin.
+      selects_topic: true
     - asked: anaplasm*, ehrlich*, lyme, 4 dx, snap test + positive
       text: A positive test shows exposure to a tick-borne infection, not always illness. A pet with no signs often needs no treatment, but your vet may check blood and urine.
       selects_topic: true
@@ -185,6 +198,10 @@
     - mange, mites
   strong_match:
     - ear mite
+    - mange, scabies, demodex
+  direct_answers:
+    - asked: mange + human, people, me, us, catch
+      text: Sarcoptic mange can give people a temporary itchy rash. Demodectic mange isn’t contagious.
   openings:
     - Mites cause intense itching and spread between pets, but other problems look much the same.
   facts:

@@ -4,6 +4,11 @@
     - nail, claw, dewclaw, toenail
     - trim*, cut, cutting, clip*, grind*, dremel + nail, claw, dewclaw, toenail
   direct_answers:
+    - asked: outside, outdoor*
+      text: Outdoor cats usually wear their claws down, and need them for climbing. Indoor and older cats need trims.
+      when: {species: cat}
+    - asked: sedat*, knock _ out
+      text: Don’t give a sedative unless your vet prescribes it. They can supply a safe one, or do the trim.
     - asked: dewclaw, dew claw + remov*, what are, for
       text: Dewclaws are a pet’s thumbs, and help with grip. They need removing only if loose or repeatedly injured, but do need trimming.
       selects_topic: true
@@ -37,7 +42,7 @@
     - asked: pluck* + ear
       text: Routine ear plucking isn’t recommended, since it inflames the canal. Do it only if your vet advises it.
       selects_topic: true
-    - asked: ear infection + recurr*, keeps, keep getting, again, always, $prevent, cause*
+    - asked: ear infection + recurr*, keeps, keep getting, again, always, $prevent, cause*, why
       text: Repeated ear infections usually have an underlying cause, most often an allergy. Ask your vet to look for it, and keep the ears dry.
       selects_topic: true
     - asked: ear, ears + vinegar, peroxide, olive oil, coconut oil, home remed*, witch hazel
@@ -102,7 +107,7 @@
     - anal gland, anal sac, scoot*, glands expressed, express _ glands
     - glands + done, emptied, squeez*, express*, empty, his, her
   openings:
-    - Anal glands normally empty on their own, so routine expressing isn’t needed unless they cause trouble.
+    - Scooting usually means full or irritated anal glands. They normally empty on their own, so routine expressing isn’t needed unless they cause trouble.
   facts:
     - text: Problems are common in dogs and rare in cats. Diarrhea and skin problems raise the risk.
       sources: [corbee-2022-anal-sac-disease]

@@ -57,7 +57,10 @@
     - mopping, floor cleaner, exterminator, to paint + ok, safe, walk, precaution, pet
   strong_match:
     - bleach, disinfectant, dettol, lysol, zoflora + clean*, mop*
+    - garden, yard, shed + dangers, hazards, check* for, proof*, make _ safe
   direct_answers:
+    - asked: garden, yard, shed
+      text: In a garden, check for toxic plants and bulbs, mushrooms, compost, slug and rodent bait, open water and gaps in the fence.
     - asked: poison, bait + mice, mouse, rat, rats, rodent + safe, use, put, friendly
       text: No rodent bait is safe around pets, and a poisoned rodent is a danger too. Use enclosed traps, and seal entry holes.
       selects_topic: true

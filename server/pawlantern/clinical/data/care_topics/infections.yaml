@@ -77,7 +77,15 @@
     - can i catch, can humans, can people, can we catch, can kids catch, can i get _ from, give me worms, contagious to humans, contagious to people, pass _ to humans, spread to humans, zoono*, lick* my face, mouth is cleaner, sleep in my bed, sleep on my bed, sleep in our bed
     - kid, child, children, toddler, baby, son, daughter, we, i + catch, get, pick up + worm, parasite, anything, sick + from, off
     - im, i am, husband, wife, mum, mom, dad + chemo, chemotherapy + safe, keep, around, rehome, risk
+    - $stool + dangerous, harmful, risk*, make _ ill, blind + $baby, people, human
   direct_answers:
+    - asked: lyme + can i, can we, can people, can humans, from my, from the dog, from him, from her
+      text: You can’t catch Lyme disease directly from a pet, but the same ticks can bite you, so check yourself too.
+      selects_topic: true
+    - asked: $stool
+      text: Stools can carry roundworm eggs and bacteria that infect people, above all young children.
+    - asked: mouth is cleaner, mouth cleaner, mouths are cleaner
+      text: A pet’s mouth isn’t cleaner than ours. It carries different bacteria, some of which can infect people.
     - asked: threadworm, pinworm, head lice, nits, headlice
       text: Threadworms (pinworms) and head lice live only on people. Pets don’t catch or spread them, so {name} needs no treatment. Ask a pharmacist about treating the family.
       selects_topic: true
@@ -140,7 +148,7 @@
     - cat poo*, litter + pregnan*, conceive, expecting
     - expecting a baby, conceive + rehome, risk, give up, rid
   openings:
-    - There is no need to give up a cat because of pregnancy or toxoplasmosis. Undercooked meat and soil are more common sources.
+    - Cats can pass on toxoplasmosis in their stool, but there is no need to give one up, even in pregnancy. Undercooked meat and soil are more common sources.
   facts:
     - text: A cat is a risk only while shedding the parasite, usually for 3 to 10 days once in its life.
       sources: [hartmann-2013-toxoplasma]

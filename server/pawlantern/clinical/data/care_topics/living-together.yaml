@@ -11,7 +11,11 @@
     - second cat, another cat, second dog, another dog, a companion, a playmate + get, getting, adopt*, should, need, bring*
     - bring*, get* + puppy, kitten + with a cat, with a dog, have a cat, have a dog, already have
     - getting a puppy, getting a kitten, getting a dog, getting a cat + the cat, the dog, my cat, my dog, our cat, our dog
+    - puppy, pup, kitten + old dog, older dog, senior dog, old cat, older cat, senior cat + get, getting, fair, add
   direct_answers:
+    - asked: $old + puppy, pup
+      text: An older dog may find a puppy exhausting. Give the older one a puppy-free retreat, and keep play short.
+      when: {species: dog}
     - asked: should, good idea, lonely, need, would + friend, companion, company, second, another, buddy
       text: A second dog isn’t always the answer to loneliness or behavior problems. It works best if {name} enjoys other dogs, and you have time and money for both.
       when: {species: dog}
@@ -98,6 +102,7 @@
 - id: grieving-pets
   strong_match:
     - other dog died, other cat died, brother died, sister died, companion died, passed away, grieve, grieving, mourn*  + depress*, sad, miss*, grie*, mourn*, looking for, lonely, dogs, cats
+    - other dog, other cat + after + dies, died, death, passes, put to sleep
   openings:
     - I’m sorry for your loss. Pets can be quieter, clingier or off their food for some weeks after a companion dies.
   steps:
@@ -127,6 +132,7 @@
     - kid, child, children, toddler, son, daughter + hug*, pull*, climb*, grab*, ride*, bother*, pester*, chas*
     - sleep*, crib, cot, alone + newborn, baby, toddler, infant + $pet
     - introduc*, prepare + baby, newborn, toddler, kids, children + our, my, new, the
+    - suffocat*, smother* + baby, newborn
   direct_answers:
     - asked: crib, cot, smother*, suffocat*, steal* _ breath, bassinet
       text: Keep {name} out of the room where a baby sleeps, since a warm cat could settle against the face.

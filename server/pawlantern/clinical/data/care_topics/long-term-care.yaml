@@ -2,6 +2,8 @@
   strong_match:
     - diabet*, blood sugar, high glucose, blood glucose
   direct_answers:
+    - asked: cause*, get diabetes, $prevent
+      text: Treats and sugar don’t cause diabetes directly, but extra weight raises the risk, above all in cats. Genes, pancreatitis and steroids also play a part.
     - asked: hypo, hypoglyc*, low blood sugar, sugar drop*, too much insulin
       text: Low blood sugar shows as weakness, wobbliness, trembling or seizures. Rub honey or syrup on the gums, give no more insulin and call a vet at once.
       selects_topic: true
@@ -68,7 +70,10 @@
     - stiff*, joints, joint pain
   strong_match:
     - arthrit*, osteoarthritis, librela, solensia
+    - $old, old girl, old boy + stairs, into the car, onto the bed + help
   direct_answers:
+    - asked: stairs, into the car
+      text: Use a ramp or a support harness, add non-slip treads, and block stairs when you can’t help.
     - asked: slip*, slid* + floor, laminate, tile, hardwood
       text: Rugs or non-slip runners help most, along with short nails and trimmed fur between the pads. Slipping often means sore joints or weakness.
       selects_topic: true
@@ -106,6 +111,8 @@
     - murmur, heart disease, heart failure, cardiomyopathy, hcm, mitral, enlarged heart, heart problem
     - chf, congestive, echocardiogram, heart scan
   direct_answers:
+    - asked: mitral, mvd, mmvd
+      text: In mitral valve disease, a heart valve leaks. Medicine started once the heart enlarges can delay heart failure.
     - asked: walk*, exercis*, play*
       text: Gentle exercise at {name}’s own pace is usually fine. Avoid heat and hard exertion, stop if {they} tires or coughs, and ask your vet about limits.
     - asked: grade

@@ -107,6 +107,8 @@
     - anesthe*, anaesthe*, put under, go under, going under, sedation
     - fast*, eat, food + before surgery, before _ operation, before _ spay*, before _ neuter*
     - pre op, morning of _ op, morning of _ surgery, night before _ surgery, night before _ op, night before _ spay
+    - operat*, surgery + too old, year old, his age, her age, $old + worth, risk*, safe, should, fair
+    - what happens, what to expect + day of + $neuter, surgery, op, operation
   direct_answers:
     - asked: old, older, senior, age, too old
       text: Age alone is no reason to avoid anesthesia. With an exam, blood tests and good monitoring, the risk for a healthy older pet is low.
@@ -129,11 +131,13 @@
   strong_match:
     - dog wormer, dogs wormer, dog dewormer, dogs dewormer, cat wormer, cats wormer, dogs medicine, dogs medication, dogs tablets, dogs pills, dogs meds, cats medicine, cats medication, cats tablets, dog painkiller, cat flea treatment on + give, use, put, split, share
     - dogs wormer, dog painkiller, cats drops, other dogs, other cats + have, give, use, ok + $medicine, wormer, painkiller, drops
+    - cat flea, cats flea, cat spot on + on my dog, on the dog, on a dog, for my dog
+    - cat flea, cats flea + on my dog, on the dog, on a dog, for my dog + use, put
   openings:
     - Don’t share medicines between pets, and especially not between dogs and cats.
   facts:
     - Ingredients and strengths differ, and cats can’t break down many drugs that dogs can.
-    - text: Even veterinary anti-inflammatories cause poisonings.
+    - text: Even a medicine made for pets, such as an anti-inflammatory, can poison them.
       sources: [khan-2012-nsaids]
   steps:
     - call: Ask your vet for a product made for {name}’s species and weight.

@@ -113,6 +113,7 @@
     - $neuter + hump*, mount*, roam*
     - $neuter + calm*, personality, behavio*, fat, gain weight, weight gain, aggress*, change
     - $neuter + chill*, mellow*, lazy, settle
+    - been done, hes done, shes done, being done + fat, weight, calm*, change
   direct_answers:
     - asked: fat, weight
       text: Neutering lowers calorie needs, so pets gain weight unless you feed less.
@@ -140,15 +141,18 @@
     - incision + healing, look like
     - the cone, a cone, his cone, her cone, cone on, cone off, cone of shame, buster collar, elizabethan, recovery suit, stitches
   direct_answers:
+    - asked: walk*, run*, jump*, exercis*, stairs, play*
+      text: Keep {name} quiet for 10 to 14 days, then build up activity once your vet has checked the wound.
+      when: {species: dog}
+    - asked: balls, sac, scrotum + still + after + $neuter
+      text: The scrotum is left in place, and often looks full for a week or two before it shrinks. Call your vet if it is large, hot or painful.
+      selects_topic: true
     - asked: hates, alternative, instead, onesie, suit, donut, inflatable
       text: A recovery suit or inflatable collar can replace the cone, as long as {name} can’t reach the wound.
     - asked: bath*, swim*, wet
       text: Keep the wound dry, with no baths or swimming, for 10 to 14 days or until your vet has checked it.
     - asked: look like, healing, normal + incision, wound, scar, stitches
       text: A healing wound is closed and dry, with at most slight pinkness and swelling that fades day by day.
-    - asked: walk*, run*, jump*, exercis*, stairs, play*
-      text: Allow only short leash walks, with no running, jumping or rough play, for 10 to 14 days.
-      when: {species: dog}
     - asked: cone, collar
       text: Keep the cone on for the full 10 to 14 days, including at night, unless your vet says otherwise.
   openings:

@@ -6,6 +6,8 @@
     - a season, season last, heat last, a heat, seasons last, heats last + how long, $frequency, when, weeks
     - is this heat, is that heat, is it heat
   direct_answers:
+    - asked: mood*, clingy, grumpy, behavio*
+      text: Hormones often make her clingy, restless or off her food around a heat. That is normal if she is otherwise well.
     - asked: fertile, when can she get, most likely
       text: She is most fertile in the second week, often as the bleeding lightens, so keep her from males for the whole heat.
       when: {species: dog}
@@ -57,6 +59,9 @@
     - pregnant + feed, food, eat
     - nursing, lactating, feeding _ kittens, feeding _ puppies + mum, mom, mother, she, her + feed, food, eat
   direct_answers:
+    - asked: how many + puppies, pups, kittens + litter, have, having
+      text: Cats average about four kittens, and dogs from two or three puppies in small breeds to eight or more in large ones. An X-ray in the last week gives the best count.
+      selects_topic: true
     - asked: morning after, mismat*, accidental* mat*, got to her, got at her, unwanted pregnancy, abort*, terminate
       text: Call your vet in the next day or two. Injections or spaying can end an unplanned pregnancy. Never give a human morning-after pill.
       selects_topic: true

@@ -32,6 +32,13 @@
   strong_match:
     - dish soap, dawn, washing up liquid, baby shampoo, human shampoo, my shampoo + wash, bath*, use
   direct_answers:
+    - asked: hairdryer, hair dryer, blow dry*
+      text: A hair dryer is fine on a cool or low setting, kept moving and away from the face. Towel dry instead if {name} is frightened.
+      selects_topic: true
+    - asked: dog shampoo, dogs shampoo, puppy shampoo
+      text: Don’t use dog shampoo on a cat. Some contain permethrin or essential oils, which are toxic to cats.
+      when: {species: cat}
+      selects_topic: true
     - asked: first bath, old enough, what age, how old, when can
       text: Wait until at least 8 weeks old. Use a mild puppy or kitten shampoo, and keep {name} warm until fully dry.
       when: {under_age_months: 12}

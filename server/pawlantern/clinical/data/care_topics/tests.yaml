@@ -2,6 +2,8 @@
   match:
     - blood test, blood work, bloodwork, bloods, blood panel, cbc, lab result, urinalysis, urine test
     - senior panel, wellness panel, senior screen*
+  strong_match:
+    - $frequency + bloods, blood test, bloodwork, blood work
   direct_answers:
     - asked: fast*, eat, food, breakfast
       text: Many clinics ask for 8 to 12 hours without food, with water allowed. Check first, above all for a young or diabetic pet.

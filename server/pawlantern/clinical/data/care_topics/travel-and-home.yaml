@@ -8,6 +8,7 @@
     - car sick*, carsick*, motion sick*, travel sick*
     - sick, puke*, vomit*, throw* up, drool*, nause* + in the car, car ride, journey, travel*
     - front seat, passenger seat, truck bed, back of _ truck, back of _ pickup
+    - without a carrier, loose + car
   direct_answers:
     - asked: front seat, passenger seat, on my lap, truck bed, pickup
       text: Don’t let {name} ride on a lap, in front of an airbag or in an open truck bed. Secure {them} in the back.
@@ -65,11 +66,12 @@
 - id: carrier-and-vet-visits
   strong_match:
     - into the box, in the box, into the basket, in the basket, into the cage, into the crate + vet
-    - carrier, cat basket
     - scared, hates, afraid, terrified, stress*, nervous, anxious, fear + the vet, the vets, vet visit
     - vet trip, vet visit, appointment + stress*, calm*, easier, hate*
     - vet + less scary, less stressful, less traumatic, freaks out at, panics at
     - vet, vets + be ok with, used to, ok at, okay at, calm at, less scared, less afraid
+    - calm*, sedat*, relax* + for the vet, before the vet, at the vet
+    - carrier, cat basket
   openings:
     - Make the carrier and the clinic predict good things, a little at a time.
   facts:
@@ -119,7 +121,10 @@
     - work full time, full time job, at work all day, work all day, long hours, 9 to 5, 9 5 + dog, cat, puppy, kitten, cruel, fair, him, her
     - going away, go away, on holiday, on vacation, out of town, away for + leave, alone, feeder, extra food, sitter
     - $away + $alone, feeder, leave him, leave her, leave the cat, cat be ok, lots of food
+    - radio, tv, music + left with, leave _ on, when im out, while im out
   direct_answers:
+    - asked: radio, tv, music
+      text: Quiet radio or music does no harm, and can mask outside noise, but it doesn’t replace company.
     - asked: $away, how long, days, hours, all day
       text: A young kitten should be left for only a few hours, and not overnight. From about 6 months, a working day is usually fine.
       when: {species: cat, under_age_months: 12}
@@ -185,7 +190,11 @@
     - first few nights, first few days
   strong_match:
     - picking him up, picking her up, pick him up, pick her up, collecting him, collecting her, comes home, coming home, arrives + need, ready, prepare, buy
+    - keep + new cat, new kitten + in, inside, indoors
   direct_answers:
+    - asked: how long + keep
+      text: Keep a new cat indoors for at least three to four weeks, and a kitten until neutered and vaccinated.
+      when: {species: cat}
     - asked: 3 3 3, three three three
       text: "The 3-3-3 rule is a rough guide for rescues: about three days to unwind, three weeks to learn the routine and three months to feel at home."
       selects_topic: true
@@ -244,5 +253,5 @@
       when: {species: dog}
   steps:
     - do: Buy early, since existing conditions are excluded. Compare lifetime cover, limits, deductibles (excess), waiting periods and dental cover.
-    - do: Prices vary a lot by area, so ask for a written estimate. Charities, vet schools and payment plans can help.
     - do: Routine care usually isn’t covered, and premiums rise with age.
+    - do: Charities, vet schools and payment plans can help. Prices vary by area, so ask for a written estimate.

@@ -76,6 +76,11 @@
     - $vaccine + go outside, go out, walk, walks, on the ground, meet other dogs
     - fully vaccinated, second vacc*, second jab, one jab, first jab, his shots, her shots, his jabs, her jabs + meet, walk*, out, outside, garden, yard, park
     - $young + take _ out, go outside, go out, dog park + when, safe, yet
+    - $vaccine + how long until, how long before, how long after, how soon + walk, out, outside
+    - if i carry, carry him, carry her, carrying him, carrying her + cafe, pub, shop, town, $vaccine
+  direct_answers:
+    - asked: carry*
+      text: Carrying {name} out is safe before the vaccines are finished, and good for socialization. Keep {them} off the ground and away from unknown dogs.
   openings:
     - Wait for walks in public until your vet says the vaccines have taken effect, usually one to two weeks after the last puppy dose.
   facts:
@@ -93,6 +98,9 @@
   strong_match:
     - indoor*, inside only, never goes out*, doesnt go out*, house cat, stays inside + $vaccine, rabies
     - inside cat, never leaves, stays in, apartment cat, doesnt meet + $vaccine, rabies
+  direct_answers:
+    - asked: felv, leukemia, leukaemia
+      text: The FeLV vaccine is advised for all kittens. An indoor adult that meets no other cats can usually stop it.
   openings:
     - Indoor cats still need their core vaccines.
   facts:
@@ -108,6 +116,9 @@
   strong_match:
     - $vaccine + side effect, reaction, react, safe, risk*, dangerous, sleepy, tired, sore, autism, cancer, expect after, normal after
   direct_answers:
+    - asked: cancer, sarcoma, tumo*
+      text: Cats can get a tumor at an injection site, but it is rare, and far less likely than the diseases that vaccines prevent.
+      when: {species: cat}
     - asked: lump, bump + $vaccine, injection site
       text: A small, firm lump at the site is common, and should shrink within a few weeks. See your vet if it grows, is over 2 cm, or is still there after a month.
       selects_topic: true
@@ -178,7 +189,7 @@
   direct_answers:
     - asked: still, even though, despite, anyway + $vaccine
       text: Vaccinated dogs can still catch it, since many germs cause it, but they are usually less ill.
-    - asked: how long, contagious, isolate
+    - asked: contagious, isolate, away from, other dogs
       text: Keep {name} away from other dogs while coughing and for one to two weeks after.
     - asked: need, necessary, worth, should + $vaccine, bordetella, thing
       text: The kennel cough vaccine is advised for dogs that board, go to daycare or groomers, or mix with many other dogs.

@@ -6,7 +6,14 @@
     - too big, too small + $pet
     - overweight, over weight, too fat, fat, obese, chubby, chonky, underweight, too thin, too skinny, skinny, ideal weight, healthy weight, right weight, normal weight, good weight, body condition, should _ weigh, too heavy
     - chunky, chonk, big boned, podgy, tubby, plump, porky, healthy size
+  strong_match:
+    - $frequency + weigh
   direct_answers:
+    - asked: $frequency + weigh
+      text: Weigh an adult about once a month, and tell your vet about an unplanned change of more than 5%.
+    - asked: indoor*
+      text: Indoor cats gain weight easily, so measure meals and add daily play.
+      when: {species: cat}
     - asked: weigh + at home, how do i, how can i, how to, scales + my, him, her, a
       text: Weigh yourself holding {name}, then subtract your own weight. Baby scales are more accurate for a small pet, and most clinics let you use theirs.
       selects_topic: true
@@ -58,6 +65,8 @@
       sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}
     - avoid: Cut out table scraps and free feeding. A weight-loss food is safer than a big cut in portions.
+    - do: Swap treats for carrot or green beans, and build up exercise gradually.
+      when: {species: dog}
 
 - id: growth
   match:
@@ -66,6 +75,14 @@
   strong_match:
     - $young + should _ weigh, weigh
     - $young + gain, put on + week, month, how much
+  direct_answers:
+    - asked: ears + stand up, go up, prick up, floppy + when, will
+      text: In upright-eared breeds, the ears usually stand by about 4 to 7 months, and often flop during teething. Don’t tape them without your vet’s advice.
+      selects_topic: true
+    - asked: cock* _ leg, lift* _ leg + when, start, age, still squat*
+      text: Most males start lifting a leg at 6 to 12 months, and some never do. Both are normal.
+      when: {species: dog}
+      selects_topic: true
   openings:
     - text: Small dogs finish growing at about 9 to 12 months, medium ones by 15 months, and large and giant breeds at 18 to 24 months.
       when: {species: dog}

@@ -86,9 +86,9 @@
       when: {species: cat}
   steps:
     - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old.
-    - call: If a dose is late, tell your vet, and don’t double up.
     - do: Test before starting an adult dog on it, and then yearly.
       when: {species: dog}
+    - call: After a missed dose, tell your vet, without doubling up.
 
 - id: lungworm
   strong_match:

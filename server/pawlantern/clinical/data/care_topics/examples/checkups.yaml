@@ -55,3 +55,8 @@
     - what does healthy poo look like
     - how often should a cat pee
     - is three poos a day normal
+
+- topic: home-checks
+  questions:
+    - what should I look for when I check him over
+    - how do I do a health check at home

@@ -121,6 +121,10 @@
     - she's scared of men
     - my cat hides from visitors
     - natural ways to calm an anxious dog
+    - how do I get a shy cat to trust me
+    - he's scared of strangers
+    - how do I build her confidence
+    - he's jealous of my partner
 
 - topic: dog-parks
   questions:

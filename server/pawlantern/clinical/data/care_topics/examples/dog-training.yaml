@@ -10,6 +10,7 @@
     - how do I start training him
     - do treats work better than telling off
     - is a prong collar ok
+    - how do I get him to sleep in his own bed
 
 - topic: leash-pulling
   questions:
@@ -146,3 +147,10 @@
     - what type of muzzle is best
     - can he drink with a muzzle on
     - how long can she wear a muzzle
+
+- topic: reluctant-walking
+  questions:
+    - he refuses to walk and sits down
+    - puppy plants herself on walks
+    - she won't go out in the rain
+    - should I let him sniff on walks

@@ -109,3 +109,11 @@
     - why is string dangerous for cats
     - how long do things take to pass through a dog
     - are hair ties a hazard
+
+- topic: injury-first-aid
+  questions:
+    - what do I do if he's hit by a car
+    - how do I move an injured dog
+    - how can I tell a sprain from a break
+    - first aid for a burn
+    - what should I do after a dog bite

@@ -12,6 +12,8 @@
     - is bakers bad
     - is the farmers dog worth it
     - what does complementary food mean
+    - how do I read a pet food label
+    - what does meat meal mean
 
 - topic: changing-food
   questions:

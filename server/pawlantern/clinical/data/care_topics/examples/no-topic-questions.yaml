@@ -23,6 +23,7 @@
     - what is wobbler syndrome
     - can dogs have autism
     - how do I become a vet nurse
+    - how do I become a groomer
     - what is a splenectomy
     - why do cats have rough tongues
     - how many teeth does a dog have
