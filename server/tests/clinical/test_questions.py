@@ -49,6 +49,8 @@ def list_topic_answers():
         ("she's wrecking the sofa, should I get her declawed", Species.CAT, "declawing"),
         ("when should he be neutered", Species.DOG, "neutering-dogs"),
         ("when should he be neutered", Species.CAT, "neutering-cats"),
+        ("are laser pointers cruel", Species.CAT, "cat-enrichment"),
+        ("are laser pointers cruel", Species.DOG, "toy-safety"),
         ("WHAT JABS DOES SHE NEED", Species.CAT, "vaccine-schedule"),
     ],
 )

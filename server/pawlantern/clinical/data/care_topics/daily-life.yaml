@@ -131,7 +131,8 @@
 
 - id: toy-safety
   match:
-    - toy, rope, squeak*, plush*, kong + safe*, danger*, ok, harm*, hazard, swallow*
+    - toy, rope, squeak*, plush* + safe*, danger*, ok, harm*, hazard, swallow*
+    - kong + safe, hazard, swallow*, size
   strong_match:
     - rope toy
   direct_answers:

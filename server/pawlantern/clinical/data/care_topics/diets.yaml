@@ -142,6 +142,9 @@
   strong_match:
     - what cant _ eat, what shouldnt _ eat, foods _ avoid, foods _ toxic, foods _ poisonous
     - food, leftovers + toxic, poisonous, dangerous, keep away + what, which, list
+  direct_answers:
+    - asked: christmas, xmas, thanksgiving
+      text: Keep away chocolate, anything with raisins (mince pies, Christmas pudding), onion stuffing and gravy, cooked bones and alcohol.
   openings:
     - A handful of everyday foods are truly dangerous.
   facts:

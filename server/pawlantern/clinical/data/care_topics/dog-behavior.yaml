@@ -54,6 +54,7 @@
     - aggress*, growl*, snaps, snapped, snapping, snap at, reactive, reactivity, lunge*, lunging, snarl*, bit someone
   strong_match:
     - resource guard*, guards, guarding, food aggress*, possessive
+    - growl*, snap*, snarl* + bowl, his food, her food, eating + near, take, touch
   direct_answers:
     - asked: breed + aggressive, dangerous, vicious
       text: Breed says little about an individual dog. Genes, early experience, health and training all shape behavior.

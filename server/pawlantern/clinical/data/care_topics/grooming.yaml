@@ -106,8 +106,11 @@
     - drag* _ bum, drag* _ butt, drag* _ bottom, drag* _ rear
     - anal gland, anal sac, scoot*, glands expressed, express _ glands
     - glands + done, emptied, squeez*, express*, empty, his, her
+  direct_answers:
+    - asked: scoot*, drag*
+      text: Scooting usually means full or irritated anal glands, and sometimes worms or itchy skin.
   openings:
-    - Scooting usually means full or irritated anal glands. They normally empty on their own, so routine expressing isn’t needed unless they cause trouble.
+    - Anal glands normally empty on their own, so routine expressing isn’t needed unless they cause trouble.
   facts:
     - text: Problems are common in dogs and rare in cats. Diarrhea and skin problems raise the risk.
       sources: [corbee-2022-anal-sac-disease]

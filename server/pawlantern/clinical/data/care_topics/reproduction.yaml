@@ -56,8 +56,8 @@
     - pregnan*, gestation, whelp*, first litter, give birth, giving birth, in labor, in labour, mated, mating
     - shes expecting, signs of labor, signs of labour, the birth
   strong_match:
-    - pregnant + feed, food, eat
-    - nursing, lactating, feeding _ kittens, feeding _ puppies + mum, mom, mother, she, her + feed, food, eat
+    - pregnant + feed*, food, eat*
+    - nursing, lactating, feeding _ kittens, feeding _ puppies + mum, mom, mother, she, her + feed*, food, eat*
   direct_answers:
     - asked: how many + puppies, pups, kittens + litter, have, having
       text: Cats average about four kittens, and dogs from two or three puppies in small breeds to eight or more in large ones. An X-ray in the last week gives the best count.
@@ -73,7 +73,7 @@
       text: Set up a warm, quiet box two weeks ahead, with clean towels, scales, milk replacer and your emergency vet’s number.
     - asked: how long, how many weeks, how many days, gestation
       text: Pregnancy lasts about nine weeks, or 63 to 65 days.
-    - asked: feed, food, eat
+    - asked: feed*, food, eat*
       text: Feed a complete puppy or kitten food, and more of it in late pregnancy and while she nurses.
   openings:
     - A vet can confirm a pregnancy by ultrasound from about four weeks into the nine.

@@ -12,7 +12,7 @@
     - too warm, too hot, how hot, what temp* + $walk, walkies, outside, out
   direct_answers:
     - asked: too hot, how hot, walk*
-      text: Flat-faced dogs like {name} can overheat even on a mildly warm day, so walk only when it is cool.
+      text: A flat-faced dog can overheat even on a mildly warm day, so walk only when it is cool.
       when: {species: dog, breed_groups: [flat-faced]}
     - asked: ice bath, wet towel, cold water + cool*, overheat*, heatstroke, hot
       text: Cold water is safe and best for cooling an overheated dog. Pour it over the body and fan, rather than covering {them} with a wet towel.
