@@ -85,9 +85,10 @@ class LiveConversation:
         turn = compose_turn(OwnerMessage(text, is_symptom_check=True), self.context, state)
         if LOOK_REQUEST.fullmatch(text):
             return Turn(Answer(DESCRIPTION_REQUEST))
-        if is_urgent(turn) or self._question is None:
+        if self._question is None:
             return turn
-        label = match_spoken_option(text, _list_labels(self._question.answer.follow_up))
+        labels = [] if is_urgent(turn) else _list_labels(self._question.answer.follow_up)
+        label = match_spoken_option(text, labels)
         if label == SOMETHING_NEW:
             return ask_for_description(Dialog(), self.context.patient)
         report = self._recent_report

@@ -32,7 +32,9 @@ def find_object_indexes(reading: Reading, verb: Match) -> Iterator[int]:
     """Yield the indexes of the tokens that name the object of `verb`."""
     start = verb[-1] + 1
     for index, token in enumerate(reading.tokens[start : start + MAX_OBJECT_LENGTH], start):
-        if token.clause != reading.tokens[verb[-1]].clause or token.word in WORDS_AFTER_OBJECT:
+        # A preposition right after the verb opens the object, as in "drank from the bucket".
+        ends_object = index > start and token.word in WORDS_AFTER_OBJECT
+        if ends_object or token.clause != reading.tokens[verb[-1]].clause:
             return
         yield index
 

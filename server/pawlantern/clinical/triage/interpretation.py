@@ -27,6 +27,7 @@ from pawlantern.clinical.triage.subject import (
     opens_with_death,
 )
 from pawlantern.clinical.triage.thresholds import (
+    BEREAVEMENT_PROBABILITY,
     CLEARLY_NO_SYMPTOM_PROBABILITY,
     MAX_FOREIGN_WORD_SHARE,
     MAX_UNDOUBTED_KEYWORD_WORD_COUNT,
@@ -88,7 +89,7 @@ class Interpretation:
     def is_about_dead_pet(self) -> bool:
         return (
             opens_with_death(self.reading)
-            and self.prediction.level_probabilities["none"] >= self.thresholds.bereavement
+            and self.prediction.level_probabilities["none"] >= BEREAVEMENT_PROBABILITY
         )
 
     @cached_property

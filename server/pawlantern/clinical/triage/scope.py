@@ -28,6 +28,7 @@ class ScopeResolver:
         self._fillers = self._collect_indexes("DENIAL_FILLER")
         self._denials = self._find_denials()
         self._past_clauses = self._find_past_clauses()
+        self._resumed_present = self._find_resumed_present()
         self._hypotheticals = self._find_hypotheticals()
 
     def get_scope(self, match: Match) -> Scope:
@@ -38,7 +39,8 @@ class ScopeResolver:
             return Scope.DENIED
         if match[0] in self._hypotheticals:
             return Scope.HYPOTHETICAL
-        if self._tokens[match[-1]].clause in self._past_clauses:
+        is_dated = self._tokens[match[-1]].clause in self._past_clauses
+        if is_dated and match[-1] not in self._resumed_present:
             return Scope.PAST
         return Scope.AFFIRMED
 
@@ -104,6 +106,21 @@ class ScopeResolver:
                 if is_past:
                     past_clauses.add(clause)
         return past_clauses
+
+    def _find_resumed_present(self) -> set[int]:
+        """Find the tokens from a present-tense verb on, as in "one died and a third is gasping"."""
+        past_cues = self._collect_indexes("DISTANT_PAST")
+        verbs = self._collect_indexes("PRESENT_VERB")
+        indexes = set()
+        dated_clause = present_clause = None
+        for index, token in enumerate(self._tokens):
+            if index in past_cues:
+                dated_clause, present_clause = token.clause, None
+            elif index in verbs and token.clause == dated_clause:
+                present_clause = token.clause
+            if token.clause == present_clause:
+                indexes.add(index)
+        return indexes
 
     def _find_hypotheticals(self) -> set[int]:
         """Find the tokens that follow a cue such as "in case" or "can dogs" in its clause."""

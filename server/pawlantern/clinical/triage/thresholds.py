@@ -15,17 +15,14 @@ class Thresholds:
     doubt: float
     # The SVM margin under which the best "soon" complaint is no better than a guess.
     complaint_score: float
-    # From this probability of "no symptom", a message that opens with a death has no patient.
-    bereavement: float
 
 
 MESSAGE_THRESHOLDS = Thresholds(
-    caution=0.08,
+    caution=0.05,
     suspicion=0.15,
     vague_suspicion=0.3,
     doubt=0.15,
     complaint_score=-0.75,
-    bereavement=0.5,
 )
 POST_THRESHOLDS = Thresholds(
     caution=0.2,
@@ -33,7 +30,6 @@ POST_THRESHOLDS = Thresholds(
     vague_suspicion=0.8,
     doubt=0.12,
     complaint_score=-0.87,
-    bereavement=0.4,
 )
 MIN_EMERGENCY_COMPLAINT_SCORE = -0.75
 # The word count from which a message is judged as a post, whose probabilities are less reliable.
@@ -54,4 +50,6 @@ PROBABLY_NO_SYMPTOM_PROBABILITY = 0.5
 CLEARLY_NO_SYMPTOM_PROBABILITY = 0.8
 # The same in Symptom Check, where the owner has already said that something is wrong.
 SYMPTOM_CHECK_NO_SYMPTOM_PROBABILITY = 0.97
+# From this one, a message that opens with a death has no patient.
+BEREAVEMENT_PROBABILITY = 0.6
 PLAIN_QUESTION_PROBABILITY = 0.95

@@ -12,8 +12,9 @@ def is_unfamiliar(text):
     return names_unfamiliar_object(read_text(text, Patient(species=Species.DOG)), HARMLESS_WORDS)
 
 
-def test_object_outside_the_harmless_words_is_unfamiliar():
-    assert is_unfamiliar("she ate some of a figurine")
+@pytest.mark.parametrize("text", ["she ate some of a figurine", "she drank from a carboy"])
+def test_object_outside_the_harmless_words_is_unfamiliar(text):
+    assert is_unfamiliar(text)
 
 
 @pytest.mark.parametrize(

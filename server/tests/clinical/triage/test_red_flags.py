@@ -31,6 +31,9 @@ EMERGENCY = TriageLevel.EMERGENCY
         ("ate ratbait", "toxin-chemical"),
         ("covered in bruises out of nowhere", "severe-bleeding"),
         ("she was hit by a car", "major-trauma"),
+        ("one of the litter died and a second is gasping", "breathing-difficulty"),
+        ("there is a rip in her side and it won't stop bleeding", "severe-bleeding"),
+        ("she drank some drain unblocker", "toxin-chemical"),
     ],
 )
 def test_red_flag_is_an_emergency_with_its_own_first_aid(chat, text, complaint):

@@ -179,7 +179,9 @@
     rat/mouse/mice/slug/snail/weed/roach/gopher/mole bait/killer/pellets/blocks, bait station/block*,
     toxic/poisonous plant/mushroom/berries/substance/flower*,
     toadstool*, wild mushroom*,
-    radiator fluid, hair dye/bleach/developer, horse/sheep/cattle wormer/dewormer/paste/drench, rat/mouse cubes
+    radiator/brake/lighter/washer fluid, unblocker/descaler/degreaser/solvent/disinfectant/fungicide,
+    drain/oven/toilet/floor/carpet cleaner/opener, paint/varnish/polish stripper/thinner/remover,
+    hair dye/bleach/developer, horse/sheep/cattle wormer/dewormer/paste/drench, rat/mouse cubes
 - name: DANGEROUS_OBJECT
   patterns: >-
     battery/batteries/magnet/magnets/needle/needles/razor/razors/fishhook/skewer/skewers/toothpick*,

@@ -3,7 +3,7 @@
 - name: VOMITING
   patterns: >-
     vomit*/puk*/barf*/spew*/regurgitat*/upchuck*, throw/throws/threw/thrown/throwing/sicked/chucked up,
-    been/being/be sick, brought/bringing/brings .. up/back, keep/keeping anything/nothing/food/water down
+    been/being/be sick, his/her/the sick is/was/smells/smelled/looks/looked/had/has, brought/bringing/brings .. up/back, keep/keeping anything/nothing/food/water down
 - name: RETCHING
   patterns: >-
     retch*/wretch*/gagging/heaving/heaves, trying/tries/tried/attempting to vomit/puke,
@@ -22,7 +22,7 @@
     REFUSING/UNABLE eat/eating/eaten/ate/food, not been/had eating/food, off THEIR? food/dinner,
     REFUSING touch/touched/touching .. food/dinner/breakfast/tea/kibble/meal*, no/lost/poor THEIR? appetite,
     no food, no/not interest/interested in food/eating, eaten nothing, loss of appetite,
-    nothing eaten, hardly/barely eaten/eating/eats/ate, turning/turns/turned THEIR nose up,
+    not seen him/her eat, not .. take/taken a bite, nothing eaten, hardly/barely eaten/eating/eats/ate, turning/turns/turned THEIR nose up,
     REFUSING THEIR dinner/breakfast/food/meals
 - name: LETHARGIC
   patterns: >-
@@ -148,7 +148,7 @@
 - name: YOUNG_ANIMAL
   patterns: COUNT week*/wk/wks old, 1/2/3/4/one/two/three/four month*/mo/mos old
 - name: DIABETES
-  patterns: diabet*/insulin/caninsulin/vetsulin/prozinc/lantus/glargine/bexacat/senvelgo
+  patterns: diabet*/insulin/caninsulin/vetsulin/prozinc/lantus/glargine/bexacat/senvelgo, COUNT units
 - name: HEART_DISEASE
   patterns: >-
     heart failure/disease/condition/meds/problem*, chf/hcm/dcm/cardiomyopathy/vetmedin/pimobendan,
@@ -245,7 +245,7 @@
     he/she passed, lost my/our .. CAT_WORD/DOG_WORD/boy/girl today/yesterday/to, was/were euthanized/euthanised
 - name: SURVIVING_ANIMAL
   patterns: >-
-    other/another/second/new/remaining/this/current .. one/CAT_WORD/DOG_WORD, mine/ours, his/her/their mother/mom/mum/owner,
+    other/another/second/new/remaining/this/current .. one/CAT_WORD/DOG_WORD, mine/ours, litter, a/the third/rest/others, his/her/their mother/mom/mum/owner,
     littermate*/sibling*/brother/sister, same thing/symptoms/signs,
     last/previous/first/childhood/friend/neighbor/neighbour s? CAT_WORD/DOG_WORD
 - name: MISSED_DOSE

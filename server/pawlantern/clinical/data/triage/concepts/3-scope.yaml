@@ -39,6 +39,9 @@
 - name: PRESENT_TENSE
   is_cue: true
   patterns: is/are/am/keeps/can/will/has/just/seems/looks/lately/recently/since/still
+- name: PRESENT_VERB
+  is_cue: true
+  patterns: is/are/keeps
 - name: ONSET
   patterns: since/started/starting/began/begun/keeps, has/is been
 
@@ -83,7 +86,7 @@
     EAR ... floppy, suffocat* me, i .. suffocat*, drowned out, like/think ... on fire, does eating,
     PERSON .. unresponsive/paralyzed/paralysed, PANTING .. after .. play*/zoomies/running/exercise/chasing,
     i/we broke/fractured my/our leg/arm/hip, broke/fractured my leg/arm/hip/jaw,
-    like he/she/it was/got/is/has been? .. electrocuted, post bloat/gdv,
+    like he/she/it was/got/is/has been? .. electrocuted, post bloat/gdv, a/the/big/deep/small/to rip,
     can not stand it/him/her/the/being/when/other/to/that/dogs/cats/water/bath/baths/seeing/having/people,
     not breathing VERY? LABOURED, not breathing through/with, not stand still, UNABLE walk him/her/them/past/by/nicely,
     ate/eaten/eating/drank/drinking VERY? fine/well/normally/ok/okay/less/more,

@@ -108,7 +108,7 @@
   signs: >-
     IS_CAT & lily/lilies/lilly/lillies/lilys/stargazer* & pollen,
     IS_CAT & lilies/lillies/stargazer*/daylil*/asiatic & MOUTHED,
-    MOUTHED .. mushroom/mushrooms/fungus/fungi & yard/garden/woods/lawn/walk/park/forest/outside/growing
+    MOUTHED .. mushroom/mushrooms/fungus/fungi & yard/garden/woods/lawn/walk/park/forest/outside/growing/tree/grass/field/log/mulch
 
 - complaint: toxin-animal
   is_keyword_category: true

@@ -100,7 +100,7 @@
   signs: >-
     SWALLOWED .. DANGEROUS_OBJECT, SWALLOWED .. of .. DANGEROUS_OBJECT, chewed/bit/punctured/crunched .. battery/batteries,
     ate/eaten/swallowed .. STRING,
-    ate/eaten/swallowed a/an/my/his/her/COUNT whole? sock/socks/underwear/tights/tampon*/towel/glove,
+    ate/eaten/swallowed a/an/my/his/her/COUNT whole? sock/socks/underwear/tights/tampon*/towel/glove/diaper/nappy,
     STRING .. hanging/sticking/coming/dangling .. mouth/bum/butt/bottom/anus,
     STRING .. under/around THEIR tongue, SWALLOWED_OBJECT & FREQUENT_VOMITING,
     SWALLOWED_OBJECT & VOMITING & NOT_EATING/NO_STOOL/LETHARGIC
@@ -112,7 +112,7 @@
     VOMITING non stop, VOMITING nonstop, can/will not stop VOMITING, UNABLE keep .. water down,
     bloody DIARRHOEA & VOMITING & LETHARGIC/WEAK, DARK_STOOL & WEAK/PALE, parvo & VOMITING/DIARRHOEA & LETHARGIC/WEAK/BLOOD,
     has/have/got parvo/parvovirus/panleuk*, positive for parvo/parvovirus/panleuk*,
-    VOMITING up? clots, VOMITING smells/smelling like/of STOOL,
+    VOMITING up? clots, VOMITING smells/smelling/smelled? like/of STOOL,
     IS_INFANT & VOMITING & DIARRHOEA & LETHARGIC/WEAK/NOT_EATING
 
 - complaint: severe-pain
@@ -129,6 +129,7 @@
     both GIVEN/injected & MEDICINE/DIABETES, doubled up on,
     two/2/three/3/five/5/ten/10 times the/his/her .. MEDICINE,
     accident*/mistake* & GIVEN ... MEDICINE/DIABETES .. twice,
+    DIABETES & PERSON did/gave/injected .. too/also/again, DIABETES & PERSON did/gave/injected .. as well,
     DIABETES & accident*/mistake*/mix/mixup/realiz*/realis* & REPEAT_DOSE
 
 - complaint: cardiac-crisis
