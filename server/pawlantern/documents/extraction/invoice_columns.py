@@ -61,6 +61,12 @@ def is_name(cell: Cell) -> bool:
     return is_text and not _STAFF_OR_QUANTITY.search(text)
 
 
+def is_quantity(cell: Cell) -> bool:
+    """Detect a line such as "2 @ 4.50", which a receipt prints under a name."""
+    has_word = re.search(r"[^\W\d]\w", _remove_leading_fields(cell.text))
+    return not has_word or bool(_STAFF_OR_QUANTITY.search(cell.text))
+
+
 def format_name(cell: Cell) -> str:
     return clean_name(_TRAILING_FIELDS.sub("", _remove_leading_fields(cell.text)))
 

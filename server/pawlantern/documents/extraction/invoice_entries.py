@@ -114,7 +114,11 @@ def _iterate_entries(table: Table, names: Column, totals: Column) -> Iterator[En
     details = _find_detail_columns(others, sorted(amounts))
     unread = _find_unread_rows(names, totals, others, details) - amounts.keys()
     anchors = _find_anchors(names, totals, others) | {i: names.cells[i] for i in unread}
-    lines = {i: c for i, c in names.cells.items() if i not in anchors or invoice_columns.is_name(c)}
+    lines = {
+        i: c
+        for i, c in names.cells.items()
+        if i not in anchors or not invoice_columns.is_quantity(c)
+    }
     joined = join_lines(table, replace(names, cells=lines), anchors)
     middle = (names.left + totals.left) / 2
     for index in (*amounts, *unread):
@@ -123,7 +127,7 @@ def _iterate_entries(table: Table, names: Column, totals: Column) -> Iterator[En
         is_complete = 0 < detail_count == len(details)
         texts = [c.cells[index] for c in others if index in c.cells]
         texts = list(filter(invoice_columns.is_name, texts))
-        is_beside = bool(texts) and index not in names.cells and not is_complete
+        is_beside = bool(texts) and index not in names.cells and 2 * detail_count <= len(details)
         name = texts[-1] if is_beside else joined.get(index)
         yield Entry(
             row_index=index,

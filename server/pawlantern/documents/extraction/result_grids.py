@@ -10,7 +10,7 @@ from pawlantern.documents.extraction.result_labels import (
     find_label_unit,
     is_result_header,
 )
-from pawlantern.documents.extraction.result_tokens import TokenKind, tokenize_cell
+from pawlantern.documents.extraction.result_tokens import TokenKind, get_cell_kind, tokenize_cell
 from pawlantern.documents.extraction.table_headers import starts_with_figure
 from pawlantern.documents.extraction.tables import Column, Table
 from pawlantern.documents.layout import Cell, Row
@@ -36,23 +36,34 @@ def is_grid_header(row: Row, following: Row | None) -> bool:
 def transpose_table(table: Table) -> Table:
     """Make the labels a column of names, and each row a column under the row's first cell."""
     has_stub = table[0].measure_share(starts_with_figure) < 0.2
+    stubs = table[0].cells if has_stub else {}
     names: dict[int, Cell] = {}
     # The new columns, by the index of their row or, for cards, of their line in a card.
     columns: dict[int, dict[int, Cell]] = defaultdict(dict)
     for position, test in enumerate(table[has_stub:]):
         if test.label is None:
             continue
-        name_lines, cells = [test.label], test.cells
+        lines = list(test.cells.items())
+        name_count = len(list(takewhile(lambda line: _continues_name(*line, stubs), lines)))
+        name_lines = [test.label, *(cell for _, cell in lines[:name_count])]
+        details = lines[name_count:]
         if not has_stub:
-            lines = list(cells.values())
-            name_lines += takewhile(lambda line: not _is_detail(line), lines)
-            cells = dict(enumerate(lines[len(name_lines) - 1 :]))
+            details = list(enumerate(cell for _, cell in details))
         names[position] = Cell(tuple(word for line in name_lines for word in line.words))
-        for index, cell in takewhile(lambda entry: _is_detail(entry[1]), cells.items()):
+        for index, cell in takewhile(lambda entry: _is_detail(entry[1]), details):
             columns[index][position] = cell
-    stubs = table[0].cells if has_stub else {}
-    details = (Column(columns[i], i + 1, i + 1, stubs.get(i)) for i in sorted(columns))
-    return [Column(names, 0, 0), *details]
+    others = (Column(columns[i], i + 1, i + 1, stubs.get(i)) for i in sorted(columns))
+    return [Column(names, 0, 0), *others]
+
+
+def _continues_name(index: int, cell: Cell, stubs: dict[int, Cell]) -> bool:
+    """Tell a further line of a name, or the unit under it, from a row of the table."""
+    is_row = classify_label(stubs.get(index)) in _STUB_ROLES
+    return (
+        not is_row
+        and get_cell_kind(cell) in (TokenKind.OTHER, TokenKind.UNIT)
+        and classify_label(cell) is not Role.RANGE
+    )
 
 
 def _has_stub_label(row: Row) -> bool:

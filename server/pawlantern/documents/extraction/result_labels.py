@@ -48,7 +48,7 @@ _LABELS = {
     Role.RESULT: compile_words(
         r"results?|values?|scores?|current|today|latest|levels?|findings?|conc(?:entration)?|s?ige"
         r"|measured|observed|reading|found|ergebnis|(?:mess)?wert|uitslag|r[ée]sulta\w+|ea units"
-        r"|^absolute$|^mic"
+        r"|^absolute$|^mic|^your (?:pet|dog|cat)"
     ),
     Role.UNIT: compile_words(r"units?|uom|einheit|eenheid|unit[ée]s?|unidad\w*"),
     Role.OTHER: compile_words(
@@ -74,8 +74,7 @@ def is_result_header(row: Row, following: Row | None = None) -> bool:
         return True
     if following and len(following.cells) <= len(row.cells) > 2 and _is_result_row(following):
         return True
-    # "Heartworm antigen" has a word of a label, but does not start with one.
-    plain = [c for c in row.cells if any(words.match(c.text) for words in _LABELS.values())]
+    plain = filter(_starts_with_label, row.cells)
     roles = [role for role in map(classify_label, plain) if role in _DISTINCTIVE_ROLES]
     label_count = date_count + sum(classify_label(cell) is not None for cell in row.cells)
     return bool(roles) and (label_count >= 2 or roles[0] in (Role.RESULT, Role.NAME))
@@ -113,6 +112,11 @@ def _is_result_row(row: Row) -> bool:
     return is_measured and len(row.cells) > 2 and find_analyte(row.cells[0].text) is not None
 
 
+def _starts_with_label(cell: Cell) -> bool:
+    """False for "Heartworm antigen", which only has a word of a label."""
+    return any(words.match(cell.text) for words in _LABELS.values())
+
+
 def _is_value(cell: Cell) -> bool:
     is_qualitative = get_cell_kind(cell) in (TokenKind.WORD, TokenKind.GRADE)
-    return starts_with_figure(cell) or (is_qualitative and classify_label(cell) is None)
+    return starts_with_figure(cell) or (is_qualitative and not _starts_with_label(cell))

@@ -31,6 +31,7 @@ _NAME_END = re.compile(
     re.IGNORECASE,
 )
 _LABEL_END = re.compile(r"(?<=\S)(?:\s*[:=]\s+|\s*\.{2,}\s*)")
+_FIGURE_KINDS = (TokenKind.NUMBER, TokenKind.UNIT)
 _MEASUREMENT = re.compile(r"\d[.,]\d|\d \S+/")
 _FIELD_LABEL = re.compile(
     r"(?i)(?:result|value|(?:\w+ )?(?:range|interval|reference|units?)|ref\.?|normal):? "
@@ -97,7 +98,7 @@ def _split_side_by_side(cells: Sequence[Cell]) -> list[list[Cell]]:
     groups: list[list[Cell]] = []
     for cell, following in zip_longest(cells, cells[1:]):
         name, values = _split_name(cell, [])
-        is_known = find_analyte(name.text) and not starts_with_figure(cell)
+        is_known = find_analyte(name.text) and get_cell_kind(cell) not in _FIGURE_KINDS
         is_text = count_letters(cell.text) > 1 and not find_printed_dates(cell.text)
         is_next_test = (
             bool(groups)

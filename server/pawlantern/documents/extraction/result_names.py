@@ -48,10 +48,13 @@ def is_test_name(name: str, *, is_in_table: bool) -> bool:
 
 
 def _split_unit(cell: Cell) -> tuple[str, str | None]:
-    *words, last = cell.words
-    # On the name's own line, as in "Neutrophils %", the sign is part of the name.
-    if last.text == "%" and words and last.baseline > words[-1].baseline + last.height:
-        return Cell(tuple(words)).text, "%"
+    last_line = [
+        word for word in cell.words if word.baseline > cell.words[-1].baseline - word.height
+    ]
+    unit = match_listed_unit(Cell(tuple(last_line)).text, is_from_ocr=cell.is_from_ocr)
+    # Only on a line of its own is any unit one. In "Neutrophils %" the sign is part of the name.
+    if unit not in (None, "ratio") and len(last_line) < len(cell.words):
+        return Cell(cell.words[: -len(last_line)]).text, unit
     match = _NAME_WITH_UNIT.fullmatch(cell.text)
     unit = match_listed_unit(match[2] or match[3], is_from_ocr=cell.is_from_ocr) if match else None
     return (match[1], unit) if match and unit not in (None, "ratio") else (cell.text, None)

@@ -4,7 +4,7 @@ import re
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from functools import cache
-from itertools import pairwise
+from itertools import chain, pairwise
 
 from pawlantern.documents.extraction.date_formats import find_printed_dates
 from pawlantern.documents.layout import Cell, Row
@@ -13,7 +13,13 @@ from pawlantern.documents.layout import Cell, Row
 MAX_LINE_DISTANCE = 2.7
 MAX_HALF_LINE_DISTANCE = 1.35
 _MAX_LABEL_LINE_WORD_COUNT = 3
-_FIGURE = re.compile(r"[^\w\s]{0,2} ?(?!(?:19|20)\d\d$|\d\d?:\d\d)\d[\d.,]*(?![\w^/*])")
+_FIGURE = re.compile(r"[^\w\s]{0,2} ?\d[\d.,]*(?![\w^/*])")
+# A date or a unit under a label.
+_LABEL_DETAIL = re.compile(r"^[\d(]|\S/\S|^%|^(?:fL|pg|s|sec|kPa|mmHg)$")
+# A year, a time, or a day and a month.
+_DATE_PART = re.compile(
+    r"(?:19|20)\d\d$|\d\d?:\d\d|\d\d? (?:Jan|Feb|Ma[ry]|Apr|Ju[nl]|Aug|Sep|Oct|Nov|Dec)$"
+)
 
 # The left and right edge of a column.
 Extent = tuple[float, float]
@@ -32,7 +38,8 @@ class Header:
 
 def starts_with_figure(cell: Cell) -> bool:
     """Tell a number or an amount from a date, a time or a unit, which a header can have."""
-    return bool(_FIGURE.match(cell.text)) and not find_printed_dates(cell.text)
+    text = cell.text
+    return bool(_FIGURE.match(text)) and not (_DATE_PART.match(text) or find_printed_dates(text))
 
 
 def find_headers(rows: Sequence[Row], is_header: HeaderTest) -> list[Header]:
@@ -103,12 +110,13 @@ def _is_label_line(row: Row, neighbor: Row) -> bool:
 
 def _is_body(row: Row, header: Row) -> bool:
     """Tell a section heading or a row of words from the second line of some of the labels."""
-    if len(row.cells) > 1 and all(re.search(r"\d", cell.text) for cell in row.cells):
+    detail_count = sum(bool(_LABEL_DETAIL.search(cell.text)) for cell in row.cells)
+    if detail_count > max(len(row.cells) / 2, 1):
         return False
     first, first_label = row.cells[0], header.cells[0]
     is_full = first.left < first_label.right or len(row.cells) >= max(len(header.cells) - 1, 3)
     has_other_style = first.words[0].style != first_label.words[0].style
-    return is_full or (has_other_style and not re.search(r"[\d(/%]", row.text))
+    return is_full or (has_other_style and not detail_count)
 
 
 def _is_upper_line(rows: Sequence[Row]) -> bool:
@@ -125,10 +133,16 @@ def _join_labels(rows: Sequence[Row]) -> list[Cell]:
     labels: list[Cell] = []
     for row in rows:
         line = []
-        for cell in row.cells:
+        for cell in chain.from_iterable(map(_split_dates, row.cells)):
             above = next(filter(cell.overlaps, labels), None)
             if above:
                 labels.remove(above)
             line.append(Cell(above.words + cell.words) if above else cell)
         labels += line
     return sorted(labels, key=lambda label: label.left)
+
+
+def _split_dates(cell: Cell) -> list[Cell]:
+    """Split the dates of two narrow columns that have run together."""
+    starts = [printed.start for printed in find_printed_dates(cell.text)[1:]]
+    return [cell.slice_text(*span) for span in pairwise((0, *starts, len(cell.text)))]

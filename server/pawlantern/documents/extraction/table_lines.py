@@ -15,7 +15,7 @@ _OCR_DISTANCE_ERROR = 0.2
 # The lines of one cell are evenly spaced. A larger distance includes the padding between rows.
 _LINE_DISTANCE_TOLERANCE = 1.12
 _MIN_FULL_LINE_SHARE = 0.75
-_NOTE = re.compile(r"(?i):(?!\d)|^[-*•>] |\.\.|\b(?:lot|batch|due|give|dr|qty|refills?)\b")
+_NOTE = re.compile(r"(?i):(?!\d|$)|^[-*•>] |\.\.|\b(?:lot|batch|due|give|dr|qty|refills?)\b")
 _SENTENCE_OR_LEADER = re.compile(r"[a-z]{4}[.!]$|\.\.")
 _HEADING = re.compile(r"[A-Z]\w*(?:ology|hemistry|alysis)|Electrolytes|Pharmacy|Diagnostics")
 _FRAGMENT_START = re.compile(r"[a-z]{2}|[(&/+#]|[\d.-]+ ?[a-z]{1,4}$")
@@ -124,6 +124,7 @@ def _is_wrapped(upper: Cell, lower: Cell, metrics: _Metrics) -> bool:
     error = _OCR_DISTANCE_ERROR if upper.is_from_ocr else 0
     max_distance = min(MAX_LINE_DISTANCE, _LINE_DISTANCE_TOLERANCE * metrics.line_distance + error)
     overflows = upper.right > max(metrics.right, metrics.limit) + upper.height
+    overflows = overflows and not _is_broken(upper, lower)
     if not 0 < distance <= max_distance or overflows or not _may_continue(upper, lower):
         return False
     is_in_cell = _is_in_cell(upper, lower, metrics)

@@ -84,15 +84,14 @@ def _cluster_cells(rows: dict[int, Row]) -> tuple[Table, list[tuple[int, Cell]]]
     """Return the columns, and (row index, cell) for each cell that spans several of them."""
     groups: list[dict[int, Cell]] = []
     spanning = []
-    for index in _sort_by_support(rows):
-        for cell in rows[index].cells:
-            matches = [g for g in groups if any(map(cell.overlaps, _get_neighbors(g, index)))]
-            if len(matches) > 1:
-                spanning.append((index, cell))
-            elif matches:
-                _add_cell(matches[0], index, cell)
-            else:
-                groups.append({index: cell})
+    for index, cell in _sort_by_support(rows):
+        matches = [g for g in groups if any(map(cell.overlaps, _get_neighbors(g, index)))]
+        if len(matches) > 1:
+            spanning.append((index, cell))
+        elif matches:
+            _add_cell(matches[0], index, cell)
+        else:
+            groups.append({index: cell})
     columns = [
         Column(group, min(c.left for c in group.values()), max(c.right for c in group.values()))
         for group in groups
@@ -100,17 +99,21 @@ def _cluster_cells(rows: dict[int, Row]) -> tuple[Table, list[tuple[int, Cell]]]
     return sorted(columns, key=lambda column: column.left), spanning
 
 
-def _sort_by_support(rows: dict[int, Row]) -> list[int]:
-    """Put first the rows with the most cells that line up with a neighboring row's."""
+def _sort_by_support(rows: dict[int, Row]) -> list[tuple[int, Cell]]:
+    """Order the cells so that the most regular ones form the columns.
+
+    Cells that line up with a neighboring row's come first, starting with the rows that have most.
+    """
     indexes = sorted(rows)
-
-    def rank_row(position: int) -> tuple[int, int]:
-        cells = rows[indexes[position]].cells
+    ranked = []
+    for position, index in enumerate(indexes):
         nearby = (*indexes[max(position - 2, 0) : position], *indexes[position + 1 : position + 3])
-        others = [other for index in nearby for other in rows[index].cells]
-        return -sum(any(map(cell.is_aligned_with, others)) for cell in cells), -len(cells)
-
-    return [indexes[position] for position in sorted(range(len(indexes)), key=rank_row)]
+        others = [other for neighbor in nearby for other in rows[neighbor].cells]
+        cells = rows[index].cells
+        is_stray = [not any(map(cell.is_aligned_with, others)) for cell in cells]
+        row_rank = (-is_stray.count(False), -len(cells))
+        ranked += [((stray, row_rank), index, c) for stray, c in zip(is_stray, cells, strict=True)]
+    return [(index, cell) for _, index, cell in sorted(ranked, key=lambda entry: entry[0])]
 
 
 def _get_neighbors(group: dict[int, Cell], index: int) -> list[Cell]:
