@@ -25,3 +25,11 @@ def test_letters_among_numbers_are_read_again_as_digits():
 
 def test_word_among_numbers_is_kept():
     assert reread_column(["64", "NEG", "98"], ["64", "NEG", "98"]) == ["64", "NEG", "98"]
+
+
+def test_number_with_a_point_is_read_again_with_its_point():
+    assert reread_column(["6.4", "7.7", "9.8"], ["6.4", "tuk", "9.8"]) == ["6.4", "7.7", "9.8"]
+
+
+def test_titer_among_numbers_is_kept():
+    assert reread_column(["64", "1:64", "98"], ["64", "1:64", "98"]) == ["64", "1:64", "98"]

@@ -25,7 +25,7 @@ def restore_decimal_point(segment: Segment, words: list[Word]) -> list[Word]:
     glyph_count = len(text) - is_dot_read
     if len(glyphs) < glyph_count or any(box[2] > segment.height for box in glyphs[:glyph_count]):
         return words
-    dots = _find_baseline_dots(segment)
+    dots = find_baseline_dots(segment)
     for index in range(1, glyph_count):
         gap_start, gap_end = glyphs[index - 1][0] + glyphs[index - 1][2], glyphs[index][0]
         is_wide = gap_end - gap_start > 0.28 * segment.height
@@ -38,7 +38,7 @@ def restore_decimal_point(segment: Segment, words: list[Word]) -> list[Word]:
     return words
 
 
-def _find_baseline_dots(segment: Segment) -> list[float]:
+def find_baseline_dots(segment: Segment) -> list[float]:
     _, _, boxes, centers = cv2.connectedComponentsWithStats(mask_ink(segment.pixels))
     return [
         segment.left + x
