@@ -10,13 +10,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from pawlantern.accounts.caller import Caller, Credentials, open_caller_transaction
 from pawlantern.chat.context import build_pet_context
+from pawlantern.chat.engine_fallback import compose_turn_or_fallback
 from pawlantern.chat.messages import add_assistant_message, build_message_responses
 from pawlantern.chat.models import Message, Role, Tool
 from pawlantern.chat.schemas import MessageCreation, MessageExchange
 from pawlantern.chat.symptoms import add_symptom_entry, delete_symptom_entry
 from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.context import PetContext
-from pawlantern.clinical.conversation import compose_turn, is_urgent
+from pawlantern.clinical.conversation import is_urgent
 from pawlantern.clinical.turns import OwnerMessage, Turn
 from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.errors import ApiError, ErrorCode, NotFoundError
@@ -117,7 +118,7 @@ async def _prepare_answer(
     previous_answer = await _find_open_dialog(caller, user_message)
     context = await build_pet_context(caller, pet)
     dialog_state = previous_answer.dialog_state if previous_answer else None
-    turn = await run_engine(compose_turn, owner_message, context, dialog_state)
+    turn = await run_engine(compose_turn_or_fallback, owner_message, context, dialog_state)
 
     is_final = is_urgent(turn) or not (user_message.text or photos)
     if not is_urgent(turn):

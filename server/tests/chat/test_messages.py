@@ -8,8 +8,7 @@ from limits import RateLimitItemPerHour
 from dev.sample_documents import build_pdf
 from pawlantern.clinical.conversation import compose_turn
 from tests.support.files import ALLERGY_NOTE, build_jpeg
-
-SEIZURE = "my dog is having a seizure"
+from tests.support.messages import EAR_PROBLEM, SEIZURE
 
 
 @pytest.fixture
@@ -34,7 +33,7 @@ async def test_symptom_check_asks_before_it_triages(owner, pet):
 
 
 async def test_result_cites_a_described_publication(owner, pet):
-    answer = await owner.run_symptom_check(pet, "her ear smells and she keeps shaking her head")
+    answer = await owner.run_symptom_check(pet, EAR_PROBLEM)
     assert answer["citations"][0]["publication"]["journal"]
 
 
@@ -150,7 +149,7 @@ async def test_other_requests_are_served_while_the_engine_works(owner, pet, monk
         assert is_released.wait(timeout=30)
         return compose_turn(*arguments)
 
-    monkeypatch.setattr("pawlantern.chat.turns.compose_turn", compose_turn_after_release)
+    monkeypatch.setattr("pawlantern.chat.engine_fallback.compose_turn", compose_turn_after_release)
     turn = asyncio.create_task(owner.send_message(pet, "hello"))
     await asyncio.to_thread(is_started.wait, 30)
     await owner.get_json("/me")
