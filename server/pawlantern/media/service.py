@@ -1,6 +1,7 @@
 """Uploading, attaching, previewing and deleting files."""
 
 import asyncio
+import os
 from collections.abc import Iterable
 from pathlib import Path
 from typing import BinaryIO
@@ -35,11 +36,11 @@ _render_lock = asyncio.Lock()
 
 
 async def store_media(caller: Caller, source: BinaryIO) -> Media:
-    """Store `source` unchanged. Its type is judged by content, never by a name or header."""
+    """Store `source` unchanged. Its type is detected from its content, not its name or header."""
     file_type = detect_file_type(source.read(SIGNATURE_LENGTH))
     if file_type is None:
         raise ApiError(ErrorCode.FILE_TYPE_UNSUPPORTED, "file must be JPEG, PNG, HEIC or PDF")
-    size_bytes = source.seek(0, 2)
+    size_bytes = source.seek(0, os.SEEK_END)
     if size_bytes > MAX_FILE_BYTES:
         message = f"file exceeds the limit of {MAX_FILE_MEGABYTES} MB"
         raise ApiError(ErrorCode.FILE_TOO_LARGE, message)
@@ -87,7 +88,7 @@ async def load_media_refs(caller: Caller, media_ids: Iterable[UUID]) -> dict[UUI
 
 
 async def attach_media(caller: Caller, pet: Pet, media_id: UUID) -> Media:
-    """Tie an upload to `pet`, so that it is kept, and is deleted with the pet."""
+    """Attach an upload to `pet`, so that it is kept, and is deleted with the pet."""
     media = await get_media(caller, media_id)
     if media.pet_id not in (None, pet.id):
         raise ApiError(ErrorCode.INVALID_REQUEST, f"media {media_id} belongs to another pet")

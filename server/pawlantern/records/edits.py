@@ -1,19 +1,14 @@
-"""The owner's corrections to a record, and the offer to copy its facts to the profile."""
-
-from sqlalchemy import exists, select
+"""The owner's corrections to a record."""
 
 from pawlantern.accounts.caller import Caller
 from pawlantern.clinical.lab_values import find_analyte
-from pawlantern.clinical.pet_intake import is_plausible_weight
 from pawlantern.documents.reading import Allergy, Item, ResultFlag, Vaccine
-from pawlantern.events.schemas import Resource
 from pawlantern.pets.models import Pet
 from pawlantern.records.findings import get_allergies, get_items, parse_number
 from pawlantern.records.models import Record
-from pawlantern.records.schemas import ItemInput, ProfileOffer, ProfileOfferAnswer, RecordUpdate
+from pawlantern.records.schemas import ItemInput, RecordUpdate
 from pawlantern.records.service import save_record
-from pawlantern.weights.models import WeightEntry
-from pawlantern.weights.service import add_weight, require_plausible_weight
+from pawlantern.weights.service import require_plausible_weight
 
 
 async def update_record(caller: Caller, pet: Pet, record: Record, update: RecordUpdate) -> None:
@@ -56,41 +51,3 @@ def _revise_item(edited: ItemInput, read: Item | None) -> Item:
     analyte = find_analyte(edited.name)
     analyte_id = read.analyte_id if read else analyte.id if analyte else None
     return Item(**fields, flag=flag, analyte_id=analyte_id)
-
-
-async def build_profile_offer(caller: Caller, pet: Pet, record: Record) -> ProfileOffer | None:
-    if record.is_profile_offer_answered:
-        return None
-    known_allergies = {allergy.casefold() for allergy in pet.allergies}
-    allergies = [item.name for item in get_allergies(record) if item.name not in known_allergies]
-    weight_kg = record.weight_kg if await _is_new_weight(caller, pet, record) else None
-    if not allergies and weight_kg is None:
-        return None
-    return ProfileOffer(allergies=allergies, weight_kg=weight_kg)
-
-
-async def answer_profile_offer(
-    caller: Caller, pet: Pet, record: Record, answer: ProfileOfferAnswer
-) -> None:
-    offer = await build_profile_offer(caller, pet, record)
-    if offer is None:
-        return
-    if answer.accepts_allergies:
-        pet.allergies = [*pet.allergies, *offer.allergies]
-    if answer.accepts_weight and offer.weight_kg is not None:
-        await add_weight(caller, pet, offer.weight_kg, record.listed_on)
-    record.is_profile_offer_answered = True
-    caller.publish_change(Resource.PETS, Resource.RECORDS, pet_id=pet.id)
-
-
-async def _is_new_weight(caller: Caller, pet: Pet, record: Record) -> bool:
-    if record.weight_kg is None or not is_plausible_weight(record.weight_kg, pet.species):
-        return False
-    if record.listed_on > caller.today:
-        return False
-    is_stored = exists().where(
-        WeightEntry.pet_id == pet.id,
-        WeightEntry.measured_on == record.listed_on,
-        WeightEntry.kg == record.weight_kg,
-    )
-    return not await caller.session.scalar(select(is_stored))

@@ -46,7 +46,6 @@ def explain_record(pet: Pet, record: Record) -> Answer:
     if findings.needs_review(record):
         sentences.append("Some of it was unclear, so please check the marked fields in the record.")
     source = findings.build_record_source(record)
-    known_allergies = {allergy.casefold() for allergy in pet.allergies}
     clinic = f" from {record.clinic}" if record.clinic else ""
     day = f", dated {format_date(record.record_date)}" if record.record_date else ""
     return Answer(
@@ -56,9 +55,8 @@ def explain_record(pet: Pet, record: Record) -> Answer:
         ),
         is_health_advice=True,
         profile_suggestions=tuple(
-            ProfileSuggestion(field=ProfileField.ALLERGIES, value=allergy.name)
-            for allergy in findings.get_allergies(record)
-            if allergy.name not in known_allergies
+            ProfileSuggestion(field=ProfileField.ALLERGIES, value=name)
+            for name in findings.list_new_allergies(record, pet.allergies)
         ),
     )
 

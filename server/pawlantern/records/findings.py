@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter
+from collections.abc import Iterable
 
 from pawlantern.clinical.context import RecordSource
 from pawlantern.clinical.phrases import format_count, join_words
@@ -23,6 +24,12 @@ def get_vaccines(record: Record) -> list[Vaccine]:
 
 def get_allergies(record: Record) -> list[Allergy]:
     return [Allergy.model_validate(allergy) for allergy in record.allergies]
+
+
+def list_new_allergies(record: Record, profile_allergies: Iterable[str]) -> list[str]:
+    """Return the names of the record's allergies that `profile_allergies` lacks."""
+    known_names = {name.casefold() for name in profile_allergies}
+    return [item.name for item in get_allergies(record) if item.name.casefold() not in known_names]
 
 
 def parse_number(value: str) -> float | None:

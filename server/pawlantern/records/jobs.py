@@ -86,7 +86,7 @@ async def file_photo_if_document(services: Services, media_id: UUID) -> None:
 
 
 async def requeue_pending_records(services: Services) -> None:
-    """Queue the records whose job was lost to a Redis outage or a killed worker."""
+    """Queue the records that no worker holds, without waiting for a dead worker's job timeout."""
     async with open_transaction(services) as transaction:
         statement = select(Record.id).where(_match_unclaimed_records(transaction))
         for record_id in await transaction.session.scalars(statement):

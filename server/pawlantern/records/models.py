@@ -55,9 +55,9 @@ class Record(PetOwned):
     items: Mapped[list[JsonObject]] = mapped_column(default=list)
     vaccines: Mapped[list[JsonObject]] = mapped_column(default=list)
     allergies: Mapped[list[JsonObject]] = mapped_column(default=list)
-    # The `ReviewReason` of each doubtful scalar field, by attribute name.
+    # The `ReviewReason` of each low-confidence scalar field, by attribute name.
     review_reasons: Mapped[JsonObject] = mapped_column(default=dict)
-    # The attributes that the owner has set, which parsing again leaves alone.
+    # The attributes that the owner has set, which parsing again does not overwrite.
     edited_fields: Mapped[list[str]] = mapped_column(default=list)
     document_text: Mapped[str] = mapped_column(default="", deferred=True, deferred_raiseload=True)
     # The title, the clinic and the names in the lists, as the owner sees them.

@@ -8,7 +8,7 @@ from pawlantern.core.pagination import PageRequestDependency
 from pawlantern.core.schema import StorableText
 from pawlantern.documents.reading import DocumentType
 from pawlantern.pets.access import PetDependency, WritablePetDependency, get_history_row
-from pawlantern.records import edits, responses, service
+from pawlantern.records import edits, profile_offer, responses, service
 from pawlantern.records.models import Record
 from pawlantern.records.schemas import (
     ProfileOfferAnswer,
@@ -69,7 +69,7 @@ async def answer_profile_offer(
     record_id: RecordIdPath, body: ProfileOfferAnswer, caller: CallerDependency
 ) -> RecordResponse:
     record, pet = await get_history_row(caller, Record, record_id, for_update=True)
-    await edits.answer_profile_offer(caller, pet, record, body)
+    await profile_offer.answer_profile_offer(caller, pet, record, body)
     return await responses.build_record_response(caller, pet, record)
 
 

@@ -1,4 +1,4 @@
-"""Filing, editing and deleting records."""
+"""Filing, saving and deleting records."""
 
 from collections.abc import Sequence
 from uuid import UUID

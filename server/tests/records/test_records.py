@@ -23,7 +23,20 @@ async def test_filing_an_upload_twice_gives_one_record(owner, pet, allergy_recor
     assert (await owner.post_json(f"/pets/{pet['id']}/records", body))["id"] == allergy_record["id"]
 
 
-@pytest.mark.parametrize(("search", "expected_count"), [("elm CHICKEN", 1), ("beef", 0), ("%", 0)])
+@pytest.mark.parametrize(
+    ("search", "expected_count"),
+    [
+        ("elm CHICKEN", 1),
+        ("11.5", 1),
+        ("beef", 0),
+        ("%", 0),
+        ("e.m", 0),
+        ("elm|x", 0),
+        ("(", 0),
+        ("\\w", 0),
+        ("***=elm", 0),
+    ],
+)
 @pytest.mark.usefixtures("allergy_record")
 async def test_search_matches_every_word_literally(owner, pet, search, expected_count):
     page = await owner.get_json(f"/pets/{pet['id']}/records", search=search)
