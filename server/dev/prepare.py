@@ -15,7 +15,7 @@ from dev.databases import prepare_database
 from dev.demo import create_demo_account
 from dev.operators import create_test_operator
 from dev.settings import DevSettings
-from pawlantern.clinical.assistant import warm_up
+from pawlantern.clinical.warm_up import warm_up
 
 
 def prepare_environment() -> None:

@@ -11,7 +11,7 @@ from pawlantern.account_data.router import router as account_data_router
 from pawlantern.accounts.router import router as accounts_router
 from pawlantern.billing.router import router as billing_router
 from pawlantern.chat.router import router as chat_router
-from pawlantern.clinical.assistant import warm_up
+from pawlantern.clinical.warm_up import warm_up
 from pawlantern.core.engine_thread import run_engine
 from pawlantern.core.error_handlers import install_error_handlers
 from pawlantern.core.errors import ErrorResponse

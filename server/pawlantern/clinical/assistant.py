@@ -2,10 +2,8 @@
 
 from dataclasses import replace
 
-from pawlantern.clinical import questions
 from pawlantern.clinical.care_topics.question_forms import starts_as_question
 from pawlantern.clinical.context import HistoryEntry, Patient, PetContext
-from pawlantern.clinical.protocols import load_protocols
 from pawlantern.clinical.terms import Species, TriageLevel
 from pawlantern.clinical.triage.check_in import ask_check_in
 from pawlantern.clinical.triage.conversation import (
@@ -71,13 +69,6 @@ def is_symptom_report(text: str) -> bool:
 def start_check_in(entry: HistoryEntry, context: PetContext) -> Turn:
     """Ask how the pet is doing after the symptom `entry`."""
     return ask_check_in(entry, context)
-
-
-def warm_up() -> None:
-    """Load the data and the classifier, which is trained first if it is not cached."""
-    load_protocols()
-    questions.warm_up()
-    is_symptom_report("warm up")
 
 
 def interpret_for_subject(
