@@ -5,8 +5,7 @@ import pytest
 from pawlantern.account_data.deletion import purge_due_accounts, send_deletion_emails
 from pawlantern.core.errors import ApiError, ErrorCode
 from pawlantern.media.file_deletion import delete_scheduled_files
-from pawlantern.tables import metadata
-from tests.support.populated_account import populate_account
+from tests.support.populated_account import populate_account, read_all_rows
 
 TABLES_WITHOUT_USER_DATA = {
     "audit_entries",
@@ -20,12 +19,9 @@ TABLES_WITHOUT_USER_DATA = {
 @pytest.fixture
 def take_snapshot(services, media_directory):
     async def read_all_rows_and_files():
-        async with services.engine.connect() as connection:
-            snapshot = {
-                table.name: sorted(map(repr, await connection.execute(table.select())))
-                for table in metadata.sorted_tables
-            }
-        return snapshot | {"files": sorted(map(str, media_directory.rglob("*")))}
+        return await read_all_rows(services) | {
+            "files": sorted(map(str, media_directory.rglob("*")))
+        }
 
     return read_all_rows_and_files
 

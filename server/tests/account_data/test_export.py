@@ -29,8 +29,8 @@ async def test_export_holds_the_original_file(owner):
 async def test_export_holds_nothing_of_another_account(owner, sign_in, services):
     await populate_account(await sign_in(), services)
     entries = await download_export(owner)
-    filled = [name for name, content in entries.items() if content != b"[\n]\n"]
-    assert sorted(filled) == ["README.txt", "users.json"]
+    nonempty_names = [name for name, content in entries.items() if content != b"[\n]\n"]
+    assert sorted(nonempty_names) == ["README.txt", "users.json"]
 
 
 async def test_rows_across_batches_form_one_json_list(owner, pet, monkeypatch):

@@ -2,14 +2,7 @@ import pytest
 
 from dev.sample_documents import build_lab_report, build_pdf, build_vaccine_card
 from tests.support.files import ALLERGY_NOTE
-
-EAR_PROBLEM = "her ear smells and she keeps shaking her head"
-SINGLE_VOMIT = "she threw up once this morning but is playing and eating normally"
-
-
-def get_history_text(answer):
-    sections = [section for section in answer["sections"] if section["kind"] == "history"]
-    return " ".join(item["text"] for section in sections for item in section["statements"])
+from tests.support.messages import EAR_PROBLEM, SINGLE_VOMIT, get_history_text
 
 
 async def add_weights(owner, pet, weights_by_date):
@@ -35,7 +28,7 @@ async def test_symptom_beyond_the_latest_20_entries_still_counts(owner, pet, clo
     assert "second ear problem" in get_history_text(await owner.run_symptom_check(pet, EAR_PROBLEM))
 
 
-async def test_free_plan_forgets_a_symptom_outside_its_window(owner, pet, clock, change_plan):
+async def test_free_plan_ignores_a_symptom_outside_its_window(owner, pet, clock, change_plan):
     await owner.run_symptom_check(pet, EAR_PROBLEM)
     await change_plan("free")
     clock.advance_time(days=31)

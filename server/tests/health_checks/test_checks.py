@@ -2,11 +2,7 @@ import pytest
 
 from tests.support.files import build_jpeg
 from tests.support.health_checks import build_check_body, find_area, finish_check
-
-
-def get_history_text(answer):
-    sections = [section for section in answer["sections"] if section["kind"] == "history"]
-    return " ".join(item["text"] for section in sections for item in section["statements"])
+from tests.support.messages import EAR_PROBLEM, get_history_text
 
 
 @pytest.mark.parametrize(
@@ -113,11 +109,11 @@ async def test_deleting_a_check_removes_its_message_entry_and_photos(owner, pet)
 async def test_related_triage_mentions_the_weak_area(owner, pet, clock):
     await finish_check(owner, pet, "earOdor", "earScratching")
     clock.advance_time(days=10)
-    answer = await owner.run_symptom_check(pet, "her ear smells and she keeps shaking her head")
+    answer = await owner.run_symptom_check(pet, EAR_PROBLEM)
     assert "360° Check on Jan 10, 2027, ears scored 5 of 10" in get_history_text(answer)
 
 
-async def test_unrelated_triage_leaves_the_check_out(owner, pet):
+async def test_unrelated_triage_omits_the_check(owner, pet):
     await finish_check(owner, pet, "earOdor")
     answer = await owner.run_symptom_check(pet, "she has been limping for three days")
     assert answer["triage"] is not None

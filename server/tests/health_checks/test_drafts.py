@@ -8,19 +8,19 @@ from tests.support.health_checks import build_check_body, find_area
 
 @pytest.fixture
 def save_step(owner, draft_path):
-    async def save(area, answers=None, photo_id=None):
+    async def put_step(area, answers=None, photo_id=None):
         body = {"answers": answers or {}, "photoId": photo_id}
         return await owner.request_json("PUT", f"{draft_path}/{area}", body)
 
-    return save
+    return put_step
 
 
 @pytest.fixture
 def get_step(owner, draft_path):
-    async def get(area):
+    async def fetch_step(area):
         return find_area((await owner.get_json(draft_path))["steps"], area)
 
-    return get
+    return fetch_step
 
 
 async def test_draft_has_six_areas_from_nose_to_tail(owner, draft_path):

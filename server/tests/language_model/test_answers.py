@@ -7,9 +7,8 @@ from dev.ports import find_free_port
 from dev.sample_documents import build_pdf
 from pawlantern.language_model.client import LanguageModel
 from tests.support.files import ALLERGY_NOTE, build_jpeg
+from tests.support.messages import EAR_PROBLEM, SINGLE_VOMIT
 
-EAR_PROBLEM = "her ear smells and she keeps shaking her head"
-SINGLE_VOMIT = "she threw up once this morning but is playing and eating normally"
 OTITIS_ID = "oneill-2021-otitis-externa"
 MODEL_TEXT = "Luna’s ear canal is probably inflamed."
 # The request fields that https://docs.ollama.com/api/openai-compatibility lists as supported.

@@ -6,6 +6,7 @@ import pytest
 from websockets import connect
 
 from tests.language_model.conftest import scripted_model  # noqa: F401
+from tests.support.messages import LEFT_EAR_PROBLEM
 
 
 class LiveClient:
@@ -32,7 +33,7 @@ class LiveClient:
         return await self.receive_event()
 
     async def finish_ear_dialog(self):
-        await self.send_utterance("her left ear smells and she keeps shaking her head")
+        await self.send_utterance(LEFT_EAR_PROBLEM)
         await self.send_utterance("Itchy, but fine to touch")
         return await self.send_utterance("None of these")
 

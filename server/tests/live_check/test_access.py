@@ -1,7 +1,7 @@
 import pytest
 from limits import RateLimitItemPerMinute
 
-SEIZURE = "she is having a seizure"
+from tests.support.messages import SEIZURE
 
 
 @pytest.fixture

@@ -20,7 +20,7 @@ async def collect_hints(check, variants):
         ("glare", "glare"),
     ],
 )
-async def test_hint_names_a_lasting_problem(check, variant, expected_hint):
+async def test_hint_names_a_persistent_problem(check, variant, expected_hint):
     assert (await collect_hints(check, [variant, variant]))[-1] == expected_hint
 
 
@@ -54,7 +54,7 @@ async def test_bad_frame_is_refused(check, jpeg, expected_code):
     assert (await check.send_frame(jpeg))["code"] == expected_code
 
 
-async def test_check_goes_on_after_a_bad_frame(check):
+async def test_check_continues_after_a_bad_frame(check):
     await check.send_frame(b"not an image")
     assert (await check.send_frame(build_frame()))["type"] == "hint"
 

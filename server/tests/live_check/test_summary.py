@@ -1,8 +1,7 @@
 from dev.polling import wait_until
+from tests.support.files import list_files
 from tests.support.frames import build_frame
-
-EAR = "her left ear smells and she keeps shaking her head"
-SEIZURE = "she is having a seizure"
+from tests.support.messages import LEFT_EAR_PROBLEM, SEIZURE
 
 
 async def download_snapshot(owner, pet):
@@ -24,11 +23,11 @@ async def test_timeline_entry_opens_the_report_with_its_snapshot(check, owner, p
     await check.end_check()
     [entry] = await owner.list_timeline(pet, kind="liveCheck")
     symptom = await owner.get_json(f"/symptoms/{entry['id']}")
-    assert (symptom["description"], len(symptom["attachments"])) == (EAR, 1)
+    assert (symptom["description"], len(symptom["attachments"])) == (LEFT_EAR_PROBLEM, 1)
 
 
 async def test_snapshot_is_the_sharpest_frame(check, owner, pet):
-    await check.send_utterance(EAR)
+    await check.send_utterance(LEFT_EAR_PROBLEM)
     for variant in ("defocused", "unchanged", "shaken"):
         await check.send_frame(build_frame(variant))
     await check.end_check()
@@ -37,18 +36,18 @@ async def test_snapshot_is_the_sharpest_frame(check, owner, pet):
 
 async def test_clear_frame_of_the_target_outranks_a_sharper_earlier_one(check, owner, pet):
     await check.send_frame(build_frame())
-    await check.send_utterance(EAR)
+    await check.send_utterance(LEFT_EAR_PROBLEM)
     await check.send_frame(build_frame("2 stops darker"))
     await check.end_check()
     assert await download_snapshot(owner, pet) == build_frame("2 stops darker")
 
 
 async def test_other_frames_are_not_kept(check, media_directory):
-    await check.send_utterance(EAR)
+    await check.send_utterance(LEFT_EAR_PROBLEM)
     for variant in ("defocused", "unchanged", "shaken"):
         await check.send_frame(build_frame(variant))
     await check.end_check()
-    assert len([path for path in media_directory.rglob("*") if path.is_file()]) == 1
+    assert len(list_files(media_directory)) == 1
 
 
 async def test_check_without_words_saves_nothing(check, owner, pet):
@@ -58,7 +57,7 @@ async def test_check_without_words_saves_nothing(check, owner, pet):
 
 
 async def test_dropped_connection_saves_the_unfinished_dialog(check, owner, pet):
-    await check.send_utterance(EAR)
+    await check.send_utterance(LEFT_EAR_PROBLEM)
     check.socket.transport.abort()
     [message] = await wait_until(lambda: owner.list_messages(pet))
     assert "We didn’t finish" in message["text"]
@@ -114,7 +113,7 @@ async def test_emergency_is_saved_once(check, owner, pet):
 
 async def test_later_words_do_not_replace_an_emergency(check):
     await check.send_utterance(SEIZURE)
-    assert (await check.send_utterance(EAR))["answer"]["triage"] == "emergency"
+    assert (await check.send_utterance(LEFT_EAR_PROBLEM))["answer"]["triage"] == "emergency"
 
 
 async def test_dismissed_emergency_leaves_no_history(check, owner, pet):
@@ -132,7 +131,7 @@ async def test_emergency_states_the_weight_in_the_owners_unit(open_check, owner)
 
 
 async def test_aim_takes_the_side_from_an_earlier_chat(open_check, owner, pet):
-    await owner.run_symptom_check(pet, EAR)
+    await owner.run_symptom_check(pet, LEFT_EAR_PROBLEM)
     async with open_check() as check:
         reply = await check.send_utterance("she keeps scratching her ear and it smells")
     assert reply["aim"] == "Move closer to the left ear"

@@ -57,6 +57,6 @@ async def test_route_reports_the_problem_of_an_upload(owner):
     assert await owner.get_json(f"{media['path']}/quality") == {"problem": "dark"}
 
 
-async def test_route_refuses_an_upload_that_is_no_image(owner):
+async def test_route_refuses_an_upload_that_is_not_an_image(owner):
     media = await owner.upload_file(b"%PDF-1.7")
     assert await owner.request_error_code("GET", f"{media['path']}/quality") == "file_unreadable"

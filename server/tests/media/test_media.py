@@ -24,7 +24,7 @@ async def fetch_thumbnail(owner, content):
     )
 
 
-async def test_type_is_judged_by_content(owner):
+async def test_type_is_detected_from_content(owner):
     assert (await owner.upload_file(build_jpeg(), "report.pdf"))["mime"] == "image/jpeg"
 
 

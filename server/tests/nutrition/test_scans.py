@@ -122,7 +122,7 @@ async def test_free_plan_cannot_read_a_label(owner, change_plan):
     assert code == "premium_required"
 
 
-async def test_recent_scan_outlives_the_plan(owner, scan, change_plan):
+async def test_recent_scan_is_readable_after_a_downgrade(owner, scan, change_plan):
     await change_plan("free")
     assert await owner.get_json(f"/nutrition-scans/{scan['id']}") == scan
 

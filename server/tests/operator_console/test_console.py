@@ -55,7 +55,7 @@ async def test_eleventh_sign_in_attempt_is_refused(client, username):
 
 
 @pytest.mark.parametrize("path", ["/operator", "/operator/plans", "/operator/audit"])
-async def test_owner_token_opens_nothing(owner, path):
+async def test_owner_token_is_redirected_to_sign_in(owner, path):
     response = await owner.send_request(
         "GET", path, headers={"Cookie": f"pawlantern_operator={owner.token}"}
     )
@@ -92,7 +92,7 @@ async def test_unknown_email_is_reported_and_kept_in_the_form(console):
     assert 'value="nobody@example.com"' in html
 
 
-async def test_users_text_stays_text(console, owner):
+async def test_display_name_is_html_escaped(console, owner):
     await owner.request_json("PATCH", "/me", {"displayName": "<b>bold</b>"})
     assert "&lt;b&gt;bold&lt;/b&gt;" in (await file_request(console, owner)).text
 

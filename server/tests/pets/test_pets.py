@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from dev.sample_documents import build_pdf
-from tests.support.files import ALLERGY_NOTE, build_jpeg
+from tests.support.files import ALLERGY_NOTE, build_jpeg, list_files
 
 MILO = {"name": "Milo", "species": "cat"}
 
@@ -79,7 +79,7 @@ async def test_deleting_a_pet_deletes_its_files(owner, pet, add_record, media_di
     record = await add_record(build_pdf(*ALLERGY_NOTE))
     await owner.send_request("GET", f"{record['fileRef']['path']}/thumbnail")
     await owner.request_json("DELETE", f"/pets/{pet['id']}")
-    assert [path for path in media_directory.rglob("*") if path.is_file()] == []
+    assert list_files(media_directory) == []
 
 
 async def test_saving_an_unchanged_age_estimate_does_not_stop_aging(owner, clock):

@@ -10,7 +10,7 @@ from pawlantern.account_data.deletion import purge_due_accounts
 from pawlantern.documents.files import MAX_PAGE_COUNT, render_page_jpeg
 from pawlantern.media.jobs import delete_unattached_uploads
 from pawlantern.records.jobs import parse_record
-from tests.support.files import build_jpeg
+from tests.support.files import build_jpeg, list_files
 
 PLAIN_PAGES = [build_jpeg(color=color) for color in ("red", "green", "blue")]
 
@@ -57,10 +57,6 @@ async def media_ids(owner):
 @pytest.fixture
 async def record(owner, pet, media_ids):
     return await owner.request_json(*build_request(pet, media_ids))
-
-
-def list_originals(media_directory):
-    return [path for path in media_directory.rglob("*") if path.is_file()]
 
 
 async def test_pages_are_read_as_one_document(owner, pet, services, report_pages):
@@ -144,9 +140,9 @@ async def test_export_holds_every_page(owner, media_ids):
 
 @pytest.mark.parametrize("path", ["/records/{id}", "/pets/{petId}"])
 async def test_deletion_removes_every_page(owner, record, media_directory, path):
-    assert len(list_originals(media_directory)) == len(PLAIN_PAGES)
+    assert len(list_files(media_directory)) == len(PLAIN_PAGES)
     await owner.request_json("DELETE", path.format(**record))
-    assert list_originals(media_directory) == []
+    assert list_files(media_directory) == []
 
 
 @pytest.mark.usefixtures("record")
@@ -154,4 +150,4 @@ async def test_purge_removes_every_page(owner, services, clock, media_directory)
     await owner.post_json("/account/deletion")
     clock.advance_time(days=14)
     await purge_due_accounts(services)
-    assert list_originals(media_directory) == []
+    assert list_files(media_directory) == []

@@ -17,3 +17,7 @@ def build_jpeg(size=(64, 48), color="brown", **save_options):
     buffer = BytesIO()
     Image.new("RGB", size, color).save(buffer, "JPEG", **save_options)
     return buffer.getvalue()
+
+
+def list_files(directory):
+    return [path for path in directory.rglob("*") if path.is_file()]

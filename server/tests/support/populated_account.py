@@ -4,6 +4,7 @@ from dev.sample_documents import build_vaccine_card
 from pawlantern.core.models import PendingJob
 from pawlantern.core.pending_jobs import run_pending_job
 from pawlantern.jobs import JOBS
+from pawlantern.tables import metadata
 from tests.support.files import build_jpeg
 from tests.support.health_checks import finish_check
 
@@ -44,3 +45,11 @@ async def populate_account(owner, services):
         "symptomId": symptom["id"],
         "weightId": weight["id"],
     }
+
+
+async def read_all_rows(services):
+    async with services.engine.connect() as connection:
+        return {
+            table.name: sorted(map(repr, await connection.execute(table.select())))
+            for table in metadata.sorted_tables
+        }
