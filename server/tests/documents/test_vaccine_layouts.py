@@ -141,3 +141,26 @@ def test_fee_for_the_visit_is_not_a_dose_beside_a_named_vaccine(read_doses):
 def test_misread_letter_in_a_vaccine_name_is_repaired(read_page):
     reading = read_page("Rables    Given 3 Mar 2026", confidence=80)
     assert [vaccine.name for vaccine in reading.vaccines] == ["Rabies"]
+
+
+def test_cards_side_by_side_keep_the_dates_above_their_names(read_doses):
+    assert read_doses("""
+        Date given: 2026-03-14     Date given: 2026-04-15
+        Vaccine: DHPP              Vaccine: Lyme
+    """) == ["DHPP 2026-03-14 None", "Lyme 2026-04-15 None"]
+
+
+def test_table_of_other_treatments_alongside_gives_no_dose(read_doses):
+    assert read_doses("""
+        Vaccine    Given         Due           Treatment    Given         Due
+        DHPP       2026-03-14    2029-03-14    Credelio     2026-05-14    2026-06-14
+    """) == ["DHPP 2026-03-14 2029-03-14"]
+
+
+def test_expires_column_beside_a_due_column_is_the_expiry_of_the_lot(read_doses):
+    doses = read_doses("""
+        Vaccine     Expires        Given          Due
+        DHPP        2027-09-09     2026-03-14     2027-03-14
+        Lyme        2027-09-10     2026-03-15
+    """)
+    assert doses[1] == "Lyme 2026-03-15 None"

@@ -28,6 +28,7 @@ _MAX_COLUMN_GAP = 12
 _MAX_SECTION_GAP = 6
 _MAX_WRAP_DISTANCE = 2.6
 _MAX_COLUMN_OFFSET = 4
+_MAX_HEIGHT_RATIO = 1.28
 
 
 class DateRole(Enum):
@@ -265,12 +266,13 @@ def _collect_header_lines(rows: Sequence[Row], row_index: int, header: Cell) -> 
             continue
         is_line = 0 < measure_gap(above, header) <= _MAX_WRAP_DISTANCE and len(above.words) <= 3
         is_aligned = above.measure_offset(header) < header.height
-        is_aligned = is_aligned and above.height < 1.28 * header.height
-        if (
-            not (is_line and is_aligned)
-            or re.search(r"\d\d", above.text)
-            or names_vaccine(above.text)
-        ):
+        # A title, or the value of the field above, is larger or spans several columns.
+        is_title = (
+            above.height > _MAX_HEIGHT_RATIO * header.height
+            or sum(map(above.shares_column, rows[row_index].cells)) > 1
+        )
+        is_data = re.search(r"\d\d", above.text) or names_vaccine(above.text)
+        if is_title or is_data or not (is_line and is_aligned):
             break
         lines, header = [above.text, *lines], above
     return lines

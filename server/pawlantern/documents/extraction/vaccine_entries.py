@@ -1,5 +1,6 @@
 """Splits each table row or sentence into entries, where its pattern of names and dates repeats."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import groupby
@@ -74,7 +75,7 @@ def _split_sentence(rows: Sequence[Row], tokens: Sequence[_Token]) -> list[Entry
     # In a written list of reminders, a leading date belongs to a treatment that has no mention.
     is_list = isinstance(last, DateMention) and is_same_cell(rows, first, last)
     is_date_first = isinstance(first, DateMention) and not (is_list and first.role in FUTURE_ROLES)
-    has_dates = any(isinstance(token, DateMention) for token in tokens)
+    dates = [token for token in tokens if isinstance(token, DateMention)]
     entries = [Entry()]
     for previous, token in zip([None, *tokens], tokens, strict=False):
         entry = entries[-1]
@@ -83,6 +84,8 @@ def _split_sentence(rows: Sequence[Row], tokens: Sequence[_Token]) -> list[Entry
             has_name_after = any(
                 isinstance(t, VaccineMention) for t in tokens[tokens.index(token) :]
             )
+            if not has_name_after and _starts_other_table(rows, entry, token):
+                break
             if is_date_first and entry.names and is_repeat and has_name_after:
                 entries.append(Entry())
             entries[-1].dates.append(token)
@@ -96,11 +99,30 @@ def _split_sentence(rows: Sequence[Row], tokens: Sequence[_Token]) -> list[Entry
                 entries.append(Entry([token], leading))
         elif _is_description(rows, entry.names[-1], token, tokens):
             continue
-        elif has_dates or is_same_cell(rows, entry.head, token):
+        elif is_same_cell(rows, entry.head, token) or _shares_row_dates(rows, token, dates):
             entry.names.append(token)
         else:
             entries.append(Entry([token]))
     return entries
+
+
+def _starts_other_table(rows: Sequence[Row], entry: Entry, mention: DateMention) -> bool:
+    """Tell whether a column repeats after another treatment's name, in a table alongside."""
+    is_repeat = mention.label.is_column_header and any(
+        m.label == mention.label for m in entry.dates
+    )
+    between = (
+        rows[mention.row_index].text[entry.dates[-1].offset : mention.offset] if is_repeat else ""
+    )
+    return len(entry.dates) > 1 and bool(re.search(r"  [A-Za-z]{4}", between))
+
+
+def _shares_row_dates(
+    rows: Sequence[Row], name: VaccineMention, dates: Sequence[DateMention]
+) -> bool:
+    """A date in the cell of `name` is its alone, as in the second of two lists side by side."""
+    later = (mention for mention in dates if mention.offset > name.offset)
+    return bool(dates) and not any(is_same_cell(rows, name, mention) for mention in later)
 
 
 def is_same_cell(rows: Sequence[Row], first: _Token, second: _Token) -> bool:

@@ -62,6 +62,7 @@ _PACKAGE = re.compile(r"(?i)\b(?:package|bundle|plan|course)\b.*\d\.\d\d$")
 _NO_CHARGE = compile_words(r"included|incl\.?|no charge|n/c|free")
 _NAME_HEADER = compile_words(r"^(?:vaccine|vaccination$|immuni[sz]ation$|impfstoff|vaccin$)")
 _NAME_FIELD = re.compile(r"vaccine(?: name| used| given)?: +(\S+(?: \S+){0,4})(?=  |$)", re.I)
+_UNKNOWN_VACCINE = re.compile(r"(?!Next|Last|Date|First|Second|Annual)(?:[A-Z]\w+ ){1,3}[Vv]accine")
 _LOT = compile_words(r"lot|batch|serial")
 _CLAUSE_END = re.compile(r";|\b(?:but|however|while)\b|, (?=next|due|which)| and (?=(?:is|will) )")
 _MAX_HEADING_GAP = 6
@@ -198,7 +199,8 @@ def _find_heading_status(rows: Sequence[Row], row_index: int, cell: Cell, label:
         row = rows[index]
         above = row.cells[0] if len(row.cells) == 1 else find_cell_in_column(row, cell)
         if above and not (names_vaccine(above.text) or _LOT.match(above.text)):
-            if find_printed_dates(row.text):
+            is_due_heading = above is not row.cells[0] and re.search(r"(?i)due$", above.text)
+            if find_printed_dates(row.text) and not is_due_heading:
                 if len(row.cells) > 1 and not find_printed_dates(rows[row_index].text):
                     break
                 continue
@@ -225,7 +227,10 @@ def _find_other_name(rows: Sequence[Row], row_index: int) -> list[VaccineMention
         if is_treatment and not (VACCINE_WORDS.search(row.text) or ":" in row.text):
             return [VaccineMention(cell.text, Status.EXCLUDED, row_index, offset, cell)]
         field = _NAME_FIELD.match(row.text, offset)
-        if field or (find_printed_dates(row.text) and _is_in_name_column(rows, row_index, cell)):
+        is_listed = find_printed_dates(row.text) and (
+            _UNKNOWN_VACCINE.fullmatch(cell.text) or _is_in_name_column(rows, row_index, cell)
+        )
+        if field or is_listed:
             name = clean_name(_LOT.split(field[1] if field else cell.text)[0])
             is_label = name.endswith(":") or (classify_label(name) and not field)
             is_generic = re.search(r"(?i)^(?:annual )?booster$|(?:vacc\w*|injection)$", name)

@@ -89,7 +89,10 @@ def names_vaccine(text: str) -> bool:
 
 def mentions_vaccination(text: str) -> bool:
     """Tell a text about vaccines from one that only names an illness such as parvovirus."""
-    has_dose_word = re.search(r"(?i)\b(?:due|expir\w+|lot|batch|valid)\b", text)
+    has_dose_word = re.search(
+        r"(?i)\b(?:due|expir\w+|lot|batch|valid|administered|renewal|date given|given(?= on|:))\b",
+        text,
+    )
     return bool(VACCINE_WORDS.search(text) or has_dose_word) or names_vaccine(
         _ILLNESSES.sub("", text)
     )
@@ -109,7 +112,7 @@ def iterate_name_spans(text: str) -> Iterator[tuple[int, int]]:
             name = text[start:end]
             if name.count("(") > name.count(")"):
                 start, end = _drop_open_parenthesis(text, start, end)
-            name = text[start:end].rstrip(" .,;:!*_")
+            name = re.sub(r"(?: for| of)?[ .,;:!*_]*$", "", text[start:end])
             if name.count(")") > name.count("("):
                 name = name.rstrip(")")
             if names_vaccine(name):
@@ -126,12 +129,20 @@ def _iterate_word_runs(text: str) -> Iterator[list[re.Match[str]]]:
     """Yield each run of consecutive words that may belong to a name."""
     for printed in find_printed_dates(text):
         text = text[: printed.start].ljust(printed.end, "|") + text[printed.end :]
-    text = re.sub(r"\.{2,}|(?i:booster (?=needed|required|due:))", lambda m: "|" * len(m[0]), text)
+    text = re.sub(
+        r"\.{2,}|(?i:booster (?=needed|required|due:)|(?<=[-,(] )booster(?= due))",
+        lambda m: "|" * len(m[0]),
+        text,
+    )
     is_prose = is_running_text(text)
     marker = LIST_MARKER.match(text) or re.match(r"Vaccine ", text)
     run: list[re.Match[str]] = []
     for word in re.compile(r"[^\s|:;]+|[|:;]").finditer(text, marker.end() if marker else 0):
-        is_name_word = _is_name_word(word[0], is_prose)
+        # A table's cell can have "Rabies for cats" or "Lepto (first of two)".
+        is_link = (
+            not is_prose and word[0] in ("for", "of") and any(names_vaccine(w[0]) for w in run)
+        )
+        is_name_word = is_link or _is_name_word(word[0], is_prose)
         if is_name_word:
             run.append(word)
         is_sentence_end = re.search(r"(?:\w{3}|\d|\))\.$", word[0]) and not (

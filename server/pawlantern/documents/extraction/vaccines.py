@@ -2,6 +2,7 @@
 
 from collections import Counter
 from collections.abc import Mapping, Sequence
+from dataclasses import replace
 from datetime import date
 
 from rapidfuzz import fuzz, utils
@@ -44,6 +45,7 @@ def find_doses(
     if not (charges or mentions_vaccination(join_text(rows))):
         return []
     dates = [mention for mention in mentions if _may_concern_vaccine(rows, mention)]
+    dates = _relabel_lot_column(dates)
     names = find_vaccine_mentions(rows, charges)
     if dose := _read_form(rows, names, dates, today):
         return [dose]
@@ -83,6 +85,18 @@ def _may_concern_vaccine(rows: Sequence[Row], mention: DateMention) -> bool:
     return mention.role is not DateRole.UNRELATED
 
 
+def _relabel_lot_column(dates: Sequence[DateMention]) -> list[DateMention]:
+    """Beside a column of due dates, an "Expires" column holds the expiry of the lot."""
+    if not any(m.role is DateRole.DUE and m.label.is_column_header for m in dates):
+        return list(dates)
+    return [
+        replace(m, label=replace(m.label, role=DateRole.LOT_EXPIRY))
+        if m.role is DateRole.EXPIRY and m.label.is_column_header
+        else m
+        for m in dates
+    ]
+
+
 def _read_form(
     rows: Sequence[Row], names: Sequence[VaccineMention], dates: Sequence[DateMention], today: date
 ) -> Dose | None:
@@ -106,13 +120,17 @@ def _read_form(
 
 def _select_heading_dates(dates: Sequence[DateMention]) -> list[DateMention]:
     """Return the dates that say "given", and those that start the visits of a history."""
-    leading = [mention for mention in dates if mention.offset <= len(mention.label.text) + 2]
+    row_indexes = {m.row_index for m in dates if m.offset <= len(m.label.text) + 2}
+    leading = [mention for mention in dates if mention.row_index in row_indexes]
     role_counts = Counter(mention.role for mention in leading)
     return [m for m in dates if m.role in _DOSE_ROLES or (m in leading and role_counts[m.role] > 1)]
 
 
 def _find_heading_date(name: VaccineMention, headings: Sequence[DateMention]) -> DateMention | None:
-    return next((m for m in reversed(headings) if get_position(m) < get_position(name)), None)
+    """Return the nearest heading above `name`. Of cards side by side, return its own card's."""
+    above = [mention for mention in headings if get_position(mention) < get_position(name)]
+    in_row = [mention for mention in above if mention.row_index == above[-1].row_index]
+    return min(in_row, key=lambda mention: abs(mention.cell.left - name.cell.left), default=None)
 
 
 def _may_share_date(
