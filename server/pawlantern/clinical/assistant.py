@@ -25,7 +25,11 @@ from pawlantern.clinical.triage.questioning import (
 from pawlantern.clinical.triage.replies import answer_free_text, answer_tapped_label
 from pawlantern.clinical.triage.results import report_red_flag
 from pawlantern.clinical.triage.state import Dialog, Step, get_subject_context
-from pawlantern.clinical.triage.subject import find_other_animal
+from pawlantern.clinical.triage.subject import (
+    continues_previous_subject,
+    find_other_animal,
+    names_pet,
+)
 from pawlantern.clinical.turns import DialogState, OwnerMessage, Turn
 
 PHOTO_NOTICE = (
@@ -89,12 +93,16 @@ def mark_other_species(turn: Turn, other_animal: Species | None, pet: Patient) -
 
 
 def answer_text(message: OwnerMessage, context: PetContext, dialog: Dialog | None) -> Turn:
-    if answer := answer_person_at_risk(interpret_text(message.text, context.patient).reading):
+    reading = interpret_text(message.text, context.patient).reading
+    if answer := answer_person_at_risk(reading):
         return Turn(answer)
     if dialog and (turn := continue_dialog(dialog, message, context)):
         return mark_other_species(turn, dialog.other_animal, context.patient)
     is_describing = dialog is not None and dialog.step in (Step.DESCRIPTION, Step.INTENT)
-    current_animal = dialog.other_animal if dialog and is_describing else None
+    is_same_subject = is_describing or (
+        not message.is_symptom_check and continues_previous_subject(reading, context.patient)
+    )
+    current_animal = dialog.other_animal if dialog and is_same_subject else None
     interpretation, other_animal = interpret_for_subject(message.text, context, current_animal)
     turn = answer_new_subject(
         replace(message, is_symptom_check=message.is_symptom_check or is_describing),
@@ -113,8 +121,9 @@ def continue_dialog(dialog: Dialog, message: OwnerMessage, context: PetContext) 
         return turn
     is_finished = dialog.step in (Step.EMERGENCY, Step.RESULT)
     reply, other_animal = interpret_for_subject(text, context, dialog.other_animal)
-    names_pet = (context.patient.name or "").lower() in reply.reading.index.matches
-    if other_animal is not dialog.other_animal or (other_animal and names_pet):
+    if other_animal is not dialog.other_animal:
+        return None if is_finished else correct_subject(dialog, reply, other_animal, context)
+    if other_animal and names_pet(reply.reading, context.patient):
         return None
     if is_finished and (
         (message.is_symptom_check and reply.reports_symptom) or reply.find_red_flag()
@@ -127,6 +136,23 @@ def continue_dialog(dialog: Dialog, message: OwnerMessage, context: PetContext) 
     if reply.find_red_flag():
         return None
     return answer_free_text(dialog, reply, subject_context)
+
+
+def correct_subject(
+    dialog: Dialog, reply: Interpretation, other_animal: Species | None, context: PetContext
+) -> Turn | None:
+    """Start the dialog again for `other_animal`, if `reply` is only "sorry, I meant my cat"."""
+    is_correction = "CORRECTION" in reply.reading.index.matches and not reply.reports_symptom
+    if not (is_correction and dialog.description) or "?" in reply.reading.text:
+        return None
+    subject_context = get_subject_context(context, other_animal)
+    turn = answer_new_subject(
+        OwnerMessage(dialog.description, is_symptom_check=True),
+        interpret_text(dialog.description, subject_context.patient),
+        Dialog(description=dialog.description, other_animal=other_animal),
+        subject_context,
+    )
+    return mark_other_species(turn, other_animal, context.patient)
 
 
 def escalate_dialog(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn | None:

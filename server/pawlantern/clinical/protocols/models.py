@@ -27,6 +27,11 @@ class TimeWindow(StrEnum):
         return list(TimeWindow).index(self)
 
 
+class QuantityUnit(StrEnum):
+    COUNT = "count"
+    DAYS = "days"
+
+
 class Adjustment(DataModel):
     """The effect of an owner's reply, or of the pet's profile, on the result."""
 
@@ -42,6 +47,8 @@ class Option(Adjustment):
     label: str
     # Lower-case phrases that select this option, in a reply or in the opening message.
     phrases: tuple[str, ...] = ()
+    # The quantity in a typed reply, in the question's `unit`, from which this option applies.
+    minimum: float | None = None
 
 
 class RedFlag(Option):
@@ -64,6 +71,7 @@ class Question(DataModel):
     options: tuple[Option, ...] = Field(min_length=2)
     # Lower-case phrases in the opening message that make the question redundant.
     known_if: tuple[str, ...] = ()
+    unit: QuantityUnit | None = None
     when: PatientCondition = PatientCondition()
 
 

@@ -9,12 +9,18 @@ from pawlantern.clinical.triage.patterns import Pattern, parse_pattern
 from pawlantern.clinical.triage.reading import Reading
 from pawlantern.clinical.triage.scope import Scope
 from pawlantern.clinical.triage.spelling import correct_spelling
+from pawlantern.clinical.triage.subject import consists_of
 from pawlantern.clinical.triage.tokens import tokenize_text
 
 YES, NO = "Yes", "No"
 NOT_SURE = "Not sure"
 NONE_OF_THESE = "None of these"
 NOT_WHAT_I_MEANT = "That’s not what I meant"
+MAX_BRIEF_REPLY_LENGTH = 5
+BARE_REPLY_SYMBOLS = (
+    *("REPLY_UNSURE", "REPLY_YES", "REPLY_NO"),
+    *("i", "am", "do", "really", "honestly", "sorry", "to", "be", "honest"),
+)
 
 OptionT = TypeVar("OptionT", bound=Option)
 
@@ -68,7 +74,13 @@ def get_short_reply(reading: Reading) -> str | None:
     for concept, reply in (("REPLY_UNSURE", NOT_SURE), ("REPLY_YES", YES), ("REPLY_NO", NO)):
         last_start = 2 if reply == NOT_SURE else 0
         starts = [match[0] for match in reading.index.matches.get(concept, ())]
-        is_brief = len(reading.tokens) <= 5 and concept != "REPLY_NO"
-        if any(start <= last_start or is_brief for start in starts):
+        is_brief = len(reading.tokens) <= MAX_BRIEF_REPLY_LENGTH and concept != "REPLY_NO"
+        is_bare = reply == NOT_SURE and is_bare_reply(reading)
+        if any(start <= last_start or is_brief or is_bare for start in starts):
             return reply
     return None
+
+
+def is_bare_reply(reading: Reading) -> bool:
+    """Tell whether the text says only yes, no or not sure, as "I really don't know" does."""
+    return consists_of(reading, BARE_REPLY_SYMBOLS)

@@ -19,5 +19,7 @@ def load_people_at_risk() -> list[PersonAtRisk]:
 
 
 def answer_person_at_risk(reading: Reading) -> Answer | None:
-    entries = (e for e in load_people_at_risk() if reading.index.find_matches(e.patterns))
-    return next((Answer(entry.reply) for entry in entries), None)
+    for entry in load_people_at_risk():
+        if reading.index.find_matches(entry.patterns):
+            return Answer(entry.reply)
+    return None

@@ -141,7 +141,7 @@ def advance_dialog(dialog: Dialog, context: PetContext) -> Turn:
     patient = context.patient
     options = get_chosen_options(dialog, patient)
     level = assess_complaint(dialog.complaint, options, patient, dialog.minimum_level).level
-    remaining_count = MAX_QUESTION_COUNT - len(dialog.replies)
+    remaining_count = MAX_QUESTION_COUNT - len(dialog.replies) + len(dialog.repeated_questions)
     if level is TriageLevel.EMERGENCY:
         return finish_dialog(dialog, options, context)
     if remaining_count <= 0:

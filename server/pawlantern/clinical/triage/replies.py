@@ -1,16 +1,19 @@
 """Continuing a dialog with the owner's reply to its last question."""
 
 from dataclasses import replace
+from datetime import date
 
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.protocols import (
     UNRECOGNIZED_COMPLAINT,
     UNSPECIFIED_EMERGENCY,
     Option,
+    Question,
     get_protocol,
 )
 from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.after_emergency import answer_after_emergency
+from pawlantern.clinical.triage.after_result import answer_after_result
 from pawlantern.clinical.triage.check_in import answer_check_in
 from pawlantern.clinical.triage.conversation import answer_conversation
 from pawlantern.clinical.triage.interpretation import Interpretation, interpret_text
@@ -24,8 +27,10 @@ from pawlantern.clinical.triage.options import (
     find_option_by_label_word,
     find_tapped_options,
     get_short_reply,
+    is_bare_reply,
     is_label,
 )
+from pawlantern.clinical.triage.quantities import find_option_by_quantity
 from pawlantern.clinical.triage.questioning import (
     add_preface,
     advance_dialog,
@@ -37,6 +42,7 @@ from pawlantern.clinical.triage.questioning import (
     settle_known_questions,
     start_questions,
 )
+from pawlantern.clinical.triage.reading import Reading
 from pawlantern.clinical.triage.results import finish_as_emergency, report_red_flag
 from pawlantern.clinical.triage.state import Dialog, Step
 from pawlantern.clinical.turns import Turn
@@ -45,6 +51,7 @@ from pawlantern.clinical.turns import Turn
 MIN_NEW_SUBJECT_LENGTH = 4
 MAX_BARE_REPLY_LENGTH = 4
 CLEAR_COMPLAINT_SCORE = -0.3
+REPEAT_NOTICE = "So that I get this right, please pick the closest answer."
 
 
 def answer_tapped_label(dialog: Dialog, text: str, context: PetContext) -> Turn | None:
@@ -102,12 +109,15 @@ def choose_option(dialog: Dialog, option: Option | None, context: PetContext) ->
     return advance_dialog(dialog.update(labels_by_question=labels), context)
 
 
-def is_new_subject(dialog: Dialog, reply: Interpretation) -> bool:
+def is_new_subject(dialog: Dialog, reply: Interpretation, context: PetContext) -> bool:
     """Tell whether the reply leaves the dialog, for a question or for a corrected complaint."""
     if len(reply.reading.tokens) < MIN_NEW_SUBJECT_LENGTH:
         return False
     if not reply.may_report_symptom:
-        return reply.topic != "small-talk" and get_short_reply(reply.reading) is None
+        is_answer = get_short_reply(reply.reading) or states_quantity(
+            dialog, reply.reading, context
+        )
+        return reply.topic != "small-talk" and not is_answer
     return "CORRECTION" in reply.reading.index.matches and names_other_complaint(dialog, reply)
 
 
@@ -162,20 +172,42 @@ def answer_checklist(dialog: Dialog, reply: Interpretation, context: PetContext)
     return turn if turn.answer.triage else add_preface(turn, "I still need to check one thing.")
 
 
-def answer_protocol_question(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn:
+def find_typed_option(reading: Reading, question: Question, today: date) -> Option | None:
+    options_by_first_word = {entry.label.split()[0].strip(","): entry for entry in question.options}
+    return (
+        find_described_option(reading, question.options)
+        or options_by_first_word.get(get_short_reply(reading) or "")
+        or find_option_by_quantity(reading, question, today)
+        or find_option_by_label_word(reading, question.options)
+    )
+
+
+def states_quantity(dialog: Dialog, reading: Reading, context: PetContext) -> bool:
+    """Tell whether the reply gives the count or the duration that the open question asks for."""
+    if dialog.step is not Step.QUESTION or reading.is_question:
+        return False
+    questions = get_open_questions(dialog, context.patient)[:1]
+    return any(find_option_by_quantity(reading, entry, context.today) for entry in questions)
+
+
+def answer_protocol_question(dialog: Dialog, reading: Reading, context: PetContext) -> Turn:
+    """Choose the option that the reply describes. If it describes none, ask again, once."""
     questions = get_open_questions(dialog, context.patient)
     if not questions:
         return advance_dialog(dialog, context)
     question = questions[0]
-    short_reply = get_short_reply(reply.reading)
-    options_by_first_word = {entry.label.split()[0].strip(","): entry for entry in question.options}
-    option = (
-        find_described_option(reply.reading, question.options)
-        or options_by_first_word.get(short_reply or "")
-        or find_option_by_label_word(reply.reading, question.options)
+    option = find_typed_option(reading, question, context.today)
+    dialog = settle_known_questions(dialog, reading)
+    is_understood = (
+        option is not None
+        or question.text in dialog.labels_by_question
+        or get_short_reply(reading) in (NO, NOT_SURE)
+        or any(map(reading.has_affirmed, ("ACTING_NORMAL", "REPLY_BETTER")))
     )
-    labels = settle_known_questions(dialog, reply.reading).labels_by_question
-    labels = labels | {question.text: option.label if option else None}
+    if not is_understood and question.text not in dialog.repeated_questions:
+        dialog = dialog.update(repeated_questions=(*dialog.repeated_questions, question.text))
+        return add_preface(advance_dialog(dialog, context), REPEAT_NOTICE)
+    labels = dialog.labels_by_question | {question.text: option.label if option else None}
     return advance_dialog(dialog.update(labels_by_question=labels), context)
 
 
@@ -191,19 +223,20 @@ def add_detail(dialog: Dialog, reply: Interpretation, context: PetContext) -> Di
 def answer_free_text(dialog: Dialog, reply: Interpretation, context: PetContext) -> Turn | None:
     """Continue with a typed reply, or return None if it starts something new."""
     reading = reply.reading
-    is_long = len(reading.tokens) >= MIN_NEW_SUBJECT_LENGTH
+    is_long = len(reading.tokens) >= MIN_NEW_SUBJECT_LENGTH and not is_bare_reply(reading)
     is_alarming = is_long and reply.is_suspected_emergency
     if dialog.step is Step.DESCRIPTION:
-        if get_short_reply(reading) == NOT_SURE and not is_long:
-            return advance_dialog(dialog.add_reply(reading.text), context)
-        return None
+        is_unsure = get_short_reply(reading) == NOT_SURE and not is_long
+        return advance_dialog(dialog.add_reply(reading.text), context) if is_unsure else None
     if dialog.step is Step.EMERGENCY:
         return answer_after_emergency(dialog, reply, context)
     if dialog.step is Step.INTENT:
         return answer_intent(dialog, reply, context)
     if dialog.step is Step.CHECK_IN and not is_alarming:
         return answer_check_in(dialog, reading, context)
-    if dialog.step in (Step.CHECK_IN, Step.RESULT) or is_new_subject(dialog, reply):
+    if dialog.step is Step.RESULT:
+        return answer_after_result(dialog, reading, context)
+    if dialog.step is Step.CHECK_IN or is_new_subject(dialog, reply, context):
         return None
 
     dialog = dialog.add_reply(reading.text)
@@ -217,4 +250,4 @@ def answer_free_text(dialog: Dialog, reply: Interpretation, context: PetContext)
         dialog = add_detail(dialog, reply, context)
     if dialog.step is Step.CHECKLIST:
         return answer_checklist(dialog, reply, context)
-    return answer_protocol_question(dialog, reply, context)
+    return answer_protocol_question(dialog, reading, context)

@@ -15,6 +15,7 @@ from pawlantern.clinical.answers import (
 from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.protocols import Option, Protocol, assess_complaint, build_triage_answer
 from pawlantern.clinical.protocols.access_to_care import load_access_steps
+from pawlantern.clinical.protocols.medication_cautions import find_medication_cautions
 from pawlantern.clinical.substances import SubstanceMatch, find_substances
 from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.triage.interpretation import interpret_text
@@ -85,6 +86,7 @@ def add_substance_reasons(
 
 
 def finish_dialog(dialog: Dialog, options: Sequence[Option], context: PetContext) -> Turn:
+    options = [*options, *find_medication_cautions(dialog.complaint, context)]
     assessment = assess_complaint(dialog.complaint, options, context.patient, dialog.minimum_level)
     protocol = assessment.protocol
     answer = build_triage_answer(dialog.complaint, options, context, dialog.minimum_level)

@@ -47,6 +47,8 @@ class Dialog(BaseModel):
     is_due_today: bool = False
     is_checklist_cleared: bool = False
     replies: tuple[QuestionAndReply, ...] = ()
+    # The templates of the questions that were asked again, after a reply that matched no option.
+    repeated_questions: tuple[str, ...] = ()
     # The number of messages since an emergency result.
     reminder_count: int = 0
 

@@ -1,11 +1,14 @@
 """Which animal a message is about, and whether it says that anything is wrong."""
 
+from collections.abc import Iterable
+
 from pawlantern.clinical.context import Patient
 from pawlantern.clinical.terms import Species
 from pawlantern.clinical.triage.reading import Reading
 from pawlantern.clinical.triage.scope import Scope
 
 OPENING_LENGTH = 20
+CONTINUATION_WORDS = frozenset({"also", "too", "now", "still", "again", "actually"})
 
 
 def find_other_animal(reading: Reading, pet: Patient) -> Species | None:
@@ -14,8 +17,7 @@ def find_other_animal(reading: Reading, pet: Patient) -> Species | None:
     The subject is the first animal that the text refers to. A message that names `pet` is about it.
     """
     matches = reading.index.matches
-    pet_name = (pet.name or "").lower()
-    if "ANIMAL_PHRASE" not in matches or pet.species is None or pet_name in matches:
+    if "ANIMAL_PHRASE" not in matches or pet.species is None or names_pet(reading, pet):
         return None
     phrase = matches["ANIMAL_PHRASE"][0]
     noun = phrase[-1]
@@ -51,10 +53,25 @@ def opens_with_death(reading: Reading) -> bool:
     )
 
 
+def names_pet(reading: Reading, pet: Patient) -> bool:
+    return (pet.name or "").lower() in reading.index.matches
+
+
+def continues_previous_subject(reading: Reading, pet: Patient) -> bool:
+    """Tell whether the text adds to the last result without naming an animal: "she also limps"."""
+    matches = reading.index.matches
+    names_animal = "ANIMAL_PHRASE" in matches or names_pet(reading, pet)
+    return not names_animal and not CONTINUATION_WORDS.isdisjoint(matches)
+
+
+def consists_of(reading: Reading, symbols: Iterable[str]) -> bool:
+    """Tell whether every token of `reading` is part of a match of one of `symbols`."""
+    matches = (match for symbol in symbols for match in reading.index.matches.get(symbol, ()))
+    return len({index for match in matches for index in match}) == len(reading.tokens)
+
+
 def is_only_reassurance(reading: Reading) -> bool:
     """Tell whether the text holds nothing but phrases such as "no seizures, breathing fine"."""
-    matches = reading.index.matches
-    symbols = ("REASSURANCE", "DENIAL_FILLER", "STATEMENT_START")
     pet_name = (reading.patient.name or "").lower()
-    covered = {i for symbol in (*symbols, pet_name) for m in matches.get(symbol, ()) for i in m}
-    return "REASSURANCE" in matches and len(covered) == len(reading.tokens)
+    symbols = ("REASSURANCE", "DENIAL_FILLER", "STATEMENT_START", pet_name)
+    return "REASSURANCE" in reading.index.matches and consists_of(reading, symbols)

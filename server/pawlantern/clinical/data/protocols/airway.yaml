@@ -22,14 +22,18 @@
   red_flags: [breathing, collapse, choking]
   questions:
     - text: How many breaths a minute does {name} take while asleep?
+      unit: count
       options:
         - label: Under 30 a minute
+          minimum: 0
         - label: 30 to 40 a minute
+          minimum: 30
           window: today
           reason:
             text: That’s fast. Even pets with well-controlled heart disease usually stay under 30 while asleep.
             sources: [porciello-2016-sleeping-respiratory-rate]
         - label: Over 40 a minute
+          minimum: 41
           complaint: breathing-difficulty
     - text: How is {name} otherwise?
       options:

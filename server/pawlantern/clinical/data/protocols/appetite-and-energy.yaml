@@ -17,10 +17,13 @@
   red_flags: [collapse, bloat, vomiting, object]
   questions:
     - text: How long has {name} been eating less?
+      unit: days
       known_if: [this morning, breakfast, tonight, one meal]
       options:
         - label: A meal or two
+          minimum: 0
         - label: More than a day
+          minimum: 1.5
           phrases: [for two days, for 2 days, for three days, for 3 days, for a week, for days]
           complaint: reduced-appetite
     - text: How is {name}’s energy?
@@ -57,10 +60,12 @@
   red_flags: [vomiting, bloat, cat-fasting, womb]
   questions:
     - text: Is {name} eating anything at all?
+      unit: days
       options:
         - label: Yes, but less than usual
           phrases: [eating less, eats a bit, half]
         - label: No, nothing for a day or more
+          minimum: 1
           phrases: [nothing since, hasn't eaten]
           window: today
           reason: A full day without food shouldn’t wait.

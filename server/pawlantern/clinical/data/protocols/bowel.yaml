@@ -17,10 +17,13 @@
   red_flags: [bloody-stool, vomiting, collapse]
   questions:
     - text: How long has it been going on?
+      unit: days
       known_if: [this morning, today, one soft, once, since yesterday]
       options:
         - label: Two days or less
+          minimum: 0
         - label: Longer than that
+          minimum: 3
           phrases: [for three days, for 3 days, for four days, for 4 days, for a week, for weeks]
           complaint: persistent-diarrhoea
     - text: How is {name} otherwise?
@@ -134,9 +137,12 @@
         - label: No, little or nothing comes out
           complaint: urinary-blockage
     - text: When did {name} last poop?
+      unit: days
       options:
         - label: Within 2 days
+          minimum: 0
         - label: Three days ago or more
+          minimum: 3
           phrases: [three days, 3 days, four days, 4 days, five days, 5 days]
           window: today
           reason: After three days, it’s unlikely to clear without help.

@@ -108,10 +108,13 @@
   red_flags: [allergic, breathing, collapse]
   questions:
     - text: When was the vaccine?
+      unit: days
       known_if: [today, this morning, yesterday, this afternoon]
       options:
         - label: In the last 2 days
+          minimum: 0
         - label: Longer ago, and no better
+          minimum: 3
           window: 2 days
           reason: By now, a normal reaction should be wearing off.
 

@@ -26,10 +26,13 @@
           window: today
           reason: Not using the leg at all can mean a more serious injury.
     - text: How long has it been going on?
+      unit: days
       known_if: [today, this morning, yesterday, just now]
       options:
         - label: Under 2 days
+          minimum: 0
         - label: Longer, or it keeps coming back
+          minimum: 2
           phrases: [for a week, for weeks, keeps coming back]
           complaint: lameness
 

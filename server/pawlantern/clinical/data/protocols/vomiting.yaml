@@ -21,10 +21,13 @@
   red_flags: [vomiting, bloat, object, collapse]
   questions:
     - text: How many times has {name} vomited in the last day?
+      unit: count
       known_if: [once, twice, one time]
       options:
         - label: Once or twice
+          minimum: 0
         - label: Three times or more
+          minimum: 3
           phrases: [three times, 3 times, four times, 4 times, five times, 5 times]
           complaint: persistent-vomiting
           window: today
@@ -77,10 +80,13 @@
   red_flags: [vomiting, bloat, object]
   questions:
     - text: How many times has {name} vomited in the last day?
+      unit: count
       options:
         - label: Twice or less
+          minimum: 0
           phrases: [once a day, twice a day, once a week, twice a week]
         - label: Three times or more
+          minimum: 3
           phrases: [three times today, 3 times today, four times, 4 times, five times, 5 times]
           window: today
           reason: Three or more vomits in a day can cause dehydration.
