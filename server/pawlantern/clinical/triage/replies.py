@@ -30,6 +30,7 @@ from pawlantern.clinical.triage.options import (
     is_bare_reply,
     is_label,
 )
+from pawlantern.clinical.triage.patterns import parse_pattern_list
 from pawlantern.clinical.triage.quantities import find_option_by_quantity
 from pawlantern.clinical.triage.questioning import (
     add_preface,
@@ -51,6 +52,7 @@ from pawlantern.clinical.turns import Turn
 MIN_NEW_SUBJECT_LENGTH = 4
 MAX_BARE_REPLY_LENGTH = 4
 CLEAR_COMPLAINT_SCORE = -0.3
+CLARIFICATION_REQUEST = parse_pattern_list("what do/does you/that mean, i do not understand")
 REPEAT_NOTICE = "So that I get this right, please pick the closest answer."
 
 
@@ -63,8 +65,8 @@ def answer_tapped_label(dialog: Dialog, text: str, context: PetContext) -> Turn 
         turn = dismiss_red_flag(dialog, context)
         return replace(turn, retracts_previous_report=dialog.other_animal is None)
     if dialog.step is Step.CHECKLIST:
-        if ticked := find_tapped_options(text, get_checklist(dialog, patient)):
-            complaint = ticked[0].complaint or UNSPECIFIED_EMERGENCY
+        if selected_options := find_tapped_options(text, get_checklist(dialog, patient)):
+            complaint = selected_options[0].complaint or UNSPECIFIED_EMERGENCY
             return finish_as_emergency(replied_dialog, complaint, context)
         if is_label(text, NONE_OF_THESE):
             return clear_checklist(replied_dialog, context)
@@ -112,6 +114,8 @@ def choose_option(dialog: Dialog, option: Option | None, context: PetContext) ->
 def is_new_subject(dialog: Dialog, reply: Interpretation, context: PetContext) -> bool:
     """Tell whether the reply leaves the dialog, for a question or for a corrected complaint."""
     if len(reply.reading.tokens) < MIN_NEW_SUBJECT_LENGTH:
+        return False
+    if reply.reading.index.find_matches(CLARIFICATION_REQUEST):
         return False
     if not reply.may_report_symptom:
         is_answer = get_short_reply(reply.reading) or states_quantity(
