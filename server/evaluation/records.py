@@ -126,14 +126,14 @@ def _score_entries(
         if match:
             remaining.remove(match)
         results.append(match is not None)
-        score.add_result(measure, match is not None, f"{path.name} missed {_describe(entry)}")
+        score.add_result(measure, match is not None, f"{path.name} missed {_describe_entry(entry)}")
     score.extra[measure] += len(remaining)
     score.extra["unmarked"] += sum(entry.review_reason is None for entry in remaining)
-    score.mistakes += [f"{path.name} extra  {_describe(entry)}" for entry in remaining]
+    score.mistakes += [f"{path.name} extra  {_describe_entry(entry)}" for entry in remaining]
     return results
 
 
-def _describe(entry: Item | Vaccine) -> str:
+def _describe_entry(entry: Item | Vaccine) -> str:
     return " | ".join(map(str, entry.model_dump(exclude_none=True).values()))
 
 
@@ -144,12 +144,14 @@ def _match_names(expected: str | None, actual: str | None) -> bool:
 
 
 def _match_items(expected: Item, actual: Item) -> bool:
-    def fold(item: Item) -> str:
+    def normalize_result(item: Item) -> str:
         # "10³/µL" and "10^3/uL" are one unit.
         text = unicodedata.normalize("NFKC", f"{item.value}|{item.unit}").replace("μ", "u")
         return re.sub(r"[\s^]", "", text.casefold())
 
-    return _match_names(expected.name, actual.name) and fold(expected) == fold(actual)
+    return _match_names(expected.name, actual.name) and normalize_result(
+        expected
+    ) == normalize_result(actual)
 
 
 def _match_vaccines(expected: Vaccine, actual: Vaccine) -> bool:

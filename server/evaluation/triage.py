@@ -3,11 +3,11 @@
 import argparse
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import date
 from pathlib import Path
 
 from pydantic import BaseModel
 
+from evaluation.case_files import CASE_DATE, CASE_DIRECTORY
 from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.conversation import compose_turn
@@ -15,8 +15,7 @@ from pawlantern.clinical.terms import Sex, Species
 from pawlantern.clinical.triage.options import NONE_OF_THESE, NOT_SURE
 from pawlantern.clinical.turns import OwnerMessage
 
-DEFAULT_CASE_FILE = Path(__file__).parent / "cases" / "triage" / "development.jsonl"
-EVALUATION_DATE = date(2027, 1, 10)
+DEFAULT_CASE_FILE = CASE_DIRECTORY / "triage" / "development.jsonl"
 MAX_REPLY_COUNT = 10
 
 
@@ -61,7 +60,7 @@ def load_cases(path: Path) -> list[Case]:
 def run_case(case: Case) -> Outcome:
     """Run Symptom Check, replying "None of these" if it is offered and "Not sure" otherwise."""
     patient = Patient(**case.pet.model_dump(exclude_none=True))
-    context = PetContext(patient, EVALUATION_DATE)
+    context = PetContext(patient, CASE_DATE)
     turn = compose_turn(OwnerMessage(case.message, is_symptom_check=True), context, None)
     question_count = 0
     while turn.answer.follow_up and not turn.answer.triage and question_count < MAX_REPLY_COUNT:

@@ -14,6 +14,8 @@ from pawlantern.clinical.data_files import DataModel, load_entries
 from pawlantern.clinical.literature import PublicationId
 from pawlantern.clinical.terms import Species
 
+MAX_WORDS_IN_NAME = 6
+
 
 class BreedGroup(StrEnum):
     TOY = "toy"
@@ -102,9 +104,6 @@ def index_breeds_by_alias() -> dict[str, Breed]:
     return {normalize_name(breed.plural_name): breed for breed in breeds} | {
         normalize_name(alias): breed for breed in breeds for alias in (breed.name, *breed.aliases)
     }
-
-
-MAX_WORDS_IN_NAME = 6
 
 
 def find_breed_matches(text: str, species: Species | None = None) -> list[BreedMatch]:

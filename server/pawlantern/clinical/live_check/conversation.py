@@ -16,8 +16,8 @@ from pawlantern.clinical.live_check.aiming import (
     format_past_date,
 )
 from pawlantern.clinical.live_check.speech import (
+    format_spoken_options,
     match_spoken_option,
-    read_out_options,
     split_content_words,
     summarize_answer,
 )
@@ -123,7 +123,9 @@ class LiveConversation:
 
         caption = " ".join(filter(None, sentences))
         options = (
-            read_out_options(answer.follow_up) if answer.follow_up and not answer.triage else ""
+            format_spoken_options(answer.follow_up)
+            if answer.follow_up and not answer.triage
+            else ""
         )
         return Reply(answer, caption, f"{caption} {options}".strip())
 

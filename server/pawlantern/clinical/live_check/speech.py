@@ -37,7 +37,7 @@ def summarize_answer(answer: Answer) -> str:
     return " ".join(filter(None, [answer.text, *details]))
 
 
-def read_out_options(follow_up: FollowUp) -> str:
+def format_spoken_options(follow_up: FollowUp) -> str:
     """Return the options as one question. A spoken "no" clears a checklist, so it is read whole."""
     self_evident_labels = (YES, NO, NOT_SURE, NONE_OF_THESE)
     labels = [option.label for option in follow_up.options]

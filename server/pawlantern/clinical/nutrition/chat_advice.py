@@ -17,9 +17,9 @@ from pawlantern.clinical.nutrition.mentions import (
     explain_mentions,
     find_harmless_allergens,
     find_mentions,
+    format_allergy_warning,
     is_conflict,
     match_foods,
-    warn_about,
 )
 from pawlantern.clinical.nutrition.scan import FoodAssessment, assess_food
 from pawlantern.clinical.nutrition.summary import summarize_assessment
@@ -61,7 +61,9 @@ def add_food_advice(turn: Turn, text: str, context: PetContext) -> Turn:
         return replace(turn, answer=add_history(answer, statements, is_first=False))
     answer = remove_allergen_advice(answer, text, context, allergies)
     if mentions and answer.triage is None and not answer.offers_emergency_vet:
-        answer = replace(answer, text=f"{warn_about(mentions, context.patient)} {answer.text}")
+        answer = replace(
+            answer, text=f"{format_allergy_warning(mentions, context.patient)} {answer.text}"
+        )
     return replace(turn, answer=add_history(answer, statements, is_first=True))
 
 
@@ -102,7 +104,7 @@ def answer_mentions(mentions: list[FoodMention], text: str, patient: Patient) ->
         Section(SectionKind.NEXT_STEPS, render_statements(next_steps, patient)),
         Section(SectionKind.GO_NOW, render_statements([GO_NOW], patient)),
     )
-    return Answer(warn_about(mentions, patient), sections, is_health_advice=True)
+    return Answer(format_allergy_warning(mentions, patient), sections, is_health_advice=True)
 
 
 def is_ingredient_list(text: str) -> bool:

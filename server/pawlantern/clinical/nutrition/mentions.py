@@ -65,7 +65,7 @@ def match_foods(text: str, allergies: list[Allergy]) -> list[FoodMention]:
     ]
 
 
-def warn_about(mentions: list[FoodMention], patient: Patient) -> str:
+def format_allergy_warning(mentions: list[FoodMention], patient: Patient) -> str:
     allergens = join_words(list(dict.fromkeys(item.match.allergy.allergen for item in mentions)))
     if not is_conflict(mentions[0]):
         return (

@@ -68,11 +68,13 @@ def build_question(intake_field: IntakeField, draft: PetDraft, unit: WeightUnit)
     neutered = {Sex.MALE: "neutered", Sex.FEMALE: "spayed"}.get(
         draft.sex or Sex.UNKNOWN, "spayed or neutered"
     )
-    commonest_breed = "Domestic Shorthair" if draft.species is Species.CAT else "Labrador Retriever"
+    most_common_breed = (
+        "Domestic Shorthair" if draft.species is Species.CAT else "Labrador Retriever"
+    )
     text, options = {
         IntakeField.NAME: ("What’s your {species}’s name?", []),
         IntakeField.SPECIES: ("Is {name} a dog or a cat?", ["Dog", "Cat"]),
-        IntakeField.BREED: ("What breed is {name}?", [commonest_breed, MIXED_BREED, NOT_SURE]),
+        IntakeField.BREED: ("What breed is {name}?", [most_common_breed, MIXED_BREED, NOT_SURE]),
         IntakeField.AGE: ("How old is {name}? A birth date or a rough age is fine.", [NOT_SURE]),
         IntakeField.SEX: ("Is {name} male or female?", ["Male", "Female", NOT_SURE]),
         IntakeField.NEUTERED: (f"Has {{they}} been {neutered}?", ["Yes", "No", NOT_SURE]),

@@ -92,11 +92,13 @@ def ask_confirmation(dialog: Dialog, complaint: str, patient: Patient) -> Turn:
 
 
 def get_checklist(dialog: Dialog, patient: Patient) -> list[Option]:
-    """Return the complaint's red flags, after the emergency that the text hinted at."""
+    """Return the complaint's red flags, after the emergency that the text suggested."""
     checklist: list[Option] = [*get_red_flag_checklist(dialog.complaint, patient)]
-    hinted = dialog.possible_emergency
-    if hinted and all(option.complaint != hinted for option in checklist):
-        checklist.insert(0, Option(label=get_protocol(hinted).sign, complaint=hinted))
+    suspected_complaint = dialog.possible_emergency
+    if suspected_complaint and all(option.complaint != suspected_complaint for option in checklist):
+        checklist.insert(
+            0, Option(label=get_protocol(suspected_complaint).sign, complaint=suspected_complaint)
+        )
     return checklist
 
 
