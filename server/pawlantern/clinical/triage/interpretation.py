@@ -36,7 +36,6 @@ from pawlantern.clinical.triage.thresholds import (
     MIN_EMERGENCY_COMPLAINT_SCORE,
     MIN_POST_LENGTH,
     MIN_UNDOUBTED_VISIT_PROBABILITY,
-    NO_SYMPTOM_WEIGHT,
     PLAIN_QUESTION_PROBABILITY,
     POSSIBLY_NO_SYMPTOM_PROBABILITY,
     POST_THRESHOLDS,
@@ -188,7 +187,7 @@ class Interpretation:
         is_vague = self.possible_emergency == UNSPECIFIED_EMERGENCY
         threshold = self.thresholds.vague_suspicion if is_vague else self.thresholds.suspicion
         # With no particular sign to ask about, the message must clearly be about a symptom.
-        no_symptom_weight = VAGUE_NO_SYMPTOM_WEIGHT if is_vague else NO_SYMPTOM_WEIGHT
+        no_symptom_weight = VAGUE_NO_SYMPTOM_WEIGHT if is_vague else 1
         threshold = max(threshold, no_symptom_weight * self.no_symptom_probability)
         is_probable = self.emergency_probability >= threshold
         return self.is_readable and (is_probable or self.swallowed_toxin is not None)

@@ -34,9 +34,7 @@ POST_THRESHOLDS = Thresholds(
 MIN_EMERGENCY_COMPLAINT_SCORE = -0.75
 # The word count from which a message is judged as a post, whose probabilities are less reliable.
 MIN_POST_LENGTH = 120
-# A suspected emergency must be at least this many times as likely as "no symptom".
-NO_SYMPTOM_WEIGHT = 0.5
-# The same, when no particular emergency fits the message.
+# A vague suspicion must be this many times likelier than "no symptom".
 VAGUE_NO_SYMPTOM_WEIGHT = 2
 MAX_FOREIGN_WORD_SHARE = 0.05
 # A rule hit is not doubted in a message of at most this many words, unless it is a question.

@@ -34,6 +34,10 @@ EMERGENCY = TriageLevel.EMERGENCY
         ("one of the litter died and a second is gasping", "breathing-difficulty"),
         ("there is a rip in her side and it won't stop bleeding", "severe-bleeding"),
         ("she drank some drain unblocker", "toxin-chemical"),
+        ("she ate a moldy sandwich", "toxin-food"),
+        ("she swallowed two balloons", "foreign-body"),
+        ("possible trazodone ingestion", "toxin-medication"),
+        ("she is in extreme pain", "severe-pain"),
     ],
 )
 def test_red_flag_is_an_emergency_with_its_own_first_aid(chat, text, complaint):

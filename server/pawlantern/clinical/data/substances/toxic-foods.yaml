@@ -14,7 +14,7 @@
     - dark chocolate, baking chocolate, bakers chocolate, semisweet chocolate, cooking chocolate, bournville, ghirardelli, green and blacks, dove dark, dark truffle
     - milk chocolate, galaxy bar, kinder egg, kinder bueno, creme egg, mini eggs, smarties, m&m, m and m, hershey, cadbury, dairy milk, kitkat, kit kat, snickers, reeses, malteser, lindt, lindor, toblerone, ferrero rocher, mars bar, twix, peanut butter cup, quality street, halloween candy, after eights, selection box, tim tam, tub of celebrations, box of celebrations
     - cocoa, cacao, cocoa powder, hot chocolate, cacao nib
-    - chocolate baking, brownie, chocolate cake, chocolate chip cookie, chocolate cookie, chocolate biscuit, chocolate muffin, chocolate ice cream, fudge, tiramisu, devils food
+    - chocolate baking, brownie, chocolate cake, chocolate chip cookie, chocolate cookie, chocolate biscuit, chocolate muffin, chocolate ice cream, fudge, tiramisu, devils food, yule log, black forest
     - chocolate spread, nutella
     - cocoa mulch, cocoa shell mulch
 - id: low-cocoa
@@ -54,7 +54,7 @@
   substances:
     - tea, green tea, black tea
     - cola, coke, pepsi, soda, fizzy drink
-    - milky coffee, latte, cappuccino
+    - milky coffee, latte, cappuccino, frappuccino, frappe, frap
 - id: grapes
   kind: food
   dog: toxic

@@ -8,4 +8,5 @@
 - signs: SWALLOWED .. cooked/chicken/turkey/rib bone/bones/carcass/skeleton
 - signs: VOMITING + often/daily/frequently/regularly/FOR_WEEKS, LIMPING + FOR_WEEKS
 - signs: mange/scabies/ringworm/lice/mastitis
+- signs: BLOOD + SNEEZING, frequent urination, NOT_EATING ... FOR_DAYS, SWALLOWED .. OBJECT
 - signs: EYE + SWOLLEN, squinting & EYE, pus, LUMP + WORSENING

@@ -181,7 +181,7 @@
     toadstool*, wild mushroom*,
     radiator/brake/lighter/washer fluid, unblocker/descaler/degreaser/solvent/disinfectant/fungicide,
     drain/oven/toilet/floor/carpet cleaner/opener, paint/varnish/polish stripper/thinner/remover,
-    hair dye/bleach/developer, horse/sheep/cattle wormer/dewormer/paste/drench, rat/mouse cubes
+    hair dye/bleach/developer/relaxer, volume creme/cream? developer, horse/sheep/cattle wormer/dewormer/paste/drench, rat/mouse cubes
 - name: DANGEROUS_OBJECT
   patterns: >-
     battery/batteries/magnet/magnets/needle/needles/razor/razors/fishhook/skewer/skewers/toothpick*,
@@ -189,8 +189,15 @@
     broken glass, key/car fob, glass ornament/bauble, shard/shards/piece/pieces of glass, corn cob*, corncob*, water beads, gorilla glue
 - name: STRING
   patterns: string/thread/yarn/ribbon/floss/tinsel/twine/elastic/shoelace/wool, fishing line
+# Things that are swallowed whole and do not pass.
+- name: BULKY_OBJECT
+  patterns: >-
+    sock/socks/underwear/thong/tights/pantyhose/tampon*/towel/washcloth/glove/gloves/mitten/diaper/nappy,
+    condom/condoms/balloon/balloons/pacifier/sponge/scrunchie/cork/earplug*/airpod*/earbud*,
+    face mask, bottle cap, golf/bouncy ball, ear plug*, rubber band*, baby wipes, sanitary pad*
 - name: OBJECT
   patterns: >-
+    BULKY_OBJECT/silicone/latex/metal/nylon/rope/carpet/styrofoam/velcro/wire/grip/grips/button/bead/beads,
     STRING/sock/socks/underwear/toy/ball/stone/stones/rock/rocks/plastic/rubber/cloth/fabric/towel,
     tampon*/bone/bones/squeaker/cob/pit/foam/glove/coin/coins/stuffing/lego/earplug*, hair tie*/band*
 - name: SPIKE

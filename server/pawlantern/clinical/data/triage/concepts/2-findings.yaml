@@ -207,7 +207,7 @@
   patterns: >-
     for/in/past/last the? about/almost/nearly/over/like? a? COUNT of? days/nights, COUNT days now,
     since monday/tuesday/wednesday/thursday/friday/saturday/sunday, day COUNT, 48/72 hours/hrs,
-    for days, third/fourth/fifth day, all week
+    for/in days, third/fourth/fifth day, all week
 - name: FOR_WEEKS
   patterns: >-
     for/past/last/over the? about/almost/nearly/over/like? a? COUNT? of? week/weeks/month/months,
@@ -241,7 +241,7 @@
   patterns: >-
     rip, rainbow bridge, had to put .. down/sleep, put him/her/my/our .. sleep/down today/yesterday/last,
     he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died/passed away/today/yesterday/last/on/this,
-    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, and died, was killed, buried my/our/him/her,
+    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, and died, was killed, did not make it, buried my/our/him/her,
     he/she passed, lost my/our .. CAT_WORD/DOG_WORD/boy/girl today/yesterday/to, was/were euthanized/euthanised
 - name: SURVIVING_ANIMAL
   patterns: >-

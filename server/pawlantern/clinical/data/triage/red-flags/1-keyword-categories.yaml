@@ -88,6 +88,10 @@
     poisoned/poisoning, IS_BARE_KEYWORD & poison,
     suspect*/possible/maybe poison, MOUTHED ... something toxic/poisonous
 
+- complaint: toxin-food
+  is_keyword_category: true
+  signs: SWALLOWED .. moldy/mouldy
+
 - complaint: toxin-chemical
   is_keyword_category: true
   signs: >-
@@ -97,7 +101,7 @@
 - complaint: toxin-medication
   is_keyword_category: true
   signs: >-
-    overdos*, stole/stolen/raided/devoured/scoffed .. PET_MEDICINE, got/gotten into .. MEDICINE,
+    overdos*, MEDICINE ingestion, stole/stolen/raided/devoured/scoffed .. PET_MEDICINE, got/gotten into .. MEDICINE,
     MOUTHED .. my/our/human/dad/mom/mum/husband/wife/grandma/nan .. MEDICINE,
     MOUTHED/got .. CONTAINER of .. MEDICINE, GIVEN .. my own MEDICINE,
     PET_MEDICINE & CHEWED_CONTAINER, MOUTHED .. PILL_CONTAINER, PILL_CONTAINER & chewed/mangled/punctured/destroyed/shredded/crunched,

@@ -100,7 +100,7 @@
   signs: >-
     SWALLOWED .. DANGEROUS_OBJECT, SWALLOWED .. of .. DANGEROUS_OBJECT, chewed/bit/punctured/crunched .. battery/batteries,
     ate/eaten/swallowed .. STRING,
-    ate/eaten/swallowed a/an/my/his/her/COUNT whole? sock/socks/underwear/tights/tampon*/towel/glove/diaper/nappy,
+    ate/eaten/swallowed a/an/my/his/her/COUNT whole/used/dirty? BULKY_OBJECT,
     STRING .. hanging/sticking/coming/dangling .. mouth/bum/butt/bottom/anus,
     STRING .. under/around THEIR tongue, SWALLOWED_OBJECT & FREQUENT_VOMITING,
     SWALLOWED_OBJECT & VOMITING & NOT_EATING/NO_STOOL/LETHARGIC
@@ -116,7 +116,9 @@
     IS_INFANT & VOMITING & DIARRHOEA & LETHARGIC/WEAK/NOT_EATING
 
 - complaint: severe-pain
-  signs: screaming/screams/howling/writhing in/with pain/agony, in agony, excruciating
+  signs: >-
+    screaming/screams/howling/writhing in/with pain/agony, in agony, excruciating,
+    in extreme/severe/terrible/horrible/unbearable/intense pain, in so much pain
 
 - complaint: diabetic-crisis
   signs: >-
@@ -154,7 +156,8 @@
 
 - complaint: cat-not-eating
   signs: >-
-    IS_CAT & NOT_EATING .. FOR_DAYS & LETHARGIC/HIDING/WEAK/NOT_DRINKING,
+    IS_CAT & NOT_EATING ... FOR_DAYS & LETHARGIC/HIDING/WEAK/NOT_DRINKING,
+    IS_ONLY_CAT & not eaten ... in/for days,
     JAUNDICE & NOT_EATING/LETHARGIC/VOMITING
 
 - complaint: wound-breakdown-prolapse
