@@ -278,13 +278,13 @@ def test_every_topic_answer_fits_one_screen():
     assert {key: count for key, count in word_counts.items() if count > 150} == {}
 
 
-def test_at_least_90_percent_of_topic_answers_have_a_citation():
+def test_at_least_95_percent_of_topic_answers_have_a_citation():
     is_cited = [
         any(statement.sources for statement in list_statements(answer))
         for _, answer in list_topic_answers()
     ]
 
-    assert sum(is_cited) / len(is_cited) >= 0.9
+    assert sum(is_cited) / len(is_cited) >= 0.95
 
 
 def test_no_topic_or_substance_gives_a_medicine_dose():

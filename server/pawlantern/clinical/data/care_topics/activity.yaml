@@ -16,6 +16,9 @@
       selects_topic: true
     - asked: rain*, indoor*, inside, mental*
       text: Training games, food puzzles and hiding treats to sniff out will tire {name} indoors.
+    - asked: dog in a flat, dog in an apartment, live in a flat, live in an apartment + ok, okay, cruel, fair, happy
+      text: Most dogs can live happily in an apartment, with enough walks, toilet trips, play and company.
+      selects_topic: true
   openings:
     - text: Growing joints are easily overloaded, so free play suits a puppy better than long walks. About five minutes of walking per month of age is a rough guide.
       when: {under_age_months: 12}
@@ -33,6 +36,8 @@
       when: {under_age_months: 12}
     - do: Add sniffing time, training games and food puzzles, and build up distance gradually.
     - call: Stop and see your vet if {name} limps, coughs, lags behind or is stiff afterward.
+    - do: Split it into at least two walks a day, and adjust it to {their} breed, age and health.
+      when: {min_age_months: 12}
 
 - id: running-with-dogs
   species: dog
@@ -75,11 +80,14 @@
   direct_answers:
     - asked: laser
       text: Lasers are fine for short games if you end with a toy or treat to catch. Never aim at the eyes.
+    - asked: lonely
+      text: Cats can get bored or lonely, though many prefer to be the only cat. Daily play and attention matter more than a companion.
   openings:
-    - Give {name} two or three short play sessions a day, plus places to climb, hide and scratch.
+    - Give {name} two or three play sessions of 10 to 15 minutes a day, plus places to climb, hide and scratch.
   facts:
     - text: Meeting a cat’s needs for space and social contact reduces stress, illness and unwanted behavior.
       sources: [ellis-2013-feline-environmental-needs]
+    - Boredom shows as overeating, over-grooming, pestering or rough play.
   steps:
     - do: Offer small meals in puzzle feeders.
       sources: [sadek-2018-feline-feeding]
@@ -141,7 +149,7 @@
     - text: Some blue-green algae can kill dogs that swim in or drink the water.
       sources: [backer-2013-blue-green-algae]
   steps:
-    - do: Use a life jacket for a flat-faced, short-legged or new swimmer. Bring fresh water and take breaks, since swallowing a lot while playing is dangerous, then rinse the coat and dry the ears.
+    - do: Start in shallow water, and never throw {them} in. Use a life jacket for a flat-faced, short-legged or new swimmer. Bring fresh water and take breaks, since swallowing a lot while playing is dangerous, then rinse the coat and dry the ears.
     - avoid: Don’t let {name} drink sea or pool water, or go near water with scum on it.
   go_now:
     - "{name} coughs, vomits, or is wobbly or breathing hard after swimming."

@@ -18,6 +18,7 @@
   facts:
     - text: Decline shouldn’t be put down to age alone. Checkups and changes at home can improve quality of life.
       sources: [dhaliwal-2023-aaha-senior-care]
+    - Arthritis, dental disease, kidney disease, lumps and dementia all become more common, and are easier to treat early.
   steps:
     - do: See the vet every six months, with blood, urine, blood pressure and dental checks. Keep {name} lean and gently active.
     - do: Add rugs, ramps, a warm soft bed and easy access to water and a toilet.
@@ -47,6 +48,10 @@
   strong_match:
     - human years, dog years, cat years, people years, how old is _ in human
     - dog year, people age, human age, if he was a person, if she was a person
+  direct_answers:
+    - asked: tell how old, guess _ age, estimate _ age, work out how old, find out how old
+      text: A vet can estimate age from the teeth, eyes, coat and joints. It is fairly exact until the adult teeth are in at about 6 months, and only rough after that.
+      selects_topic: true
   openings:
     - text: The “times seven” rule is a myth. A cat’s first year is roughly 15 human years, the second adds about 9, and each one after that adds 4.
       when: {species: cat}
@@ -83,6 +88,7 @@
     - text: Other causes need ruling out first. Changes at home, diet and sometimes medicine can then help.
       sources: [sordo-2021-cognitive-dysfunction-cats]
       when: {species: cat}
+    - Pacing, staring at walls, getting stuck in corners and crying at night are typical.
   steps:
     - call: See your vet, since pain and other illnesses look similar and treatment helps most when started early.
     - do: Keep routines and furniture the same, and add night lights and gentle play.
@@ -110,7 +116,7 @@
     - text: Palliative and hospice care are options that your vet should discuss with you.
       sources: [dhaliwal-2023-aaha-senior-care]
   steps:
-    - do: Think about pain, breathing, eating, staying clean, moving and still enjoying favorite things. Mark good and bad days on a calendar.
+    - do: Think about pain, breathing, eating, drinking, staying clean, moving and still enjoying favorite things. Mark good and bad days on a calendar.
     - do: When bad days outnumber good ones, euthanasia can be a kindness. It is peaceful, usually starts with sedation, and can often be done at home.
     - call: Ask your vet for a quality-of-life visit.
   go_now:

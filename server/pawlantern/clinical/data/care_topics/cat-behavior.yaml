@@ -21,6 +21,7 @@
     - call: Sudden aggression can mean pain, so see your vet.
       sources: [camps-2019-medical-behaviour]
     - call: See a doctor promptly about any cat bite that breaks the skin.
+    - do: Offer a kicker toy to bite instead, and reward gentle play.
 
 - id: night-activity
   species: cat
@@ -42,6 +43,7 @@
   steps:
     - do: Play before bed and then feed, use a timed feeder for the early morning, and don’t get up to respond.
     - call: See your vet if it is new, since thyroid disease, high blood pressure and pain can cause it.
+    - do: Add play and food puzzles by day, and have an unneutered cat neutered.
 
 - id: normal-cat-habits
   species: cat
@@ -126,6 +128,7 @@
     - call: See your vet if it is sudden or frantic, or comes with repeated vomiting or a poor appetite.
     - do: A pot of cat grass is a safe way to offer it.
       when: {species: cat}
+    - do: Keep worming up to date, since grass can carry parasites.
 
 - id: sleep
   match:
@@ -174,6 +177,10 @@
   match:
     - happy, content, loves me, like me, body language, tail + $sign, know, mean, tell
     - pick _ up, picking up, hold a cat + how, best, way, hate
+  direct_answers:
+    - asked: why + hiss*
+      text: Hissing is a warning that {name} feels afraid, cornered or sore. Back off calmly, and never punish it.
+      selects_topic: true
   openings:
     - A content cat eats, grooms, plays and rests in the open, and greets you with its tail up. Flattened ears, a lashing tail or hiding mean “give me space”.
   facts:
@@ -199,5 +206,6 @@
   steps:
     - do: Play with a wand toy daily, keep {name} in at dawn and dusk, and try a bell on a quick-release collar.
     - do: Worm a hunting cat more often, usually monthly, and keep up flea control.
+    - do: Remove any prey calmly, and wear gloves.
   go_now:
     - "{name} may have eaten a poisoned rodent."

@@ -28,6 +28,8 @@
       selects_topic: true
   openings:
     - Scratching is a normal need, so redirect it rather than trying to stop it.
+  facts:
+    - It keeps the claws in shape, stretches the body and marks territory.
   steps:
     - do: Put a tall, sturdy post or a flat scratcher right beside the target, and reward {name} for using it.
     - do: Cover the spot with a throw or double-sided tape, and trim the claw tips every few weeks.
@@ -72,6 +74,10 @@
       text: Two cats need three litter boxes, in separate places.
     - asked: three cats, 3 cats
       text: Three cats need four litter boxes, in separate places.
+    - asked: kick*, scatter*, track*, fling* + litter
+      text: Digging is normal. A larger, high-sided box with a mat outside keeps the litter in.
+    - asked: smell*, odor, odour, stink*
+      text: To control the smell, scoop once or twice a day and wash the box weekly. Skip scented litter and air fresheners, which put cats off.
   openings:
     - Provide one litter box per cat, plus one extra, in separate quiet places away from food.
   facts:
@@ -81,7 +87,7 @@
     - do: Use a low-sided box and non-clumping litter for a small kitten, and place {them} in it after meals and naps.
       when: {under_age_months: 12}
     - call: See your vet if {name} starts going outside the box or much more often.
-    - do: Choose large boxes and unscented litter.
+    - do: Choose boxes about one and a half times {name}’s length, and unscented litter. Cats may avoid a dirty or shared one.
     - do: Scoop daily, and wash the box every week or two with mild soap.
   go_now:
     - "{name} strains in the box and passes little or no urine."
@@ -103,6 +109,7 @@
   steps:
     - do: Provide one large, clean box per cat plus one, with unscented litter. Clean accidents with an enzyme cleaner, and reduce stress.
     - avoid: Don’t punish, which makes it worse.
+    - do: Scoop daily, and put the boxes in quiet places away from food.
   go_now:
     - text: "{name} strains and passes little or no urine. A blockage is life-threatening."
       sources: [taylor-2025-lower-urinary-tract-cats]
@@ -125,5 +132,7 @@
   steps:
     - do: Clean with an enzyme cleaner, block the view of outside animals, and give each pet its own bowls and resting places.
     - avoid: Don’t punish, since stress makes marking worse.
+    - do: Provide one litter box per cat plus one, and try a pheromone diffuser.
+      when: {species: cat}
   go_now:
     - "{name} strains and passes little or no urine."

@@ -28,6 +28,7 @@
     - Checkups matter even for an indoor pet that seems well, since pets hide illness and early disease is easier to treat.
   steps:
     - do: Expect a weight check and a nose-to-tail exam. Bring your questions and a list of foods and medicines.
+    - do: Use the visit to review vaccines, parasite control, teeth and weight.
 
 - id: signs-of-pain
   match:

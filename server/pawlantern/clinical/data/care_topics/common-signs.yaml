@@ -11,11 +11,12 @@
     - text: A cat that stops eating, especially an overweight one, can develop fatty liver disease, which is very serious without early care.
       sources: [webb-2018-hepatic-lipidosis]
       when: {species: cat}
-    - text: A poor appetite can be a sign of illness such as kidney disease.
-      sources: [oneill-2013-chronic-kidney-disease-dogs]
+    - text: Many different illnesses cause a loss of appetite.
+      sources: [delaney-2006-anorexia]
       when: {species: dog}
   steps:
     - do: Offer warmed, strong-smelling food and keep water available. Don’t force-feed.
+    - call: Go sooner if {name} seems unwell in any other way.
   go_now:
     - "{name} also won’t drink, or is vomiting, weak or yellow in the gums."
 
@@ -37,6 +38,7 @@
     - text: Repeated vomiting shouldn’t be written off as normal for a cat.
       sources: [norsworthy-2013-chronic-vomiting-cats]
       when: {species: cat}
+    - Common causes are eating too fast, a change of food, scavenging, parasites and gut, kidney or thyroid disease.
   steps:
     - do: Offer water and small, bland meals. If it is happening now, tell me what you’re seeing and I’ll check how urgent it is.
     - call: See your vet if it lasts over a day or happens more than about once a month.
@@ -56,7 +58,7 @@
       sources: [marks-2011-enteropathogenic-bacteria]
     - A sudden change of food, scavenging, stress and parasites are the usual causes.
   steps:
-    - do: Keep water available and feed small, bland meals. Don’t give human diarrhea medicines.
+    - do: Keep water available and feed small, bland meals, such as plain boiled chicken and rice, then return to the usual food gradually. Don’t give human diarrhea medicines.
     - call: See your vet after two days, or the same day for a puppy, kitten or frail pet.
   go_now:
     - There is a lot of blood, black stool, repeated vomiting or weakness.
@@ -71,6 +73,7 @@
     - do: Spread any change of food over 4 to 7 days.
       sources: [cline-2021-aaha-nutrition-guidelines]
     - call: See your vet if it comes with diarrhea, vomiting or weight loss.
+    - do: Try an easily digested complete food, and keep up exercise.
   go_now:
     - text: The belly is swollen or tight, or {name} retches with nothing coming up.
       when: {species: dog}
@@ -80,6 +83,11 @@
     - pant, pants, panting
   strong_match:
     - open mouth breath*, mouth breathing, breath* _ mouth open
+  direct_answers:
+    - asked: do dogs sweat, can dogs sweat, does he sweat, does she sweat
+      text: Dogs sweat only a little, through their paws. They cool down mainly by panting, so they overheat easily.
+      when: {species: dog}
+      selects_topic: true
   openings:
     - text: Cats don’t normally pant. Beyond a minute or so after hard play, open-mouth breathing is an emergency.
       when: {species: cat}
@@ -110,6 +118,7 @@
     - text: Vets rule out fleas and other look-alikes before diagnosing an allergy.
       sources: [hensel-2015-atopic-dermatitis]
       when: {species: dog}
+    - Allergies are the most common cause, followed by parasites, infection, injury and stress.
   steps:
     - do: Check for seeds, cuts and redness, wipe the paws after time outside, and keep up flea control.
     - call: See your vet if it lasts more than a few days or the skin is sore. Don’t apply human creams.
@@ -171,6 +180,10 @@
     - asked: $frequency
       text: Take a young puppy out every hour or two, and after every sleep, meal and play session.
       when: {under_age_months: 5}
+    - asked: how long + hold _ pee, hold _ bladder, hold _ wee, hold _ urine
+      text: An adult dog shouldn’t have to wait more than six to eight hours to urinate.
+      when: {min_age_months: 12}
+      selects_topic: true
   openings:
     - Adult dogs need a toilet break at least every six to eight hours. A puppy can wait about an hour per month of age.
   facts:
@@ -247,6 +260,8 @@
     - text: It is more likely in older or overweight cats and those with kidney disease.
       sources: [benjamin-2020-constipation-cats]
       when: {species: cat}
+    - text: The longer stool stays in the bowel, the harder it gets to pass. A change of diet usually works, but a severe case needs a vet’s treatment.
+      sources: [collier-2025-constipation]
   steps:
     - do: A little plain canned pumpkin can add fiber.
     - avoid: Give a laxative only on your vet’s advice, and never a human enema, which can be fatal.

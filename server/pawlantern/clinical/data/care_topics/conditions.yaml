@@ -89,6 +89,7 @@
     - text: Most mammary lumps in cats are cancerous, and early treatment matters greatly.
       sources: [morris-2013-mammary-tumours-cats]
       when: {species: cat}
+    - Cancer is easier to treat while a lump is small, so don’t just watch and wait.
   steps:
     - call: Ask your vet for a needle sample, and go sooner if it grows, bleeds or hurts. Unexplained weight loss also needs a visit.
     - do: Feel {name} over monthly, and photograph any lump beside a ruler.
@@ -118,6 +119,9 @@
   strong_match:
     - boas, brachycephal*, flat faced, flat face, snor*
     - pug, frenchie, bulldog, french bulldog + breathing problem, breathing issue
+  direct_answers:
+    - asked: snore, snores + normal
+      text: Light snoring in some sleeping positions is common. If it is loud, new or heard when awake, it needs a vet.
   openings:
     - Loud snoring, snorting and tiring quickly aren’t normal, even in flat-faced breeds. They can mean a narrowed airway.
   facts:

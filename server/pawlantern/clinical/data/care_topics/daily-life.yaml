@@ -11,6 +11,8 @@
       sources: [lord-2009-microchips]
     - do: Call local vets and shelters, ask neighbors to check sheds and garages, and post a clear photo locally.
     - do: Leave familiar bedding by the door. If you spot {them}, crouch and call calmly rather than chasing.
+    - do: Check every hiding place indoors and out, including under decks and in bushes, and search again with a flashlight at night.
+      when: {species: cat}
 
 - id: choosing-a-breeder
   strong_match:
@@ -47,6 +49,7 @@
     - do: Use a cone or a recovery suit. If a cone rubs or stops {them} drinking, ask about an alternative.
       sources: [shenoda-2020-elizabethan-collars]
     - call: Rinse a minor wound with saline. See your vet if it is deep, swollen, oozing or smelly.
+    - do: Keep it on until the wound has healed, including at night.
 
 - id: collars
   match:
@@ -174,12 +177,13 @@
     - text: Kennel cough (Bordetella) and canine flu vaccines are given according to risk, on top of the core vaccines.
       sources: [ellis-2022-aaha-canine-vaccination]
       when: {species: dog}
-    - text: A cattery will ask for proof of the core vaccines, which every cat needs.
+    - text: Every cat needs the core vaccines.
       sources: [stone-2020-aaha-aafp-feline-vaccination]
       when: {species: cat}
   steps:
     - do: Check which vaccines they require, and have them done at least two weeks ahead. Leave {name}’s usual food, familiar bedding, any medicine and your vet’s number.
     - do: Tell the carer about any health problems, and keep flea and worm treatment current.
+    - do: Book early, and check that the place is clean, secure and licensed.
 
 - id: lawn-damage
   species: dog
@@ -201,3 +205,5 @@
     - I can’t recommend a particular clinic. Look for a licensed one nearby, with clear prices, gentle handling and cover out of hours.
   steps:
     - do: Register before you need it, and save the nearest 24-hour clinic’s number. For urgent care now, use “Find emergency vet”.
+    - call: In an emergency, phone ahead so that the clinic can prepare.
+      sources: [linklater-2021-emergency-care]

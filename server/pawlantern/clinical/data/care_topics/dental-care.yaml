@@ -27,7 +27,7 @@
     - asked: tartar, gunk, get _ off, brown
       text: Hard tartar needs a professional cleaning at the vet. Don’t scrape it off yourself.
   openings:
-    - Brushing every day is the best way to keep {name}’s teeth and gums healthy.
+    - Brushing every day is the best way to keep {name}’s teeth and gums healthy. Aim for at least three times a week.
   facts:
     - text: In a trial in dogs, daily cleaning reduced plaque and gum inflammation, whether with a brush or a finger cloth.
       sources: [olsen-2021-tooth-brushing]
@@ -35,6 +35,7 @@
     - text: Gum disease is the problem that vets record most often in cats.
       sources: [oneill-2023-common-disorders-cats]
       when: {species: cat}
+    - Plaque hardens into tartar within days, and leads to painful gum disease and tooth loss.
   steps:
     - do: Start by letting {them} lick pet toothpaste from your finger. Over a few weeks, build up to a soft brush on the outer surfaces, with rewards.
     - avoid: Never use human toothpaste, which can contain fluoride or xylitol.
@@ -61,6 +62,7 @@
     - Blood tests beforehand lower the risk, and age alone is no barrier. Pets eat well after diseased teeth are removed.
     - text: The risk of dying from anesthesia is about 1 in 1,850 for a healthy dog and 1 in 900 for a healthy cat.
       sources: [brodbelt-2008-anaesthetic-risk]
+    - Left untreated, dental disease brings infection and tooth loss. Bad breath, tartar or red gums mean that a check is due.
   steps:
     - do: Ask at each yearly exam whether one is due, and brush daily in between.
 
@@ -100,6 +102,7 @@
   steps:
     - call: Book a dental check, then brush daily with pet toothpaste. Fresheners only hide the smell.
     - call: Go sooner if {name} drools, drops food, drinks more or is losing weight.
+    - avoid: Don’t use human toothpaste or mouthwash.
 
 - id: teething
   strong_match:
@@ -120,3 +123,4 @@
     - do: Offer soft rubber toys or a chilled damp cloth, and avoid very hard chews.
     - avoid: Don’t use human teething gels or painkillers.
     - call: See your vet if a baby tooth is still there beside its adult tooth, or {name} stops eating.
+    - do: Redirect chewing to toys, put cords and shoes away, and start gentle tooth brushing once the gums aren’t sore.

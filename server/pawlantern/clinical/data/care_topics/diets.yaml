@@ -16,6 +16,7 @@
     - text: The foods most often behind allergies in cats are beef, fish and chicken.
       sources: [mueller-2016-food-allergens]
       when: {species: cat}
+    - Grain-free isn’t healthier, and most food allergies are to an animal protein.
   steps:
     - do: Choose a complete food from an established maker, change over about a week, and ask your vet before feeding grain-free long term.
     - call: If {name} eats grain-free and tires easily, coughs or faints, ask for a heart check.
@@ -43,6 +44,7 @@
     - Freezing doesn’t make it safe. The risk is greatest around young children and anyone pregnant, elderly or immunocompromised.
     - text: A growing animal needs a complete and balanced diet, because mistakes can damage bones for life.
       when: {under_age_months: 12}
+    - Bones in it can break teeth or block the gut.
   steps:
     - do: Talk to your vet first, since a complete cooked food is safer. If you still choose raw, use a complete commercial product, and wash hands, bowls and surfaces after every meal.
 
@@ -85,6 +87,8 @@
       sources: [dominguez-oliva-2023-vegan-diets]
     - text: Too little taurine can make a cat’s heart muscle fail.
       sources: [pion-1987-taurine-cardiomyopathy]
+      when: {species: cat}
+    - text: Cats also need vitamin A and arachidonic acid, which they can’t make from plants.
       when: {species: cat}
   steps:
     - avoid: Don’t make it at home. Choose a commercial food labeled complete.
@@ -184,6 +188,7 @@
     - do: Ask about a hydrolyzed diet. Foods sold as “limited ingredient” often contain unlisted ingredients.
       sources: [olivry-2018-label-discrepancies]
     - avoid: Give no treats, scraps or flavored chews during the trial.
+    - do: Afterward, your vet will reintroduce the old food to see whether the signs return.
 
 - id: bland-diet
   match:
@@ -201,6 +206,7 @@
     - do: Use no skin, bones, fat or seasoning. Keep water available, then mix the usual food back in, since this isn’t balanced long term.
     - avoid: Don’t fast a cat, a puppy or a diabetic pet, and don’t give human stomach medicines.
     - call: See your vet if it isn’t better in two days, or sooner for a young or frail pet.
+    - do: Use about one part chicken to two parts rice for a dog, and mostly chicken for a cat.
   go_now:
     - There is repeated vomiting, blood, weakness or a painful belly.
 

@@ -35,10 +35,16 @@
     - mouth, chew* + my fingers, my hands, my toes, my sleeves
   strong_match:
     - land shark, landshark, needle teeth, sharp teeth, bite inhibition, bitey
+  direct_answers:
+    - asked: when + stop*, grow out
+      text: Puppy biting usually eases by about 6 months, once teething is over.
   openings:
     - text: Mouthing and nipping are normal in puppies, and fade with consistent, gentle training.
       when: {under_age_months: 12}
     - Playful mouthing can be trained away. Biting with growling or a stiff body is different, and needs professional help.
+  facts:
+    - text: Puppies explore with their mouths, and teethe until about 6 months old.
+      when: {under_age_months: 12}
   steps:
     - do: Redirect to a toy, and never play with bare hands. If teeth touch skin, pause play for a moment, then reward calm behavior.
     - do: Provide chews and plenty of naps, since overtired puppies bite more.
@@ -95,6 +101,10 @@
     - asked: howl* + siren, music, ambulance, singing
       text: Howling at sirens or music is a normal instinct to answer a similar sound.
       selects_topic: true
+    - asked: whin*
+      text: Whining can mean a need, anxiety or pain, so rule those out first. If it is for attention, wait for quiet and reward that.
+    - asked: doorbell, door bell, knock*
+      text: Play the doorbell sound quietly and reward calm, then teach {name} to go to a mat for a treat when it rings.
   openings:
     - Find out why {name} barks, whether from alarm, boredom, fear or a wish for attention, and deal with that.
   steps:
@@ -102,6 +112,7 @@
     - avoid: Don’t shout or use a shock or spray collar. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
     - call: Ask your vet if it is new, or happens only when {they} is alone.
+    - do: Teach a “quiet” cue with treats, and have everyone respond the same way.
 
 - id: destructive-chewing
   species: dog
@@ -113,6 +124,8 @@
   facts:
     - text: Destruction that happens only while you are out may be separation anxiety.
       sources: [flannigan-2001-separation-anxiety]
+    - text: Teething adds to it until about 6 months old.
+      when: {under_age_months: 12}
   steps:
     - do: Put tempting things away, offer stuffed rubber toys, and praise {name} for using them. Add exercise and sniffing games.
     - avoid: Don’t punish after the fact. Punishment can do harm and works no better than rewards.
@@ -164,9 +177,14 @@
     - text: Pairing noises with food or play is one of the most effective treatments, while most herbal and pheromone products are too weak for real fear.
       sources: [riemer-2023-noise-fears]
       when: {species: dog}
+    - text: Cats frightened by fireworks tend to hide and cower.
+      sources: [dale-2010-firework-fear]
+      when: {species: cat}
   steps:
     - do: Get outings done before dark, shut doors and windows, and check ID tags and the microchip. Between events, pair quiet recordings with treats.
     - call: For panic, ask your vet well ahead about prescription medicine. Don’t give human sedatives, and never punish.
+    - do: Let {name} stay hidden, lock the cat flap and put a litter box nearby.
+      when: {species: cat}
 
 - id: anxiety
   match:
@@ -188,6 +206,13 @@
     - asked: $sign, tell
       text: Stress shows as lip licking, yawning, panting, pacing, a tucked tail or hiding.
       when: {species: dog}
+    - asked: get depressed, be depressed, get depression, get sad
+      text: Pets can become withdrawn after a loss or a change, but pain and illness look the same, so see your vet first.
+      selects_topic: true
+    - asked: hide, hides, hiding + visitor, guest, stranger
+      text: Hiding from visitors is normal. Give {name} a quiet room with food, water and a litter box, and ask guests to let {them} approach first.
+      when: {species: cat}
+      selects_topic: true
   openings:
     - Give {name} a predictable routine, a safe retreat and the choice to move away from what is frightening.
   facts:
@@ -200,6 +225,7 @@
   steps:
     - do: Pair mild versions of the trigger with treats, and never force or punish. Pheromones and calming aids help only a little.
     - call: If it is new, severe or not improving, see your vet about a behaviorist and medicine.
+    - do: Keep up daily play or exercise, and let {name} approach new people in {their} own time.
 
 - id: dog-parks
   species: dog

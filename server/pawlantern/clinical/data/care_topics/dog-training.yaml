@@ -22,6 +22,8 @@
       text: Shock, prong and choke collars aren’t recommended. They work through pain, and can cause fear and aggression.
     - asked: alpha, dominan*, pack leader, boss, top dog
       text: You don’t need to be the “alpha”. Dominance theory is outdated, and forcing a dog down causes fear.
+    - asked: teach* + sit
+      text: Hold a treat at {name}’s nose and move it slowly up and back. Reward as {they} sits, and add the word once it is reliable. Don’t push {them} down.
   openings:
     - Reward the behavior you want, and prevent or ignore the rest. Dogs aren’t trying to dominate us.
   facts:
@@ -90,6 +92,7 @@
     - avoid: Never scold or rub {their} nose in it. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
     - call: See your vet if a trained dog starts having accidents, or there is straining or blood.
+    - do: Keep to regular mealtimes and the same toilet spot, and take {them} out last thing at night.
 
 - id: crate-training
   species: dog
@@ -120,6 +123,7 @@
     - do: Feed meals in it with the door open, then close it for slowly longer spells, with a chew. Expect night-time toilet trips at first.
     - do: Keep it by your bed to begin with, since most puppies prefer to sleep near people.
       sources: [kinsman-2020-puppy-sleep]
+    - do: Add soft bedding, and take off the collar first.
 
 - id: socialization
   strong_match:
@@ -135,6 +139,7 @@
     - text: Experiences in those weeks are critical to how a cat’s behavior develops.
       sources: [graham-2024-kitten-socialisation]
       when: {species: cat}
+    - Missing out makes fear and aggression more likely later. Keep every meeting positive, and never force one.
   steps:
     - do: Offer short, happy meetings, with treats, with people, places, sounds, handling and healthy vaccinated animals. Let {name} set the pace, at any age.
     - avoid: Avoid dog parks and unknown dogs until the vaccines are complete. Carry {them} in public meanwhile.
@@ -170,6 +175,12 @@
       selects_topic: true
     - asked: wag*
       text: A wag means arousal, not always friendliness. Wide, loose wags are relaxed, and high, stiff ones are a warning.
+    - asked: bury, buries, burying + treat, bone, toy, chew, food
+      text: Burying food or toys is a normal instinct to save them for later. Offer a little less, and remove anything that will spoil.
+      selects_topic: true
+    - asked: way to pick up a, how to pick up a, how to lift a, way to lift a + dog, puppy
+      text: Lift with one arm under the chest and the other under the hindquarters, keeping the back level. Never lift by the legs, collar or scruff.
+      selects_topic: true
   openings:
     - Read the whole dog. A loose, wiggly body means ease, while a stiff one means tension even if the tail is wagging.
   facts:
@@ -223,6 +234,7 @@
     - do: Often call, reward and let {them} go again, so that it doesn’t always end the fun.
     - avoid: Never scold a slow return or use a shock collar. Punishment can do harm and works no better than rewards.
       sources: [ziv-2017-aversive-training]
+    - do: Let {them} off only in a safe place away from roads and livestock, with an ID tag and microchip.
 
 - id: jumping-up
   species: dog

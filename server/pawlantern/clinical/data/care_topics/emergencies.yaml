@@ -4,8 +4,8 @@
   openings:
     - Some signs mean going to a vet right away, at any hour.
   facts:
-    - text: Struggling to breathe is always an emergency.
-      sources: [rozanski-2005-respiratory-distress]
+    - text: Poisoning, severe pain, heavy bleeding, trouble breathing, an eye injury or a suspected broken bone needs a vet immediately.
+      sources: [linklater-2021-emergency-care]
   steps:
     - do: Save the number of your nearest 24-hour clinic, and phone on the way. If you aren’t sure, call and ask.
   go_now:
@@ -20,7 +20,7 @@
   openings:
     - Keep a small kit at home and in the car. First aid buys time, but doesn’t replace a vet.
   steps:
-    - do: Pack gauze, non-stick dressings, self-adhesive bandage, blunt scissors, tweezers or a tick tool, saline, a digital thermometer, gloves, a towel and a muzzle.
+    - do: Pack gauze, non-stick dressings, self-adhesive bandage, blunt scissors, tweezers or a tick tool, saline, a digital thermometer, gloves, styptic powder, a towel and a muzzle.
     - do: Add the numbers of your vet, an emergency clinic and a poison line.
     - avoid: Leave out human painkillers. Pets tolerate very little ibuprofen.
       sources: [dunayer-2004-ibuprofen]
@@ -48,11 +48,12 @@
       selects_topic: true
   openings:
     - Rinse a small, shallow wound with saline or clean water, pat it dry and stop {name} from licking it.
+  facts:
+    - text: A bite easily gets infected, even if it looks small.
+      sources: [davidson-1998-bite-wounds]
   steps:
     - do: If it bleeds, press firmly with a clean cloth.
-    - avoid: Don’t use hydrogen peroxide, alcohol or human creams. A tight bandage can cut off the blood supply.
-    - avoid: Never use undiluted tea tree oil, which can poison a pet through the skin.
-      sources: [khan-2014-tea-tree-oil]
+    - avoid: Don’t use hydrogen peroxide, alcohol, tea tree oil or human creams. A tight bandage can cut off the blood supply.
     - call: See a vet the same day for a bite, puncture or gaping wound, or for swelling or pus.
   go_now:
     - Bleeding doesn’t stop after 10 minutes of firm pressure.
@@ -64,9 +65,9 @@
   openings:
     - If you ever suspect poisoning, call a vet or a poison line at once, without waiting for signs.
   facts:
-    - Signs include vomiting, drooling, wobbliness, tremors and seizures, but some poisons take days to show.
-    - text: Quick treatment greatly improves the outlook.
-      sources: [cortinovis-2016-toxic-foods]
+    - Signs include vomiting, diarrhea, drooling, weakness, pale gums, wobbliness, tremors and seizures, but some poisons take days to show.
+    - text: A vet can do most before a poison is absorbed.
+      sources: [hackett-2000-intoxications]
   steps:
     - do: Note what it was, how much and when, and take the package. Don’t make {name} vomit.
   go_now:
@@ -81,7 +82,7 @@
       text: Epilepsy is managed rather than cured. With daily medicine, given on time and never stopped suddenly, most pets live well.
       selects_topic: true
   openings:
-    - During a seizure, clear the space, dim the lights and time it. Don’t hold {name} down or put anything in {their} mouth.
+    - During a seizure, stay calm, clear the space, dim the lights and time it. Don’t hold {name} down or put anything in {their} mouth.
   facts:
     - text: Most epileptic seizures are over within 2 to 3 minutes.
       sources: [berendt-2015-epilepsy-definitions]
@@ -179,8 +180,11 @@
     - Start CPR only if a pet is unresponsive and not breathing, while someone calls an emergency vet.
   steps:
     - do: Check the mouth and remove anything that you can see blocking it.
-    - do: With the pet on its side, push on the chest 100 to 120 times a minute, by a third to half of its width. Press over the heart in cats and small dogs, and the widest part in large dogs.
+    - do: With the pet on its side, push on the chest at least 100 times a minute, by a third to half of its width.
+      sources: [hopper-2012-basic-life-support]
+    - do: Aim for no more than 120 a minute. Press over the heart in cats and small dogs, and the widest part in large dogs.
     - do: After every 30 pushes, hold the mouth shut and give two breaths into the nose. Keep going on the way to the vet.
+      sources: [hopper-2012-basic-life-support]
 
 - id: stings
   strong_match:
@@ -191,7 +195,7 @@
     - text: A severe allergic reaction can kill within minutes, and can affect the gut, breathing and circulation as well as the skin.
       sources: [angelou-2020-anaphylaxis]
   steps:
-    - do: Scrape out any stinger, hold a cold pack on the spot, and watch {name} for a few hours.
+    - do: Scrape out any stinger with a card, without squeezing it, hold a cold pack on the spot, and watch {name} for a few hours.
     - call: Call your vet now if the face swells or hives appear, and ask before giving any antihistamine.
   go_now:
     - There is vomiting, weakness or trouble breathing, or the sting is in the mouth.
@@ -205,8 +209,11 @@
   openings:
     - Treat any snake bite as an emergency. Go to a vet at once.
   facts:
-    - text: Rattlesnake bites can be fatal to dogs and cats.
+    - text: Rattlesnake bites can be fatal to cats.
       sources: [hoose-2013-rattlesnake-bite]
+    - text: Heart trouble can show a day later, as it did in some dogs bitten by adders.
+      sources: [lervik-2010-adder-bites]
+      when: {species: dog}
   steps:
     - do: Keep {name} on a leash or indoors in snake country. After a bite, keep {them} still and carry {them} to the car.
     - avoid: Don’t cut, suck, ice or tie off the bite, or try to catch the snake.

@@ -44,6 +44,7 @@
       sources: [cline-2021-aaha-nutrition-guidelines]
     - call: With {name}’s condition, ask your vet whether a prescription diet is needed.
       when: {conditions: [diabetes, kidney, liver, pancreatitis, urinary, heart]}
+    - do: Judge it by {name}’s weight, coat and stools, and ask your vet if you aren’t sure.
 
 - id: changing-food
   match:
@@ -55,10 +56,11 @@
   openings:
     - Change foods gradually, mixing the old and new over about a week.
   facts:
-    - text: Spreading the change over 4 to 7 days makes a stomach upset less likely.
+    - text: Spreading the change over 4 to 7 days may make a stomach upset less likely.
       sources: [cline-2021-aaha-nutrition-guidelines]
+    - A sudden switch can cause vomiting or diarrhea.
   steps:
-    - do: Start with a quarter new food and three quarters old, and raise the share every two days. Slow down if stools go soft.
+    - do: Start with a quarter new food and three quarters old, then half and half, then three quarters new, for about two days each. Slow down if stools go soft.
     - avoid: Never starve a cat into accepting a new food, which risks liver disease.
       when: {species: cat}
     - call: Call your vet if vomiting or diarrhea lasts more than a day or two, or {name} won’t eat.
@@ -83,6 +85,8 @@
     - Move to adult food at about 12 months. Until then, a kitten needs a food labeled for growth.
   facts:
     - Growth foods are richer in calories and minerals, so they can make an adult overweight.
+    - text: Switching too early can leave a growing animal short of energy and nutrients.
+      when: {under_age_months: 12}
   steps:
     - do: Mix the new food in over 4 to 7 days.
       sources: [cline-2021-aaha-nutrition-guidelines]
@@ -102,6 +106,7 @@
   facts:
     - text: Food should be chosen for the individual, checking both body fat and muscle at every life stage.
       sources: [cline-2021-aaha-nutrition-guidelines]
+    - Many older pets need fewer calories as they slow down, though very old cats may need more.
   steps:
     - do: Feed a complete food with good protein, adjust calories to hold a lean weight, and change only gradually.
     - call: Ask at the next checkup, since blood tests may show a need for a kidney or other prescription diet.
@@ -149,6 +154,7 @@
   steps:
     - do: If you mix them, reduce each so that the day’s calories stay the same. Keep fresh water available.
     - do: Make any change gradually, over about a week.
+    - do: Measure dry food, and don’t leave wet food out for more than about two hours.
 
 - id: safe-fruit-and-vegetables
   match:
@@ -208,6 +214,7 @@
   facts:
     - text: Warmth turns the fats in pet food rancid.
       sources: [morelli-2021-pet-food-storage]
+    - Food left out grows bacteria, and spoils faster in warm weather.
   steps:
     - do: Keep dry food sealed in its own bag, somewhere cool, and use it within about six weeks of opening. Wash bowls daily.
     - avoid: Don’t feed anything moldy or rancid.

@@ -20,6 +20,7 @@
     - text: Weight alone is only a rough guide, so one pet may need noticeably more or less.
       sources: [bermingham-2014-dog-energy-requirements, bermingham-2010-cat-energy-requirements]
       when: {min_age_months: 12}
+    - The right amount depends on the food’s calories, and on age, activity and neutering.
   steps:
     - do: Choose a large-breed puppy food, which keeps growth steady.
       when: {species: dog, under_age_months: 12, breed_groups: [large, giant]}
@@ -113,6 +114,7 @@
     - text: Packaged dog treats are rich, averaging 332 calories per 100 g, and add up fastest in small dogs.
       sources: [morelli-2017-dog-treats]
       when: {species: dog}
+    - Too many cause weight gain and unbalance the diet.
   steps:
     - do: Use tiny pieces of kibble, or plain cooked chicken, fish or egg. Carrot, green beans, pumpkin and blueberries are safe too.
     - avoid: Never share chocolate, grapes, raisins, onion, garlic or anything with xylitol.
@@ -142,6 +144,13 @@
       selects_topic: true
     - asked: more, encourage, barely, hardly, never, hydrat*
       text: Wet food is the easiest way to get more water in. Add a fountain or several fresh bowls around the home.
+    - asked: change _ water, replace _ water, refresh _ water, wash _ water bowl + $frequency
+      text: Give fresh water at least once a day, and wash the bowl daily.
+      selects_topic: true
+    - asked: paw in _ water, paws at _ water, dips _ paw
+      text: Pawing at water is normal play, or a way to find the surface. Try a wide, shallow bowl or a fountain.
+      when: {species: cat}
+      selects_topic: true
   openings:
     - Most pets need about 40–60 ml of water per kilogram (about 1 fl oz per pound) each day, and drink less when they eat wet food.
   estimate: water
@@ -152,6 +161,7 @@
     - text: Drinking and urinating more than usual can be a sign of kidney disease.
       sources: [oneill-2013-chronic-kidney-disease-dogs]
       when: {species: dog}
+    - Heat, exercise and dry food all raise the need.
   steps:
     - do: Keep fresh water available at all times, and never restrict it.
     - do: After hard exercise, offer small drinks a few minutes apart rather than one huge one.
@@ -170,8 +180,8 @@
     - text: Loss of appetite in a cat can come from illness, pain, nausea or stress.
       sources: [taylor-2022-inappetent-cat]
       when: {species: cat}
-    - text: Gum disease is painful, so have the mouth checked.
-      sources: [bellows-2019-aaha-dental-care]
+    - text: Many different illnesses cause a loss of appetite.
+      sources: [delaney-2006-anorexia]
       when: {species: dog}
   steps:
     - do: Keep to one complete food at set times, cut out treats and scraps, and try warming it or adding a little wet food.
@@ -189,6 +199,10 @@
     - gobbl*, slow _ eating, hoover* _ food, bolts _ food
   strong_match:
     - eat* _ fast + bowl, slow
+  direct_answers:
+    - asked: throw* up, vomit*, regurgitat*, sick + eating fast, eating too fast, eats too fast, eats so fast + why
+      text: Gulping a meal often brings it straight back up. Smaller, slower meals usually fix it.
+      selects_topic: true
   openings:
     - Slow meals down, since gulping causes regurgitation and swallowed air.
   facts:
@@ -198,8 +212,11 @@
     - text: In bloat, the stomach fills rapidly with air, mostly in large, deep-chested breeds.
       sources: [evans-2010-gastric-dilatation-volvulus]
       when: {species: dog}
+    - text: Food that comes straight back up undigested is often due to speed.
+      when: {species: cat}
   steps:
     - do: Use a slow-feeder bowl or food puzzle, split food into smaller meals, and feed pets apart.
+    - call: See your vet if {name} keeps bringing food up, loses weight or is newly ravenous.
   go_now:
     - text: The belly swells, or {name} retches with nothing coming up.
       when: {species: dog}
@@ -211,6 +228,9 @@
     - always want* feeding, always want* food, obsessed with food, never full, hungry all the time
     - beg, begs, begging, always hungry, acts starving, constantly hungry, steal* food, counter surf*, food obsessed
     - pester*, never been fed + food, fed, acts
+  direct_answers:
+    - asked: steal*, counter surf*
+      text: Stealing food rewards itself, so keep counters clear, block the kitchen when you’re out, and teach “leave it”.
   openings:
     - Begging is usually a habit that has been rewarded, rather than a sign of too little food.
   facts:
@@ -232,8 +252,10 @@
     - Dog food has too little taurine, protein, vitamin A and arachidonic acid for a cat.
     - text: Too little taurine can make a cat’s heart muscle fail.
       sources: [pion-1987-taurine-cardiomyopathy]
+    - Cats are obligate carnivores, and a lack of taurine can also blind them.
   steps:
     - do: Go back to a complete cat food as soon as you can. An inexpensive one is fine, and pet food banks can help with cost.
+    - do: Feed your pets separately, and pick up leftovers.
 
 - id: dog-eating-cat-food
   species: dog

@@ -31,6 +31,8 @@
       text: Indoor pets can still get fleas, which come in on people and other animals.
     - asked: collar
       text: Store-bought flea collars often work poorly. Ask your vet which product works in your area.
+    - asked: $frequency
+      text: Most flea treatments are repeated monthly, though some last three months or more, so follow the label.
   openings:
     - Use a vet-recommended flea product on every pet in the home, all year, including indoor ones.
   facts:
@@ -60,8 +62,11 @@
   steps:
     - avoid: Don’t repeat the dose early or add a second product without your vet’s advice.
     - do: Treat every pet on schedule for at least three months, each with a product for its own species.
-    - do: Vacuum often, wash bedding hot, and use a household flea spray as labeled, away from cats and fish.
+    - do: Vacuum carpets and furniture often and empty the vacuum outside, wash bedding hot, and use a household flea spray as labeled, away from cats and fish.
     - call: If it isn’t improving, ask your vet about a different product.
+    - do: Use a vet-recommended product, and worm for tapeworms, which fleas carry.
+    - avoid: Never use a dog product on a cat. Permethrin in it can kill them.
+      sources: [sutton-2007-permethrin]
 
 - id: natural-flea-remedies
   strong_match:
@@ -79,6 +84,8 @@
       sources: [salgado-2011-onion-garlic]
     - text: Undiluted tea tree oil can poison a pet through the skin.
       sources: [khan-2014-tea-tree-oil]
+    - text: Cats are especially sensitive to garlic and essential oils.
+      when: {species: cat}
   steps:
     - do: Use a flea product that your vet recommends for {name}’s species and weight.
     - do: Flea combing, vacuuming and hot-washing bedding are safe extras.
@@ -145,8 +152,12 @@
     - text: Most dogs exposed to Lyme bacteria never become ill. When they do, it usually affects the joints or kidneys.
       sources: [littman-2006-lyme-disease]
       when: {species: dog}
+    - text: In Australia, some ticks cause a sudden, spreading paralysis that can kill a cat.
+      sources: [leister-2018-tick-paralysis]
+      when: {species: cat}
+    - The longer it stays attached, the more likely it is to pass on an infection.
   steps:
-    - do: Grip it close to the skin and ease it out steadily, without squeezing its body. Clean the spot, check for more, and use a tick preventive.
+    - do: Grip it close to the skin and ease it out steadily, without squeezing its body. Check that the head is out, clean the spot and your hands, look for more, and use a tick preventive.
     - avoid: Don’t burn it or smother it with petroleum jelly or alcohol.
     - call: See your vet for a sore bite site, or fever, limping, tiredness or poor appetite in the next weeks.
   go_now:
@@ -212,6 +223,7 @@
       sources: [hensel-2015-atopic-dermatitis]
       when: {species: dog}
     - Ear mites leave dark debris like coffee grounds, but so can an infection.
+    - Look for head shaking and ear scratching. People very rarely catch ear mites.
   steps:
     - call: Have your vet confirm it. Prescription treatments work well, and every pet in the home may need one.
     - avoid: Don’t put oil, vinegar or over-the-counter drops in the ear.

@@ -25,13 +25,16 @@
       when: {species: dog}
     - text: Press the pad gently to show the claw. Older cats’ claws can grow into the pad.
       when: {species: cat}
-    - text: Neglected nails can overgrow or grow into the pad, a common reason for vet visits.
+    - text: Overgrown or ingrown nails are a common reason for a trim at the vet.
       sources: [ahmed-2025-nail-clipping]
+      when: {species: dog}
+    - text: Long nails can split, and make walking painful.
       when: {species: dog}
   steps:
     - do: Use pet clippers, and stay clear of the pink quick, which hurts and bleeds. On dark nails take thin slivers, and don’t forget the dewclaws.
     - do: Do one or two at a time, with treats, and stop before {name} struggles. A vet or groomer can show you.
     - do: If one bleeds, press on styptic powder or cornstarch for a few minutes.
+      sources: [linklater-2021-minor-injuries]
 
 - id: ear-care
   match:
@@ -53,6 +56,8 @@
       selects_topic: true
     - asked: q tip, qtip, bud, swab
       text: Don’t put cotton swabs in the ear canal. They push wax deeper and can hurt the eardrum.
+    - asked: how do i clean, how to clean, how should i clean
+      text: Fill the canal with a pet ear cleaner, massage the base, let {name} shake, then wipe only what you can see.
   openings:
     - Healthy ears need little cleaning. Check them weekly, and clean only if they are waxy or your vet advises it.
   facts:
@@ -87,6 +92,8 @@
     - asked: third eyelid
       text: The third eyelid is a normal membrane that shows when a pet is sleepy. If it stays up, see your vet.
       selects_topic: true
+    - asked: tear stain*
+      text: Tear stains are usually cosmetic. Wipe and dry the fur daily with a fresh pad for each eye, and have constant watering checked.
   openings:
     - A little clear or brown crust at the corner of the eye is normal. Wipe it away with cotton wool and warm water.
   facts:
@@ -117,6 +124,7 @@
   steps:
     - call: Scooting, licking or a fishy smell calls for a vet, who can empty them and look for the cause. Go the same day for swelling or pain.
     - do: Firm stools and a lean weight help. Keep worming up to date, and don’t squeeze the glands yourself unless your vet has shown you.
+    - do: More fiber in the diet may help, so ask your vet.
 
 - id: hairballs
   species: cat
@@ -128,8 +136,9 @@
   openings:
     - An occasional hairball is normal, but more than one or two a month is not.
   facts:
-    - text: Frequent hairballs usually point to a problem, such as itchy skin, fleas or food intolerance.
+    - text: In a short-haired cat, frequent hairballs usually point to a problem, such as itchy skin, fleas or food intolerance.
       sources: [cannon-2013-hairballs]
+    - They form from fur swallowed during grooming, most of all in long-haired cats.
   steps:
     - do: Brush {name} regularly. A hairball diet or paste may help, but don’t give butter or oil.
     - call: See your vet about frequent vomiting, or hacking with no hairball, which can be asthma.

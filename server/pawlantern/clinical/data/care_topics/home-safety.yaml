@@ -45,6 +45,8 @@
       sources: [fatourechi-2013-sago-palm]
       when: {species: dog}
     - Also avoid oleander, azalea, foxglove, yew, lily of the valley and spring bulbs. Pothos, monstera and peace lily irritate the mouth.
+    - text: Tulips, daffodils and sago palm are toxic too.
+      when: {species: cat}
   steps:
     - do: Safe choices include spider plants, Boston ferns, orchids, roses and sunflowers.
     - do: Remove toxic plants and bouquets. A high shelf isn’t enough, and even vase water can be poisonous.
@@ -107,6 +109,9 @@
     - text: Cats living with a smoker had more than twice the risk of lymphoma in one study.
       sources: [bertone-2002-tobacco-smoke]
       when: {species: cat}
+    - text: Cannabis poisons dogs, causing wobbliness, drowsiness and dribbling urine.
+      sources: [amissah-2022-cannabis]
+      when: {species: dog}
   steps:
     - do: Smoke or vape outdoors, and keep cigarettes, pouches and vape liquid locked away.
     - do: In wildfire smoke, keep {name} indoors with the windows shut. See your vet about any cough or wheeze.
@@ -118,6 +123,9 @@
     - foxtail, grass seed, grass awn
   openings:
     - Barbed grass seeds can work into paws, ears, eyes and the nose, and keep moving inward.
+  facts:
+    - text: They most often lodge in a dog’s feet and ears, but can travel as far as the chest, spine or brain.
+      sources: [combs-2017-grass-seeds]
   steps:
     - do: Avoid long, dry grass in summer, and check between the toes and around the ears afterward.
     - call: See a vet the same day for sudden head shaking, sneezing fits, squinting or a swelling between the toes.
@@ -139,6 +147,10 @@
   strong_match:
     - puddle, pond water, stagnant, toilet water, from the toilet, lake water, standing water + drink*, drank, lap*
     - puddle, pond, stream, the toilet, stagnant + water, drink* + bad, safe, ok, catch, can
+  direct_answers:
+    - asked: drink* + hose, hosepipe
+      text: A drink from a hose is fine once the water runs cool, but don’t let {name} bite at the jet and swallow a lot.
+      selects_topic: true
   openings:
     - It’s best not to let {name} drink from puddles, ponds or toilets. They can hold Leptospira, Giardia, antifreeze or cleaners.
   facts:
@@ -163,6 +175,7 @@
       sources: [hayes-2009-gastrointestinal-foreign-bodies]
     - do: Keep glass ornaments, chocolate and cords out of reach, and offer a better place to climb or chew.
     - avoid: Put no additives in the water, and keep holly, mistletoe and lilies out of reach.
+    - do: Unplug the lights when you’re out, and sweep up fallen needles.
   go_now:
     - "{name} may have swallowed tinsel, an ornament or chocolate, or has bitten a cord."
 
@@ -177,6 +190,8 @@
     - Tea tree, eucalyptus, peppermint, citrus, pine, cinnamon, clove and wintergreen are among the worst.
     - text: Undiluted tea tree oil can poison a pet through the skin.
       sources: [khan-2014-tea-tree-oil]
+    - text: A cat’s liver can’t break them down well, and diffused droplets are inhaled or licked off the fur.
+      when: {species: cat}
   steps:
     - avoid: Never put an oil on {name}. Use any diffuser, candle or air freshener only in an aired room that {they} stays out of.
   go_now:

@@ -49,6 +49,7 @@
   steps:
     - do: Keep vaccines current, wipe the eyes and nose, and offer warmed wet food. Lysine hasn’t been shown to help.
     - call: Keep {name} apart from other cats, and see your vet if {they} stops eating, squints or is a kitten.
+    - do: Steam from a hot shower helps clear the nose. Never give human cold medicine.
   go_now:
     - Breathing is labored or open-mouthed.
 
@@ -99,7 +100,7 @@
       text: Most people with a weak immune system can keep their pet. Let someone else handle stools and litter, feed no raw food, avoid bites and scratches, and talk to your doctor.
       selects_topic: true
     - asked: lick* + my face, my mouth, babys face, kids face, my wound, my cut
-      text: Face licking is low risk for healthy adults, but mouths carry bacteria. Keep it away from mouths, wounds, babies and anyone with a weak immune system.
+      text: Face licking is a normal greeting, and low risk for healthy adults, but mouths carry bacteria. Keep it away from mouths, wounds, babies and anyone with a weak immune system.
       selects_topic: true
     - asked: worm, parasite
       text: Some pet worms can infect people, especially children. Deworm {name} regularly, pick up stools promptly and wash hands.
@@ -152,6 +153,7 @@
   facts:
     - text: A cat is a risk only while shedding the parasite, usually for 3 to 10 days once in its life.
       sources: [hartmann-2013-toxoplasma]
+    - It can harm an unborn baby. Stool takes at least a day to become infectious, so daily scooping works.
   steps:
     - do: If you are pregnant or immunocompromised, have someone else scoop the litter daily, or wear gloves and wash your hands.
     - avoid: Don’t feed {name} raw meat or let {them} hunt. Wear gloves for gardening, and cook your own meat well.

@@ -124,6 +124,7 @@
     - do: Keep it apart from your own pets until a vet has checked it, treated parasites and, for a cat, tested for FeLV and FIV.
     - avoid: Don’t handle a frightened or feral animal. A rescue group can trap and neuter it.
     - do: Offer water, food and shelter meanwhile, but no cow’s milk. With tiny kittens, watch first for the mother to return.
+    - do: Try a paper collar with your number, and a “found” notice.
 
 - id: children
   match:
@@ -151,3 +152,4 @@
   steps:
     - do: Change routines well before a baby arrives, give {name} a child-free retreat, and reward calm behavior. Keep pets out of the baby’s sleeping space.
     - do: Teach children not to hug or climb on a pet, and to leave it alone when it is eating, sleeping or walking away. Lip licking and turning away mean “stop”.
+    - do: Supervise actively, and never punish a growl or hiss, which is a warning.

@@ -61,6 +61,7 @@
       sources: [ross-2006-renal-diet-cats, jacob-2002-renal-diet-dogs]
   steps:
     - do: Keep water always available, change diets slowly, and keep up blood, urine and blood pressure checks.
+    - do: Ask your vet about a kidney diet, which is lower in phosphorus. Wet food adds water.
   go_now:
     - "{name} stops eating, keeps vomiting or passes no urine."
 
@@ -212,5 +213,5 @@
     - Most dogs and cats adapt very well to three legs, usually within a few weeks.
   steps:
     - do: Keep {name} lean, use rugs and ramps, and choose short, frequent exercise to protect the other joints.
-    - call: Tell your vet about any limp or stiffness. What you notice at home matters most for judging long-term pain.
+    - call: Tell your vet about any limp or stiffness. What you notice at home is especially important for judging long-term pain.
       sources: [gruen-2022-pain-guidelines]

@@ -13,6 +13,7 @@
       sources: [richardson-2000-paracetamol-ibuprofen]
     - text: Naproxen and aspirin often poison pets too.
       sources: [khan-2012-nsaids]
+    - They can cause stomach ulcers and kidney or liver failure.
   steps:
     - call: Call your vet, who can prescribe pain relief made for pets. Keep {them} rested meanwhile.
   go_now:
@@ -48,6 +49,7 @@
       when: {species: cat}
     - avoid: If you use peanut butter, check that it has no xylitol.
       when: {species: dog}
+    - do: Stay calm, and reward {them} afterward.
 
 - id: prescription-changes
   strong_match:
@@ -79,6 +81,7 @@
   facts:
     - text: Needless antibiotics may do more harm than good.
       sources: [marks-2011-enteropathogenic-bacteria]
+    - Misuse also breeds resistant bacteria, and antibiotics do nothing for viruses.
   steps:
     - avoid: Don’t use leftovers, or another pet’s or a person’s medicine. The drug or dose may be wrong, and it can mask the problem.
     - call: Finish the course even if {they} seems better. Call your vet about vomiting, diarrhea, a rash or no improvement.
@@ -94,9 +97,8 @@
     - text: Even under professional direction, vomiting brings up only about half of what was swallowed.
       sources: [khan-2012-inducing-emesis]
       when: {species: dog}
-    - text: With poisoning, quick treatment greatly improves the outlook.
-      sources: [cortinovis-2016-toxic-foods]
-      when: {species: cat}
+    - text: Making a pet vomit is best left to a vet.
+      sources: [hackett-2000-intoxications]
   go_now:
     - "{name} may have swallowed something toxic. Take the package with you."
   offers_poison_line: true
@@ -154,6 +156,9 @@
     - text: Vomiting and diarrhea are the next most frequent side effects.
       sources: [elkholly-2020-glucocorticoid-side-effects]
       when: {species: dog}
+    - text: In one study, about one in ten cats on a high dose developed diabetes, mostly in the first three months.
+      sources: [nerhagen-2021-prednisolone-diabetes]
+      when: {species: cat}
   steps:
     - avoid: Never stop a steroid suddenly, combine it with an anti-inflammatory painkiller, or restrict water.
     - do: Give it as prescribed, usually with food, and allow extra toilet trips. Tell your vet if side effects are severe.

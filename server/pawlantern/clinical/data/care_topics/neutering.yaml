@@ -82,6 +82,8 @@
       when: {sex: female}
     - text: It greatly reduces spraying, fighting and roaming, but he can stay fertile for several weeks afterward.
       when: {sex: male}
+    - text: It also prevents unwanted litters, and lowers the risk of bite-borne infections such as FIV.
+      when: {sex: male}
   steps:
     - do: Keep {name} indoors and away from unneutered cats until then, and feed a little less afterward.
     - do: It is routine day surgery, and recovery takes a few days to two weeks.
@@ -100,7 +102,7 @@
     - text: Having had kittens did not change a cat’s risk of mammary cancer, while early spaying was linked to a far lower one.
       sources: [overley-2005-spaying-cats]
       when: {species: cat}
-    - text: Birth carries real risk. Nearly half of dogs taken to an emergency vet with a difficult birth needed a cesarean.
+    - text: Birth carries real risk. Nearly half of dogs taken to an emergency vet with a difficult birth had a cesarean.
       sources: [oneill-2019-dystocia-outcomes]
       when: {species: dog}
     - text: Cats can get pregnant from about 4 months old, so spaying is best done by then.
@@ -126,6 +128,7 @@
     - text: Extra weight can shorten life, so it is worth heading off.
       sources: [brooks-2014-aaha-weight-management]
       when: {species: cat}
+    - It also prevents unwanted litters, and womb infection or testicular cancer.
   steps:
     - do: Weight gain is common but avoidable. Cut portions by about a fifth, keep up exercise and watch {name}’s waist.
     - call: For a fearful or aggressive pet, get behavior advice before deciding.
@@ -157,6 +160,8 @@
       text: Keep the cone on for the full 10 to 14 days, including at night, unless your vet says otherwise.
   openings:
     - Plan on 10 to 14 days of rest after routine surgery such as neutering, or as long as your vet says.
+  facts:
+    - Sleepiness and a small appetite are normal for the first day. Never give human painkillers.
   steps:
     - do: Use a cone or recovery suit the whole time, because licking can open a wound in minutes.
     - do: If the cone rubs or stops {name} drinking, ask about an alternative.

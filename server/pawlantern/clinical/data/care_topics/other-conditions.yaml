@@ -98,7 +98,7 @@
   openings:
     - Degenerative myelopathy is an inherited, painless disease of the spinal cord that slowly weakens the back legs of older dogs. It has no cure.
   facts:
-    - text: Sudden weakness is different, and is most often a slipped disc.
+    - text: Sudden weakness is different, and its leading cause is a slipped disc.
       sources: [olby-2022-disc-extrusion]
   steps:
     - do: Physical therapy, rugs, boots and a support harness or cart keep a dog mobile for longer.

@@ -31,7 +31,7 @@
     - asked: pregnant
       text: She can get pregnant on her very first heat.
   openings:
-    - text: A dog’s first heat usually comes at 6 to 12 months, later in large breeds, with a swollen vulva and bloody discharge.
+    - text: A dog’s first heat usually comes at 6 to 12 months, later in large breeds, with a swollen vulva and bloody discharge. It lasts two to four weeks, about every six months.
       when: {species: dog}
     - Cats come into heat from about 4 months old, for about a week every two to three weeks in the lighter months. They yowl and roll, but shouldn’t bleed.
   facts:
@@ -76,9 +76,9 @@
     - asked: feed*, food, eat*
       text: Feed a complete puppy or kitten food, and more of it in late pregnancy and while she nurses.
   openings:
-    - A vet can confirm a pregnancy by ultrasound from about four weeks into the nine.
+    - Pregnancy lasts about 63 to 65 days, and a vet can confirm it by ultrasound from about four weeks.
   facts:
-    - text: Flat-faced dogs are more likely to need a cesarean.
+    - text: When a birth is difficult, flat-faced dogs are more likely to have a cesarean.
       sources: [oneill-2019-dystocia-outcomes]
       when: {species: dog}
     - text: Difficult births are far more frequent in purebred cats.

@@ -21,6 +21,7 @@
   steps:
     - do: Keep flea control going all year, and wipe the paws and coat after time outside.
     - call: Ask your vet about treatment before trying antihistamines or creams. Prescription options work much better.
+    - do: See your vet promptly for sore, smelly or broken skin, which may be infected.
 
 - id: bathing
   match:
@@ -56,6 +57,10 @@
       text: Use a pet shampoo instead. Human shampoo and dish soap dry and irritate a pet’s skin.
     - asked: wipes
       text: Use wipes made for pets, or a damp cloth. Baby wipes can hold ingredients that aren’t safe to lick.
+    - asked: why + smell so bad, smell bad, stink, so smelly
+      text: A strong smell usually comes from the teeth, ears, skin or anal glands. Have your vet find the cause if it returns soon after a bath.
+      when: {species: dog}
+      selects_topic: true
   openings:
     - text: Most dogs need a bath only when dirty or smelly, about every one to three months.
       when: {species: dog}
@@ -64,12 +69,14 @@
     - text: Very frequent washing with detergent disturbs the skin’s healthy bacteria.
       sources: [discepolo-2023-repeated-bathing]
       when: {species: dog}
+    - text: Cats keep themselves clean, and most find baths stressful. Regular brushing is usually enough.
+      when: {species: cat}
   steps:
     - do: Use lukewarm water and a shampoo made for {their} species. Keep it out of the eyes and ears, rinse well and dry fully.
     - call: A lasting smell or itch needs a vet rather than more baths.
     - avoid: Never use a dog flea shampoo on a cat.
       when: {species: cat}
-    - avoid: Don’t bathe too often, which dries the skin. Don’t use human shampoo.
+    - avoid: Don’t bathe too often, which dries the skin. Don’t use human shampoo, which is made for a different skin pH and can irritate.
 
 - id: coat-care
   match:
@@ -104,6 +111,7 @@
       when: {species: cat}
     - call: See your vet about bald patches, itching, sore skin or a coat that has become unkempt.
     - avoid: Don’t use scissors on mats, since they easily catch the skin. Leave tight ones to a groomer or vet.
+    - do: A complete diet and flea control keep the coat healthy. Brush more often in shedding season.
 
 - id: shaving
   strong_match:
@@ -112,7 +120,7 @@
   openings:
     - text: Cats don’t need shaving to stay cool. Clipping is for severe mats, and is a job for a groomer or vet.
       when: {species: cat}
-    - Don’t shave a double coat for summer. It protects from sunburn, and may not grow back properly.
+    - Don’t shave a double coat for summer. It insulates against heat, protects from sunburn, and may not grow back properly.
   facts:
     - text: Mats need dealing with either way, since they can tighten and cause wounds.
       sources: [mcdonald-2022-grooming]
@@ -161,6 +169,9 @@
     - Don’t trim whiskers. They are touch sensors that help a pet judge space.
   facts:
     - Finding a shed one now and then is normal, and cut ones grow back in two to three months.
+    - text: In one study, a “whisker-friendly” dish didn’t change how cats ate, though some preferred it.
+      sources: [slovak-2021-whisker-stress]
+      when: {species: cat}
   steps:
     - call: See your vet if many fall out at once, or the skin is sore.
 
@@ -183,6 +194,9 @@
     - acne, blackhead
   openings:
     - Chin acne is blocked hair follicles that look like black specks. Mild cases are harmless.
+  facts:
+    - text: It can also bring hair loss, crusts and redness, and bacteria were found in almost half of the cats in one study.
+      sources: [jazic-2006-feline-acne]
   steps:
     - do: Use steel or ceramic bowls and wash them daily. Wipe the chin with a warm, damp cloth.
     - avoid: Don’t squeeze the spots or use human acne products.

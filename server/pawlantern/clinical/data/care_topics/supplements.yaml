@@ -11,6 +11,7 @@
   facts:
     - text: Across 72 trials, omega-3 fats eased arthritis pain, while glucosamine with chondroitin had no effect.
       sources: [barbeau-gregoire-2022-joint-supplements]
+    - They don’t cure or prevent arthritis, and any effect takes weeks to show.
   steps:
     - do: Keeping {name} lean, with regular gentle exercise, does more for joints than any supplement.
     - call: If {they} is stiff or sore, see your vet for pain relief that works.
@@ -48,6 +49,7 @@
       when: {species: cat}
     - text: Complete cat foods already contain enough of it.
       when: {species: cat}
+    - Extra can do harm, above all calcium and vitamins A and D.
   steps:
     - avoid: Don’t give human vitamins. The iron, vitamin D or xylitol in them can be toxic.
     - call: Ask your vet before adding anything, especially to a homemade diet.

@@ -18,6 +18,7 @@
     - text: Screening found hidden disease in 21% of seemingly healthy cats aged 7 or older.
       sources: [mortier-2024-older-cat-screening]
       when: {species: cat}
+    - They also give a baseline, and show whether anesthesia is safe.
   steps:
     - do: One value is not a diagnosis, so go through the results with your vet. You can ask me about any value by name.
     - do: Ask the clinic whether {name} should fast first.
@@ -65,7 +66,7 @@
   openings:
     - Raised liver enzymes have many causes, inside and outside the liver, and don’t by themselves mean liver failure.
   facts:
-    - text: About a quarter of older dogs that seem well have each of these raised.
+    - text: ALT and ALP are each raised in about a quarter of older dogs that seem well.
       sources: [willems-2016-senior-dog-screening]
       when: {species: dog}
     - text: In cats, a rise deserves a closer look, and an overactive thyroid is one common cause.
@@ -138,7 +139,7 @@
     - text: One useful result is the MDR1 fault, common in Collies and related breeds, which makes dogs sensitive to several medicines.
       sources: [gramer-2011-mdr1-breeds]
       when: {species: dog}
-    - text: Many Maine Coons with a heart-disease variant have normal hearts, and a few without it have the disease.
+    - text: Many young Maine Coons with a heart-disease variant have normal hearts, and a few without it have the disease.
       sources: [mary-2010-maine-coon-cardiomyopathy]
       when: {species: cat}
     - It usually takes a cheek swab. Accuracy varies by company, and a clear result doesn’t replace checkups.

@@ -40,6 +40,7 @@
     - do: Keep the carrier shut and covered, and offer a litter box only with the car doors closed.
       when: {species: cat}
     - do: Build up with short, pleasant trips.
+    - do: Bring water, the usual food and a leash or carrier, and check the ID tag and microchip.
 
 - id: air-travel
   strong_match:
@@ -111,6 +112,8 @@
     - do: Update the microchip. A wrong phone number is the most common reason that owners can’t be found.
       sources: [lord-2009-microchips]
     - do: On moving day, keep {name} shut in a safe room or carrier. Expect a few weeks of settling in.
+    - do: A pheromone diffuser may help. Open up the rest of the home gradually.
+      when: {species: cat}
 
 - id: time-alone
   match:
@@ -148,6 +151,8 @@
     - text: Puzzle feeders and several food and water stations ease stress.
       sources: [sadek-2018-feline-feeding]
       when: {species: cat}
+    - text: Longer spells bring a full bladder, boredom and distress.
+      when: {species: dog}
   steps:
     - do: Build up gradually, and leave fresh water, a comfortable place and a food puzzle.
     - do: Give a walk and a toilet break before you go.

@@ -57,6 +57,8 @@
     - text: Kittens start at 6 weeks at the earliest, with a dose every 3 to 4 weeks until 16 to 20 weeks.
       sources: [stone-2020-aaha-aafp-feline-vaccination]
       when: {species: cat, under_age_months: 12}
+    - text: The repeat doses are needed because antibodies from the mother can block the early ones.
+      when: {under_age_months: 12}
   steps:
     - avoid: Avoid places used by unknown dogs until your vet says {they} is protected, usually one to two weeks after the last dose. Carry {them} out to see the world meanwhile.
       when: {species: dog, under_age_months: 6}
@@ -81,6 +83,8 @@
   direct_answers:
     - asked: carry*
       text: Carrying {name} out is safe before the vaccines are finished, and good for socialization. Keep {them} off the ground and away from unknown dogs.
+    - asked: meet* + dog, dogs
+      text: "{name} can meet healthy, fully vaccinated dogs at home now. Wait until one to two weeks after the last vaccine for unknown dogs."
   openings:
     - Wait for walks in public until your vet says the vaccines have taken effect, usually one to two weeks after the last puppy dose.
   facts:
@@ -111,6 +115,7 @@
     - do: After the first booster, the live panleukopenia, herpesvirus and calicivirus vaccine is repeated every three years.
       sources: [stone-2020-aaha-aafp-feline-vaccination]
     - call: Keep a yearly checkup, where your vet will set {name}’s boosters and parasite control.
+    - do: Keep up flea and worm control too, since both get indoors.
 
 - id: vaccine-side-effects
   strong_match:
@@ -138,6 +143,7 @@
   steps:
     - call: Call your vet now if the face swells or hives appear.
     - call: Also call if signs last over two days, or a lump at the site grows or remains after a month. Mention any reaction before the next vaccine.
+    - do: Let {name} rest, and watch {them} for the first few hours. Don’t give human painkillers.
   go_now:
     - There is vomiting, weakness, trouble breathing or collapse.
 
@@ -158,6 +164,7 @@
     - The first dose is given from about 12 weeks, with a booster a year later, then every one to three years as the product and local law require. Rabies-free countries need it only for travel.
     - text: Indoor cats need it too, since bats get inside and cats escape.
       when: {species: cat}
+    - It can infect people, and the vaccine is required by law in many places.
   go_now:
     - "{name} has been bitten by, or has touched, a bat or other wild animal. A person who is bitten should wash the wound and call a doctor right away."
 
@@ -200,6 +207,7 @@
       sources: [reagan-2020-kennel-cough]
     - text: The vaccine (Bordetella) is given according to risk, on top of the core vaccines.
       sources: [ellis-2022-aaha-canine-vaccination]
+    - It spreads through the air, close contact and shared bowls. Puppies, seniors and flat-faced dogs can get pneumonia.
   steps:
     - do: For boarding or daycare, check what they require and vaccinate two to three weeks ahead, then yearly. It reduces illness but can’t prevent every case.
     - do: Rest a coughing dog, use a harness, and stay away from other dogs until a week or two after it stops.
@@ -224,6 +232,7 @@
       sources: [stone-2020-aaha-aafp-feline-vaccination]
       when: {species: cat}
     - Parvovirus spreads in stool and survives for months on ground, shoes and bedding.
+    - There is no home cure. It needs hospital care with fluids, as early as possible.
   steps:
     - do: Finish the whole vaccine series, and until then avoid places used by unknown animals.
     - do: After a case, isolate the pet and clean with diluted bleach, since most cleaners don’t kill it.

@@ -44,6 +44,8 @@
       when: {species: dog}
     - do: If {they} overheats, wet the coat with cool water and fan {them} on the way to the vet.
       when: {species: cat}
+    - do: Close the blinds, add water bowls and wet food, and offer a cool floor or damp towel to lie on.
+      when: {species: cat}
   go_now:
     - There is heavy panting, drooling, vomiting, wobbling or collapse.
 
@@ -65,6 +67,7 @@
     - text: Hot surroundings are the usual trigger of heat illness in cats.
       sources: [hall-2022-heat-illness-surveillance]
       when: {species: cat}
+    - At 21 °C (70 °F) outside, the inside can pass 38 °C (100 °F) in about 20 minutes.
   steps:
     - do: Leave {them} at home instead. If you see a pet in distress in a car, call the police.
   go_now:
@@ -97,6 +100,8 @@
       when: {species: dog}
   openings:
     - Small, thin-coated, very young and old pets feel the cold below about 7 °C (45 °F). Below about −7 °C (20 °F), keep any outing short.
+  facts:
+    - Long exposure risks hypothermia and frostbite.
   steps:
     - do: Use a coat for a small or short-haired dog, dry {them} off afterward, and stay off frozen ponds.
       when: {species: dog}
@@ -127,6 +132,9 @@
     - text: Salt poisoning can cause vomiting, diarrhea, drooling and an abnormal walk.
       sources: [gulersoy-2021-salt]
       when: {species: dog}
+    - text: Antifreeze is the greater winter danger. A cat that swallows any needs the antidote within about three hours.
+      sources: [connally-2010-ethylene-glycol]
+      when: {species: cat}
   steps:
     - do: Rinse or wipe the paws and belly after every outing, and dry between the toes.
     - do: Use boots or a paw balm, and a pet-safer product at home.

@@ -21,6 +21,9 @@
       text: A loose flap of skin along a cat’s belly is the primordial pouch. It is normal, and doesn’t mean that {name} is overweight.
       when: {species: cat}
       selects_topic: true
+    - asked: healthy weight, ideal weight, normal weight, average weight, should _ weigh
+      text: Most adult cats weigh about 3.5 to 5 kg (8 to 11 lb), and large breeds more.
+      when: {species: cat, min_age_months: 12}
   openings:
     - Body shape tells you more than the scale does.
   facts:
@@ -34,6 +37,7 @@
     - Healthy weights vary widely, even within a breed.
     - text: Extra weight raises the risk of diabetes and of breathing, skin and kidney problems.
       sources: [brooks-2014-aaha-weight-management]
+    - The ideal is 4 to 5 on the 9-point body condition scale. Extra weight also strains the joints.
   steps:
     - do: Ask your vet for a body condition score and a target weight.
       sources: [cline-2021-aaha-nutrition-guidelines]
@@ -67,6 +71,8 @@
     - avoid: Cut out table scraps and free feeding. A weight-loss food is safer than a big cut in portions.
     - do: Swap treats for carrot or green beans, and build up exercise gradually.
       when: {species: dog}
+    - do: Use puzzle feeders and several small meals, and feed other pets separately.
+      when: {species: cat}
 
 - id: growth
   match:

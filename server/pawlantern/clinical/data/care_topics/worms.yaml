@@ -39,6 +39,7 @@
     - text: At least four treatments a year are needed to cut the shedding of roundworm eggs, which can infect people.
       sources: [mcnamara-2018-deworming]
     - Don’t wait to see worms before treating.
+    - Signs can include a pot belly, diarrhea, weight loss or scooting.
   steps:
     - do: Use a product that your vet recommends, dosed for {name}’s species and current weight. A hunter needs one that covers tapeworms too.
     - do: Pick up stools promptly, wash your hands and keep up flea control.
@@ -52,6 +53,7 @@
   facts:
     - text: Controlling fleas prevents the common tapeworm.
       sources: [rust-2017-cat-fleas]
+    - People rarely catch the common kind, and only by swallowing a flea.
   steps:
     - call: Ask your vet for a wormer that covers tapeworms, since many don’t, and treat every pet for fleas at the same time.
     - do: Wash bedding and your hands. It comes back unless the fleas or hunting stop.
@@ -83,6 +85,10 @@
       sources: [alberigi-2022-feline-heartworm]
       when: {species: cat}
     - text: Mosquitoes get inside, so indoor cats are at risk too.
+      when: {species: cat}
+    - text: The worms damage the heart and lungs, causing coughing and tiredness. Treatment is long, costly and risky.
+      when: {species: dog}
+    - text: No drug is approved to clear it in cats.
       when: {species: cat}
   steps:
     - do: Where it occurs, use a prescription preventive all year, starting by 8 weeks old.
@@ -117,3 +123,4 @@
   steps:
     - do: Finish the treatment your vet prescribes, pick up stools at once, wash bedding and bathe {name} at the end. Wash your hands well.
     - call: A stool test confirms it. Reinfection is common, so ask about a retest if diarrhea continues.
+    - do: Disinfect floors and bowls, and keep {them} from drinking from puddles.
