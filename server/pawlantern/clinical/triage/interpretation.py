@@ -205,7 +205,9 @@ class Interpretation:
         if self.topic not in OPEN_TOPICS:
             return is_symptom_check and self.may_report_symptom
         if is_symptom_check:
-            return self.no_symptom_probability < SYMPTOM_CHECK_NO_SYMPTOM_PROBABILITY
+            has_sign = not self.has_no_patient and (self.affirmed_hits or self.has_visit_sign)
+            is_possible = self.no_symptom_probability < SYMPTOM_CHECK_NO_SYMPTOM_PROBABILITY
+            return is_possible or bool(has_sign)
         return self.may_report_symptom
 
     @property

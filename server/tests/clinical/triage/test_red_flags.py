@@ -38,6 +38,7 @@ EMERGENCY = TriageLevel.EMERGENCY
         ("she swallowed two balloons", "foreign-body"),
         ("possible trazodone ingestion", "toxin-medication"),
         ("she is in extreme pain", "severe-pain"),
+        ("her femur is broken", "fracture"),
     ],
 )
 def test_red_flag_is_an_emergency_with_its_own_first_aid(chat, text, complaint):

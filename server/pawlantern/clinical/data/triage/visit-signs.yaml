@@ -9,4 +9,4 @@
 - signs: VOMITING + often/daily/frequently/regularly/FOR_WEEKS, LIMPING + FOR_WEEKS
 - signs: mange/scabies/ringworm/lice/mastitis
 - signs: BLOOD + SNEEZING, frequent urination, NOT_EATING ... FOR_DAYS, SWALLOWED .. OBJECT
-- signs: EYE + SWOLLEN, squinting & EYE, pus, LUMP + WORSENING
+- signs: EYE + SWOLLEN, squinting & EYE, injured/injure CAT_WORD/DOG_WORD/BABY_ANIMAL, pus, LUMP + WORSENING

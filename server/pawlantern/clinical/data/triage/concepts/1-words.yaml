@@ -73,6 +73,8 @@
   patterns: face/muzzle/snout/lips/eyelids/jowls
 - name: LEG
   patterns: leg/legs/foreleg/limb/limbs/arm/paw/foot/wrist/ankle/hock
+- name: BONE
+  patterns: leg/arm/jaw/pelvis/spine/hip/tibia/fibula/femur/humerus/radius/ulna/skull/rib/ribs
 - name: HIND_LEGS
   patterns: >-
     back/hind/rear legs/end/half/limbs/feet/quarters, hindquarters/hindlegs/backend, lower half/body,

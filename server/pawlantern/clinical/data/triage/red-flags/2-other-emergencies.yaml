@@ -43,8 +43,8 @@
 
 - complaint: fracture
   signs: >-
-    compound/open fracture, broken/broke/fractured/snapped THEIR/a? front/back/hind/left/right? leg/arm/jaw/pelvis/spine/hip,
-    leg/jaw/paw LINK? LINK? broken/fractured/dangling/crooked, bone .. sticking/poking/protruding/exposed,
+    compound/open fracture, broken/broke/fractured/snapped THEIR/a? front/back/hind/left/right? BONE,
+    BONE/paw LINK? LINK? broken/fractured/dangling/crooked, bone .. sticking/poking/protruding/exposed,
     LEG .. bent/twisted wrong/backward*/sideways/round/around, LEG + wrong/odd/weird/funny/unnatural angle
 
 - complaint: paralysis
