@@ -20,6 +20,7 @@
   statements:
     - It is safe as an occasional treat when cooked plain, with no bones or shell. If canned, choose it in water, with no added salt. It is not a complete diet on its own.
     - Don’t give it raw, since raw fish can carry parasites and bacteria.
+    - {text: "Keep tuna to a treat, since a lot of it causes deficiencies and mercury builds up.", when: {species: cat}}
   substances: [salmon, "white fish, fish, cod, haddock", "sardines, sardine, mackerel", "shrimp, prawn", "crab meat, crab stick, lobster, mussel, scallop", "trout, tilapia, sprat, anchovy, anchovies", "tuna, canned tuna, tinned tuna"]
 - id: liver
   kind: food
@@ -33,7 +34,7 @@
   dog: harmless
   cat: harmless
   statements:
-    - Plain cooked egg is safe. Avoid raw egg, which can carry Salmonella.
+    - Cooked egg is a safe source of protein, with no butter, salt or seasoning. Avoid raw egg, which can carry Salmonella.
   substances: ["egg, scrambled egg, boiled egg"]
 - id: raw-animal-food
   kind: food
@@ -79,15 +80,15 @@
   complaint: harmless-ingestion
   statements:
     - One or two plain ones are not toxic, but nuts are fatty and can choke a pet or block the gut.
-    - text: Macadamia nuts are toxic, so avoid mixed nuts.
-      sources: [cortinovis-2016-toxic-foods]
+    - text: Macadamia nuts are toxic to dogs, so avoid mixed nuts.
+      sources: [hansen-2000-macadamia]
   substances: ["peanuts, peanut", "almonds, almond", "cashews, cashew", "walnuts, walnut", "pecans, pecan", "pistachios, pistachio", "hazelnuts, hazelnut", "nuts, mixed nut"]
 - id: cultured-dairy
   kind: food
   dog: harmless
   cat: harmless
   statements:
-    - A small amount, plain and low in fat, is safe for most pets, though lactose gives some of them diarrhea, and cheese is high in calories. Avoid blue cheese and anything with xylitol, onion or garlic.
+    - A small amount, plain and low in fat, is safe for most pets, though lactose gives some of them diarrhea, and cheese is high in fat, salt and calories. Avoid blue cheese and anything with xylitol, onion or garlic.
   substances: ["cheese, cheddar, mozzarella, string cheese", "cottage cheese, cream cheese", "plain yogurt, yogurt, yoghurt, greek yogurt, kefir"]
 - id: milk
   kind: food
@@ -169,7 +170,7 @@
   cat: caution
   complaint: toxin-food
   statements:
-    - A trace in food is not dangerous, but more can irritate the mouth and stomach. A large amount of nutmeg can cause tremors.
+    - A trace in food is not dangerous, but it does no good, and more can irritate the mouth and stomach. A large amount of nutmeg can cause tremors.
   substances: [nutmeg, cinnamon, "chili, chilli, chili pepper, jalapeno, hot sauce, spicy food, curry", "black pepper", "mustard, wasabi", "ginger root, fresh ginger"]
 - id: salt
   kind: food

@@ -59,14 +59,14 @@
   dog: harmless
   cat: harmless
   statements:
-    - Plain kernels and plain popped corn are safe. Never give the cob, which can block the gut, and skip butter and salt.
+    - Plain kernels and plain popped corn are safe. Never give the cob, which can block the gut, and skip butter, salt, sugar and hard, unpopped kernels.
   substances: ["corn, sweetcorn, sweet corn", popcorn]
 - id: soft-fruit
   kind: food
   dog: harmless
   cat: harmless
   statements:
-    - A little fresh fruit like this is safe. Remove any peel or rind and large seeds, and keep portions small, because it is sugary.
+    - A little fresh fruit like this is safe. Remove any peel, rind and seeds, which can choke a pet or block the gut. Keep portions small, because the sugar can upset the stomach.
   substances:
     - banana
     - blueberries, blueberry
@@ -89,7 +89,7 @@
   dog: harmless
   cat: harmless
   statements:
-    - The flesh is safe. Slice it and remove the core, seeds or pit, which can choke a pet or block the gut.
+    - The flesh is safe. Slice it and remove the core, seeds or pit, which can choke a pet or block the gut. Apple seeds and many pits also release cyanide when chewed.
   substances: ["apple, apple slice, applesauce", pear, mango, "peach, nectarine", plum, apricot, "lychees, lychee", persimmon, "olives, an olive, black olive, green olive"]
 - id: cherries
   kind: food
@@ -113,7 +113,7 @@
   cat: caution
   complaint: toxin-food
   statements:
-    - A little of the flesh is unlikely to do harm, but it is fatty and can upset the stomach. The pit can block the gut, and guacamole usually contains onion or garlic.
+    - A little of the flesh is unlikely to do harm, but its fat and a toxin called persin can upset the stomach. The pit can block the gut, and guacamole usually contains onion or garlic.
   substances: ["avocado, guacamole"]
 - id: unripe-nightshade
   kind: food

@@ -48,7 +48,7 @@
   cat: caution
   complaint: toxin-food
   statements:
-    - text: Caffeinated drinks can cause agitation and a racing heart, so don’t offer them.
+    - text: These contain caffeine, which in large amounts causes agitation and a racing heart, so don’t offer them.
       sources: [tawde-2012-caffeine]
     - A lick or two is unlikely to do harm. More than that, or a sugar-free drink, needs a call to a vet.
   substances:
@@ -162,7 +162,7 @@
   statements:
     - text: Raw bread dough is toxic to pets.
       sources: [cortinovis-2016-toxic-foods]
-    - The yeast keeps rising in the stomach, stretching it and making alcohol.
+    - The yeast keeps rising in the stomach, causing dangerous bloating and alcohol poisoning.
   substances:
     - raw dough, bread dough, pizza dough, yeast dough, rising dough, sourdough starter, dough
 - id: mold
