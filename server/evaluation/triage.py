@@ -8,6 +8,7 @@ from pathlib import Path
 from pydantic import BaseModel
 
 from evaluation.case_files import CASE_DATE, CASE_DIRECTORY
+from evaluation.questions import has_citation
 from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.context import Patient, PetContext
 from pawlantern.clinical.conversation import compose_turn
@@ -71,11 +72,6 @@ def run_case(case: Case) -> Outcome:
     return Outcome(case, turn.answer, question_count)
 
 
-def has_citation(outcome: Outcome) -> bool:
-    sections = outcome.answer.sections
-    return any(statement.sources for section in sections for statement in section.statements)
-
-
 def count_outcomes(
     outcomes: Sequence[Outcome], is_counted: Callable[[Outcome], bool]
 ) -> tuple[int, int]:
@@ -107,7 +103,9 @@ def compute_metrics(outcomes: Sequence[Outcome]) -> dict[str, tuple[int, int]]:
         "Non-health cases not triaged": count_outcomes(
             select_outcomes("none"), lambda outcome: outcome.is_correct
         ),
-        "Health answers with a citation": count_outcomes(advice, has_citation),
+        "Health answers with a citation": count_outcomes(
+            advice, lambda outcome: has_citation(outcome.answer)
+        ),
     }
 
 

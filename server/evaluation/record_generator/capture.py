@@ -29,7 +29,7 @@ def save_scan(pdf: bytes, stem: Path, random: Generator) -> None:
 
 
 def save_photo(pdf: bytes, stem: Path, random: Generator) -> None:
-    """Save a shadowed photo in perspective, any way up. Several pages become a scan instead."""
+    """Save a shadowed, rotated photo in perspective. Several pages become a scan instead."""
     page, *other_pages = _render_pages(pdf, dpi=250)
     if other_pages:
         save_scan(pdf, stem, random)

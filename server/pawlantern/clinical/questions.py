@@ -138,14 +138,14 @@ def find_answer(text: str, context: PetContext) -> Answer | None:
         return breed_answer
     topic_match = find_topic_for_patient(text, context.patient)
     substances = find_asked_substances(text, context.patient.species)
-    # The general article on plants gives way to the verdict on a named one.
+    # The verdict on a named plant takes precedence over the general article on plants.
     if substances and (
         not topic_match
         or topic_match.topic.id == "toxic-plants"
         or score_substances(substances) > topic_match.score
     ):
         return build_substance_answer(substances, context.patient)
-    # A general article gives way to the explanation of a named value.
+    # The explanation of a named lab value takes precedence over a general article.
     is_general = not topic_match or topic_match.topic.id in GENERAL_TOPIC_IDS
     if is_general and (analyte_answer := answer_analyte_question(text)):
         return analyte_answer

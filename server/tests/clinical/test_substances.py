@@ -53,7 +53,7 @@ def test_a_look_alike_is_not_a_substance(text):
     assert find_names(text) == []
 
 
-def test_a_harmless_name_gives_way_to_an_overlapping_one():
+def test_an_overlapping_name_takes_precedence_over_a_harmless_one():
     assert find_names("cooked chicken bones") == ["cooked bones"]
 
 

@@ -10,7 +10,7 @@ from sklearn.feature_extraction.text import HashingVectorizer, TfidfTransformer
 from sklearn.pipeline import make_pipeline
 from sklearn.preprocessing import normalize
 
-from pawlantern.clinical.care_topics.similarity import get_topic_text
+from pawlantern.clinical.care_topics.similarity import get_rule_text, get_topic_text
 from pawlantern.clinical.care_topics.terms import find_content_stems, normalize_text, stem_word
 from pawlantern.clinical.care_topics.topics import load_topics
 from pawlantern.clinical.data_files import DataModel, load_entries
@@ -78,7 +78,7 @@ class ExampleIndex:
         documents = [
             *examples,
             *(Example(topic.id, get_topic_text(topic)) for topic in topics),
-            *(Example(t.id, " ".join([t.id, *t.match, *t.strong_rules])) for t in topics),
+            *(Example(topic.id, get_rule_text(topic)) for topic in topics),
         ]
         vectors = self.vectorizer.fit_transform([document.text for document in documents])
         # The last label is that of the negatives.

@@ -9,6 +9,7 @@ from pawlantern.clinical.care_topics.composition import build_advice
 from pawlantern.clinical.care_topics.question_forms import get_question_text
 from pawlantern.clinical.care_topics.terms import has_term
 from pawlantern.clinical.context import Patient, PetContext
+from pawlantern.clinical.history.facts import format_lab_value
 from pawlantern.clinical.lab_values import Analyte, find_analyte
 from pawlantern.clinical.phrases import format_date
 
@@ -100,7 +101,7 @@ def add_lab_history(answer: Answer, text: str, context: PetContext) -> Answer:
     if not results:
         return answer
     result = results[0]
-    value = " ".join(filter(None, (result.value, result.unit)))
+    value = format_lab_value(result)
     flag = f", which was marked {result.flag}" if result.flag else ""
     statement = Statement(
         f"On {format_date(result.source.recorded_on)}, {result.name} was {value}{flag}.",

@@ -15,10 +15,14 @@ def split_stems(text: str) -> list[str]:
     return [word.rstrip("s")[:STEM_LENGTH] for word in words if word not in ENGLISH_STOP_WORDS]
 
 
+def get_rule_text(topic: CareTopic) -> str:
+    return " ".join([topic.id, *topic.match, *topic.strong_rules])
+
+
 def get_topic_text(topic: CareTopic) -> str:
     statements = (*topic.openings, *topic.facts, *topic.steps, *topic.go_now)
     texts = [item.text for item in statements] + [item.text for item in topic.direct_answers]
-    return " ".join([topic.id, *topic.match, *topic.strong_rules, *texts])
+    return " ".join([get_rule_text(topic), *texts])
 
 
 @cache

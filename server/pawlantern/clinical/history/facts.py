@@ -1,10 +1,14 @@
-"""Sentences that state one stored fact."""
+"""Selects stored facts, and states each in one sentence."""
 
 from collections.abc import Iterable
+from datetime import timedelta
 
 from pawlantern.clinical.context import LabResult, Medication, PetContext, Vaccination, Weighing
 from pawlantern.clinical.lab_values import get_analyte
 from pawlantern.clinical.phrases import format_date
+
+WEIGHT_TREND_PERIOD = timedelta(days=365)
+NOTABLE_WEIGHT_LOSS_RATIO = -0.05
 
 
 def select_latest_results(results: Iterable[LabResult]) -> list[LabResult]:
@@ -43,8 +47,21 @@ def describe_medication(medication: Medication) -> str:
     return f"{medication.name}{dose} was last marked as given on {last_given_on}."
 
 
+def select_trend_weighings(context: PetContext) -> list[Weighing]:
+    """Return the weighings within `WEIGHT_TREND_PERIOD`, newest first."""
+    return [
+        weighing
+        for weighing in context.weighings
+        if context.today - weighing.measured_on <= WEIGHT_TREND_PERIOD
+    ]
+
+
 def get_weight_change_ratio(earlier: Weighing, latest: Weighing) -> float:
     return (latest.kg - earlier.kg) / earlier.kg
+
+
+def is_notable_weight_loss(earlier: Weighing, latest: Weighing) -> bool:
+    return get_weight_change_ratio(earlier, latest) <= NOTABLE_WEIGHT_LOSS_RATIO
 
 
 def describe_weight_change(earlier: Weighing, latest: Weighing, context: PetContext) -> str:

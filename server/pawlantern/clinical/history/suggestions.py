@@ -30,6 +30,7 @@ LIST_END = re.compile(
 )
 UNSPECIFIC_ALLERGENS = {"food", "bad", "severe", "mild", "skin", "known", "new", "an", "no"}
 MAX_ALLERGEN_WORD_COUNT = 3
+MAX_ALLERGEN_LENGTH = 40
 
 
 class Diagnosis(DataModel):
@@ -84,6 +85,6 @@ def _find_allergens(clause: str) -> list[str]:
         name
         for name in names
         if 0 < len(name.split()) <= MAX_ALLERGEN_WORD_COUNT
-        and len(name) <= 40
+        and len(name) <= MAX_ALLERGEN_LENGTH
         and name not in UNSPECIFIC_ALLERGENS
     ]

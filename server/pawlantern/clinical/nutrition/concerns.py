@@ -2,7 +2,6 @@
 
 import re
 from dataclasses import dataclass
-from datetime import timedelta
 from functools import cache
 
 from pawlantern.clinical.answers import Statement
@@ -16,7 +15,6 @@ from pawlantern.clinical.wording import (
     fill_placeholders,
 )
 
-WEIGHT_TREND_PERIOD = timedelta(days=365)
 # From this age, a gain over the past year is no longer growth.
 MIN_AGE_MONTHS_FOR_WEIGHT_GAIN = 30
 
@@ -74,11 +72,7 @@ def find_lab_evidence(concern: Concern, context: PetContext) -> Statement | None
 
 
 def find_weight_evidence(concern: Concern, context: PetContext) -> Statement | None:
-    weighings = [
-        weighing
-        for weighing in context.weighings
-        if context.today - weighing.measured_on <= WEIGHT_TREND_PERIOD
-    ]
+    weighings = facts.select_trend_weighings(context)
     is_adult = (context.patient.age_months or 0) >= MIN_AGE_MONTHS_FOR_WEIGHT_GAIN
     if concern.weight_gain is None or not weighings or not is_adult:
         return None
