@@ -42,7 +42,6 @@ class PendingAnswer:
     """The built-in answer to a saved message, with what the optional model needs."""
 
     user_message: Message
-    previous_answer_id: UUID | None
     owner_message: OwnerMessage
     context: PetContext
     photos: list[Media]
@@ -133,10 +132,7 @@ async def _prepare_answer(
             turn = Turn(Answer(f"I’ve saved that to {pet.name}’s records, and I’m reading it now."))
     if is_new:
         await file_attachments(caller, pet, attachments, user_message.tool)
-    previous_answer_id = previous_answer.id if previous_answer else None
-    return PendingAnswer(
-        user_message, previous_answer_id, owner_message, context, photos, turn, is_final
-    )
+    return PendingAnswer(user_message, owner_message, context, photos, turn, is_final)
 
 
 async def _attach_uploads(
@@ -199,8 +195,10 @@ async def _save_answer(caller: Caller, pet: Pet, pending: PendingAnswer, turn: T
     if answer is None:
         # A concurrent request with the same message id answered first.
         return (await caller.session.scalars(_select_answer(user_message))).one()
-    if turn.retracts_previous_report and pending.previous_answer_id is not None:
-        await delete_symptom_entry(caller, pending.previous_answer_id)
+    if turn.retracts_previous_report:
+        result = await caller.session.scalar(_select_previous_result(user_message))
+        if result is not None:
+            await delete_symptom_entry(caller, result.id)
     if turn.symptom_report is not None:
         await add_symptom_entry(caller, answer, turn.symptom_report)
     return answer
@@ -208,6 +206,20 @@ async def _save_answer(caller: Caller, pet: Pet, pending: PendingAnswer, turn: T
 
 def _select_answer(user_message: Message) -> Select[Message]:
     return select(Message).where(Message.reply_to_id == user_message.id)
+
+
+def _select_previous_result(user_message: Message) -> Select[Message]:
+    """Select the last triage result before `user_message`. Reminders may lie between the two."""
+    return (
+        select(Message)
+        .where(
+            Message.pet_id == user_message.pet_id,
+            Message.sequence < user_message.sequence,
+            Message.content["triage"].as_string().is_not(None),
+        )
+        .order_by(Message.sequence.desc())
+        .limit(1)
+    )
 
 
 async def _build_exchange(

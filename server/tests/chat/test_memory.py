@@ -110,3 +110,10 @@ async def test_pet_name_is_not_read_as_a_template(owner):
     pet = await owner.create_pet(name="A$$AP $allergies", allergies=["beef"])
     history_text = get_history_text(await owner.run_symptom_check(pet, SINGLE_VOMIT))
     assert history_text.startswith("A$$AP $allergies has a recorded allergy to beef")
+
+
+async def test_dismissal_after_a_reminder_removes_the_emergency_entry(owner, pet):
+    for text in ("she ate dark chocolate", "no wait it was carob", "That’s not what I meant"):
+        await owner.send_message(pet, text)
+    timeline = await owner.get_json(f"/pets/{pet['id']}/timeline?kind=symptom")
+    assert timeline["items"] == []

@@ -7,6 +7,8 @@ from pawlantern.clinical.context import PetContext
 from pawlantern.clinical.protocols import build_cannot_reach_vet_answer, build_triage_answer
 from pawlantern.clinical.triage.conversation import find_care_answer
 from pawlantern.clinical.triage.interpretation import Interpretation
+from pawlantern.clinical.triage.options import NOT_WHAT_I_MEANT
+from pawlantern.clinical.triage.results import create_follow_up
 from pawlantern.clinical.triage.state import Dialog
 from pawlantern.clinical.turns import Turn
 from pawlantern.clinical.wording import fill_placeholders
@@ -40,9 +42,13 @@ def build_reminder(dialog: Dialog, reply: Interpretation, context: PetContext) -
 def answer_after_emergency(
     dialog: Dialog, reply: Interpretation, context: PetContext
 ) -> Turn | None:
-    """Keep the emergency in view, or return None once a vet has seen the pet or it has died."""
+    """Return a reminder of the emergency, or None once a vet has seen the pet or it has died."""
     is_over = any(map(reply.reading.has_affirmed, ("SEEN_BY_VET", "BEREAVEMENT")))
     if is_over or dialog.reminder_count >= MAX_REMINDER_COUNT:
         return None
-    dialog = dialog.update(reminder_count=dialog.reminder_count + 1, possible_emergency=None)
-    return Turn(build_reminder(dialog, reply, context), dialog.dump_state())
+    dialog = dialog.update(reminder_count=dialog.reminder_count + 1)
+    answer = build_reminder(dialog, reply, context)
+    # Only an emergency that a red-flag rule fired can be dismissed.
+    if dialog.possible_emergency:
+        answer = replace(answer, follow_up=create_follow_up([NOT_WHAT_I_MEANT]))
+    return Turn(answer, dialog.dump_state())

@@ -1,6 +1,7 @@
 import pytest
 
 from pawlantern.clinical.answers import SectionKind
+from pawlantern.clinical.triage.options import NOT_WHAT_I_MEANT
 
 
 @pytest.fixture
@@ -41,3 +42,22 @@ def test_reminders_end_once_a_vet_has_seen_the_pet(emergency):
 
 def test_new_symptom_check_starts_its_own_questions(emergency):
     assert emergency.send("vomiting", is_symptom_check=True).follow_up is not None
+
+
+def test_reminder_offers_to_dismiss_an_emergency_that_a_rule_fired(chat):
+    chat.send("she ate a bar of dark chocolate")
+    chat.send("no wait it was carob, not chocolate")
+
+    assert chat.labels == [NOT_WHAT_I_MEANT]
+    assert chat.send(NOT_WHAT_I_MEANT).text.startswith("Sorry, I misread that.")
+
+
+def test_reminder_offers_no_dismissal_of_a_sign_that_the_owner_selected(chat):
+    chat.send("vomiting", is_symptom_check=True)
+    chat.skip_to_checklist()
+    chat.send(chat.labels[0])
+
+    reminder = chat.send("she seems fine now")
+
+    assert reminder.offers_emergency_vet
+    assert reminder.follow_up is None
