@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
@@ -9,6 +10,7 @@ from pawlantern.clinical.context import (
     Patient,
     PetContext,
     RecordSource,
+    Vaccination,
     Weighing,
 )
 from pawlantern.clinical.conversation import compose_turn
@@ -39,8 +41,8 @@ CONTEXT = PetContext(
 )
 
 
-def list_facts(text):
-    answer = compose_turn(OwnerMessage(text), CONTEXT, None).answer
+def list_facts(text, context=CONTEXT):
+    answer = compose_turn(OwnerMessage(text), context, None).answer
     return [statement.text for section in answer.sections for statement in section.statements]
 
 
@@ -91,3 +93,40 @@ def test_flea_treatment_selects_the_flea_product():
 
 def test_a_procedure_is_found_in_the_timeline():
     assert list_facts("when was her dental?") == ["Nov 3, 2026: Invoice (Dental cleaning)."]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "is her bloodwork ok?",
+        "are Luna's labs normal",
+        "do her blood results look good?",
+        "how are her kidneys doing?",
+    ],
+)
+def test_a_question_about_lab_work_states_the_flagged_value_with_its_record(text):
+    [section] = compose_turn(OwnerMessage(text), CONTEXT, None).answer.sections
+    [statement] = section.statements
+
+    assert "Creatinine was high at 2.1 mg/dL" in statement.text
+    assert statement.sources == (LAB_REPORT,)
+
+
+@pytest.mark.parametrize(
+    "text", ["I think she might be allergic to chicken", "I suspect Luna is allergic to chicken"]
+)
+def test_a_suspected_allergy_gets_the_food_allergy_guidance(text):
+    assert "elimination diet" in compose_turn(OwnerMessage(text), CONTEXT, None).answer.text
+
+
+@pytest.mark.parametrize("text", ["are her shots up to date?", "does she need any vaccines soon?"])
+def test_vaccine_status_comes_from_the_records(text):
+    rabies = Vaccination("Rabies", date(2026, 3, 1), date(2027, 3, 1), LAB_REPORT)
+
+    facts = list_facts(text, replace(CONTEXT, vaccinations=(rabies,)))
+
+    assert facts == ["Rabies was given on Mar 1, 2026, with the next dose due on Mar 1, 2027."]
+
+
+def test_a_question_about_the_weight_trend_compares_weighings():
+    assert list_facts("is she losing weight?")[0].startswith("That is up 0.4 kg")

@@ -16,11 +16,9 @@ from pawlantern.clinical.terms import TriageLevel
 from pawlantern.clinical.wording import Template, fill_placeholders
 
 RECURRENCE_PERIOD = timedelta(days=365)
-RAISING_PERIOD = timedelta(days=30)
-RAISING_DAY_COUNT = 3
-WEIGHT_TREND_PERIOD = timedelta(days=365)
+ESCALATION_PERIOD = timedelta(days=30)
+ESCALATION_DAY_COUNT = 3
 CHECK_RELEVANCE_PERIOD = timedelta(days=90)
-NOTABLE_WEIGHT_LOSS_RATIO = -0.05
 # More would push the advice off the screen. Links are ordered by relevance.
 MAX_LINK_COUNT = 4
 
@@ -44,7 +42,7 @@ def load_complaint_groups() -> dict[str, ComplaintGroup]:
 
 
 def link_history(answer: Answer, complaint: str, context: PetContext) -> Answer:
-    """Add a history section to a triage result, and raise "wait" if the complaint keeps coming."""
+    """Add a history section to a triage result, and raise "wait" if the complaint recurs."""
     group = load_complaint_groups().get(complaint)
     if group is None:
         return _add_history(answer, [_link_health_check((complaint,), context)])
@@ -101,8 +99,8 @@ def _count_earlier_reports(
 
 
 def _is_frequent(group: ComplaintGroup, context: PetContext) -> bool:
-    earlier_count, _ = _count_earlier_reports(group, context, RAISING_PERIOD)
-    return group.recurrence_raises and earlier_count + 1 >= RAISING_DAY_COUNT
+    earlier_count, _ = _count_earlier_reports(group, context, ESCALATION_PERIOD)
+    return group.recurrence_raises and earlier_count + 1 >= ESCALATION_DAY_COUNT
 
 
 def _link_recurrence(
@@ -113,6 +111,9 @@ def _link_recurrence(
         if _list_recent_dates(group, context, timedelta()):
             return Statement("You also told me about this earlier today.")
         return None
+    if context.today - first_on == timedelta(days=1) and not is_raised:
+        # Reports on consecutive days are one episode.
+        return Statement("You also told me about this yesterday.")
     is_this_month = first_on.month == context.today.month
     since = format_date(first_on) if is_this_month else f"{first_on:%B}"
     text = f"This is {{name}}’s {format_ordinal(earlier_count + 1)} {group.noun} since {since}."
@@ -171,15 +172,11 @@ def _link_lab_results(group: ComplaintGroup, context: PetContext) -> Statement |
 
 
 def _link_weight_loss(context: PetContext) -> Statement | None:
-    weighings = [
-        weighing
-        for weighing in context.weighings
-        if context.today - weighing.measured_on <= WEIGHT_TREND_PERIOD
-    ]
+    weighings = facts.select_trend_weighings(context)
     if not weighings:
         return None
     heaviest = max(weighings, key=lambda weighing: weighing.kg)
-    if facts.get_weight_change_ratio(heaviest, weighings[0]) > NOTABLE_WEIGHT_LOSS_RATIO:
+    if not facts.is_notable_weight_loss(heaviest, weighings[0]):
         return None
     change = facts.describe_weight_change(heaviest, weighings[0], context)
     return Statement(f"{fill_placeholders('{their} weight', context.patient)} {change}.")

@@ -15,13 +15,14 @@ from pawlantern.clinical.vaccines import find_vaccine_families, select_latest_do
 from pawlantern.clinical.wording import fill_placeholders
 
 MAX_STATEMENT_COUNT = 6
-# A request for advice or for a definition can name a part of the history without asking for it.
+# A request for advice or a definition, or a suspected allergy, names the history without asking.
 ADVICE_REQUEST = re.compile(
     r"\b(can|could|should|shall) (i|we|s?he|dogs|cats) (give|feed|use|have|eat|take|get|be|weigh)\b"
     r"|\bhow (do|can|should|to)\b|\bhow often (do|should)\b|\bis it (ok|okay|safe|normal|bad)\b"
     r"|\bwhat does .* mean|^what('s| is| are) (an? )?(?!(his|her|my|the)\b)[\w-]+\W*$"
     r"|\b(do|does) (dogs|cats|puppies|kittens)\b|\b(will|would) (it|that|they|s?he)\b"
     r"|\bcan you prescribe\b|\bside effects?\b|\bshould (i|we)\b|\bworth\b"
+    r"|\b((might|may|could)( \w+)? (be|have)|maybe|i (think|suspect))\b.*(allerg|intoleran)"
 )
 SCHEDULE_REQUEST = re.compile(r"\bnext\b|due\b")
 MONTH_NAME = re.compile(rf"\b(?:in|since|from|last) ({'|'.join(month_name[1:])})\b", re.IGNORECASE)
@@ -111,7 +112,7 @@ def _answer_weight(text: str, context: PetContext) -> Answer | None:
         )
         for weighing in in_month[:1] or dict.fromkeys([earlier[0], earlier[-1]])
     ]
-    if facts.get_weight_change_ratio(earlier[-1], latest) <= -0.05:
+    if facts.is_notable_weight_loss(earlier[-1], latest):
         statements.append(Statement("If that loss wasn’t planned, book a check-up."))
     return _build_answer(opening, statements, context)
 
@@ -143,7 +144,7 @@ def _answer_lab_results(text: str, context: PetContext) -> Answer | None:
     # Two-letter aliases, such as "ca" and "na", are too easily typed by accident.
     analytes = (find_analyte(phrase) for phrase in phrases if len(phrase) > 2 or phrase == "t4")
     analyte_ids = {analyte.id for analyte in analytes if analyte}
-    analyte_ids.update(*(ANALYTES_BY_ORGAN.get(word, ()) for word in words))
+    analyte_ids.update(*(ANALYTES_BY_ORGAN.get(word.removesuffix("s"), ()) for word in words))
     pattern = r"blood ?(work|test|panel)|\b(labs?|bloods|results?|values|levels|numbers)\b"
     if not analyte_ids and not re.search(pattern, text):
         return None
@@ -176,7 +177,9 @@ def _answer_medications(text: str, context: PetContext) -> Answer | None:
     pattern = r"medic|\b(meds|pills?|tablets?|doses?|drops|taking|prescri\w+)\b|\bs?he on\b"
     if not named and not re.search(pattern, text):
         return None
-    statements = [Statement(facts.describe_medication(m)) for m in named or context.medications]
+    statements = [
+        Statement(facts.describe_medication(item)) for item in named or context.medications
+    ]
     if not statements:
         opening = "{name} has no medication reminders. Add one and I’ll keep track of each dose."
         return _build_answer(opening, [], context)

@@ -1,21 +1,31 @@
-"""Tells a request for the pet's stored history from a request for advice, by its grammar."""
+"""Distinguishes a request for the stored history from a request for advice, by its grammar."""
 
 import re
 
 from pawlantern.clinical.context import Patient
 
 PET = r"(?:s?he|they)"
-OWNED = r"(?:his|her|their|the|my)"
+POSSESSIVE = r"(?:his|her|their|the|my)"
+LAB_WORK = (
+    r"(?:last |latest |recent )?(?:blood ?work|bloods|labs?|blood|kidneys?|liver|thyroid)"
+    r"(?: (?:test|panel|work|result|value|number|level)s?){0,2}"
+)
 RECALL_FORMS = (
+    rf"(?:is|are|was|were|do|does|did) {POSSESSIVE} {LAB_WORK} (?:look |come back )?(?:all )?"
+    r"(?:ok|okay|normal|fine|good|alright|right|bad|high|low)$",
+    rf"how(?:s| is| are) {POSSESSIVE} {LAB_WORK}(?: doing| looking)?$",
+    rf"(?:is|are) {POSSESSIVE} (?:\w+ ){{1,2}}(?:up to date|due|overdue)$",
+    rf"does {PET} need (?:\w+ ){{1,2}}(?:vaccine|vaccination|shot|jab|booster)s? soon$",
+    rf"(?:is|has) {PET} (?:been )?(?:losing|gaining|putting on) weight$",
     rf"when(?:s| is| are| should {PET} (?:have|get))\b.*\b(?:due|next|last)\b",
-    rf"when (?:did|was|were) (?:{PET}|{OWNED}|i|we)\b",
+    rf"when (?:did|was|were) (?:{PET}|{POSSESSIVE}|i|we)\b",
     r"(?:did|have) (?:i|we) (?:already |ever )?(?:give|do|done|log|mention|tell|told|upload|worm)",
     rf"(?:has|did) {PET} (?:ever |already )?(?:had|have|get|been)\b"
     r".*\b(?:before|ever|yet|already|previously|in the past|this year|last year|vaccinated)\b",
-    rf"has {PET} (?:ever\b|had {OWNED}\b)",
+    rf"has {PET} (?:ever\b|had {POSSESSIVE}\b)",
     rf"has {PET} (?:lost|gained|put on)\b.*\b(?:weight|any|since)\b",
     rf"how (?:many times|often) (?:has|did|was) {PET}\b",
-    rf"(?:what|which|how)(?: \w+){{0,2}} (?:was|were|did|has) (?:{PET}|{OWNED})\b",
+    rf"(?:what|which|how)(?: \w+){{0,2}} (?:was|were|did|has) (?:{PET}|{POSSESSIVE})\b",
     rf"what(?:s| is) {PET} (?:allergic|taking|on)\b",
     r"what(?:s| is| are) (?:his|her) (?:current |latest |last |known )?(?:weight|allerg)",
     r"what(?:s| is) (?:his|her) \w+ status",
@@ -27,7 +37,8 @@ RECALL_FORMS = (
     rf"is {PET} (?:spayed|neutered|fixed)$",
     rf"does {PET} have any (?:known )?(?:allerg|condition)",
     r"(?:is |was )?any(?:thing)? (?:\w+ )?(?:over)?due\b",
-    rf"(?:is |was )?anything (?:\w+ ){{1,2}}(?:in|on) {OWNED} (?:\w+ )?(?:lab|blood|result|record)",
+    rf"(?:is |was )?anything (?:\w+ ){{1,2}}(?:in|on) {POSSESSIVE} "
+    r"(?:\w+ )?(?:lab|blood|result|record)",
     r"what do you (?:know|have) (?:about|on) (?:him|her|she)$",
     r"whats (?:happened|been going on) (?:in|over|since|lately|recently|this)\b",
     rf"(?:remind me|show me|list|summari[sz]e) (?:of |about |what |when )?(?:{PET}|his|her)\b",

@@ -1,9 +1,13 @@
 """The check-in, which asks how the pet is doing after an earlier result."""
 
+import re
+
 from pawlantern.clinical.answers import Answer
 from pawlantern.clinical.context import HistoryEntry, PetContext
 from pawlantern.clinical.protocols import UNRECOGNIZED_COMPLAINT
 from pawlantern.clinical.terms import TriageLevel
+from pawlantern.clinical.triage.conversation import reports_sign
+from pawlantern.clinical.triage.interpretation import interpret_text
 from pawlantern.clinical.triage.options import NOT_SURE, get_short_reply
 from pawlantern.clinical.triage.questioning import add_preface, ask_checklist, ask_question
 from pawlantern.clinical.triage.reading import Reading
@@ -12,6 +16,11 @@ from pawlantern.clinical.turns import Turn
 from pawlantern.clinical.wording import fill_placeholders
 
 LABELS = ("Better", "Same", "Worse")
+RESOLVED_REPLY = re.compile(r"it(\W?s| has)? (stopped|cleared( up)?)( now)?\W*", re.IGNORECASE)
+RESOLVED_SIGN = re.compile(
+    r"\bthe \w+ (has )?(stopped|cleared)\b|\bstopped (vomiting|throwing up|coughing|limping)\b",
+    re.IGNORECASE,
+)
 BETTER_REPLIES = {
     TriageLevel.WAIT: "I’m glad {name} is doing better. If it comes back, tell me.",
     TriageLevel.SOON: (
@@ -36,13 +45,22 @@ def ask_check_in(entry: HistoryEntry, context: PetContext) -> Turn:
     return add_preface(turn, f"I’m checking in about “{entry.title}” from {day}.")
 
 
+def reports_only_improvement(reading: Reading, context: PetContext) -> bool:
+    """Return False for "better, but now she has diarrhea", which is a new report."""
+    is_better = reading.has_affirmed("REPLY_BETTER") or bool(RESOLVED_REPLY.fullmatch(reading.text))
+    remaining_text = RESOLVED_SIGN.sub("", reading.text)
+    return is_better and not reports_sign(interpret_text(remaining_text, context.patient))
+
+
 def answer_check_in(dialog: Dialog, reading: Reading, context: PetContext) -> Turn | None:
     """Answer a reply to the check-in, or return None if the text is about something else."""
     patient = context.patient
     replied_dialog = dialog.add_reply(reading.text)
     if reading.has_affirmed("REPLY_WORSE"):
         worse_dialog = replied_dialog.update(
-            description=f"{dialog.description}, now worse", minimum_level=TriageLevel.SOON
+            description=f"{dialog.description}, now worse",
+            minimum_level=TriageLevel.SOON,
+            is_due_today=dialog.minimum_level is TriageLevel.SOON,
         )
         return add_preface(ask_checklist(worse_dialog, patient), "I’m sorry to hear that.")
     if reading.has_affirmed("REPLY_SAME") or get_short_reply(reading) == NOT_SURE:
@@ -52,6 +70,6 @@ def answer_check_in(dialog: Dialog, reading: Reading, context: PetContext) -> Tu
             description=f"{dialog.description}, not better yet", minimum_level=TriageLevel.SOON
         )
         return ask_checklist(same_dialog, patient)
-    if reading.has_affirmed("REPLY_BETTER"):
+    if reports_only_improvement(reading, context):
         return Turn(Answer(fill_placeholders(BETTER_REPLIES[dialog.minimum_level], patient)))
     return None

@@ -1,8 +1,11 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
 
+from pawlantern.clinical.answers import SectionKind
 from pawlantern.clinical.assistant import start_check_in
+from pawlantern.clinical.care_topics.composition import get_statements
 from pawlantern.clinical.context import HistoryEntry
 from pawlantern.clinical.terms import TriageLevel
 
@@ -22,7 +25,17 @@ def test_check_in_names_the_pet_and_the_symptom(check_in):
     assert check_in.labels == ["Better", "Same", "Worse", "Not sure"]
 
 
-@pytest.mark.parametrize("reply", ["Better", "she's much better thanks"])
+@pytest.mark.parametrize(
+    "reply",
+    [
+        "Better",
+        "she's much better thanks",
+        "it stopped",
+        "better, no more vomiting",
+        "much better, the vomiting stopped",
+        "better, she stopped vomiting",
+    ],
+)
 def test_improvement_ends_the_check_in_with_no_triage(check_in, reply):
     answer = check_in.send(reply)
 
@@ -43,3 +56,29 @@ def test_red_flag_in_the_reply_is_an_emergency(check_in):
 
 def test_unrelated_reply_leaves_the_check_in(check_in):
     assert "Hello" in check_in.send("hello").text
+
+
+def test_new_sign_beside_an_improvement_is_triaged(check_in):
+    check_in.send("better but now she has diarrhea")
+    check_in.finish()
+
+    assert "diarrh" in check_in.turn.symptom_report.complaint
+
+
+def test_worsening_after_a_soon_result_is_due_today(chat):
+    entry = HistoryEntry("symptom", date(2027, 1, 8), "Vomiting", None, "single-vomit", SOON)
+    chat.turn = start_check_in(entry, chat.context)
+    chat.send("Worse")
+
+    assert chat.finish().time_window == "Today"
+
+
+def test_report_from_yesterday_is_not_counted_as_a_recurrence(chat):
+    entry = HistoryEntry("symptom", date(2027, 1, 9), "Vomiting", None, "single-vomit", WAIT)
+    chat.context = replace(chat.context, recent_entries=(entry,))
+    chat.turn = start_check_in(entry, chat.context)
+    chat.send("Same")
+
+    [link] = get_statements(chat.finish(), SectionKind.HISTORY)
+
+    assert link.text == "You also told me about this yesterday."
