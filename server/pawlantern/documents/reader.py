@@ -29,7 +29,8 @@ def read_document(*paths: Path, today: date) -> DocumentReading:
     if not rows:
         return DocumentReading(type=DocumentType.OTHER, title="Photo", has_text=False)
     reading = extract_record(rows, today)
-    return _add_findings_of_other_documents(reading, rows, today) if len(paths) > 1 else reading
+    is_one_page = rows[0].page_index == rows[-1].page_index
+    return reading if is_one_page else _add_findings_of_other_documents(reading, rows, today)
 
 
 def _add_findings_of_other_documents(
@@ -42,7 +43,9 @@ def _add_findings_of_other_documents(
         page = extract_record(list(page_rows), today)
         if page.title != reading.title:
             allergies |= {a.name: a for a in page.allergies if a.name not in allergies}
-            vaccines += page.vaccines
+            # Without its title, the second page of an estimate reads as an invoice.
+            is_given = reading.title != "Estimate" or page.type is DocumentType.VACCINE
+            vaccines += page.vaccines if is_given else ()
     findings = {"allergies": allergies.values(), "vaccines": reading.vaccines or vaccines}
     return reading.model_copy(update={name: tuple(found) for name, found in findings.items()})
 

@@ -117,3 +117,50 @@ def test_answer_under_its_label_is_preferred_to_the_next_label(read_allergies):
 )
 def test_handout_or_next_point_of_the_notes_gives_no_allergy(read_allergies, text):
     assert read_allergies(f"Patient: Juno\n{text}") == []
+
+
+def test_key_under_a_panel_with_a_reaction_column_is_no_allergy(read_allergies):
+    assert read_allergies("""
+        Serum IgE Allergy Panel
+
+        Allergen     Reaction    Class
+        Salmon       584 EAU     3
+        Soy          99 EAU      0
+        Pork         67 EAU      0
+
+        Score        Class       Meaning
+        0-99         0           Negative
+        100-149      1           Borderline
+        ≥150         2+          Positive
+    """) == ["salmon"]
+
+
+@pytest.mark.parametrize(
+    ("first", "second", "expected"),
+    [
+        ("IgE class", "IgG class", "beef"),
+        ("IgG class", "IgE class", "chicken"),
+        ("IgE", "IgG", "beef"),
+        ("IgG", "IgE", "chicken"),
+    ],
+)
+def test_ige_decides_in_a_panel_with_both_antibodies(read_allergies, first, second, expected):
+    assert read_allergies(f"""
+        Serum allergy panel
+
+        Allergen      {first:14}{second}
+        Beef          3             0
+        Chicken       0             4
+        Wheat         1             1
+    """) == [expected]
+
+
+def test_category_of_a_positive_allergen_is_no_allergy(read_allergies):
+    assert read_allergies("""
+        Serum IgE Allergy Panel
+
+        Allergen     Category    Result       Assessment
+        Beef         Meats       20 AU/mL     Negative
+        Corn         Other       54 AU/mL     Negative
+        Pork         Meats       253 AU/mL    Positive
+    """) == ["pork"]

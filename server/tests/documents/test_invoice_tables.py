@@ -88,3 +88,31 @@ def test_charge_whose_total_ocr_missed_is_kept(read_charges):
         Nail trim       1       15.00
     """
     assert ("Ear swab", UNREADABLE_VALUE) in read_charges(table, confidence=95)
+
+
+def test_form_fields_above_charges_do_not_split_their_names(read_page):
+    invoice = """
+        Oak Animal Hospital invoice
+        Owner:   Tom Bellamy           Pet:   Maple
+        Species:  Dog                  Weight:   22 lb
+        Exam and consultation                               $96.00
+        DA2PP booster                                       $39.00
+        Lyme vaccine                                        $47.50
+                                       Total               $182.50
+    """
+    names = [item.name for item in read_page(invoice, 95).items]
+    assert names == ["Exam and consultation", "DA2PP booster", "Lyme vaccine"]
+
+
+def test_reminders_level_with_the_summary_are_no_charges(read_page):
+    reading = read_page("""
+        Oak Animal Hospital invoice
+        Description                 Staff        Qty      Price        Total
+        Consultation                Dr Oduya     1        92.00       $92.00
+        F3 Vaccination              Dr Oduya     1        58.00       $58.00
+        Dental food                 Dr Oduya     1        20.00       $20.00
+        Upcoming reminders
+        F3 Vaccination   1 Sep 2027                           Subtotal    $170.00
+        Flea treatment   1 Nov 2027                           Inc. GST     $15.45
+    """)
+    assert [item.value for item in reading.items] == ["92.00", "58.00", "20.00"]

@@ -149,3 +149,16 @@ def test_platelet_estimate_is_not_a_cost_estimate(read_page):
 def test_urine_result_is_read_as_printed(read_result, row, value, unit):
     item = read_result(f"Urinalysis\n{row}")
     assert (item.value, item.unit) == (value, unit)
+
+
+@pytest.mark.parametrize("line", ["7219 Canal St, Ravenna, CA 95455", "HEM 0    LIP 1+    ICT 0"])
+def test_address_or_sample_index_is_no_result(read_page, line):
+    reading = read_page(f"""
+        Test        Result     Unit      Range
+        ALT         88         U/L       10-125
+        BUN         26         mg/dL     16-36
+
+
+        {line}
+    """)
+    assert [item.name for item in reading.items] == ["ALT", "BUN"]

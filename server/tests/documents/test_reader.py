@@ -112,3 +112,15 @@ def test_vaccines_are_read_after_a_lab_report(fixture_directory, today):
     card_path = fixture_directory / "vaccination-history.pdf"
     reading = read_document(fixture_directory / "chemistry.pdf", card_path, today=today)
     assert reading.vaccines == read_document(card_path, today=today).vaccines != ()
+
+
+def test_allergy_panel_is_read_after_a_vaccine_card_in_one_pdf(fixture_directory, tmp_path, today):
+    panel = FPDF()
+    panel.add_page()
+    panel.image(fixture_directory / "allergy-panel.png", 0, 0, panel.w)
+    document = pypdfium2.PdfDocument(fixture_directory / "vaccination-history.pdf")
+    document.import_pages(pypdfium2.PdfDocument(bytes(panel.output())))
+    document.save(tmp_path / "mixed.pdf")
+    reading = read_document(tmp_path / "mixed.pdf", today=today)
+    assert reading.vaccines
+    assert {allergy.name for allergy in reading.allergies} >= {"chicken", "wheat"}

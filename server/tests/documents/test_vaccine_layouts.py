@@ -164,3 +164,62 @@ def test_expires_column_beside_a_due_column_is_the_expiry_of_the_lot(read_doses)
         Lyme        2027-09-10     2026-03-15
     """)
     assert doses[1] == "Lyme 2026-03-15 None"
+
+
+def test_names_stacked_under_a_sentence_share_its_dates(read_doses):
+    assert read_doses("""
+        Certificate of Vaccination
+
+        Milo was examined and vaccinated on 20 September 2026 with
+        Feligen F3
+        Fel-O-Vax FIV
+
+        Both vaccinations are next due on 20 September 2027.
+    """) == ["Feligen F3 2026-09-20 2027-09-20", "Fel-O-Vax FIV 2026-09-20 2027-09-20"]
+
+
+@pytest.mark.parametrize(("misread", "expected"), [("cs", "C5"), ("FS", "F5")])
+def test_misread_code_in_a_column_of_vaccines_is_repaired(read_page, misread, expected):
+    card = f"""
+        Vaccination card
+        Date            Vaccine     Booster due
+        25 Oct 2025     {misread}          25 Oct 2026
+    """
+    assert [vaccine.name for vaccine in read_page(card, 60).vaccines] == [expected]
+
+
+def test_spayed_female_is_no_misread_vaccine_code(read_page):
+    card = """
+        Vaccination card
+        Date            Sex     Vaccine
+        25 Oct 2025     FS      Rabies
+    """
+    assert [vaccine.name for vaccine in read_page(card, 60).vaccines] == ["Rabies"]
+
+
+def test_lab_value_named_like_a_vaccine_is_no_dose(read_doses):
+    report = """
+        Blood results     Test        Value          Normal
+                          Urea        7,7 mmol/L     2,5 - 9,6
+        Sampling date     Glucose     5,6 mmol/L     4,1 - 7,9
+        22 Jul 2025       CRP         2,1 mg/L       0,0 - 10,0
+                          Albumin     27 g/L         23 - 40
+    """
+    assert read_doses(report) == []
+
+
+@pytest.mark.parametrize("date_label", ["Date: ", ""])
+def test_invoice_gives_no_dose_that_was_last_done_at_an_earlier_visit(read_doses, date_label):
+    assert read_doses(f"""
+        Oak Animal Hospital
+        Invoice 123            {date_label}14 Mar 2026
+
+        Description            Qty     Amount
+        Exam                   1       $60.00
+        DHPP vaccine           1       $30.00
+        Total                          $90.00
+
+        Reminders              Due            Last done
+        Rabies 3 year          2 May 2028     2 May 2025
+        DHPP vaccine           14 Mar 2027    14 Mar 2026
+    """) == ["DHPP vaccine 2026-03-14 2027-03-14"]

@@ -124,3 +124,22 @@ def test_current_weight_is_chosen_among_several(read_page, text):
 )
 def test_other_quantity_is_not_the_weight(read_page, text):
     assert read_page(f"Patient: Bo\n{text}").weight_kg is None
+
+
+@pytest.mark.parametrize(
+    "remark", ["Procedure booked for 31 Aug 2026.", "Not valid after 31 Aug 2026."]
+)
+def test_booking_or_end_of_validity_is_not_the_record_date(read_page, remark):
+    reading = read_page(f"""
+        Oak Animal Hospital
+        Date of issue: 22 Aug 2026
+
+        {remark}
+    """)
+    assert str(reading.record_date) == "2026-08-22"
+
+
+@pytest.mark.parametrize("letterhead", ["Riverside After Hours Vet", "Dierenkliniek\nWesterpoort"])
+def test_clinic_name_is_read_whole(read_page, letterhead):
+    reading = read_page(f"{letterhead}\n19 Wharf Rd, Haverton\n\nPatient: Rex     Species: Canine")
+    assert reading.clinic == letterhead.replace("\n", " ")

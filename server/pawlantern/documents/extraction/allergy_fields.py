@@ -218,17 +218,18 @@ def _read_table(rows: Sequence[Row], row_index: int) -> Iterator[str]:
     heading = rows[row_index - 1].text if row_index else ""
     if not _LABEL.search(heading) and not re.search(r"(?i)allerg", header.text):
         return
+    result_count = 0
     for index, row in enumerate(rows[row_index + 1 :], start=row_index + 1):
         cell = min(row.cells, key=header.measure_offset)
         if measure_row_gap(rows, index) > _MAX_FIRST_ENTRY_GAP or _is_label(row.cells[0]):
             return
         if len(row.cells) == 1 and cell.shares_column(header):
             return
-        is_excluded = SUSPICION.search(row.text) or _PANEL_VALUE.search(
-            re.sub(r"\d{4}", "", row.text)
-        )
-        if cell.shares_column(header) and not is_excluded:
-            yield from split_allergen_names(cell.text)
+        if _PANEL_VALUE.search(re.sub(r"\d{4}", "", row.text)):
+            result_count += 1
+        elif cell.shares_column(header) and not SUSPICION.search(row.text):
+            # After test results, a row with no value may be a group's heading or the key's header.
+            yield from split_allergen_names(cell.text, accepts_unknown=result_count < 2)
 
 
 def _is_label(cell: Cell) -> bool:

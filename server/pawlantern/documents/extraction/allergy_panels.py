@@ -11,6 +11,7 @@ from pawlantern.documents.extraction.allergen_names import is_other_label
 from pawlantern.documents.extraction.allergy_keys import PanelKey, Verdict, parse_key, parse_verdict
 from pawlantern.documents.extraction.patterns import compile_words, count_letters
 from pawlantern.documents.extraction.result_items import LabResult
+from pawlantern.documents.extraction.result_labels import IGE, IGG
 from pawlantern.documents.extraction.result_tokens import NUMBER, parse_number
 from pawlantern.documents.reading import Allergy, Item, ResultFlag, ReviewReason
 
@@ -49,6 +50,9 @@ def is_allergy_panel(results: Sequence[LabResult], text: str) -> bool:
 def interpret_panel(results: Sequence[LabResult], text: str) -> tuple[list[Item], list[Allergy]]:
     """Return the panel's items, flagged, and an allergy for each positive one."""
     remarks, key = _parse_panel(results, text)
+    if any(map(_heads_both_antibodies, text.splitlines())):
+        # The other cells of an allergen's row include its IgG result.
+        remarks = {result.item.name: [result.item.value] for result in results}
     items = [
         _flag_result(result, remarks.get(result.item.name, []), key)
         if _is_allergen(result.item)
@@ -72,6 +76,11 @@ def find_coded_positives(results: Sequence[LabResult], text: str) -> list[str]:
         for name, words in remarks.items()
         if name not in read_names and _judge_remarks(words, key) is Verdict.POSITIVE
     ]
+
+
+def _heads_both_antibodies(line: str) -> bool:
+    has_igg_label = any(IGG.search(cell) and not IGE.search(cell) for cell in line.split("  "))
+    return has_igg_label and bool(IGE.search(line))
 
 
 def _parse_panel(results: Sequence[LabResult], text: str) -> tuple[dict[str, list[str]], PanelKey]:
@@ -103,7 +112,10 @@ def _split_remarks(line: str, names: Sequence[str]) -> list[tuple[str, list[str]
         known = [m[0] for m in find_known_allergens(cell) if m.start() == 0]
         name = max((n for n in (*names, *known) if cell.startswith(n)), key=len, default=None)
         rest = re.sub(r"\(.*?\)", "", cell[len(name or "") :]).strip(" .:")
-        if name and (name in names or not rest or re.fullmatch(r"[\d.,]+ \w+", rest)):
+        # A cell such as "Meats" between an allergen and its result is a category.
+        is_category = entries and entries[-1][0] in names and not entries[-1][1]
+        is_unread = not is_category and (not rest or re.fullmatch(r"[\d.,]+ \w+", rest))
+        if name and (name in names or is_unread):
             entries.append((name, rest.split()[-1:]))
         elif entries:
             entries[-1][1].append(cell)

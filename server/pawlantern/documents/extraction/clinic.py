@@ -35,6 +35,7 @@ _NOT_AN_ENDING = re.compile(r"(?i)vet|animal|pet|doctor|canine|feline|cat|dog|.*
 _ADDRESS = re.compile(r"\d+\w? [A-Z][a-z]+ |[a-z] \d+\w?,|\d{3}[- ]\d{3,4}")
 _LETTERHEAD_ROW_COUNT = 4
 _MAX_WRAP_DISTANCE = 3.5
+_HEIGHT_TOLERANCE = 0.1
 _FULL_NAME_SCORE = 2
 _LABEL_BONUS = 2
 _LETTERHEAD_BONUS = 1
@@ -82,6 +83,8 @@ def _join_wrapped_name(rows: Sequence[Row], row_index: int, name: Cell) -> Cell:
             r"(?i)(?:veterinary|&|and)$", name.text
         )
         is_near = 0 < measure_gap(line, below) < _MAX_WRAP_DISTANCE
+        if row_index == 0 and is_near and _follows_practice_type(name, below):
+            return Cell(name.words + below.words)
         is_ending = is_generic(below.text) and (
             score_name(name.text) < _FULL_NAME_SCORE or len(below.words) < 3
         )
@@ -91,6 +94,14 @@ def _join_wrapped_name(rows: Sequence[Row], row_index: int, name: Cell) -> Cell:
             break
         name, line = Cell(name.words + below.words), below
     return name
+
+
+def _follows_practice_type(name: Cell, below: Cell) -> bool:
+    """Detect a name that wraps after the type of practice, as "Tierklinik" over "Am Park"."""
+    is_same_size = abs(below.height / name.height - 1) < _HEIGHT_TOLERANCE
+    is_proper_name = list(iterate_name_spans(below.text)) == [(0, len(below.text))]
+    is_other = _PERSON.search(below.text) or re.search(r"\d", below.text) or is_generic(below.text)
+    return is_generic(name.text) and is_same_size and is_proper_name and not is_other
 
 
 def _score_candidate(

@@ -46,6 +46,7 @@ def iterate_name_spans(text: str) -> Iterator[tuple[int, int]]:
     """Yield (start, end) of each name, without the label, address or sentence around it."""
     for printed in find_printed_dates(text):
         text = text[: printed.start].ljust(printed.end, "|") + text[printed.end :]
+    text = re.sub(r"(After|AFTER) (?=Hours|HOURS)", r"\1-", text)
     is_sentence = len(text.split()) > 4 or _SENTENCE_WORDS.search(text)
     run: list[re.Match[str]] = []
     for word in _WORD.finditer(f"{text}|"):
@@ -87,6 +88,9 @@ def _is_name_word(word: str, name: str, is_sentence: bool) -> bool:
         return (bool(name) or word[0].isupper()) and not (is_link and is_complete)
     if not re.search(r"\w", word) or re.search(r"@|www\.|\.\w{3}|^#|\d{3}|\d[:-]\d", word):
         return False
+    if word.lower() == "after-hours":
+        # "Riverside After Hours Vet" is a name, and "After Hours: Riverside Vet" has a label.
+        return bool(name) and word[0].isupper() and not is_complete
     if word[0].isdigit():
         return not is_complete and not word.endswith(".")
     return not (_SENTENCE_WORDS.fullmatch(word.strip(".")) or (is_sentence and word.islower()))

@@ -72,9 +72,9 @@ _ROLE_WORDS = {
         r"|recalls?|^booster(?: date| on)?$|prochain\w*|rappel|n[äa]chste\w*|volgende|pr[óo]xim\w+"
         r"|upcoming|coming up|scheduled|needed|by$|before$|geldig tot|g[üu]ltig bis|vervaldatum"
         r"|f[äa]llig|jusqu\w*|hasta|ends?$|lapse[sd]|runs out|book|will|stop|suture removal"
-        r"|revisit"
+        r"|revisit|(?:booked|planned|arranged) for"
     ),
-    DateRole.EXPIRY: compile_words(r"expir\w+"),
+    DateRole.EXPIRY: compile_words(r"expir\w+|(?:not valid|invalid|void) after"),
     DateRole.VALID_FROM: compile_words(
         r"(?:valid|protected|cover\w*|immun\w+|protection) (?:from|starts?|begins?)|effective"
         r"|g[üu]ltig ab|geldig vanaf|^from$"

@@ -51,6 +51,11 @@ class DateMention:
     def role(self) -> DateRole:
         return self.label.role
 
+    @property
+    def is_last_done(self) -> bool:
+        """True under a label such as "Last done", whose date can be that of an earlier visit."""
+        return self.role is DateRole.GIVEN and bool(re.search(r"(?i)\blast\b", self.label.text))
+
 
 def find_date_mentions(rows: Sequence[Row], today: date) -> list[DateMention]:
     order = infer_date_order(join_text(rows))
@@ -69,8 +74,10 @@ def find_date_mentions(rows: Sequence[Row], today: date) -> list[DateMention]:
 
 def choose_record_date(mentions: Sequence[DateMention], today: date) -> DateMention | None:
     """Return the visit or collection date, else the best date that is no birth or print date."""
+    past = [mention for mention in mentions if mention.value <= today]
+    current = [m for m in past if m.role in _RECORD_DATE_ROLES and not m.is_last_done]
     for role in _RECORD_DATE_ROLES:
-        candidates = [m for m in mentions if m.role is role and m.value <= today]
+        candidates = [mention for mention in current or past if mention.role is role]
         if not candidates:
             continue
         if role is DateRole.UNLABELED:

@@ -16,6 +16,9 @@ from pawlantern.documents.layout import Cell, Row
 from pawlantern.documents.reading import ReviewReason
 
 _DECLINED = compile_words(r"declined")
+_SUMMARY_LABEL = compile_words(
+    r"(?:\w+\.? )?(?:(?:sub-? ?)?total|balance|amount due|tax|vat|gst|hst):?$"
+)
 _MONEY_SIGN = re.compile(r"[$£€]|(?i:total)")
 _FIGURE_BEFORE_TEXT = re.compile(
     r"(?:[$£€]?[\d,.]+[.,]\d\d|\d+[/.-]\d+[/.-]\d+) (?![A-Z]{1,3}$)(?:[A-Z]|\d+[A-Za-z])"
@@ -120,6 +123,7 @@ def _iterate_entries(table: Table, names: Column, totals: Column) -> Iterator[En
         if i not in anchors or not invoice_columns.is_quantity(c)
     }
     joined = join_lines(table, replace(names, cells=lines), anchors)
+    summary_indexes = _find_summary_rows(others)
     middle = (names.left + totals.left) / 2
     for index in (*amounts, *unread):
         amount, reason = amounts.get(index, (Decimal(0), ReviewReason.UNCLEAR_TEXT))
@@ -127,7 +131,10 @@ def _iterate_entries(table: Table, names: Column, totals: Column) -> Iterator[En
         is_complete = 0 < detail_count == len(details)
         texts = [c.cells[index] for c in others if index in c.cells]
         texts = list(filter(invoice_columns.is_name, texts))
-        is_beside = bool(texts) and index not in names.cells and 2 * detail_count <= len(details)
+        is_sparse = 2 * detail_count <= len(details)
+        # A list of reminders can stand under the names, level with the summary.
+        is_summary = index in summary_indexes and (is_sparse or names.label is None)
+        is_beside = bool(texts) and (is_summary or (is_sparse and index not in names.cells))
         name = texts[-1] if is_beside else joined.get(index)
         yield Entry(
             row_index=index,
@@ -141,6 +148,17 @@ def _iterate_entries(table: Table, names: Column, totals: Column) -> Iterator[En
             is_complete=is_complete,
             is_outside_table=is_beside or bool(name and names.left < middle < name.left),
         )
+
+
+def _find_summary_rows(columns: Sequence[Column]) -> set[int]:
+    """Return the rows labeled as a total or a tax. A column with only "GST" holds tax codes."""
+    return {
+        index
+        for column in columns
+        if any("total" in cell.text.lower() for cell in column.cells.values())
+        for index, cell in column.cells.items()
+        if _SUMMARY_LABEL.match(cell.text)
+    }
 
 
 def _find_anchors(names: Column, totals: Column, others: Sequence[Column]) -> dict[int, Cell]:

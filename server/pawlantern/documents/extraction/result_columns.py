@@ -9,6 +9,8 @@ from itertools import pairwise
 from pawlantern.clinical.lab_values import find_analyte
 from pawlantern.documents.extraction.patterns import count_letters
 from pawlantern.documents.extraction.result_labels import (
+    IGE,
+    IGG,
     Role,
     classify_label,
     find_label_unit,
@@ -59,7 +61,7 @@ def build_panel(columns: Table, *, is_day_first: bool) -> Panel | None:
     if names is None:
         return None
     details = [c for c in columns if c.left > names.left or (c is not names and _holds_status(c))]
-    roles = _mark_limits([(_choose_role(column), column) for column in details])
+    roles = _mark_limits([(_choose_role(column), column) for column in _drop_igg_columns(details)])
     results = _choose_result_column(roles, is_day_first)
     if results is None:
         return None
@@ -69,6 +71,20 @@ def build_panel(columns: Table, *, is_day_first: bool) -> Panel | None:
         if c is not results
     ]
     return Panel(names, results, others)
+
+
+def _drop_igg_columns(columns: Table) -> Table:
+    """Keep the IgE results of a panel that has both antibodies, since IgG only shows exposure."""
+    labels = [column.label_text for column in columns]
+    if not any(map(IGE.search, labels)):
+        return columns
+    kept, is_igg = [], False
+    for column, label in zip(columns, labels, strict=True):
+        # "IgG" can head a group of columns, whose own labels repeat under "IgE".
+        continues_group = is_igg and labels.count(label) > 1
+        is_igg = bool(IGG.search(label) or continues_group) and not IGE.search(label)
+        kept += [] if is_igg else [column]
+    return kept
 
 
 def _starts_panel(group: Table, column: Column, following: Table) -> bool:

@@ -17,6 +17,8 @@ from pawlantern.documents.extraction.units import PER_FIELD, correct_unit_prefix
 from pawlantern.documents.reading import UNREADABLE_VALUE, Item, ReviewReason
 
 _VERDICT = re.compile(r"(?i)positive|negative|borderline|equivocal|detected|seen")
+# "Ravenna, CA 95455" is no calcium, and an analyzer's index of sample quality "LIP 1+" no lipase.
+_ADDRESS_OR_SAMPLE_INDEX = re.compile(r".*, [A-Z]{2} \d{5}|(?i:hem|lip|ict) (?:0|[1-4]\+)")
 _MAX_STRAY_WORD_COUNT = 2
 _MAX_STRAY_WORD_COUNT_AFTER_ANALYTE = 5
 
@@ -60,6 +62,8 @@ def read_result(row: ResultRow, *, is_urine: bool) -> LabResult | None:
         if not _has_lost_value(row, is_measured=bool(unit or printed_range or find_analyte(name))):
             return None
         value = Token(TokenKind.OTHER, UNREADABLE_VALUE, row.name)
+    if not unit and _ADDRESS_OR_SAMPLE_INDEX.fullmatch(f"{name} {value.text}"):
+        return None
     is_microscopy = PER_FIELD.search(unit or "") is not None
     analyte = find_analyte(name, is_urine=is_urine or is_microscopy)
     analyte_id = analyte.id if analyte else None

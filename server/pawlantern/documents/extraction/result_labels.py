@@ -60,6 +60,9 @@ _LABELS = {
         r"|procedure|component|description|substance|analys[ei]s?|extracts?"
     ),
 }
+# OCR reads the first letter of "IgE" as "l".
+IGE = compile_words(r"s?[il]ge")
+IGG = compile_words(r"s?[il]gg4?")
 # Other tables have labels of the remaining roles too.
 _DISTINCTIVE_ROLES = (Role.RESULT, Role.RANGE, Role.UNIT, Role.NAME, Role.CLASS)
 _MAX_LABEL_WORD_COUNT = 5

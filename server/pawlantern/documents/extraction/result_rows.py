@@ -1,11 +1,13 @@
 """Finds each test's name and the cells that belong to it, in tables of either direction."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from pawlantern.documents.extraction.result_columns import Panel, build_panel, find_panels
 from pawlantern.documents.extraction.result_grids import is_grid_header, transpose_table
 from pawlantern.documents.extraction.result_labels import (
+    IGE,
     Role,
     classify_label,
     find_label_unit,
@@ -87,11 +89,17 @@ def _find_anchors(panel: Panel) -> dict[int, Cell]:
     return anchors
 
 
+def _holds_ige_classes(column: Column) -> bool:
+    """Detect classes under a label that names only the antibody."""
+    share = column.measure_share(lambda cell: re.fullmatch(r"[0-6]", cell.text))
+    return share == 1 and bool(IGE.fullmatch(column.label_text))
+
+
 def _build_result_table(panel: Panel, row_index: int | None = None) -> ResultTable:
     """`row_index` replaces the indexes of a transposed table, which count its columns."""
     columns = [(Role.RESULT, panel.results), *panel.others]
     result_role = classify_label(panel.results.label)
-    if result_role is Role.CLASS:
+    if result_role is Role.CLASS or _holds_ige_classes(panel.results):
         columns.append((Role.CLASS, panel.results))
     unit = find_label_unit(panel.results.label)
     rows = [

@@ -20,6 +20,9 @@ _SPECK = re.compile(
     r"^[_‘]+(?=\w\w)|^\.(?=[a-zA-Z]{2})|^\|(?=20\d\d)|(?<=[^\W_]{2})_+$|(?<=\w[,:])[.,]$"
 )
 _LOOKALIKES = str.maketrans("i1|!0c5", "lllloes")
+# The Australian vaccines "C5" and "F5" are too short for OCR to tell "5" from "S".
+_MISREAD_CODE = re.compile(r"(?i)[cf][s$§]")
+_CODE_COLUMN = re.compile(r"(?i)[cf][3-7s$§]|vaccin(?:e|ation)s?(?: type| given)?")
 
 
 def _fold(word: str) -> str:
@@ -32,11 +35,20 @@ _WORDS_BY_SHAPE = {_fold(word): word for word in _VOCABULARY.split()}
 def repair_spelling(rows: Sequence[Row]) -> list[Row]:
     """Correct "Penicil1in", "Rables" and "due_". The text of a PDF is left as printed."""
     return [
-        replace(row, cells=tuple(Cell(tuple(map(_repair_word, cell.words))) for cell in row.cells))
+        replace(row, cells=tuple(_repair_cell(cell, rows, index) for cell in row.cells))
         if row.cells[0].is_from_ocr
         else row
-        for row in rows
+        for index, row in enumerate(rows)
     ]
+
+
+def _repair_cell(cell: Cell, rows: Sequence[Row], row_index: int) -> Cell:
+    """Outside a column of vaccines, "FS" is a spayed female."""
+    if _MISREAD_CODE.fullmatch(cell.text):
+        above = (c for row in reversed(rows[:row_index]) for c in row.cells if c.overlaps(cell))
+        if _CODE_COLUMN.fullmatch(next(above, Cell(())).text):
+            return Cell((replace(cell.words[0], text=f"{cell.text[0].upper()}5"),))
+    return Cell(tuple(map(_repair_word, cell.words)))
 
 
 def _repair_word(word: Word) -> Word:

@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
-from itertools import groupby, islice
+from itertools import groupby, islice, pairwise
 
 from pawlantern.documents.extraction.table_blocks import NEIGHBOR_COUNT, Block, find_blocks
 from pawlantern.documents.extraction.table_headers import (
@@ -14,6 +14,8 @@ from pawlantern.documents.extraction.table_headers import (
 from pawlantern.documents.layout import Cell, Row, Word
 
 _MAX_NEIGHBOR_OFFSET = 20
+# A multiple of the height of a capital letter.
+_MAX_SPACE_WIDTH = 0.65
 
 
 @dataclass(frozen=True)
@@ -137,13 +139,22 @@ def _distribute_words(cell: Cell, columns: Table, *, is_lone: bool) -> list[tupl
         return []
     may_be_row = not is_lone or any(starts_with_figure(part) for _, part in parts)
     is_row = may_be_row and all(_resembles_column(part, column) for column, part in parts)
-    return parts if is_row else [(first_column, cell)]
+    is_phrase = any(_is_phrase(left, right) for (_, left), (_, right) in pairwise(parts))
+    return parts if is_row and not is_phrase else [(first_column, cell)]
+
+
+def _is_phrase(left: Cell, right: Cell) -> bool:
+    """Detect words one space apart in OCR output, which often align with a column by chance."""
+    is_text = not (starts_with_figure(left) or starts_with_figure(right))
+    is_adjacent = right.left - left.right < _MAX_SPACE_WIDTH * left.height
+    return left.is_from_ocr and is_text and is_adjacent
 
 
 def _resembles_column(cell: Cell, column: Column) -> bool:
     aligned = filter(cell.is_aligned_with, column.cells.values())
     if not starts_with_figure(cell):
-        return not all(map(starts_with_figure, aligned))
+        # A form's labels, such as "Owner:", can stand above a table that has no header.
+        return not all(starts_with_figure(c) or c.text.endswith(":") for c in aligned)
     return any(starts_with_figure(c) and len(cell.words) <= len(c.words) + 2 for c in aligned)
 
 

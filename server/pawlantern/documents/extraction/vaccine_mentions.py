@@ -16,6 +16,7 @@ from pawlantern.documents.extraction.patterns import (
     is_check_mark,
     iterate_cell_offsets,
     iterate_column,
+    measure_gap,
     measure_row_gap,
 )
 from pawlantern.documents.extraction.vaccine_names import (
@@ -52,7 +53,7 @@ _DATED_CARE = re.compile(rf"{_OTHER_CARE.pattern}(?=(?:[ :(-]+[a-z]+){{0,6}}[ :(
 _UNCHECKED_BOX = re.compile(r"(?:\[ ?\]|☐|\( \))\s*$")
 _MISREAD_BOX = re.compile(r"[0OC][0OJ1I]? ")
 _EXCLUDING_REMARK = re.compile(
-    rf"(?i)(?:^|  )(?:owner |client |o )?(?:{_NOT_GIVEN.pattern}|[<>]?1:\d|[\d.]+ IU/mL)"
+    rf"(?i)(?:^|  )(?:owner |client |o )?(?:{_NOT_GIVEN.pattern}|[<>]?1:\d|[\d.,]+ \w+/[dm]?L\b)"
 )
 _ILLNESS_LEAD_IN = re.compile(
     r"(?i)\b(?:admitted|presented|ill|sick|hospitali[sz]ed)\b.* (?:with|for) $"
@@ -106,7 +107,27 @@ def find_vaccine_mentions(rows: Sequence[Row], charges: Mapping[Word, str]) -> l
             mentions += list(_iterate_known_names(rows, row_index)) or _find_other_name(
                 rows, row_index
             )
-    return sorted(_expand_check_marks(rows, mentions), key=lambda m: (m.row_index, m.offset))
+    mentions = sorted(_expand_check_marks(rows, mentions), key=lambda m: (m.row_index, m.offset))
+    return _extend_given_lists(rows, mentions)
+
+
+def _extend_given_lists(
+    rows: Sequence[Row], mentions: Sequence[VaccineMention]
+) -> list[VaccineMention]:
+    """Mark as given the names stacked under the one that ends "was vaccinated with ..."."""
+    extended = list(mentions[:1])
+    for mention in mentions[1:]:
+        above = extended[-1]
+        is_next_entry = (
+            (above.status, mention.status) == (Status.GIVEN, Status.LISTED)
+            and 0 < measure_gap(above.cell, mention.cell) < _MAX_HEADING_GAP
+            and mention.row_index == above.row_index + 1
+            and rows[above.row_index].text.endswith(above.name)
+            and rows[mention.row_index].text.rstrip(".") == mention.name
+            and mention.cell.is_aligned_with(above.cell)
+        )
+        extended.append(replace(mention, status=Status.GIVEN) if is_next_entry else mention)
+    return extended
 
 
 def _is_vaccine_charge(name: str) -> bool:

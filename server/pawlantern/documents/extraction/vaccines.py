@@ -53,8 +53,11 @@ def find_doses(
     entries, loose_dates = build_entries(rows, names, dates)
     shared = attach_loose_dates(rows, entries, loose_dates, dates)
     past = [m for m in shared if m.role not in FUTURE_ROLES and m.value <= today]
+    if charges:
+        past = [mention for mention in past if not mention.is_last_done]
     certified = (m for role in _DOSE_ROLES for m in past if m.role is role)
-    default_date = next(certified, None) or choose_record_date(mentions, today)
+    visit = choose_record_date(mentions, today)
+    default_date = next(certified, None) or visit
     headings = _select_heading_dates(past)
     doses: list[Dose] = []
     reminders: list[tuple[str, DateMention]] = []
@@ -66,12 +69,19 @@ def find_doses(
                 due = choose_due_date(given, entry.dates)
                 if _is_dose_on(name, given, due, given in headings, is_vaccine_record):
                     own_doses = [Dose(name.name, given, due, has_own_date=False)]
+            if charges and visit:
+                own_doses = [dose for dose in own_doses if not _is_from_earlier_visit(dose, visit)]
             doses += own_doses
             reminders += [] if own_doses else [(name.name, mention) for mention in entry.dates]
     doses = _merge_duplicates(doses)
     _apply_reminders(doses, reminders)
     _apply_shared_due_date(rows, doses, shared, is_vaccine_record)
     return doses
+
+
+def _is_from_earlier_visit(dose: Dose, visit: DateMention) -> bool:
+    """Detect a dose that an invoice only quotes, in the "Last done" column of its reminders."""
+    return dose.given.is_last_done and dose.given.value < visit.value
 
 
 def _may_concern_vaccine(rows: Sequence[Row], mention: DateMention) -> bool:
