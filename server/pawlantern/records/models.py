@@ -38,6 +38,15 @@ class Record(PetOwned):
         Index("ix_records_by_type", "pet_id", "type", "listed_on", "created_at", "id"),
         Index("ix_records_with_allergies", "pet_id", "listed_on", postgresql_where=HAS_ALLERGIES),
         Index("ix_records_with_vaccines", "pet_id", "listed_on", postgresql_where=HAS_VACCINES),
+        Index(
+            "ix_records_search",
+            "field_text",
+            "document_text",
+            postgresql_using="gin",
+            postgresql_ops={"field_text": "gin_trgm_ops", "document_text": "gin_trgm_ops"},
+            # Records are seldom written, and a pending list would be scanned by every search.
+            postgresql_with={"fastupdate": "off"},
+        ),
         Index("ix_records_pending", "id", postgresql_where=text("parse_status = 'pending'")),
     )
 
