@@ -62,7 +62,8 @@ def load_model() -> TriageModel:
         # A subprocess returns the memory of training to the system, which this one would keep.
         command = [sys.executable, "-m", __name__, str(cache_path)]
         subprocess.run(command, cwd=SERVER_DIRECTORY, check=True)
-    model: TriageModel = joblib.load(cache_path)
+    # Memory-mapped, so that the processes of one host share the weights.
+    model: TriageModel = joblib.load(cache_path, mmap_mode="r")
     return model
 
 
