@@ -32,6 +32,7 @@ def test_check_in_names_the_pet_and_the_symptom(check_in):
         "she's much better thanks",
         "it stopped",
         "better, no more vomiting",
+        "better, the vomiting has stopped",
         "much better, the vomiting stopped",
         "better, she stopped vomiting",
     ],
