@@ -86,6 +86,8 @@ def _search_dates(slices: Sequence[_Slice], digit_height: float) -> list[tuple[f
     beams: list[list[tuple[float, str]]] = [[(0, "")], *([] for _ in slices)]
     for start in range(len(slices)):
         beam = heapq.nsmallest(_BEAM_WIDTH, beams[start])
+        if not beam:
+            continue
         for end, character, cost in _iterate_characters(slices, start, digit_height):
             beams[end] += [
                 (total + cost, text + character)

@@ -6,6 +6,7 @@ from dataclasses import replace
 import cv2
 import numpy as np
 from PIL import Image
+from threadpoolctl import threadpool_limits
 
 from pawlantern.documents.layout import Word
 from pawlantern.documents.ocr import handwritten_dates, ink
@@ -28,8 +29,9 @@ _MAX_SEGMENT_COUNT = 1200
 _MAX_BLANK_CONTRAST = 60
 _MAX_BLANK_INK_SHARE = 0.002
 
-# One page is too small a job for OpenCV's thread pool to pay for itself.
+# One page is too small a job for the thread pools of OpenCV and BLAS to pay for themselves.
 cv2.setNumThreads(1)
+threadpool_limits(1)
 
 
 def read_image_words(image: Image.Image) -> list[Word]:
