@@ -39,6 +39,10 @@ EMERGENCY = TriageLevel.EMERGENCY
         ("possible trazodone ingestion", "toxin-medication"),
         ("she is in extreme pain", "severe-pain"),
         ("her femur is broken", "fracture"),
+        ("she passed out", "collapse"),
+        ("she did not make it to the door and collapsed", "collapse"),
+        ("she nearly died, she collapsed", "collapse"),
+        ("the neighbor's cat died of rat poison and she ate some too", "toxin-chemical"),
     ],
 )
 def test_red_flag_is_an_emergency_with_its_own_first_aid(chat, text, complaint):

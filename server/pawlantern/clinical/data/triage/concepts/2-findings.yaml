@@ -237,12 +237,13 @@
   patterns: >-
     died/euthani*/cremat*/ashes/grief/grieving/rip, passed away, put him/her? to sleep,
     put him/her down, rainbow bridge, miss him/her
+# These can suppress a red flag, so none may also describe a living pet, as "passed out" does.
 - name: BEREAVEMENT
   patterns: >-
     rip, rainbow bridge, had to put .. down/sleep, put him/her/my/our .. sleep/down today/yesterday/last,
-    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died/passed away/today/yesterday/last/on/this,
-    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, and died, was killed, did not make it, buried my/our/him/her,
-    he/she passed, lost my/our .. CAT_WORD/DOG_WORD/boy/girl today/yesterday/to, was/were euthanized/euthanised
+    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? passed away/yesterday,
+    he/she/girl/boy/CAT_WORD/DOG_WORD has/just/suddenly/unexpectedly? died, and died,
+    was/were euthanized/euthanised
 - name: SURVIVING_ANIMAL
   patterns: >-
     other/another/second/new/remaining/this/current .. one/CAT_WORD/DOG_WORD, mine/ours, litter, a/the third/rest/others, his/her/their mother/mom/mum/owner,

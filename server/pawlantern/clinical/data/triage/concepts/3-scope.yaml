@@ -38,12 +38,12 @@
     is .. again, last night, minutes/mins/hour/hours ago, is having, just had/ate/started/collapsed
 - name: PRESENT_TENSE
   is_cue: true
-  patterns: is/are/am/keeps/can/will/has/just/seems/looks/lately/recently/since/still
+  patterns: is/are/am/keeps/can/will/has/just/seems/looks/lately/recently/since/still/too/same/mine, as well, this one
 - name: PRESENT_VERB
   is_cue: true
   patterns: is/are/keeps
 - name: ONSET
-  patterns: since/started/starting/began/begun/keeps, has/is been
+  patterns: since/started/starting/began/begun/keeps, has/is been, nearly/almost died
 
 # A hypothetical cue covers the next few words of its clause.
 - name: HYPOTHETICAL
@@ -63,7 +63,7 @@
   patterns: >-
     sure/know/wonder*/tell/unsure/idea/certain/see/check/ask*/as/sorry/apologies/even if,
     almost/nearly like/certain/sure/positive/all/every/constantly/immediately/a/an/the/half/COUNT/white,
-    almost/nearly blue/purple/grey/gray/unconscious/unresponsive/drowned/pure,
+    almost/nearly blue/purple/grey/gray/unconscious/unresponsive/drowned/died/pure,
     if i/we/you/anyone/this/that
 
 # Words that resemble a red flag and mean something else.
